@@ -1,0 +1,8 @@
+nodeLinker: hoisted
+verifyDepsBeforeRun: install
+onlyBuiltDependencies:
+  - better-sqlite3
+  - esbuild
+overrides:
+  # Later versions break the compilation of CSS to native styles.
+  lightningcss: 1.30.1
