@@ -1,0 +1,37 @@
+import "react-native-gesture-handler/jestSetup";
+import "./styles";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { setUpTests } from "react-native-reanimated";
+import { resetClipboard } from "../native/expo-clipboard";
+import { setDeviceLanguages } from "../native/expo-localization";
+import { deleteDatabases } from "../native/expo-sqlite";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
+  require("../native/flash-list"),
+);
+jest.mock("expo-clipboard", () => require("../native/expo-clipboard"));
+jest.mock("expo-crypto", () => require("../native/expo-crypto"));
+jest.mock("expo-localization", () => require("../native/expo-localization"));
+jest.mock("expo-sqlite", () => require("../native/expo-sqlite"));
+
+setUpTests();
+
+// Every test starts on a phone where the app was just installed.
+beforeEach(async () => {
+  deleteDatabases();
+  resetClipboard();
+  setDeviceLanguages("en-US");
+  await AsyncStorage.clear();
+});
+afterAll(deleteDatabases);
