@@ -17,6 +17,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("@gorhom/bottom-sheet/src/hooks/useAnimatedLayout", () =>
+  require("../native/bottom-sheet"),
+);
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
   require("../native/flash-list"),
 );
