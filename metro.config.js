@@ -1,3 +1,5 @@
+const { readFileSync } = require("node:fs");
+const { getConfig } = require("expo/config");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativewind } = require("nativewind/metro");
 
@@ -7,5 +9,13 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
 config.resolver.sourceExts.push("po");
 config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
+
+// Metro keys a cached file on its own content, but these also shape what the file compiles to.
+config.cacheVersion = JSON.stringify([
+  getConfig(__dirname, { skipPlugins: true }).exp,
+  ...["./babel.config.js", "./lingui.config.js", "./pnpm-lock.yaml"].map((path) =>
+    readFileSync(require.resolve(path), "utf8"),
+  ),
+]);
 
 module.exports = withNativewind(config);

@@ -6,3 +6,6 @@ onlyBuiltDependencies:
 overrides:
   # Later versions break the compilation of CSS to native styles.
   lightningcss: 1.30.1
+# Its install script would add Git hooks unasked; `pnpm hooks` does that.
+ignoredBuiltDependencies:
+  - lefthook
