@@ -1,0 +1,4 @@
+import { runChecks } from "./checks/tally";
+import { testSuites } from "./checks/test-runners";
+
+runChecks(testSuites);
