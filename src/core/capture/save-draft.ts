@@ -1,0 +1,76 @@
+import { keepEarlierVersion } from "../notes/earlier-versions";
+import { readNotes, selectNotes, writeNotes } from "../notes/note-rows";
+import type { NoteStore } from "../notes/note-store";
+import { bodySchema, type Note, sourceSchema, toInstant } from "../notes/records";
+import { typeResolver } from "../notes/repair";
+import { spellingInUse } from "../notes/sources";
+import { edited, type Transaction } from "../notes/transaction";
+import { ensureType } from "../notes/type-commands";
+import { selectTypes } from "../notes/type-rows";
+import { hashText } from "../notes/versions";
+import type { SqlDriver } from "../storage/sql";
+import { tidy } from "../text/characters";
+import { type Draft, type DraftFields, fieldsOf, removeDraft } from "./drafts";
+
+async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
+  if (type === null) return null;
+  if (typeof type !== "string") return (await ensureType(tx, type)).id;
+  return typeResolver(await selectTypes(tx.sql))(type);
+}
+
+/** A field that the person left alone follows the note, which a sync may have changed since. */
+function changesOnto(note: Note, { initial, fields }: Draft): DraftFields {
+  const pick = <Key extends keyof DraftFields>(key: Key): DraftFields[Key] =>
+    fields[key] === initial[key] && !note.deleted ? fieldsOf(note)[key] : fields[key];
+  return { body: pick("body"), source: pick("source"), type: pick("type") };
+}
+
+/** Turns a draft into a note and drops the draft, in one transaction. */
+export function saveDraft(store: NoteStore, draft: Draft): Promise<Note> {
+  return store.write(async (tx) => {
+    const [stored] = await readNotes(tx.sql, [draft.id]);
+    const fields = stored ? changesOnto(stored, draft) : draft.fields;
+    const body = bodySchema.parse(fields.body);
+    const typed = sourceSchema.parse(fields.source);
+    const source =
+      typed === stored?.source
+        ? typed
+        : await spellingInUse(tx.sql, typed, stored && { source: stored.source, notes: 1 });
+    const typeId = await typeIdFor(tx, fields.type);
+    await removeDraft(tx.sql, draft.id);
+
+    const content = { body, source, typeId, deleted: false };
+    if (!stored) {
+      const now = toInstant(tx.now);
+      const note = {
+        id: draft.id,
+        ...content,
+        createdAt: now,
+        updatedAt: now,
+        deviceId: tx.deviceId,
+      };
+      await writeNotes(tx, [note]);
+      return note;
+    }
+    const sameLabels = source === stored.source && typeId === stored.typeId;
+    if (!stored.deleted && body === stored.body && sameLabels) return stored;
+    // Text that arrived while the form was open was never seen by the person replacing it.
+    if (draft.kind === "edit" && ![draft.initial.body, body, ""].includes(stored.body)) {
+      await keepEarlierVersion(tx, stored, { lostConflict: true });
+    }
+    const note = edited(tx, stored, content);
+    await writeNotes(tx, [note]);
+    return note;
+  });
+}
+
+/** Another live note that says exactly this. */
+export async function selectTwin(sql: SqlDriver, id: string, typed: string): Promise<Note | null> {
+  const body = tidy(typed);
+  const [twin] = await selectNotes(
+    sql,
+    "INDEXED BY notes_by_body WHERE deleted = 0 AND body_hash = ? AND body = ? AND id <> ? LIMIT 1",
+    [hashText(body), body, id],
+  );
+  return twin ?? null;
+}

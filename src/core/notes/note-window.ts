@@ -1,0 +1,61 @@
+import type { Filters, SortOrder } from "./filters";
+import { type Cursor, PAGE_SIZE } from "./note-query";
+import type { NoteStore } from "./note-store";
+import type { Note } from "./records";
+
+/** However far a list is scrolled, it holds no more notes than this. */
+export const WINDOW_LIMIT = PAGE_SIZE * 6;
+
+/** A run of consecutive notes from a filtered, sorted list. */
+export interface NoteWindow {
+  filters: Filters;
+  sort: SortOrder;
+  notes: Note[];
+  /** The note just above the run; absent at the top of the list. */
+  above?: Cursor;
+  hasMoreBelow: boolean;
+}
+
+type Lister = Pick<NoteStore, "list">;
+
+export function topWindow(store: Lister, filters: Filters, sort: SortOrder): Promise<NoteWindow> {
+  return refreshWindow(store, { filters, sort, notes: [], hasMoreBelow: true });
+}
+
+/** The same stretch of the list, as it is after a change. */
+export async function refreshWindow(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+  const size = Math.max(window.notes.length, PAGE_SIZE);
+  const page = { after: window.above, limit: size + 1 };
+  const notes = await store.list(window.filters, window.sort, page);
+  const next = { ...window, notes: notes.slice(0, size), hasMoreBelow: notes.length > size };
+  // A run that was deleted whole leaves nothing to scroll from.
+  return notes.length < PAGE_SIZE ? extendAbove(store, next) : next;
+}
+
+export async function extendBelow(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+  if (!window.hasMoreBelow) return window;
+  const page = { after: window.notes.at(-1), limit: PAGE_SIZE + 1 };
+  const more = await store.list(window.filters, window.sort, page);
+  const notes = [...window.notes, ...more.slice(0, PAGE_SIZE)];
+  const dropped = Math.max(0, notes.length - WINDOW_LIMIT);
+  return {
+    ...window,
+    notes: notes.slice(dropped),
+    above: notes[dropped - 1] ?? window.above,
+    hasMoreBelow: more.length > PAGE_SIZE,
+  };
+}
+
+export async function extendAbove(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+  if (!window.above) return window;
+  const backwards = window.sort === "asc" ? "desc" : "asc";
+  const page = { after: window.notes[0], limit: PAGE_SIZE + 1 };
+  const more = await store.list(window.filters, backwards, page);
+  const notes = [...more.slice(0, PAGE_SIZE).reverse(), ...window.notes];
+  return {
+    ...window,
+    notes: notes.slice(0, WINDOW_LIMIT),
+    above: more[PAGE_SIZE],
+    hasMoreBelow: window.hasMoreBelow || notes.length > WINDOW_LIMIT,
+  };
+}

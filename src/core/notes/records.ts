@@ -1,0 +1,61 @@
+import { z } from "zod";
+import { fitsIn, isBlank, tidy } from "../text/characters";
+
+export const LIMITS = { body: 20_000, source: 200, typeName: 40 } as const;
+
+/** The messages of the text rules below. Screens translate them. */
+export type TextProblem = "blank" | "too long";
+
+function textUpTo(limit: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(tidy)
+    .refine((text) => fitsIn(text, limit), "too long");
+}
+
+const hasText = (text: string): boolean => !isBlank(text);
+
+export const bodySchema = textUpTo(LIMITS.body).refine(hasText, "blank");
+export const sourceSchema = textUpTo(LIMITS.source);
+export const typeNameSchema = textUpTo(LIMITS.typeName).refine(hasText, "blank");
+
+export function problemWith(schema: z.ZodString, text: string): TextProblem | null {
+  return (schema.safeParse(text).error?.issues[0]?.message as TextProblem | undefined) ?? null;
+}
+
+export const toInstant = (milliseconds: number): string => new Date(milliseconds).toISOString();
+
+/** Accepts any offset and gives UTC, so that equal instants are equal strings. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => toInstant(Date.parse(text)));
+
+export const deviceIdSchema = z.string().overwrite(tidy).min(1).max(100);
+
+export const noteSchema = z
+  .object({
+    id: z.guid(),
+    body: textUpTo(LIMITS.body),
+    typeId: z.guid().nullable(),
+    source: sourceSchema,
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+    deleted: z.boolean(),
+    deviceId: deviceIdSchema,
+  })
+  // Only a tombstone may be without text.
+  .refine((note) => note.deleted || hasText(note.body), { path: ["body"], error: "blank" });
+
+export const noteTypeSchema = z.object({
+  id: z.guid(),
+  name: typeNameSchema,
+  color: z.string().regex(/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$/i),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deleted: z.boolean(),
+  /** On the tombstone of a merged type: the type that took its notes. */
+  mergedInto: z.guid().nullish(),
+});
+
+export type Note = z.output<typeof noteSchema>;
+export type NoteType = z.output<typeof noteTypeSchema>;

@@ -1,0 +1,77 @@
+import { labelKey } from "../text/fold";
+import type { NoteStore } from "./note-store";
+import { type NoteType, noteTypeSchema, toInstant, typeNameSchema } from "./records";
+import { repairTypes } from "./repair";
+import { actStamp, type Transaction } from "./transaction";
+import { selectLiveTypes, writeTypes } from "./type-rows";
+
+export const TYPE_COLORS = [
+  "#d97706",
+  "#2563eb",
+  "#059669",
+  "#db2777",
+  "#7c3aed",
+  "#0891b2",
+  "#dc2626",
+  "#65a30d",
+] as const;
+
+export type TypeLook = Pick<NoteType, "name" | "color">;
+
+export function typeNamed(types: readonly NoteType[], name: string): NoteType | undefined {
+  const key = labelKey(name);
+  return types.find((type) => labelKey(type.name) === key);
+}
+
+/** The palette's first colour that no type has, going round again once all are taken. */
+export function nextTypeColor(types: readonly NoteType[]): string {
+  const unused = TYPE_COLORS.find((color) => types.every((type) => type.color !== color));
+  return unused ?? TYPE_COLORS[types.length % TYPE_COLORS.length] ?? TYPE_COLORS[0];
+}
+
+/** The type of that name, as it is already spelled, or a new one. */
+export async function ensureType(tx: Transaction, look: TypeLook): Promise<NoteType> {
+  const name = typeNameSchema.parse(look.name);
+  const existing = typeNamed(await selectLiveTypes(tx.sql), name);
+  if (existing) return existing;
+  const now = toInstant(tx.now);
+  const fields = { name, color: look.color, createdAt: now, updatedAt: now, deleted: false };
+  const type = noteTypeSchema.parse({ id: tx.newId(), ...fields });
+  await writeTypes(tx, [type]);
+  return type;
+}
+
+export function createType(store: NoteStore, look: TypeLook): Promise<NoteType> {
+  return store.write((tx) => ensureType(tx, look));
+}
+
+function reviseType(store: NoteStore, id: string, fields: Partial<NoteType>): Promise<void> {
+  return store.write(async (tx) => {
+    const types = await selectLiveTypes(tx.sql);
+    const type = types.find((candidate) => candidate.id === id);
+    if (!type) throw new Error("The type no longer exists.");
+    const others = types.filter((other) => other !== type);
+    if (fields.name !== undefined && typeNamed(others, fields.name)) {
+      throw new Error("Another type has that name.");
+    }
+    if (fields.mergedInto && !others.some((other) => other.id === fields.mergedInto)) {
+      throw new Error("The type to merge into no longer exists.");
+    }
+    const next = noteTypeSchema.parse({ ...type, ...fields, updatedAt: actStamp(tx, type) });
+    await writeTypes(tx, [next]);
+    await repairTypes(tx);
+  });
+}
+
+/** Refuses another type's name: that is a merge, which a person has to choose. */
+export function restyleType(store: NoteStore, id: string, look: TypeLook): Promise<void> {
+  return reviseType(store, id, { name: look.name, color: look.color });
+}
+
+export function mergeType(store: NoteStore, id: string, intoId: string): Promise<void> {
+  return reviseType(store, id, { deleted: true, mergedInto: intoId });
+}
+
+export function deleteType(store: NoteStore, id: string): Promise<void> {
+  return reviseType(store, id, { deleted: true });
+}

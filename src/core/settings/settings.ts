@@ -1,0 +1,56 @@
+import { z } from "zod";
+import { NO_TYPE } from "../notes/filters";
+import type { TypeResolver } from "../notes/repair";
+
+export const SPEECH_RATE = { min: 0.5, max: 2 } as const;
+export const WIDGET_REFRESH_MINUTES = [30, 60, 180] as const;
+
+// Every field has its own fallback, so a damaged one takes no other with it.
+const settingsSchema = z.object({
+  theme: z.enum(["system", "light", "dark"]).catch("system"),
+  language: z.enum(["system", "en", "zh-Hans"]).catch("system"),
+  speechRate: z.number().min(SPEECH_RATE.min).max(SPEECH_RATE.max).catch(1),
+  /** A BCP 47 tag, or "" for the device's language. */
+  voiceLang: z.string().catch(""),
+  lastTypeId: z.string().nullable().catch(null),
+  sortOrder: z.enum(["asc", "desc"]).catch("desc"),
+  activeFilters: z
+    .object({
+      typeIds: z.array(z.string()).catch([]),
+      source: z.string().nullable().catch(null),
+    })
+    .catch({ typeIds: [], source: null }),
+  widgetMode: z.enum(["random", "latest"]).catch("random"),
+  widgetTypeId: z.string().nullable().catch(null),
+  widgetRefreshMin: z.literal(WIDGET_REFRESH_MINUTES).catch(60),
+  lastHostAddress: z.string().catch(""),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export function parseSettings(stored: string | null): Settings {
+  try {
+    return settingsSchema.parse(JSON.parse(stored ?? "{}"));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}
+
+/** Whatever names a type follows its merge, and drops it once it is deleted. */
+export function followTypes(settings: Settings, resolve: TypeResolver): Settings {
+  const follow = (id: string | null): string | null => (id === NO_TYPE ? id : resolve(id));
+  const typeIds = new Set(settings.activeFilters.typeIds.flatMap((id) => follow(id) ?? []));
+  return {
+    ...settings,
+    lastTypeId: resolve(settings.lastTypeId),
+    widgetTypeId: follow(settings.widgetTypeId),
+    activeFilters: { ...settings.activeFilters, typeIds: [...typeIds] },
+  };
+}
+
+export function followSource(settings: Settings, from: string, to: string): Settings {
+  if (settings.activeFilters.source !== from) return settings;
+  return { ...settings, activeFilters: { ...settings.activeFilters, source: to || null } };
+}

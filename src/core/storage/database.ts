@@ -1,0 +1,70 @@
+import { MIGRATIONS } from "./migrations";
+import type { SqlDriver } from "./sql";
+
+export class NewerDatabaseError extends Error {
+  constructor(version: number) {
+    super(`The database has version ${version}; this app reads up to ${MIGRATIONS.length}.`);
+  }
+}
+
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -32000;
+`;
+
+/** One connection behind one queue, since a statement would otherwise join another's transaction. */
+export class Database {
+  private queue: Promise<unknown> = Promise.resolve();
+
+  private constructor(private readonly sql: SqlDriver) {}
+
+  /** Brings the file up to date. One that cannot be read is closed as it was found. */
+  static async open(sql: SqlDriver): Promise<Database> {
+    const database = new Database(sql);
+    try {
+      const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
+      const version = row?.user_version ?? 0;
+      if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
+      await sql.exec(CONNECTION_SETTINGS);
+      for (const [index, migration] of MIGRATIONS.entries()) {
+        if (index < version) continue;
+        await database.transaction(() =>
+          sql.exec(`${migration}; PRAGMA user_version = ${index + 1}`),
+        );
+      }
+      return database;
+    } catch (error) {
+      await sql.close();
+      throw error;
+    }
+  }
+
+  /** Runs `job` with the connection to itself. A job must not wait for another job. */
+  read<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
+    const result = this.queue.then(() => job(this.sql));
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  transaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
+    return this.read(async (sql) => {
+      await sql.run("BEGIN IMMEDIATE");
+      try {
+        const result = await job(sql);
+        await sql.run("COMMIT");
+        return result;
+      } catch (error) {
+        // After a full disk or an I/O error, SQLite has rolled back already and refuses this.
+        await sql.run("ROLLBACK").catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.read((sql) => sql.close());
+  }
+}

@@ -1,0 +1,19 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. Drivers keep statements prepared, so values go in `params`. */
+export interface SqlDriver {
+  /** Runs any number of statements that take no values. */
+  exec(script: string): Promise<void>;
+  run(statement: string, params?: SqlValue[]): Promise<void>;
+  all<Row>(statement: string, params?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+/** Rows per statement. Each statement is a trip to another thread, and each batch is in memory. */
+const BATCH_SIZE = 1000;
+
+export function* inBatches<Item>(items: readonly Item[]): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield items.slice(start, start + BATCH_SIZE);
+  }
+}

@@ -1,0 +1,37 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+
+/** Every limit in the app counts code points. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
+}
+
+export function fitsIn(text: string, limit: number): boolean {
+  // A code point is one or two units, so most texts need no counting.
+  return text.length <= limit || (text.length <= limit * 2 && countCharacters(text) <= limit);
+}
+
+/** The longest start of `text` within `limit` that splits no emoji or accented letter. */
+export function cutTo(text: string, limit: number): string {
+  if (fitsIn(text, limit)) return text;
+  let characters = 0;
+  let end = 0;
+  for (const cluster of splitGraphemes(text)) {
+    characters += countCharacters(cluster);
+    if (characters > limit) break;
+    end += cluster.length;
+  }
+  return text.slice(0, end);
+}
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text);
+}
+
+/** Trimmed, and free of NUL and lone surrogates, which do not survive SQLite's bindings. */
+export function tidy(text: string): string {
+  return text.replaceAll("\0", "").replace(LONE_SURROGATE, "\ufffd").trim();
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from "node:crypto";
+import { saveDraft } from "@/core/capture/save-draft";
+import { NO_FILTERS } from "@/core/notes/filters";
+import { NoteStore } from "@/core/notes/note-store";
+import { createType } from "@/core/notes/type-commands";
+import { openNodeSqlite } from "@/platform/node/sqlite";
+
+export const DAY = 86_400_000;
+
+/** A real store with a clock that the test moves. Each reading of it takes a millisecond. */
+export async function openLibrary({
+  path = ":memory:",
+  start = Date.UTC(2026, 0, 1),
+  driver = openNodeSqlite(path),
+  newId = randomUUID,
+} = {}) {
+  const clock = { time: start };
+  const store = await NoteStore.open(driver, { now: () => clock.time++, newId });
+  return {
+    store,
+    clock,
+    addType: (name) => createType(store, { name, color: "#2563eb" }),
+    add: (body, { type = null, source = "" } = {}) =>
+      saveDraft(store, {
+        id: newId(),
+        kind: "new",
+        initial: { body: "", source: "", type: null },
+        fields: { body, source, type },
+      }),
+    edit(note, changes) {
+      const initial = { body: note.body, source: note.source, type: note.typeId };
+      return saveDraft(store, {
+        id: note.id,
+        kind: "edit",
+        initial,
+        fields: { ...initial, ...changes },
+      });
+    },
+    bodies: async (filters = {}, sort = "desc") =>
+      (await store.list({ ...NO_FILTERS, ...filters }, sort, { limit: 1000 })).map((n) => n.body),
+  };
+}
