@@ -1,9 +1,11 @@
 import { Database } from "../storage/database";
 import type { SqlDriver } from "../storage/sql";
+import { type Records, selectChanges } from "./changes";
 import type { Filters, SortOrder } from "./filters";
+import { type MergeOptions, type MergeResult, mergeRecords } from "./merge";
 import { type Page, selectPage } from "./note-query";
 import { readNotes, writeNotes } from "./note-rows";
-import { type Note, noteSchema } from "./records";
+import { type Note, type NoteType, noteSchema } from "./records";
 import { repairTypes } from "./repair";
 import { type Change, lastChangedAt, type Transaction } from "./transaction";
 import { purge, RETENTION_DAYS } from "./trash";
@@ -92,6 +94,16 @@ export class NoteStore {
       await writeNotes(tx, [noteSchema.parse(note)]);
       await repairTypes(tx);
     });
+  }
+
+  /** Merges records that have passed their schemas: all of them, or none. */
+  applyMerge(types: NoteType[], notes: Note[], options?: MergeOptions): Promise<MergeResult> {
+    return this.write((tx) => mergeRecords(tx, { types, notes }, options));
+  }
+
+  /** What was written on this device after `iso`, or everything for null. */
+  changedSince(iso: string | null): Promise<Records> {
+    return this.read((sql) => selectChanges(sql, { since: iso, peerId: null }));
   }
 
   purgeTombstones(days: number = RETENTION_DAYS): Promise<void> {

@@ -1,0 +1,54 @@
+import { keepEarlierVersion } from "../notes/earlier-versions";
+import { rewriteNotes } from "../notes/note-rows";
+import type { NoteStore } from "../notes/note-store";
+import { type OnProgress, stretch } from "../notes/progress";
+import type { Note } from "../notes/records";
+import { typeResolver } from "../notes/repair";
+import { edited } from "../notes/transaction";
+import { selectTypes } from "../notes/type-rows";
+import { type PickedFile, readExport } from "./export-file";
+
+export interface ImportSummary {
+  added: number;
+  updated: number;
+  skipped: number;
+  /** Those of the skipped notes that were deleted here since the export, as the file has them. */
+  deletedHere: Note[];
+}
+
+/** Roughly the share of an import's time that goes to checking the file. */
+const CHECKING = 0.25;
+
+export async function importNotes(
+  store: NoteStore,
+  file: PickedFile,
+  onProgress?: OnProgress,
+): Promise<ImportSummary> {
+  const { types, notes } = await readExport(file, stretch(onProgress, 0, CHECKING));
+  const { added, updated, deletedHere } = await store.applyMerge(types, notes, {
+    onProgress: stretch(onProgress, CHECKING, 1),
+  });
+  return { added, updated, skipped: notes.length - added - updated, deletedHere };
+}
+
+/**
+ * Brings back a summary's `deletedHere` as a new act, so that it outlives the next sync, and gives
+ * how many. Text still in Recently deleted is preferred; the file's becomes an earlier version.
+ */
+export function restoreFromFile(store: NoteStore, notes: readonly Note[]): Promise<number> {
+  return store.write(async (tx) => {
+    const resolve = typeResolver(await selectTypes(tx.sql));
+    const inFile = new Map(notes.map((note) => [note.id, note]));
+    const passedOver: Note[] = [];
+    const restored = await rewriteNotes(tx, [...inFile.keys()], (stored) => {
+      const filed = inFile.get(stored.id);
+      if (!filed || !stored.deleted) return null;
+      const { body, source, typeId, createdAt } = stored.body === "" ? filed : stored;
+      if (body !== filed.body) passedOver.push(filed);
+      const content = { body, source, createdAt, typeId: resolve(typeId), deleted: false };
+      return edited(tx, stored, content);
+    });
+    for (const note of passedOver) await keepEarlierVersion(tx, note, { lostConflict: false });
+    return restored.length;
+  });
+}
