@@ -1,9 +1,11 @@
 const FIRST_SCHEMA = `
   CREATE TABLE device (id TEXT NOT NULL);
 
+  -- received_until is the peer's mark, and sent_until this device's own, at their last exchange.
   CREATE TABLE peers (
     device_id TEXT PRIMARY KEY,
-    received_until TEXT NOT NULL
+    received_until TEXT,
+    sent_until TEXT NOT NULL
   ) WITHOUT ROWID;
 
   -- Times are milliseconds. changed_at is when this device wrote the row, and origin is the peer
