@@ -17,11 +17,13 @@ async function countPer(
   column: "type_id" | "source",
   filters: Filters,
 ): Promise<Map<string, number>> {
-  const searching = await prepareHits(sql, filters.search);
+  const tally = column === "type_id" && filters.source === null ? "type_tally" : "tally";
+  const [count, table] = (await prepareHits(sql, filters.search))
+    ? ["count(*)", "hits"]
+    : ["sum(notes)", tally];
   const labels = labelCondition(filters);
   const rows = await sql.all<{ label: string; notes: number }>(
-    `SELECT ${column} AS label, ${searching ? "count(*) AS notes FROM hits" : "sum(notes) AS notes FROM tally"}
-     WHERE ${labels.text} GROUP BY ${column}`,
+    `SELECT ${column} AS label, ${count} AS notes FROM ${table} WHERE ${labels.text} GROUP BY ${column}`,
     labels.params,
   );
   return new Map(rows.map((row) => [row.label, row.notes]));

@@ -1,4 +1,4 @@
-import type { SqlDriver, SqlValue } from "../storage/sql";
+import type { Clause, SqlDriver, SqlValue } from "../storage/sql";
 import type { Filters, SortOrder } from "./filters";
 import { selectNotes } from "./note-rows";
 import type { Note } from "./records";
@@ -12,11 +12,6 @@ export interface Page {
   /** The page starts just past this note, in the order asked for. */
   after?: Cursor;
   limit?: number;
-}
-
-export interface Clause {
-  text: string;
-  params: SqlValue[];
 }
 
 /** The condition on `type_id` and `source`, columns that notes, hits and the tally all have. */
@@ -34,19 +29,23 @@ export function labelCondition({ typeIds, source }: Filters): Clause {
   return { text: terms.join(" AND "), params };
 }
 
-// Named, because the planner has no statistics and can pick an index that reads every note.
-function indexFor({ typeIds, source }: Filters): string {
-  if (source === null) return typeIds.length > 0 ? "notes_by_type" : "notes_by_date";
-  return typeIds.length > 0 ? "notes_by_labels" : "notes_by_source";
-}
-
-/** `FROM … WHERE …` for the live notes that pass, with their `seq`, `id` and `created_at`. */
+/**
+ * `FROM … WHERE …` for the live notes that pass, with their `seq`, `id` and `created_at`. Indexes
+ * are named, because the planner has no statistics and can pick one that reads every note.
+ */
 export async function matching(sql: SqlDriver, filters: Filters): Promise<Clause> {
-  const labels = labelCondition(filters);
-  const from = (await prepareHits(sql, filters.search))
-    ? "hits WHERE"
-    : `notes INDEXED BY ${indexFor(filters)} WHERE deleted = 0 AND`;
-  return { text: `FROM ${from} ${labels.text}`, params: labels.params };
+  const { text, params } = labelCondition(filters);
+  if (await prepareHits(sql, filters.search)) return { text: `FROM hits WHERE ${text}`, params };
+
+  const through = (index: string): string =>
+    `FROM notes INDEXED BY ${index} WHERE deleted = 0 AND ${text}`;
+  if (filters.typeIds.length > 0) {
+    return { text: through(filters.source === null ? "notes_by_type" : "notes_by_labels"), params };
+  }
+  if (filters.source === null) return { text: through("notes_by_date"), params };
+  // Naming every type spares each write an index on the source alone.
+  const anyType = "type_id IN (SELECT type_id FROM type_tally)";
+  return { text: `${through("notes_by_labels")} AND ${anyType}`, params };
 }
 
 export async function selectPage(

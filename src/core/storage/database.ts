@@ -7,12 +7,20 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-const CONNECTION_SETTINGS = `
+const CONNECTION_SETUP = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32000;
+  -- Or the log would stay as large as the largest import.
+  PRAGMA journal_size_limit = 8000000;
+
+  -- The notes that the last search found, and what it looked for. Both live in memory only.
+  CREATE TEMP TABLE IF NOT EXISTS hits (
+    seq INTEGER PRIMARY KEY, id TEXT, type_id TEXT, source TEXT, created_at INTEGER
+  );
+  CREATE TEMP TABLE IF NOT EXISTS hits_key (terms TEXT, last_change INTEGER);
 `;
 
 /** One connection behind one queue, since a statement would otherwise join another's transaction. */
@@ -28,7 +36,7 @@ export class Database {
       const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
       const version = row?.user_version ?? 0;
       if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
-      await sql.exec(CONNECTION_SETTINGS);
+      await sql.exec(CONNECTION_SETUP);
       for (const [index, migration] of MIGRATIONS.entries()) {
         if (index < version) continue;
         await database.transaction(() =>

@@ -1,3 +1,9 @@
+const COUNT_NEW = `
+  INSERT INTO tally VALUES (new.source, new.type_id, 1, new.updated_at, new.source_key)
+    ON CONFLICT DO UPDATE SET notes = notes + 1, used_at = max(used_at, new.updated_at);
+  INSERT INTO type_tally VALUES (new.type_id, 1) ON CONFLICT DO UPDATE SET notes = notes + 1;
+`;
+
 const FIRST_SCHEMA = `
   CREATE TABLE device (id TEXT NOT NULL);
 
@@ -42,7 +48,6 @@ const FIRST_SCHEMA = `
   );
   CREATE INDEX notes_by_date ON notes (created_at, id) WHERE deleted = 0;
   CREATE INDEX notes_by_type ON notes (type_id, created_at, id) WHERE deleted = 0;
-  CREATE INDEX notes_by_source ON notes (source, created_at, id) WHERE deleted = 0;
   CREATE INDEX notes_by_labels ON notes (source, type_id, created_at, id) WHERE deleted = 0;
   CREATE INDEX notes_by_body ON notes (body_hash) WHERE deleted = 0;
   CREATE INDEX notes_by_change ON notes (changed_at, version_hash);
@@ -60,20 +65,18 @@ const FIRST_SCHEMA = `
     source_key TEXT NOT NULL,
     PRIMARY KEY (source, type_id)
   ) WITHOUT ROWID;
-  CREATE INDEX tally_by_type ON tally (type_id, notes);
   CREATE INDEX tally_by_key ON tally (source_key);
 
-  CREATE TRIGGER note_added AFTER INSERT ON notes WHEN new.deleted = 0 BEGIN
-    INSERT INTO tally VALUES (new.source, new.type_id, 1, new.updated_at, new.source_key)
-      ON CONFLICT DO UPDATE SET notes = notes + 1, used_at = max(used_at, new.updated_at);
-  END;
-  CREATE TRIGGER note_changed AFTER UPDATE ON notes BEGIN
-    INSERT INTO tally SELECT new.source, new.type_id, 1, new.updated_at, new.source_key
-      WHERE new.deleted = 0
-      ON CONFLICT DO UPDATE SET notes = notes + 1, used_at = max(used_at, new.updated_at);
-    UPDATE tally SET notes = notes - 1
-      WHERE old.deleted = 0 AND source = old.source AND type_id = old.type_id;
+  -- The same per type alone, so that the counts on the list do not grow with the sources either.
+  CREATE TABLE type_tally (type_id TEXT PRIMARY KEY, notes INTEGER NOT NULL) WITHOUT ROWID;
+
+  CREATE TRIGGER note_added AFTER INSERT ON notes WHEN new.deleted = 0 BEGIN ${COUNT_NEW} END;
+  CREATE TRIGGER note_rewritten AFTER UPDATE ON notes WHEN new.deleted = 0 BEGIN ${COUNT_NEW} END;
+  CREATE TRIGGER note_replaced AFTER UPDATE ON notes WHEN old.deleted = 0 BEGIN
+    UPDATE tally SET notes = notes - 1 WHERE source = old.source AND type_id = old.type_id;
     DELETE FROM tally WHERE source = old.source AND type_id = old.type_id AND notes = 0;
+    UPDATE type_tally SET notes = notes - 1 WHERE type_id = old.type_id;
+    DELETE FROM type_tally WHERE type_id = old.type_id AND notes = 0;
     DELETE FROM note_search WHERE new.deleted = 1 AND seq = new.seq;
   END;
 

@@ -1,5 +1,11 @@
 export type SqlValue = string | number | null;
 
+/** A piece of a statement, with the values of its placeholders. */
+export interface Clause {
+  text: string;
+  params: SqlValue[];
+}
+
 /** One SQLite connection. Drivers keep statements prepared, so values go in `params`. */
 export interface SqlDriver {
   /** Runs any number of statements that take no values. */
