@@ -8,7 +8,7 @@ declare class AndroidCaptureModule extends NativeModule<{
 }> {
   /** The name of the app that sent the latest share. */
   getSender(): string | null;
-  moveTaskToBack(): Promise<void>;
+  moveTaskToBack(): Promise<boolean | null>;
 }
 
 /** The local module in modules/android-capture. Null on iOS and in a build without it. */

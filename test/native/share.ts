@@ -37,6 +37,7 @@ const androidCapture = linkModule("AndroidCapture", {
   getSender: () => sender,
   async moveTaskToBack() {
     timesMovedBack += 1;
+    return true;
   },
 });
 

@@ -1,0 +1,247 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import plist from "@expo/plist";
+import { XML } from "expo/config-plugins";
+import { globSync } from "tinyglobby";
+import { version } from "../package.json";
+import { ROOT } from "../scripts/run";
+
+const PACKAGE = "app.notecapturereview";
+const MAIN = "android/app/src/main";
+const project = mkdtempSync(join(tmpdir(), "note-capture-review-prebuild-"));
+
+const read = (path) => readFileSync(join(project, path), "utf8");
+const readXml = (path) => XML.parseXMLAsync(read(path));
+const readPlist = (path) => plist.parse(read(path));
+const nameOf = (element) => element.$["android:name"];
+const named = (elements, name) => elements.find((element) => nameOf(element) === name);
+const shortName = (element) => nameOf(element).split(".").at(-1);
+const isRemoved = (element) => element.$["tools:node"] === "remove";
+const summary = ({ action, category = [], data = [] }) =>
+  [...[...action, ...category].map(shortName), ...data.flatMap(({ $ }) => Object.values($))].join(
+    " ",
+  );
+
+function expo(bin, ...args) {
+  return execFileSync(process.execPath, [join(ROOT, "node_modules/expo/bin", bin), ...args], {
+    cwd: project,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_GIT_STATUS: "1" },
+    encoding: "utf8",
+    stdio: "pipe",
+  });
+}
+
+let manifest = null;
+let application = null;
+let expoModules = [];
+let libraryManifests = [];
+
+/** The elements that Gradle's merge would keep, from the app and from every linked library. */
+function merged(pick) {
+  const removed = pick(manifest).filter(isRemoved).map(shortName);
+  return [manifest, ...libraryManifests]
+    .flatMap((each) => pick(each) ?? [])
+    .filter((element) => !removed.includes(shortName(element)));
+}
+
+beforeAll(async () => {
+  for (const path of ["app.json", "package.json", "assets", "modules", "plugins"]) {
+    cpSync(join(ROOT, path), join(project, path), { recursive: true });
+  }
+  symlinkSync(join(ROOT, "node_modules"), join(project, "node_modules"), "junction");
+  // Twice, since a second prebuild works on the first one's files and must add nothing again.
+  expo("cli", "prebuild", "--no-install");
+  expo("cli", "prebuild", "--no-install", "--no-clean");
+  ({ manifest } = await readXml(`${MAIN}/AndroidManifest.xml`));
+  [application] = manifest.application;
+
+  const linked = (command) => JSON.parse(expo("autolinking", command, "-p", "android", "--json"));
+  expoModules = linked("resolve").modules.flatMap(({ projects }) => projects);
+  const others = Object.values(linked("react-native-config").dependencies);
+  const paths = [...expoModules, ...others.map(({ platforms }) => platforms.android)].flatMap(
+    ({ sourceDir }) =>
+      globSync("src/main/AndroidManifest*.xml", { cwd: sourceDir, absolute: true }),
+  );
+  libraryManifests = await Promise.all(
+    paths.map(async (path) => (await XML.readXMLAsync({ path })).manifest || {}),
+  );
+}, 240_000);
+
+afterAll(() => rmSync(project, { recursive: true, force: true }));
+
+describe("Android", () => {
+  test("shares and selections go to the share activity, and links to the app", () => {
+    const filters = Object.fromEntries(
+      application.activity.map((each) => [shortName(each), each["intent-filter"].map(summary)]),
+    );
+    expect(application.activity).toHaveLength(2);
+    expect(filters).toEqual({
+      MainActivity: ["MAIN LAUNCHER", "VIEW DEFAULT BROWSABLE notecapture"],
+      ShareActivity: [
+        "SEND DEFAULT text/* */*",
+        "SEND_MULTIPLE DEFAULT */*",
+        "PROCESS_TEXT DEFAULT text/plain",
+      ],
+    });
+    expect(
+      named(application.activity, "expo.modules.androidcapture.ShareActivity").$,
+    ).toMatchObject({
+      "android:label": "@string/save_as_note",
+      "android:exported": "true",
+      "android:taskAffinity": "",
+      "android:excludeFromRecents": "true",
+    });
+  });
+
+  test("the app has one task, and its window resizes for the keyboard", () => {
+    expect(named(application.activity, ".MainActivity").$).toMatchObject({
+      "android:launchMode": "singleTask",
+      "android:windowSoftInputMode": "adjustResize",
+    });
+  });
+
+  test("autolinking finds the local module and the project that it depends on", () => {
+    expect(expoModules.find(({ name }) => name === "android-capture")).toMatchObject({
+      modules: [{ classifier: "expo.modules.androidcapture.AndroidCaptureModule" }],
+      packages: ["expo.modules.androidcapture.AndroidCapturePackage"],
+    });
+    expect(expoModules.map(({ name }) => name)).toContain("expo-share-intent");
+  });
+
+  test("the launcher's shortcut opens a new note", async () => {
+    const declared = named(application.activity, ".MainActivity")["meta-data"];
+    expect(declared.map(({ $ }) => $)).toEqual([
+      { "android:name": "android.app.shortcuts", "android:resource": "@xml/shortcuts" },
+    ]);
+    const [shortcut] = (await readXml(`${MAIN}/res/xml/shortcuts.xml`)).shortcuts.shortcut;
+    expect(shortcut.$["android:shortcutShortLabel"]).toBe("@string/new_note");
+    expect(shortcut.intent[0].$).toEqual({
+      "android:action": "android.intent.action.VIEW",
+      "android:data": "notecapture://new",
+      "android:targetPackage": PACKAGE,
+      "android:targetClass": `${PACKAGE}.MainActivity`,
+    });
+  });
+
+  test("the system's labels are in English and Simplified Chinese", async () => {
+    async function labels(folder) {
+      const { resources } = await readXml(`${MAIN}/res/${folder}/labels.xml`);
+      return Object.fromEntries(resources.string.map(({ $, _ }) => [$.name, _]));
+    }
+    const [english, chinese] = [await labels("values"), await labels("values-b+zh+Hans")];
+    expect(english).toMatchObject({ save_as_note: "Save as note", new_note: "New note" });
+    expect(chinese).toMatchObject({ save_as_note: "保存为笔记", new_note: "新建笔记" });
+    expect(Object.keys(chinese)).toEqual(Object.keys(english));
+  });
+
+  test("the app and its libraries together ask for exactly these permissions", () => {
+    const asked = merged((each) => each["uses-permission"]).map(shortName);
+    expect([...new Set(asked)].sort()).toEqual([
+      "ACCESS_NETWORK_STATE",
+      "ACCESS_WIFI_STATE",
+      "INTERNET",
+      "RECEIVE_BOOT_COMPLETED",
+      "WAKE_LOCK",
+    ]);
+  });
+
+  test("senders, the launcher, mail apps and speech engines are visible", () => {
+    const queries = [manifest, ...libraryManifests].flatMap((each) => each.queries ?? []);
+    expect(queries.flatMap(({ intent = [] }) => intent.map(summary))).toEqual(
+      expect.arrayContaining(["MAIN LAUNCHER", "MAIN HOME", "SENDTO mailto", "TTS_SERVICE"]),
+    );
+  });
+
+  test("nothing goes to a cloud backup or a device transfer", async () => {
+    expect(application.$).toMatchObject({
+      "android:allowBackup": "false",
+      "android:dataExtractionRules": "@xml/no_backup",
+    });
+    const rules = (await readXml(`${MAIN}/res/xml/no_backup.xml`))["data-extraction-rules"];
+    for (const way of ["cloud-backup", "device-transfer"]) {
+      expect(rules[way][0].exclude.map(({ $ }) => $)).toEqual(
+        ["root", "file", "database", "sharedpref", "external"].map((domain) => ({
+          domain,
+          path: ".",
+        })),
+      );
+    }
+  });
+
+  test("sync may use plain HTTP, at a target that needs no local-network permission", () => {
+    expect(application.$["android:usesCleartextTraffic"]).toBe("true");
+    const versions = read("node_modules/react-native/gradle/libs.versions.toml");
+    // From 37, sync needs ACCESS_LOCAL_NETWORK, declared and asked for.
+    expect(Number(versions.match(/^targetSdk = "(\d+)"/m)[1])).toBeLessThan(37);
+  });
+
+  test("the widget's receiver is private, and is woken every 30 minutes", async () => {
+    expect(application.receiver.map(({ $ }) => $)).toMatchObject([
+      { "android:name": ".widget.Note", "android:exported": "false" },
+    ]);
+    const widget = (await readXml(`${MAIN}/res/xml/widgetprovider_note.xml`))["appwidget-provider"];
+    expect(widget.$).toMatchObject({
+      "android:updatePeriodMillis": "1800000",
+      "android:widgetCategory": "home_screen",
+    });
+  });
+
+  test("the only exported provider is the one that checks for the launcher", () => {
+    const providers = merged((each) => each.application?.[0].provider);
+    expect(providers.map(({ $ }) => $).filter(($) => $["android:exported"] !== "false")).toEqual([
+      {
+        "android:name": ".widget.LauncherOnlyImageProvider",
+        "android:authorities": `${PACKAGE}.rnwidget.imageprovider`,
+        "android:exported": "true",
+      },
+    ]);
+    const guard = read(`${MAIN}/java/app/notecapturereview/widget/LauncherOnlyImageProvider.kt`);
+    expect(guard).toContain(`package ${PACKAGE}.widget`);
+    expect(guard).toContain("if (!isCalledByWidgetHost()) throw");
+  });
+
+  test("the version is package.json's, and the icon has a monochrome layer", () => {
+    expect(read("android/app/build.gradle")).toContain(`versionName "${version}"`);
+    expect(read(`${MAIN}/res/mipmap-anydpi-v26/ic_launcher.xml`)).toContain("<monochrome");
+  });
+});
+
+describe("iOS", () => {
+  test("the share extension takes text and links, and no files", () => {
+    const { NSExtension } = readPlist("ios/Saveasnote/ShareExtension-Info.plist");
+    expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toEqual({
+      NSExtensionActivationSupportsText: true,
+      NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+      NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+    });
+  });
+
+  test("the extension is amended to keep every part and Safari's selection, and to log none", () => {
+    const controller = read("ios/Saveasnote/ShareViewController.swift");
+    expect(controller.match(/@generated begin \S+/g)).toEqual([
+      "@generated begin no-log",
+      "@generated begin keep-every-part",
+    ]);
+    expect(read("ios/Saveasnote/ShareExtensionPreprocessor.js")).toContain("metas.selection =");
+  });
+
+  test("the local network is the only thing asked for, in both languages", () => {
+    const info = readPlist("ios/NoteCaptureReview/Info.plist");
+    const asked = Object.keys(info).filter((key) => key.endsWith("UsageDescription"));
+    expect(asked).toEqual(["NSLocalNetworkUsageDescription"]);
+    expect(info.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
+    expect(info.CFBundleLocalizations).toEqual(["en", "zh-Hans"]);
+    expect(read("ios/NoteCaptureReview/Supporting/zh-Hans.lproj/InfoPlist.strings")).toContain(
+      asked[0],
+    );
+  });
+
+  test("the database is kept out of iCloud", () => {
+    const delegate = read("ios/NoteCaptureReview/AppDelegate.swift");
+    expect(delegate.match(/isExcludedFromBackup = true/g)).toHaveLength(1);
+    const entitlements = readPlist("ios/NoteCaptureReview/NoteCaptureReview.entitlements");
+    expect(Object.keys(entitlements)).toEqual(["com.apple.security.application-groups"]);
+  });
+});

@@ -1,0 +1,40 @@
+import {
+  AndroidConfig,
+  CodeGenerator,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withAppDelegate,
+} from "expo/config-plugins";
+
+const EXCLUDE_DATABASE = `    var databaseFolder = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("SQLite")
+    var noBackup = URLResourceValues()
+    noBackup.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: databaseFolder, withIntermediateDirectories: true)
+    try? databaseFolder.setResourceValues(noBackup)`;
+
+/** From Android 12, `allowBackup: false` no longer stops a transfer to a new phone. */
+const withoutAndroidTransfer: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$["android:dataExtractionRules"] = "@xml/no_backup";
+    return mod;
+  });
+
+/** expo-sqlite keeps its files in Documents, which iOS sends to iCloud. */
+const withoutIosBackup: ConfigPlugin = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: EXCLUDE_DATABASE,
+      tag: "no-backup",
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: "//",
+    }).contents;
+    return mod;
+  });
+
+const withNoBackup: ConfigPlugin = (config) => withoutIosBackup(withoutAndroidTransfer(config));
+
+export default withNoBackup;
