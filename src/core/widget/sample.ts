@@ -1,0 +1,29 @@
+import type { Filters } from "../notes/filters";
+import { labelCondition, matching } from "../notes/note-query";
+import type { SqlDriver } from "../storage/sql";
+
+/** The most rows that one sample looks at, however large the library is. */
+export const MOST_ROWS_READ = 4000;
+
+/**
+ * Up to `size` ids of live notes that pass, each equally likely, in random order. Few notes are
+ * shuffled. Many are found by trying random rows, which finds fewer than `size` only when they
+ * are a sliver of a vast library.
+ */
+export async function sampleIds(sql: SqlDriver, filters: Filters, size: number): Promise<string[]> {
+  const { text, params } = await matching(sql, filters);
+  const isMany = await sql.all(`SELECT 1 ${text} LIMIT 1 OFFSET ?`, [...params, MOST_ROWS_READ]);
+  const labels = labelCondition(filters);
+  const rows = await (isMany.length === 0
+    ? sql.all<{ id: string }>(`SELECT id ${text} ORDER BY random() LIMIT ?`, [...params, size])
+    : sql.all<{ id: string }>(
+        `WITH RECURSIVE tries (seq) AS (
+           SELECT 0
+           UNION ALL SELECT abs(random() % (SELECT max(seq) FROM notes)) + 1 FROM tries LIMIT ?
+         )
+         SELECT DISTINCT id FROM tries CROSS JOIN notes ON notes.seq = tries.seq
+         WHERE deleted = 0 AND ${labels.text} LIMIT ?`,
+        [MOST_ROWS_READ, ...labels.params, size],
+      ));
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,72 @@
+import { type Filters, NO_FILTERS } from "../notes/filters";
+import { labelCondition, selectPage } from "../notes/note-query";
+import type { NoteStore } from "../notes/note-store";
+import type { Settings } from "../settings/settings";
+import type { SqlDriver } from "../storage/sql";
+import { cutTo } from "../text/characters";
+import { sampleIds } from "./sample";
+import type { Snapshot, WidgetNote } from "./snapshot";
+
+// Together these keep a snapshot under 400 kB, and AsyncStorage holds about 2 MB a value.
+export const SAMPLE_SIZE = 100;
+const TEXT_LENGTH = 500;
+
+export type WidgetSettings = Pick<Settings, "widgetMode" | "widgetTypeId" | "widgetRefreshMin">;
+
+interface Row {
+  id: string;
+  start: string;
+  name: string | null;
+  color: string;
+}
+
+/** Those of `ids` that are live and pass, in the order given. */
+async function readWidgetNotes(
+  sql: SqlDriver,
+  ids: string[],
+  filters: Filters,
+): Promise<WidgetNote[]> {
+  const labels = labelCondition(filters);
+  // One character more than is kept, to see whether the cut would split an emoji.
+  const rows = await sql.all<Row>(
+    `SELECT notes.id, substr(body, 1, ${TEXT_LENGTH + 1}) AS start, name, color
+     FROM json_each(?) AS wanted CROSS JOIN notes ON notes.id = wanted.value
+     LEFT JOIN types ON types.id = type_id AND types.deleted = 0
+     WHERE notes.deleted = 0 AND ${labels.text} ORDER BY wanted.key`,
+    [JSON.stringify(ids), ...labels.params],
+  );
+  return rows.map(({ id, start, name, color }) => {
+    const kept = cutTo(start, TEXT_LENGTH);
+    const text = kept === start ? kept : `${kept}…`;
+    return { id, text, type: name === null ? null : { name, color } };
+  });
+}
+
+async function selectLatestId(sql: SqlDriver, filters: Filters): Promise<string | null> {
+  return (await selectPage(sql, filters, "desc", { limit: 1 }))[0]?.id ?? null;
+}
+
+/** A fresh sample. The note on show stays while it exists and passes, or until there is a later one. */
+export function takeSnapshot(
+  store: NoteStore,
+  { widgetMode, widgetTypeId, widgetRefreshMin }: WidgetSettings,
+  previous: Snapshot,
+): Promise<Snapshot> {
+  const filters = { ...NO_FILTERS, typeIds: widgetTypeId === null ? [] : [widgetTypeId] };
+  return store.read(async (sql) => {
+    const newestId = await selectLatestId(sql, filters);
+    const latestId = widgetMode === "latest" ? newestId : null;
+    const shownId = previous.notes[0]?.id;
+    const first = latestId !== null && latestId !== previous.latestId ? latestId : shownId;
+    // The newest is always among them, so the widget is never empty while a note passes.
+    const ids = [first, latestId, ...(await sampleIds(sql, filters, SAMPLE_SIZE)), newestId];
+    const notes = await readWidgetNotes(sql, [...new Set(ids.flatMap((id) => id ?? []))], filters);
+    return {
+      notes,
+      latestId,
+      hasOtherTypes: newestId === null && (await selectLatestId(sql, NO_FILTERS)) !== null,
+      refreshMinutes: widgetRefreshMin,
+      shownAt: notes[0]?.id === shownId ? previous.shownAt : store.services.now(),
+    };
+  });
+}
