@@ -25,9 +25,16 @@ export function problemWith(schema: z.ZodString, text: string): TextProblem | nu
 
 export const toInstant = (milliseconds: number): string => new Date(milliseconds).toISOString();
 
+// An offset, or an edit's added millisecond, can carry a stamp just past four-digit years.
+const overflowedInstant = z
+  .string()
+  .regex(/^(\+010000|-000001)-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/)
+  .refine((text) => !Number.isNaN(Date.parse(text)));
+
 /** Accepts any offset and gives UTC, so that equal instants are equal strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
+  .or(overflowedInstant)
   .transform((text) => toInstant(Date.parse(text)));
 
 export const deviceIdSchema = z.string().overwrite(tidy).min(1).max(100);
