@@ -5,6 +5,7 @@ import { setUpTests } from "react-native-reanimated";
 import { resetClipboard } from "../native/expo-clipboard";
 import { setDeviceLanguages } from "../native/expo-localization";
 import { deleteDatabases } from "../native/expo-sqlite";
+import { resetShares } from "../native/share";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -34,6 +35,7 @@ setUpTests();
 beforeEach(async () => {
   deleteDatabases();
   resetClipboard();
+  resetShares();
   setDeviceLanguages("en-US");
   await AsyncStorage.clear();
 });
