@@ -4,7 +4,7 @@
   android:height="48dp"
   android:viewportWidth="48"
   android:viewportHeight="48">
-  <path android:fillColor="#E9A23B" android:pathData="M24,2a22,22 0,1 1,0 44a22,22 0,1 1,0 -44z" />
+  <path android:fillColor="#E0A526" android:pathData="M24,2a22,22 0,1 1,0 44a22,22 0,1 1,0 -44z" />
   <path
     android:pathData="M24,16v16M16,24h16"
     android:strokeColor="#27211C"
