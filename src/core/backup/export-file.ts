@@ -21,7 +21,7 @@ export type FileProblem =
 
 export class InvalidExportError extends Error {
   constructor(readonly problem: FileProblem) {
-    super(`This file is not a valid notes export: ${Object.values(problem).join(" ")}`);
+    super(`This file is not a valid notes export\n${JSON.stringify(problem)}`);
   }
 }
 

@@ -1,4 +1,4 @@
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlValue } from "../storage/sql";
 import { selectNotes } from "./note-rows";
 import type { Note, NoteType } from "./records";
 import { selectTypes } from "./type-rows";
@@ -12,13 +12,18 @@ export interface Records {
 export interface Unseen {
   since: string | null;
   peerId: string | null;
+  /** The peer's own rows are unseen too below this mark, since it may have lost them. */
+  lostBefore?: number;
 }
 
-export const UNSEEN_CONDITION = "changed_at > ? AND (origin IS NULL OR origin IS NOT ?)";
+export const UNSEEN_CONDITION =
+  "changed_at > ? AND (origin IS NULL OR origin IS NOT ? OR changed_at < ?)";
 
-export function unseenParams({ since, peerId }: Unseen): [number, string | null] {
-  return [since === null ? -1 : Date.parse(since), peerId];
+export function unseenParams({ since, peerId, lostBefore = 0 }: Unseen): SqlValue[] {
+  return [since === null ? -1 : Date.parse(since), peerId, lostBefore];
 }
+
+export const EVERYTHING: Unseen = { since: null, peerId: null };
 
 /** A note as other devices get it: what a deleted note said stays where it was. */
 export function withoutDeletedText(note: Note): Note {

@@ -36,6 +36,10 @@ export interface MergeResult {
   deletedHere: Note[];
 }
 
+export function countChanged({ added, updated, relabelled }: MergeResult): number {
+  return added + updated + relabelled;
+}
+
 type TypeNames = (typeId: string | null) => string | undefined;
 
 interface Merge {

@@ -1,0 +1,44 @@
+import { selectChanges, selectChecksum } from "../notes/changes";
+import { countChanged, type MergeResult, mergeRecords } from "../notes/merge";
+import type { NoteStore } from "../notes/note-store";
+import type { Hello, HelloReply, SyncReply, SyncRequest } from "./messages";
+import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
+
+export function answerHello(store: NoteStore, { deviceId }: Hello): Promise<HelloReply> {
+  return store.read(async (sql) => {
+    const marks = await selectMarks(sql, deviceId);
+    const [last] = await sql.all<{ seq: number | null }>("SELECT max(seq) AS seq FROM notes");
+    const since = marks?.receivedUntil ?? null;
+    return { deviceId: store.deviceId, since, records: last?.seq ?? 0 };
+  });
+}
+
+/** The host's half of an exchange, in one transaction. */
+export function answerSync(
+  store: NoteStore,
+  request: SyncRequest,
+): Promise<{ reply: SyncReply; merged: MergeResult }> {
+  const peerId = request.deviceId;
+  return store.write(async (tx) => {
+    const marks = await selectMarks(tx.sql, peerId);
+    const from = unseenBy(peerId, request.since, marks?.sentUntil ?? request.since);
+    const merged = await mergeRecords(tx, request, { from });
+
+    const whole = request.everything || request.since === null;
+    const changes = await selectChanges(
+      tx.sql,
+      whole ? { since: null, peerId, lostBefore: tx.changedAt } : from,
+    );
+    const until = await selectOwnMark(tx.sql);
+    await writeMarks(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
+    const reply = {
+      deviceId: tx.deviceId,
+      ...changes,
+      until,
+      checksum: await selectChecksum(tx.sql),
+      accepted: countChanged(merged),
+      conflicts: merged.conflicts,
+    };
+    return { reply, merged };
+  });
+}

@@ -1,0 +1,82 @@
+import type { NoteStore } from "../notes/note-store";
+import type { OnProgress } from "../notes/progress";
+import { type Address, addressSchema, formatAddress } from "./address";
+import type { Bytes, Cryptography } from "./cryptography";
+import { type Call, exchange, type SyncResult } from "./exchange";
+import { decodeMessage, encodeMessage } from "./messages";
+import { newPairingId, pairReplySchema, startPairing } from "./sealing";
+import { orBadReply, SyncError, type SyncProblem } from "./sync-error";
+
+export const REACH_TIMEOUT = 15_000;
+/** A slow phone on weak Wi-Fi, with room to spare: 100,000 notes get about 17 minutes. */
+const TIME_PER_RECORD = 10;
+
+export interface JoinOptions {
+  store: NoteStore;
+  cryptography: Cryptography;
+  address: Address;
+  code: string;
+  /** First called once the host has accepted the code. */
+  onProgress?: OnProgress;
+  signal?: AbortSignal;
+}
+
+const REFUSALS: Record<number, SyncProblem> = {
+  403: "wrong-code",
+  413: "too-large",
+  500: "host-failed",
+  503: "interrupted",
+};
+
+async function post(
+  { address, signal }: JoinOptions,
+  target: string,
+  body: Bytes,
+  timeout: number,
+): Promise<Bytes> {
+  const pairing = target === "/pair";
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const timer = setTimeout(abort, timeout);
+  signal?.addEventListener("abort", abort);
+  if (signal?.aborted) abort();
+  try {
+    const response = await fetch(`http://${formatAddress(address)}${target}`, {
+      method: "POST",
+      headers: { "Content-Type": pairing ? "application/json" : "application/octet-stream" },
+      body,
+      redirect: "error",
+      credentials: "omit",
+      signal: controller.signal,
+    });
+    if (!response.ok) throw new SyncError(REFUSALS[response.status] ?? "bad-reply");
+    return new Uint8Array(await response.arrayBuffer());
+  } catch (error) {
+    if (error instanceof SyncError) throw error;
+    throw new SyncError(pairing ? "unreachable" : "interrupted");
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abort);
+  }
+}
+
+/** Pairs on the code, and gives the only carrier that the joiner has: a sealed one. */
+async function pair(options: JoinOptions): Promise<Call> {
+  const id = newPairingId(options.cryptography);
+  const { share, finish } = startPairing(options.cryptography, "joiner", options.code, id);
+  const reply = await post(options, "/pair", encodeMessage({ pairing: id, share }), REACH_TIMEOUT);
+  const seal = await orBadReply(() => finish(decodeMessage(pairReplySchema, reply).share));
+
+  return async (path, message, records) => {
+    const timeout = REACH_TIMEOUT + records * TIME_PER_RECORD;
+    const sealed = await seal.close(path, message);
+    const answer = await post(options, `${path}?pairing=${id}`, sealed, timeout);
+    return orBadReply(() => seal.open(path, answer));
+  };
+}
+
+/** Syncs with a host. An address off the local network is refused before anything is sent. */
+export async function joinHost(options: JoinOptions): Promise<SyncResult> {
+  const address = addressSchema.parse({ ...options.address, port: String(options.address.port) });
+  return exchange({ ...options, call: await pair({ ...options, address }) });
+}
