@@ -5,6 +5,7 @@ import { setUpTests } from "react-native-reanimated";
 import { resetClipboard } from "../native/expo-clipboard";
 import { setDeviceLanguages } from "../native/expo-localization";
 import { deleteDatabases } from "../native/expo-sqlite";
+import { setWallpaperSchemes } from "../native/expo-ui";
 import { resetShares } from "../native/share";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -24,6 +25,7 @@ jest.mock("@gorhom/bottom-sheet/src/hooks/useAnimatedLayout", () =>
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
   require("../native/flash-list"),
 );
+jest.mock("@expo/ui/jetpack-compose", () => require("../native/expo-ui").composeModule);
 jest.mock("expo-clipboard", () => require("../native/expo-clipboard"));
 jest.mock("expo-crypto", () => require("../native/expo-crypto"));
 jest.mock("expo-localization", () => require("../native/expo-localization"));
@@ -36,6 +38,7 @@ beforeEach(async () => {
   deleteDatabases();
   resetClipboard();
   resetShares();
+  setWallpaperSchemes(null);
   setDeviceLanguages("en-US");
   await AsyncStorage.clear();
 });

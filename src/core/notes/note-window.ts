@@ -6,6 +6,11 @@ import type { Note } from "./records";
 /** However far a list is scrolled, it holds no more notes than this. */
 export const WINDOW_LIMIT = PAGE_SIZE * 6;
 
+/** FlashList only finds its place again when the length changes, so a cut goes below the limit. */
+function keptOf(length: number): number {
+  return length > WINDOW_LIMIT ? WINDOW_LIMIT - 2 * PAGE_SIZE : length;
+}
+
 /** A run of consecutive notes from a filtered, sorted list. */
 export interface NoteWindow {
   filters: Filters;
@@ -37,7 +42,7 @@ export async function extendBelow(store: Lister, window: NoteWindow): Promise<No
   const page = { after: window.notes.at(-1), limit: PAGE_SIZE + 1 };
   const more = await store.list(window.filters, window.sort, page);
   const notes = [...window.notes, ...more.slice(0, PAGE_SIZE)];
-  const dropped = Math.max(0, notes.length - WINDOW_LIMIT);
+  const dropped = notes.length - keptOf(notes.length);
   return {
     ...window,
     notes: notes.slice(dropped),
@@ -54,7 +59,7 @@ export async function extendAbove(store: Lister, window: NoteWindow): Promise<No
   const notes = [...more.slice(0, PAGE_SIZE).reverse(), ...window.notes];
   return {
     ...window,
-    notes: notes.slice(0, WINDOW_LIMIT),
+    notes: notes.slice(0, keptOf(notes.length)),
     above: more[PAGE_SIZE],
     hasMoreBelow: window.hasMoreBelow || notes.length > WINDOW_LIMIT,
   };

@@ -1,0 +1,90 @@
+import { useLingui } from "@lingui/react/macro";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useBackgroundWork } from "@/hooks/use-background-work";
+import type { Routes } from "@/lib/routes";
+import { showSnack } from "@/lib/snackbar";
+import { onShare } from "@/platform/share";
+import { usePalette } from "@/providers/theme-provider";
+import { useScreensCovered } from "@/stores/cover-store";
+import { useLeftDrafts } from "@/stores/left-drafts-store";
+import { DeletedScreen } from "./deleted";
+import { EditScreen } from "./edit";
+import { links } from "./links";
+import { NewScreen } from "./new";
+import { NoteScreen } from "./note";
+import { NotesScreen } from "./notes";
+import { reopenDrafts } from "./reopen-drafts";
+import { ReviewScreen } from "./review";
+import { SettingsScreen } from "./settings";
+import { ShareScreen } from "./share";
+import { SourcesScreen } from "./sources";
+import { SyncScreen } from "./sync";
+import { TypesScreen } from "./types";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator(): ReactElement {
+  const { t } = useLingui();
+  const { paper } = usePalette();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  const covered = useScreensCovered();
+  const animation = useReducedMotion() ? "none" : "default";
+  useBackgroundWork();
+
+  useEffect(() => {
+    if (!ready) return;
+    return onShare(({ kind, ...shared }) => {
+      if (kind === "other") showSnack(t`Only text can be saved`);
+      else navigation.dispatch(StackActions.push("Share", { ...shared, fromApp: true }));
+    });
+  }, [ready, navigation, t]);
+
+  return (
+    <View
+      className="flex-1"
+      aria-hidden={covered}
+      // Keeps a browser's keyboard focus out too.
+      {...{ inert: covered }}
+    >
+      <NavigationContainer
+        ref={navigation}
+        linking={links}
+        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
+        documentTitle={{ formatter: () => "Note Capture Review" }}
+        onReady={() => {
+          reopenDrafts(navigation, useLeftDrafts.getState().drafts);
+          setReady(true);
+        }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Screen name="Notes" component={NotesScreen} />
+          <Stack.Screen name="New" component={NewScreen} />
+          <Stack.Screen name="Edit" component={EditScreen} />
+          <Stack.Screen
+            name="Share"
+            component={ShareScreen}
+            // Contained, so that dialogs and messages stay above it on iOS.
+            options={{ presentation: "containedTransparentModal", animation: "none" }}
+          />
+          <Stack.Screen name="Note" component={NoteScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="Sync" component={SyncScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Types" component={TypesScreen} />
+          <Stack.Screen name="Sources" component={SourcesScreen} />
+          <Stack.Screen name="Deleted" component={DeletedScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </View>
+  );
+}

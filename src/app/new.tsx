@@ -1,0 +1,29 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ReactElement } from "react";
+import { NoteForm } from "@/components/editor/note-form";
+import { Screen } from "@/components/ui/screen";
+import type { Draft } from "@/core/capture/drafts";
+import { startingFields } from "@/core/capture/starting-fields";
+import type { ScreenProps } from "@/lib/routes";
+import { useNoteStore } from "@/providers/library-provider";
+import { leftDraft } from "@/stores/left-drafts-store";
+import { useSettings } from "@/stores/settings-store";
+
+export function NewScreen({ route }: ScreenProps<"New">): ReactElement {
+  const { t } = useLingui();
+  const { newId } = useNoteStore().services;
+
+  function begin(): Draft {
+    const { activeFilters, lastTypeId } = useSettings.getState();
+    const fields = startingFields(activeFilters, lastTypeId);
+    return (
+      leftDraft(route.params?.draftId) ?? { id: newId(), kind: "new", initial: fields, fields }
+    );
+  }
+
+  return (
+    <Screen>
+      <NoteForm title={t`New note`} begin={begin} />
+    </Screen>
+  );
+}

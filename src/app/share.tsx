@@ -1,0 +1,45 @@
+import { useLingui } from "@lingui/react/macro";
+import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
+import { NoteForm } from "@/components/editor/note-form";
+import { Screen } from "@/components/ui/screen";
+import type { Draft } from "@/core/capture/drafts";
+import { parseShare } from "@/core/capture/shared-text";
+import { LIMITS } from "@/core/notes/records";
+import type { ScreenProps } from "@/lib/routes";
+import { returnToSender } from "@/platform/share";
+import { useNoteStore } from "@/providers/library-provider";
+import { leftDraft } from "@/stores/left-drafts-store";
+import { useSettings } from "@/stores/settings-store";
+
+export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactElement {
+  const { t, i18n } = useLingui();
+  const { newId } = useNoteStore().services;
+  const [params] = useState(route.params ?? {});
+  const [{ body, source, wasCut }] = useState(() => parseShare(params));
+  // The text leaves the address, so that a reload or the browser's history cannot share it again.
+  useEffect(() => navigation.replaceParams({}), [navigation]);
+
+  function begin(): Draft {
+    const fields = { body, source, type: useSettings.getState().lastTypeId };
+    return leftDraft(params.draftId) ?? { id: newId(), kind: "share", initial: fields, fields };
+  }
+
+  const limit = i18n.number(LIMITS.body);
+  return (
+    <View className="flex-1 bg-[#00000066]">
+      <Screen>
+        <View className="flex-1 justify-end pt-6">
+          <View className="h-120 max-h-full rounded-t-3xl bg-paper pt-2">
+            <NoteForm
+              title={t`Save as note`}
+              begin={begin}
+              notice={wasCut ? t`The shared text was cut to ${limit} characters.` : undefined}
+              onExit={params.fromApp === true ? returnToSender : undefined}
+            />
+          </View>
+        </View>
+      </Screen>
+    </View>
+  );
+}

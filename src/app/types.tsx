@@ -1,0 +1,52 @@
+import { useLingui } from "@lingui/react/macro";
+import Tag from "lucide-react-native/icons/tag";
+import { type ReactElement, useState } from "react";
+import { TypeSheet } from "@/components/labels/type-sheet";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Group, Row } from "@/components/ui/group";
+import { Header, Page, Screen } from "@/components/ui/screen";
+import { countByType } from "@/core/notes/counts";
+import { NO_FILTERS } from "@/core/notes/filters";
+import type { NoteType } from "@/core/notes/records";
+import { useLiveQuery } from "@/hooks/use-live-query";
+import { noteCount } from "@/lib/phrases";
+import { useTypes } from "@/stores/types-store";
+
+export function TypesScreen(): ReactElement {
+  const { t } = useLingui();
+  const types = useTypes((state) => state.types);
+  const counts = useLiveQuery("", (store) => store.read((sql) => countByType(sql, NO_FILTERS)));
+  const [editing, setEditing] = useState<NoteType | null>(null);
+  const notesOf = (type: NoteType): number => counts?.byType.get(type.id) ?? 0;
+
+  return (
+    <Screen>
+      <Header title={t`Types`} />
+      {types.length === 0 && (
+        <EmptyState
+          icon={Tag}
+          title={t`No types yet`}
+          hint={t`Pick or create a type while you write a note.`}
+        />
+      )}
+      {types.length > 0 && counts && (
+        <Page>
+          <Group>
+            {types.map((type) => (
+              <Row
+                key={type.id}
+                color={type.color}
+                label={type.name}
+                detail={noteCount(notesOf(type))}
+                onPress={() => setEditing(type)}
+              />
+            ))}
+          </Group>
+        </Page>
+      )}
+      {editing && (
+        <TypeSheet type={editing} notes={notesOf(editing)} onClose={() => setEditing(null)} />
+      )}
+    </Screen>
+  );
+}

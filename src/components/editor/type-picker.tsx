@@ -1,0 +1,91 @@
+import { useLingui } from "@lingui/react/macro";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactElement, useRef, useState } from "react";
+import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import type { DraftFields } from "@/core/capture/drafts";
+import { TYPE_COLORS, type TypeLook, typeNamed } from "@/core/notes/type-commands";
+import { typeNameTooLong } from "@/lib/phrases";
+import { useTypes } from "@/stores/types-store";
+import { NewTypePanel } from "./new-type-panel";
+
+type Choice = DraftFields["type"];
+
+interface TypePickerProps {
+  value: Choice;
+  onChange(type: Choice): void;
+  /** Called when the picker has no more use for the keyboard's focus. */
+  onDone(): void;
+}
+
+export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactElement {
+  const { t } = useLingui();
+  const { types, resolve } = useTypes();
+  const row = useRef<ScrollView>(null);
+  const unmade = typeof value === "string" ? null : value;
+  const [naming, setNaming] = useState(() => Boolean(unmade && typeNameTooLong(unmade.name)));
+  const starters: TypeLook[] = [
+    { name: t`Idea`, color: TYPE_COLORS[0] },
+    { name: t`Quote`, color: TYPE_COLORS[1] },
+    { name: t`To-do`, color: TYPE_COLORS[2] },
+  ];
+
+  function pick(type: Choice): void {
+    onChange(type);
+    setNaming(false);
+    onDone();
+  }
+
+  if (naming) {
+    const unused = starters.filter((starter) => !typeNamed(types, starter.name));
+    return <NewTypePanel value={value} starters={unused} onChange={onChange} onFinish={pick} />;
+  }
+
+  const chosenId =
+    typeof value === "string" ? resolve(value) : value && typeNamed(types, value.name)?.id;
+  const offered = types.length === 0 ? starters : [];
+  const looks =
+    unmade && !chosenId && !offered.some(({ name }) => name === unmade.name)
+      ? [...offered, unmade]
+      : offered;
+
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Far enough in to show the chips before it too.
+    row.current?.scrollTo({ x: Math.max(0, layout.x - 180), animated: false });
+  }
+
+  return (
+    <ChipRow ref={row}>
+      <View role="radiogroup" aria-label={t`Type`} className="flex-row gap-2">
+        {types.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            color={color}
+            chosen={id === chosenId}
+            onLayout={(event) => id === chosenId && reveal(event)}
+            onPress={() => pick(id)}
+          />
+        ))}
+        {looks.map((look) => (
+          <Chip
+            key={look.name}
+            role="radio"
+            label={look.name}
+            color={look.color}
+            chosen={look.name === unmade?.name}
+            onPress={() => pick(look)}
+          />
+        ))}
+        <Chip
+          role="radio"
+          label={t`No type`}
+          chosen={!chosenId && !unmade}
+          onPress={() => pick(null)}
+        />
+      </View>
+      <Chip label={t`New type`} icon={Plus} onPress={() => setNaming(true)} />
+    </ChipRow>
+  );
+}

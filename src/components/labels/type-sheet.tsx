@@ -1,0 +1,66 @@
+import { useLingui } from "@lingui/react/macro";
+import { type ReactElement, useState } from "react";
+import { ChipRow } from "@/components/ui/chip";
+import { OptionList } from "@/components/ui/option-list";
+import { Sheet } from "@/components/ui/sheet";
+import type { NoteType } from "@/core/notes/records";
+import { restyleType, typeNamed } from "@/core/notes/type-commands";
+import { confirmTypeDelete, confirmTypeMerge } from "@/hooks/label-actions";
+import { typeNameTooLong } from "@/lib/phrases";
+import { attempt } from "@/lib/snackbar";
+import { useNoteStore } from "@/providers/library-provider";
+import { useTypes } from "@/stores/types-store";
+import { ColorChoice } from "./color-choice";
+import { LabelForm } from "./label-form";
+
+interface TypeSheetProps {
+  type: NoteType;
+  notes: number;
+  onClose(): void;
+}
+
+export function TypeSheet({ type, notes, onClose }: TypeSheetProps): ReactElement {
+  const { t } = useLingui();
+  const store = useNoteStore();
+  const others = useTypes((state) => state.types).filter(({ id }) => id !== type.id);
+  const [color, setColor] = useState(type.color);
+  const [merging, setMerging] = useState(false);
+
+  async function closeAfter(change: Promise<boolean | undefined>): Promise<void> {
+    if (await change) onClose();
+  }
+
+  const mergeInto = (into: NoteType): Promise<void> =>
+    closeAfter(confirmTypeMerge(store, type, into, notes));
+
+  function save(name: string): Promise<void> {
+    const namesake = typeNamed(others, name);
+    if (namesake) return mergeInto(namesake);
+    return closeAfter(attempt(() => restyleType(store, type.id, { name, color }).then(() => true)));
+  }
+
+  return (
+    <Sheet title={merging ? t`Merge into…` : t`Edit type`} onClose={onClose}>
+      {merging ? (
+        <OptionList
+          options={others.map((other) => ({ value: other, label: other.name, color: other.color }))}
+          onPick={mergeInto}
+        />
+      ) : (
+        <LabelForm
+          label={t`Type name`}
+          initial={type.name}
+          check={typeNameTooLong}
+          removal={t`Delete`}
+          onSave={save}
+          onMerge={others.length > 0 ? () => setMerging(true) : undefined}
+          onRemove={() => closeAfter(confirmTypeDelete(store, type, notes))}
+        >
+          <ChipRow contentContainerClassName="px-2">
+            <ColorChoice value={color} onChange={setColor} />
+          </ChipRow>
+        </LabelForm>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { useLingui } from "@lingui/react/macro";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Tag from "lucide-react-native/icons/tag";
+import Trash from "lucide-react-native/icons/trash-2";
+import { type ReactElement, useState } from "react";
+import { SourceSearch } from "@/components/labels/source-search";
+import { Action, ActionBar } from "@/components/ui/action-bar";
+import { type Option, OptionList } from "@/components/ui/option-list";
+import { Sheet } from "@/components/ui/sheet";
+import { labelKey } from "@/core/text/fold";
+import { useNoteActions } from "@/hooks/use-note-actions";
+import { useSources } from "@/hooks/use-sources";
+import { endSelection, useSelection } from "@/stores/selection-store";
+import { useTypes } from "@/stores/types-store";
+
+function TypeChoice({ onPick }: { onPick(typeId: string | null): void }): ReactElement {
+  const { t } = useLingui();
+  const types = useTypes((state) => state.types);
+  const options: Option<string | null>[] = types.map(({ id, name, color }) => ({
+    value: id,
+    label: name,
+    color,
+  }));
+  return <OptionList options={[...options, { value: null, label: t`No type` }]} onPick={onPick} />;
+}
+
+function SourceChoice({ onPick }: { onPick(source: string): void }): ReactElement {
+  const { t } = useLingui();
+  const sources = useSources() ?? [];
+
+  function leading(typed: string): Option<string>[] {
+    if (typed === "") return [{ value: "", label: t`No source` }];
+    const key = labelKey(typed);
+    return sources.some(({ name }) => labelKey(name) === key)
+      ? []
+      : [{ value: typed, label: t`Use “${typed}”` }];
+  }
+
+  return <SourceSearch sources={sources} leading={leading} onPick={onPick} />;
+}
+
+export function SelectionActions(): ReactElement {
+  const { t } = useLingui();
+  const ids = useSelection((selection) => selection.ids);
+  const { remove, relabel } = useNoteActions();
+  const [sheet, setSheet] = useState<"type" | "source" | null>(null);
+  const [busy, setBusy] = useState(false);
+  const disabled = busy || !ids?.size;
+
+  async function apply(action: (ids: string[]) => Promise<boolean>): Promise<void> {
+    setSheet(null);
+    setBusy(true);
+    if (await action([...(ids ?? [])])) endSelection();
+    setBusy(false);
+  }
+
+  return (
+    <ActionBar>
+      <Action
+        label={t`Change type`}
+        icon={Tag}
+        disabled={disabled}
+        onPress={() => setSheet("type")}
+      />
+      <Action
+        label={t`Change source`}
+        icon={BookOpen}
+        disabled={disabled}
+        onPress={() => setSheet("source")}
+      />
+      <Action
+        label={t`Delete`}
+        icon={Trash}
+        destructive
+        disabled={disabled}
+        onPress={() => apply(remove)}
+      />
+      {sheet === "type" && (
+        <Sheet title={t`Change type`} onClose={() => setSheet(null)}>
+          <TypeChoice onPick={(typeId) => apply((chosen) => relabel(chosen, { typeId }))} />
+        </Sheet>
+      )}
+      {sheet === "source" && (
+        <Sheet title={t`Change source`} onClose={() => setSheet(null)}>
+          <SourceChoice onPick={(source) => apply((chosen) => relabel(chosen, { source }))} />
+        </Sheet>
+      )}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,54 @@
+import { useLingui } from "@lingui/react/macro";
+import * as AlertDialog from "@rn-primitives/alert-dialog";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useKeys } from "@/hooks/use-keys";
+import { useCoverScreens } from "@/stores/cover-store";
+import { type OpenQuestion, useQuestion } from "@/stores/question-store";
+
+function Dialog({ question }: { question: OpenQuestion }): ReactElement {
+  const { t } = useLingui();
+  const refuse = (): void => question.answer(false);
+  useKeys({ cancel: refuse });
+  useCoverScreens();
+  // On a small phone the keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <AlertDialog.Root open onOpenChange={refuse}>
+      <AlertDialog.Portal>
+        <AlertDialog.Overlay asChild>
+          <View className="absolute inset-0 items-center justify-center bg-[#00000080] p-6">
+            <AlertDialog.Content asChild>
+              <View className="w-full max-w-96 gap-3 rounded-3xl bg-card px-6 pt-6 pb-3 web:outline-none">
+                <AlertDialog.Title asChild>
+                  <Text kind="title">{question.title}</Text>
+                </AlertDialog.Title>
+                <AlertDialog.Description asChild>
+                  <Text className="text-faint">{question.detail}</Text>
+                </AlertDialog.Description>
+                <View className="-mr-3 flex-row flex-wrap justify-end gap-x-2">
+                  <AlertDialog.Cancel asChild>
+                    <Button look="plain" label={question.refusal ?? t`Cancel`} />
+                  </AlertDialog.Cancel>
+                  <Button
+                    look={question.destructive ? "danger" : "text"}
+                    label={question.action}
+                    onPress={() => question.answer(true)}
+                  />
+                </View>
+              </View>
+            </AlertDialog.Content>
+          </View>
+        </AlertDialog.Overlay>
+      </AlertDialog.Portal>
+    </AlertDialog.Root>
+  );
+}
+
+/** Shows what `ask` asks. */
+export function QuestionDialog(): ReactElement | null {
+  const question = useQuestion((state) => state.open);
+  return question && <Dialog question={question} />;
+}

@@ -1,0 +1,43 @@
+import type { ComponentType, ReactElement } from "react";
+import { View } from "react-native";
+import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { hideSnack, type Snack } from "@/lib/snackbar";
+
+/** Above the floating button and the action bars, so that it never takes a tap meant for them. */
+const LIFT = 84;
+
+function Bar({ message: { message, action } }: { message: Snack }): ReactElement {
+  return (
+    <View
+      role="status"
+      className="mx-4 min-h-12 flex-row items-center rounded-lg bg-inverse pr-1 pl-4"
+    >
+      <Text className="flex-1 py-3 pr-3 text-on-inverse text-sm">{message}</Text>
+      {action && (
+        <Button
+          look="inverse"
+          label={action.label}
+          onPress={() => {
+            hideSnack();
+            action.run();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Shows what `showSnack` says. */
+export function Snackbar(): ReactElement {
+  const bottom = useSafeAreaInsets().bottom + LIFT;
+  return (
+    <FlashMessage
+      position={{ bottom }}
+      animated={false}
+      MessageComponent={Bar as ComponentType<MessageComponentProps>}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function ListenAction(_props: { text: string }): null {
+  return null;
+}

@@ -1,0 +1,74 @@
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import type { ComponentPropsWithRef, ReactElement } from "react";
+import { Pressable, ScrollView, View } from "react-native";
+import { classes } from "@/lib/class-names";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import type { TouchProps } from "./touch";
+
+export function Dot({ color }: { color: string }): ReactElement {
+  return <View className="size-2.5 rounded-md" style={{ backgroundColor: color }} />;
+}
+
+interface ChipProps extends TouchProps {
+  label: string;
+  /** A type's colour. */
+  color?: string;
+  icon?: LucideIcon;
+  count?: string;
+  /** Leave out for a chip that acts, rather than one that is on or off. */
+  chosen?: boolean;
+}
+
+/** A chip is 48 dp to the thumb and smaller to the eye. Choosing one does not change its width. */
+export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps): ReactElement {
+  const mark = chosen && color ? Check : icon;
+  return (
+    <Pressable
+      role="button"
+      aria-checked={chosen}
+      className="min-h-12 min-w-12 justify-center active:opacity-70 web:-outline-offset-2"
+      {...props}
+    >
+      <View
+        className={classes(
+          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3",
+          chosen ? "border-accent-ink bg-tonal" : "border-hairline bg-paper",
+        )}
+      >
+        {(mark || color) && (
+          <View className="w-3.5 items-center">
+            {mark ? <Icon glyph={mark} size={15} /> : color && <Dot color={color} />}
+          </View>
+        )}
+        <Text
+          kind="label"
+          numberOfLines={1}
+          className={classes("max-w-48", chosen && "text-on-tonal")}
+        >
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text kind="hint" className={classes("tabular-nums", chosen && "text-on-tonal")}>
+            {` ${count}`}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+/** One line of chips that scrolls sideways, and takes taps while the keyboard is up. */
+export function ChipRow(props: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="items-center gap-2 px-4"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useLingui } from "@lingui/react/macro";
+import { useNavigation } from "@react-navigation/native";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { classes } from "@/lib/class-names";
+import { IconButton } from "./button";
+import { Text } from "./text";
+
+/** Keeps its children clear of the system's bars and of the keyboard. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+      <View
+        role="main"
+        style={{
+          flex: 1,
+          marginTop: top,
+          marginRight: right,
+          marginBottom: bottom,
+          marginLeft: left,
+        }}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function BackButton(): ReactElement {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  return <IconButton label={t`Back`} icon={ArrowLeft} onPress={() => navigation.goBack()} />;
+}
+
+interface HeaderProps {
+  title: string;
+  /** A Back button unless given. Null leaves none. */
+  leading?: ReactNode;
+  /** Buttons at the far end. */
+  children?: ReactNode;
+}
+
+export function Header({ title, leading = <BackButton />, children }: HeaderProps): ReactElement {
+  return (
+    <View className="min-h-13 flex-row items-center px-1">
+      {leading}
+      <Text
+        kind="title"
+        role="heading"
+        numberOfLines={1}
+        className={classes("flex-1", leading ? "px-1" : "pl-3 text-xl")}
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** The scrolling part of a screen. */
+export function Page({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-5 px-4 pt-2 pb-8"
+    >
+      {children}
+    </ScrollView>
+  );
+}

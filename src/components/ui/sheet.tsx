@@ -1,0 +1,74 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import { useLingui } from "@lingui/react/macro";
+import { Portal } from "@rn-primitives/portal";
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, type ReactNode, useId } from "react";
+import { Pressable, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDismiss } from "@/hooks/use-keys";
+import { useCoverScreens } from "@/stores/cover-store";
+import { IconButton } from "./button";
+import { InSheet } from "./field";
+import { Text } from "./text";
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Drawn in a portal, a moment after their parent: keep an input's state inside them. */
+  children: ReactNode;
+}
+
+function Grip(): ReactElement {
+  return (
+    <View className="items-center rounded-t-3xl bg-card pt-3 pb-1">
+      <View className="h-1 w-9 rounded-md bg-outline" />
+    </View>
+  );
+}
+
+/** A bottom sheet that fits its content, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useLingui();
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = (useWindowDimensions().height - top) * 0.85;
+  useDismiss(onClose);
+  useCoverScreens();
+  return (
+    <Portal name={useId()}>
+      <View role="dialog" aria-modal aria-label={title} className="absolute inset-0">
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0 bg-[#00000066]"
+          onPress={onClose}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          // Lists inside scroll; the grip drags.
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          animationConfigs={{ duration: 180 }}
+          topInset={top}
+          handleComponent={Grip}
+          backgroundComponent={null}
+          onClose={onClose}
+        >
+          <BottomSheetView>
+            <View className="bg-card" style={{ maxHeight, paddingBottom: bottom + 8 }}>
+              <View className="flex-row items-center pr-1 pl-4">
+                <Text kind="title" role="heading" numberOfLines={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton label={t`Close`} icon={X} tone="faint" onPress={onClose} />
+              </View>
+              <InSheet value>{children}</InSheet>
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,3 @@
+export function WidgetSection(): null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import { type Filters, NO_TYPE } from "../notes/filters";
+import type { DraftFields } from "./drafts";
+
+/** A new note starts with the one type and the source that the list is filtered to. */
+export function startingFields(filters: Filters, lastTypeId: string | null): DraftFields {
+  const filtered = filters.typeIds.length === 1 ? filters.typeIds[0] : undefined;
+  const type = filtered === NO_TYPE ? null : (filtered ?? lastTypeId);
+  return { body: "", source: filters.source ?? "", type };
+}

@@ -1,0 +1,15 @@
+import { useEffect } from "react";
+import { useNoteStore } from "@/providers/library-provider";
+
+/** Well after the first card, and before most first taps are done. */
+const DELAY_MS = 1500;
+
+/** What the app does for itself once it is up. */
+export function useBackgroundWork(): void {
+  const store = useNoteStore();
+  useEffect(() => {
+    // A purge that fails is tried again at the next start.
+    const timer = setTimeout(() => store.purgeTombstones().catch(() => undefined), DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
+}

@@ -1,0 +1,49 @@
+import { plural, t } from "@lingui/core/macro";
+import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
+import { RETENTION_DAYS } from "@/core/notes/trash";
+import { attempt, offerUndo } from "@/lib/snackbar";
+import { useNoteStore } from "@/providers/library-provider";
+import { ask } from "@/stores/question-store";
+
+type Label = Parameters<typeof relabelNotes>[2];
+
+/** Each gives whether it was done. */
+interface NoteActions {
+  remove(ids: string[]): Promise<boolean>;
+  relabel(ids: string[], label: Label): Promise<boolean>;
+}
+
+function confirmDelete(count: number): Promise<boolean> {
+  const days = RETENTION_DAYS;
+  return ask({
+    title: plural(count, { one: "Delete this note?", other: "Delete # notes?" }),
+    detail: t`Deleted notes can be restored from Settings for ${days} days.`,
+    action: t`Delete`,
+    destructive: true,
+  });
+}
+
+function deletedMessage(count: number): string {
+  return plural(count, { one: "Note deleted", other: "# notes deleted" });
+}
+
+function changedMessage(count: number): string {
+  return plural(count, { one: "# note changed", other: "# notes changed" });
+}
+
+export function useNoteActions(): NoteActions {
+  const store = useNoteStore();
+  return {
+    async remove(ids) {
+      if (!(await confirmDelete(ids.length))) return false;
+      const done = await attempt(() => deleteNotes(store, ids));
+      if (done) offerUndo(deletedMessage(done.count), done.undo);
+      return done !== undefined;
+    },
+    async relabel(ids, label) {
+      const done = await attempt(() => relabelNotes(store, ids, label));
+      if (done) offerUndo(changedMessage(done.count), done.undo);
+      return done !== undefined;
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { useLingui } from "@lingui/react/macro";
+import { useNavigation } from "@react-navigation/native";
+import { passes } from "@/core/notes/filters";
+import type { Note } from "@/core/notes/records";
+import { showSnack } from "@/lib/snackbar";
+import { requestListTop } from "@/stores/list-store";
+import { useSettings } from "@/stores/settings-store";
+import { currentFilters } from "./use-filters";
+
+/** Gives the function that brings a saved note into view, or says where it went. */
+export function useSavedNotice(): (note: Note, isNew: boolean) => void {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  return (note, isNew) => {
+    const newestFirst = useSettings.getState().sortOrder === "desc";
+    if (!passes(note, currentFilters()) || (isNew && !newestFirst)) {
+      const show = (): void => navigation.navigate("Note", { id: note.id });
+      // An edit returns to the note itself.
+      showSnack(t`Note saved`, isNew ? { label: t`Show`, run: show } : undefined);
+    } else if (isNew) requestListTop();
+  };
+}

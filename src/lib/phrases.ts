@@ -1,0 +1,31 @@
+import { i18n } from "@lingui/core";
+import { plural, t } from "@lingui/core/macro";
+import {
+  bodySchema,
+  LIMITS,
+  problemWith,
+  sourceSchema,
+  typeNameSchema,
+} from "@/core/notes/records";
+
+export function noteCount(count: number): string {
+  return plural(count, { one: "# note", other: "# notes" });
+}
+
+export function bodyTooLong(body: string): string | undefined {
+  if (problemWith(bodySchema, body) !== "too long") return undefined;
+  const limit = i18n.number(LIMITS.body);
+  return t`A note can hold up to ${limit} characters.`;
+}
+
+export function sourceTooLong(source: string): string | undefined {
+  if (problemWith(sourceSchema, source) !== "too long") return undefined;
+  const limit = LIMITS.source;
+  return t`A source can hold up to ${limit} characters.`;
+}
+
+export function typeNameTooLong(name: string): string | undefined {
+  if (problemWith(typeNameSchema, name) !== "too long") return undefined;
+  const limit = LIMITS.typeName;
+  return t`A type name can hold up to ${limit} characters.`;
+}

@@ -1,0 +1,27 @@
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { NoteStore } from "@/core/notes/note-store";
+import { type OpenFailure, openLibrary } from "./open-library";
+
+const StoreContext = createContext<NoteStore | null>(null);
+
+export function useNoteStore(): NoteStore {
+  const store = use(StoreContext);
+  if (!store) throw new Error("useNoteStore needs a LibraryProvider above it.");
+  return store;
+}
+
+interface LibraryProviderProps {
+  renderFailure(failure: OpenFailure): ReactNode;
+  children: ReactNode;
+}
+
+export function LibraryProvider({ renderFailure, children }: LibraryProviderProps): ReactNode {
+  const [opened, setOpened] = useState<NoteStore | OpenFailure>();
+  useEffect(() => {
+    void openLibrary().then(setOpened);
+  }, []);
+
+  if (!opened) return null;
+  if (!(opened instanceof NoteStore)) return renderFailure(opened);
+  return <StoreContext value={opened}>{children}</StoreContext>;
+}

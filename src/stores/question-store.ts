@@ -1,0 +1,29 @@
+import { create } from "zustand";
+
+export interface Question {
+  title: string;
+  detail: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+  /** The label of the button that does not; "Cancel" unless given. */
+  refusal?: string;
+  destructive?: boolean;
+}
+
+export interface OpenQuestion extends Question {
+  answer(confirmed: boolean): void;
+}
+
+export const useQuestion = create<{ open: OpenQuestion | null }>(() => ({ open: null }));
+
+/** Shows a confirmation dialog. One that was open already is answered no. */
+export function ask(question: Question): Promise<boolean> {
+  useQuestion.getState().open?.answer(false);
+  return new Promise((resolve) => {
+    function answer(confirmed: boolean): void {
+      useQuestion.setState({ open: null });
+      resolve(confirmed);
+    }
+    useQuestion.setState({ open: { ...question, answer } });
+  });
+}
