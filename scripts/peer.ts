@@ -31,6 +31,13 @@ const STOP_MESSAGES = {
   network: "Stopped because the network failed",
 };
 
+const INPUT_MESSAGES = {
+  "not an address": "Give an IP address such as 192.168.1.23.",
+  "not private": "Only an address on the local network or this computer will do.",
+  "not a port": "A port is a number from 1 to 65535.",
+  "not a code": "The pairing code has 6 digits.",
+};
+
 function conflictsText(conflicts: number): string {
   return conflicts > 0 ? `, conflicts resolved ${conflicts}` : "";
 }
@@ -117,9 +124,7 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  const [issue] = error instanceof z.ZodError ? error.issues : [];
-  console.error(
-    issue ? `The ${String(issue.path[0] ?? "code")} is ${issue.message}.` : error.message,
-  );
+  const problem = error instanceof z.ZodError ? error.issues[0]?.message : undefined;
+  console.error(problem ? INPUT_MESSAGES[problem as keyof typeof INPUT_MESSAGES] : error.message);
   process.exitCode = 1;
 });

@@ -180,3 +180,8 @@ export function syncDirectly(hostLibrary, { store }, onSync = async (_request, r
   }
   return exchange({ store, code: "", call });
 }
+
+/** Lets a test move the timeouts while real sockets keep working. */
+export function fakeTimersOnly() {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
+}

@@ -3,6 +3,7 @@ import { createServer } from "node:net";
 import { DAY, openLibrary } from "../../../test/support/library";
 import {
   bodyOf,
+  fakeTimersOnly,
   faultyDriver,
   hostOn,
   joinFrom,
@@ -234,7 +235,7 @@ describe("the joiner", () => {
     const library = await openLibrary();
     const server = createServer(() => jest.advanceTimersByTime(REACH_TIMEOUT));
     const address = await listenOnLoopback(server);
-    jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
+    fakeTimersOnly();
     await expect(joinFrom(library, { address, code })).rejects.toThrow(
       "Device not reachable. Check both are on the same Wi-Fi.",
     );
@@ -242,7 +243,7 @@ describe("the joiner", () => {
 
   test("waits longer for the exchange when there are more records", async () => {
     const { a, b } = await twoDevices();
-    jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
+    fakeTimersOnly();
     const relay = await relayTo(await hostOn(a), {
       onRequest(request, step) {
         if (step === 2) jest.advanceTimersByTime(REACH_TIMEOUT + 1);
