@@ -9,3 +9,6 @@ overrides:
 # Its install script would add Git hooks unasked; `pnpm hooks` does that.
 ignoredBuiltDependencies:
   - lefthook
+patchedDependencies:
+  # Two tap areas made in one millisecond shared a request code, and one cancelled the other.
+  react-native-android-widget@0.22.1: patches/react-native-android-widget.patch
