@@ -1,8 +1,11 @@
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { NoteStore } from "@/core/notes/note-store";
-import { type OpenFailure, openLibrary } from "./open-library";
+import { closeLibrary, type OpenFailure, openLibrary } from "./open-library";
 
 const StoreContext = createContext<NoteStore | null>(null);
+
+// Android can end the app's activity and mount it again in the same JavaScript runtime.
+let lastClosed: Promise<void> = Promise.resolve();
 
 export function useNoteStore(): NoteStore {
   const store = use(StoreContext);
@@ -18,7 +21,11 @@ interface LibraryProviderProps {
 export function LibraryProvider({ renderFailure, children }: LibraryProviderProps): ReactNode {
   const [opened, setOpened] = useState<NoteStore | OpenFailure>();
   useEffect(() => {
-    void openLibrary().then(setOpened);
+    const opening = lastClosed.then(openLibrary);
+    void opening.then(setOpened);
+    return () => {
+      lastClosed = opening.then(closeLibrary);
+    };
   }, []);
 
   if (!opened) return null;

@@ -1,9 +1,6 @@
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { BackHandler, Linking } from "react-native";
 import { App } from "@/app/app";
-import { useListState } from "@/stores/list-store";
-import { useQuestion } from "@/stores/question-store";
-import { endSelection } from "@/stores/selection-store";
 import { closeDatabases, databasePath } from "../native/expo-sqlite";
 import { openLibrary } from "./library";
 
@@ -14,9 +11,6 @@ export const settle = () => act(() => new Promise((resolve) => setTimeout(resolv
 
 /** Starts the whole app, from the launcher or from a `notecapture://` link. */
 export async function renderApp(link = null) {
-  useListState.setState(useListState.getInitialState());
-  useQuestion.setState({ open: null });
-  endSelection();
   backHandlers = [];
   jest.spyOn(BackHandler, "addEventListener").mockImplementation((_event, handler) => {
     backHandlers.unshift(handler);
