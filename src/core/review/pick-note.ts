@@ -1,0 +1,57 @@
+import { countByType } from "../notes/counts";
+import { type Filters, passes } from "../notes/filters";
+import { matching } from "../notes/note-query";
+import { readNotes, selectNotes } from "../notes/note-rows";
+import type { Note } from "../notes/records";
+import type { SqlDriver } from "../storage/sql";
+
+/** How many of the notes last shown sit out, while there are more than that to pick from. */
+export const NO_REPEAT_WINDOW = 10;
+
+export interface Draw {
+  /** Null when no note passes. */
+  note: Note | null;
+  /** How many notes pass. */
+  total: number;
+}
+
+/** Those of `ids` that are live and pass, in the order given. */
+export async function readPassing(
+  sql: SqlDriver,
+  ids: string[],
+  filters: Filters,
+): Promise<Note[]> {
+  const notes = await readNotes(sql, ids);
+  return ids.flatMap((id) =>
+    notes.filter((note) => note.id === id && !note.deleted && passes(note, filters)),
+  );
+}
+
+/**
+ * One of the n notes that pass. `recentIds` are the distinct notes shown before, latest first:
+ * the first min(10, n − 1) are left out, and the rest are equally likely.
+ */
+export async function pickNote(
+  sql: SqlDriver,
+  filters: Filters,
+  recentIds: string[],
+  random: () => number = Math.random,
+): Promise<Draw> {
+  const { total } = await countByType(sql, filters);
+  if (total === 0) return { note: null, total };
+  const recent = await readPassing(sql, recentIds, filters);
+  const avoided = recent.slice(0, Math.min(NO_REPEAT_WINDOW, total - 1)).map((note) => note.id);
+  const position = Math.floor(random() * (total - avoided.length));
+  const { text, params } = await matching(sql, filters);
+  // Any order is fair, so the offset steps through an index as it lies and reads no other note.
+  const [note] = await selectNotes(
+    sql,
+    `WHERE seq = (
+       SELECT seq ${text}
+       AND seq NOT IN (SELECT seq FROM notes WHERE id IN (SELECT value FROM json_each(?)))
+       LIMIT 1 OFFSET ?
+     )`,
+    [...params, JSON.stringify(avoided), position],
+  );
+  return { note: note ?? null, total };
+}
