@@ -1,0 +1,77 @@
+// expo-file-system, expo-sharing and expo-document-picker, over files in memory.
+const contents = new Map<string, Buffer>();
+let picked: string | null = null;
+let diskIsFull = false;
+
+/** What reached the share sheet. */
+export const sharedFiles: { name: string; text: string }[] = [];
+
+/** The next time the picker opens, the user chooses a file with this content. */
+export function chooseFile(content: string | Buffer) {
+  picked = "content://downloads/1";
+  contents.set(picked, Buffer.from(content));
+}
+
+export function fillDisk() {
+  diskIsFull = true;
+}
+
+export function resetFiles() {
+  contents.clear();
+  sharedFiles.length = 0;
+  picked = null;
+  diskIsFull = false;
+}
+
+class Entry {
+  uri: string;
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join("/");
+  }
+  private get members() {
+    return [...contents.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
+  }
+  get exists() {
+    return this.members.length > 0;
+  }
+  delete() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist.`);
+    for (const uri of this.members) contents.delete(uri);
+  }
+}
+
+class File extends Entry {
+  get size() {
+    return contents.get(this.uri).length;
+  }
+  create() {
+    if (this.exists) throw new Error(`${this.uri} exists.`);
+    contents.set(this.uri, Buffer.alloc(0));
+  }
+  write(text: string, { append = false } = {}) {
+    if (diskIsFull) throw new Error("No space left on device");
+    const kept = append ? [contents.get(this.uri)] : [];
+    contents.set(this.uri, Buffer.concat([...kept, Buffer.from(text)]));
+  }
+  async bytes() {
+    return Uint8Array.from(contents.get(this.uri));
+  }
+}
+
+export const fileSystemModule = { File, Directory: Entry, Paths: { cache: "file:///cache" } };
+
+export const sharingModule = {
+  async shareAsync(uri: string) {
+    sharedFiles.push({ name: uri.split("/").at(-1), text: contents.get(uri).toString() });
+  },
+};
+
+export const pickerModule = {
+  async getDocumentAsync() {
+    const uri = picked;
+    picked = null;
+    return uri
+      ? { canceled: false, assets: [{ uri, size: contents.get(uri).length }] }
+      : { canceled: true, assets: null };
+  },
+};
