@@ -79,18 +79,27 @@ function toValues(note: Note): SqlValue[] {
   ];
 }
 
-/** The one way a note's version reaches the database. `origin` is the peer that sent it. */
+/** The one way a note's version reaches the database. `newTexts` are those that search lacks. */
+async function writeBatch(
+  tx: Transaction,
+  notes: Note[],
+  newTexts: Note[],
+  origin: string | null,
+): Promise<void> {
+  if (notes.length === 0) return;
+  await tx.sql.run(UPSERT_NOTES, [tx.changedAt, origin, JSON.stringify(notes.map(toValues))]);
+  const texts = newTexts.filter((note) => !note.deleted).map((note) => [note.id, fold(note.body)]);
+  if (texts.length > 0) await tx.sql.run(UPSERT_SEARCH_TEXT, [JSON.stringify(texts)]);
+  tx.change.noteIds.push(...notes.map((note) => note.id));
+}
+
+/** Stores whole records. `origin` is the peer that sent them. */
 export async function writeNotes(
   tx: Transaction,
   notes: readonly Note[],
   origin: string | null = null,
 ): Promise<void> {
-  for (const batch of inBatches(notes)) {
-    await tx.sql.run(UPSERT_NOTES, [tx.changedAt, origin, JSON.stringify(batch.map(toValues))]);
-    const texts = batch.filter((note) => !note.deleted).map((note) => [note.id, fold(note.body)]);
-    await tx.sql.run(UPSERT_SEARCH_TEXT, [JSON.stringify(texts)]);
-    tx.change.noteIds.push(...batch.map((note) => note.id));
-  }
+  for (const batch of inBatches(notes)) await writeBatch(tx, batch, batch, origin);
 }
 
 /**
@@ -104,8 +113,15 @@ export async function rewriteNotes(
 ): Promise<string[]> {
   const written: string[] = [];
   for (const batch of inBatches(ids)) {
-    const next = (await readNotes(tx.sql, batch)).flatMap((note) => rewrite(note) ?? []);
-    await writeNotes(tx, next);
+    const next: Note[] = [];
+    const newTexts: Note[] = [];
+    for (const stored of await readNotes(tx.sql, batch)) {
+      const note = rewrite(stored);
+      if (!note) continue;
+      next.push(note);
+      if (stored.deleted || note.body !== stored.body) newTexts.push(note);
+    }
+    await writeBatch(tx, next, newTexts, null);
     written.push(...next.map((note) => note.id));
   }
   return written;
