@@ -1,3 +1,44 @@
-export function SpeechSection(): null {
-  return null;
+import { useLingui } from "@lingui/react/macro";
+import Gauge from "lucide-react-native/icons/gauge";
+import Speech from "lucide-react-native/icons/speech";
+import type { ReactElement } from "react";
+import { ChoiceRow } from "@/components/ui/choice-row";
+import { Group } from "@/components/ui/group";
+import { SPEECH_RATE } from "@/core/settings/settings";
+import { useVoiceLanguages } from "@/hooks/use-voice-languages";
+import { updateSettings, useSettings } from "@/stores/settings-store";
+import { languageName } from "./language-name";
+
+const RATES = [SPEECH_RATE.min, 0.75, 1, 1.25, 1.5, 1.75, SPEECH_RATE.max];
+
+export function SpeechSection(): ReactElement {
+  const { t, i18n } = useLingui();
+  const { speechRate, voiceLang } = useSettings();
+  // The chosen language stays listed after its voice is removed from the device.
+  const tags = [...new Set([...useVoiceLanguages(), voiceLang])].filter(Boolean);
+  const languages = tags
+    .map((tag) => ({ value: tag, label: languageName(tag) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  return (
+    <Group label={t`Speech`}>
+      <ChoiceRow
+        icon={Gauge}
+        label={t`Speech rate`}
+        options={RATES.map((rate) => ({
+          value: rate,
+          label: `${i18n.number(rate, { minimumFractionDigits: 1 })}×`,
+        }))}
+        value={speechRate}
+        onChange={(next) => updateSettings({ speechRate: next })}
+      />
+      <ChoiceRow
+        icon={Speech}
+        label={t`Voice language`}
+        options={[{ value: "", label: t`Same as the device` }, ...languages]}
+        value={voiceLang}
+        onChange={(next) => updateSettings({ voiceLang: next })}
+      />
+    </Group>
+  );
 }

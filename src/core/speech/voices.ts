@@ -1,0 +1,32 @@
+import { splitTag } from "./language-tag";
+import type { Voice } from "./speech-engine";
+
+/** A voice that runs on a server would be sent the note. */
+function privateVoices(voices: Voice[]): Voice[] {
+  return voices.filter((voice) => voice.runs !== "on a server");
+}
+
+/** The languages that notes can be read in. */
+export function voiceLanguages(voices: Voice[]): string[] {
+  return [...new Set(privateVoices(voices).map((voice) => voice.language))];
+}
+
+function best(voices: Voice[], region?: string): Voice | undefined {
+  const rank = (voice: Voice): number =>
+    4 * Number(voice.runs === "on device") +
+    2 * Number(splitTag(voice.language).region === region) +
+    Number(voice.isDefault);
+  return privateVoices(voices).sort((a, b) => rank(b) - rank(a))[0];
+}
+
+/** A voice for the language of `tag`: one known to be on the device first, then by region. */
+export function voiceFor(voices: Voice[], tag: string): Voice | undefined {
+  const { language, region } = splitTag(tag);
+  const speakers = voices.filter((voice) => splitTag(voice.language).language === language);
+  return best(speakers, region);
+}
+
+/** Chosen here because the system's own default may run on a server. */
+export function defaultVoice(voices: Voice[], deviceLanguage: string): Voice | undefined {
+  return voiceFor(voices, deviceLanguage) ?? best(voices);
+}
