@@ -1,12 +1,49 @@
 import { useLingui } from "@lingui/react/macro";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { NoNotes } from "@/components/notes/no-notes";
+import { ReviewCard } from "@/components/review/review-card";
+import { ReviewScope } from "@/components/review/review-scope";
+import { ListenAction } from "@/components/speech/listen-action";
+import { Action, ActionBar } from "@/components/ui/action-bar";
 import { Header, Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useFilters } from "@/hooks/use-filters";
+import { useReview } from "@/hooks/use-review";
+import type { ScreenProps } from "@/lib/routes";
 
-export function ReviewScreen(): ReactElement {
+export function ReviewScreen({ navigation }: ScreenProps<"Review">): ReactElement {
   const { t } = useLingui();
+  const [state, next] = useReview(useFilters());
+  const note = state?.note;
+
   return (
     <Screen>
       <Header title={t`Random review`} />
+      {state && <ReviewScope state={state} />}
+      {state && !note && <NoNotes filters={state.filters} />}
+      {note && (
+        <>
+          <View aria-live="polite" className="flex-1">
+            {/* Each turn starts face up, at the top, and silent. */}
+            <ReviewCard key={state.turn} note={note} onSwipe={next} />
+            <Text kind="hint" className="px-4 pt-1 pb-3 text-center">
+              {state.repeated ? t`Add more notes` : t`Tap to flip, swipe left for another`}
+            </Text>
+          </View>
+          <ActionBar>
+            <ListenAction key={state.turn} text={note.body} />
+            <Action
+              label={t`Open`}
+              icon={FileText}
+              onPress={() => navigation.navigate("Note", { id: note.id })}
+            />
+            <Action label={t`Next`} icon={ArrowRight} onPress={next} />
+          </ActionBar>
+        </>
+      )}
     </Screen>
   );
 }

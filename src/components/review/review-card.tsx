@@ -1,0 +1,54 @@
+import { useLingui } from "@lingui/react/macro";
+import { type ReactElement, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { NoteFacts } from "@/components/notes/note-facts";
+import { Text } from "@/components/ui/text";
+import { Touch } from "@/components/ui/touch";
+import type { Note } from "@/core/notes/records";
+import { fitsIn } from "@/core/text/characters";
+import { useCardMotion } from "./use-card-motion";
+
+/** Up to this many characters, a note is set large. */
+const SHORT_NOTE = 200;
+
+interface ReviewCardProps {
+  note: Note;
+  onSwipe(): void;
+}
+
+/** The text on its face, and the type, source and dates on its back. */
+export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
+  const { t } = useLingui();
+  const [flipped, setFlipped] = useState(false);
+  const { swipe, style, turnOver } = useCardMotion(onSwipe);
+
+  return (
+    <ScrollView testID="review-scroll" contentContainerClassName="grow px-4 py-2">
+      {/* Inside the scroll view: a browser ignores a touch action that is set outside one. */}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[{ flexGrow: 1 }, style]}>
+          <Touch
+            testID="review-card"
+            aria-expanded={flipped}
+            accessibilityHint={flipped ? t`Shows the text` : t`Shows the type, source and date`}
+            className="grow justify-center rounded-3xl border border-hairline bg-card p-5"
+            onPress={() => turnOver() && setFlipped(!flipped)}
+          >
+            {flipped ? (
+              // Selectable text would keep the tap for itself.
+              <View style={{ pointerEvents: "none" }}>
+                <NoteFacts note={note} />
+              </View>
+            ) : (
+              <Text className={fitsIn(note.body, SHORT_NOTE) ? "text-xl" : "text-lg"}>
+                {note.body}
+              </Text>
+            )}
+          </Touch>
+        </Animated.View>
+      </GestureDetector>
+    </ScrollView>
+  );
+}
