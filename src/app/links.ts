@@ -1,6 +1,8 @@
-import { getActionFromState, type LinkingOptions, StackActions } from "@react-navigation/native";
+import { CommonActions, type LinkingOptions, StackActions } from "@react-navigation/native";
 import type { Routes } from "@/lib/routes";
 import { isShareUrl } from "@/platform/share";
+
+type LinkAction = ReturnType<NonNullable<LinkingOptions<Routes>["getActionFromState"]>>;
 
 /** A link fills a form or opens a screen. None saves or deletes. */
 export const links: LinkingOptions<Routes> = {
@@ -22,12 +24,13 @@ export const links: LinkingOptions<Routes> = {
       Deleted: "settings/deleted",
     },
   },
-  getActionFromState(state, config) {
-    const route = state.routes.at(-1);
-    if (route?.name !== "Share") return getActionFromState(state, config);
-    // Navigating would replace the text of a share that is open already.
-    return StackActions.push(route.name, route.params) as unknown as ReturnType<
-      typeof getActionFromState
-    >;
+  // A link opens its screen on top. The default would close open forms, or replace a share's text.
+  getActionFromState({ routes }) {
+    const { name = "Notes", params } = routes.at(-1) ?? {};
+    const action =
+      name === "Share"
+        ? StackActions.push(name, params)
+        : CommonActions.navigate(name, params, { pop: name === "Notes" });
+    return action as LinkAction;
   },
 };

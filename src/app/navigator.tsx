@@ -7,15 +7,15 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useState } from "react";
-import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { ScreenGate } from "@/components/shell/screen-gate";
 import { useBackgroundWork } from "@/hooks/use-background-work";
 import type { Routes } from "@/lib/routes";
 import { showSnack } from "@/lib/snackbar";
 import { onShare } from "@/platform/share";
 import { usePalette } from "@/providers/theme-provider";
-import { useScreensCovered } from "@/stores/cover-store";
 import { useLeftDrafts } from "@/stores/left-drafts-store";
+import { withdrawQuestion } from "@/stores/question-store";
 import { DeletedScreen } from "./deleted";
 import { EditScreen } from "./edit";
 import { links } from "./links";
@@ -37,7 +37,6 @@ export function Navigator(): ReactElement {
   const { paper } = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
-  const covered = useScreensCovered();
   const animation = useReducedMotion() ? "none" : "default";
   useBackgroundWork();
 
@@ -50,41 +49,39 @@ export function Navigator(): ReactElement {
   }, [ready, navigation, t]);
 
   return (
-    <View
-      className="flex-1"
-      aria-hidden={covered}
-      // Keeps a browser's keyboard focus out too.
-      {...{ inert: covered }}
+    <NavigationContainer
+      ref={navigation}
+      linking={links}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
+      documentTitle={{ formatter: () => "Note Capture Review" }}
+      // A question is about the screen that asked it, which a share or a link can cover.
+      onStateChange={withdrawQuestion}
+      onReady={() => {
+        reopenDrafts(navigation, useLeftDrafts.getState().drafts);
+        setReady(true);
+      }}
     >
-      <NavigationContainer
-        ref={navigation}
-        linking={links}
-        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
-        documentTitle={{ formatter: () => "Note Capture Review" }}
-        onReady={() => {
-          reopenDrafts(navigation, useLeftDrafts.getState().drafts);
-          setReady(true);
-        }}
+      <Stack.Navigator
+        screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
+        screenOptions={{ headerShown: false, animation }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-          <Stack.Screen name="Notes" component={NotesScreen} />
-          <Stack.Screen name="New" component={NewScreen} />
-          <Stack.Screen name="Edit" component={EditScreen} />
-          <Stack.Screen
-            name="Share"
-            component={ShareScreen}
-            // Contained, so that dialogs and messages stay above it on iOS.
-            options={{ presentation: "containedTransparentModal", animation: "none" }}
-          />
-          <Stack.Screen name="Note" component={NoteScreen} />
-          <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Screen name="Sync" component={SyncScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Types" component={TypesScreen} />
-          <Stack.Screen name="Sources" component={SourcesScreen} />
-          <Stack.Screen name="Deleted" component={DeletedScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </View>
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="New" component={NewScreen} />
+        <Stack.Screen name="Edit" component={EditScreen} />
+        <Stack.Screen
+          name="Share"
+          component={ShareScreen}
+          // Contained, so that dialogs and messages stay above it on iOS.
+          options={{ presentation: "containedTransparentModal", animation: "none" }}
+        />
+        <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Types" component={TypesScreen} />
+        <Stack.Screen name="Sources" component={SourcesScreen} />
+        <Stack.Screen name="Deleted" component={DeletedScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

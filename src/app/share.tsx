@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
+import { z } from "zod";
 import { NoteForm } from "@/components/editor/note-form";
 import { Screen } from "@/components/ui/screen";
 import type { Draft } from "@/core/capture/drafts";
@@ -12,11 +13,15 @@ import { useNoteStore } from "@/providers/library-provider";
 import { leftDraft } from "@/stores/left-drafts-store";
 import { useSettings } from "@/stores/settings-store";
 
+// A link can repeat a parameter or leave one without a value.
+const part = z.preprocess((value) => [value ?? ""].flat().join("\n"), z.string());
+const sharedSchema = z.object({ text: part, title: part, url: part, sender: part });
+
 export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactElement {
   const { t, i18n } = useLingui();
   const { newId } = useNoteStore().services;
   const [params] = useState(route.params ?? {});
-  const [{ body, source, wasCut }] = useState(() => parseShare(params));
+  const [{ body, source, wasCut }] = useState(() => parseShare(sharedSchema.parse(params)));
   // The text leaves the address, so that a reload or the browser's history cannot share it again.
   useEffect(() => navigation.replaceParams({}), [navigation]);
 

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useNoteStore } from "@/providers/library-provider";
+import { keepWidgetCurrent } from "@/widget/keep-current";
 
 /** Well after the first card, and before most first taps are done. */
 const DELAY_MS = 1500;
@@ -7,6 +8,7 @@ const DELAY_MS = 1500;
 /** What the app does for itself once it is up. */
 export function useBackgroundWork(): void {
   const store = useNoteStore();
+  useEffect(() => keepWidgetCurrent(store), [store]);
   useEffect(() => {
     // A purge that fails is tried again at the next start.
     const timer = setTimeout(() => store.purgeTombstones().catch(() => undefined), DELAY_MS);

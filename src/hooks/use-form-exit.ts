@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { hasUnsavedWork } from "@/core/capture/drafts";
 import { ask } from "@/stores/question-store";
@@ -46,6 +46,7 @@ export function useFormExit(form: DraftForm, onExit: () => void): () => void {
 
   return () => {
     settled.current = true;
-    navigation.goBack();
+    // Aimed at this form, since a share may have opened above it during the save.
+    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
   };
 }

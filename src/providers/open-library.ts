@@ -11,7 +11,7 @@ import { openSqlite } from "@/platform/sqlite";
 import { claimStorage } from "@/platform/storage-claim";
 import { useLeftDrafts } from "@/stores/left-drafts-store";
 import { setSearch } from "@/stores/list-store";
-import { useQuestion } from "@/stores/question-store";
+import { withdrawQuestion } from "@/stores/question-store";
 import { endSelection } from "@/stores/selection-store";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { setTypes, useTypes } from "@/stores/types-store";
@@ -52,7 +52,7 @@ export async function openLibrary(): Promise<NoteStore | OpenFailure> {
 
 /** Lets queued writes finish, and leaves no screen state for the next opening. */
 export async function closeLibrary(opened: NoteStore | OpenFailure): Promise<void> {
-  useQuestion.getState().open?.answer(false);
+  withdrawQuestion();
   endSelection();
   setSearch(null);
   if (opened instanceof NoteStore) await opened.close().catch(() => undefined);

@@ -16,9 +16,14 @@ export interface OpenQuestion extends Question {
 
 export const useQuestion = create<{ open: OpenQuestion | null }>(() => ({ open: null }));
 
+/** Answers no to the open question, if there is one. */
+export function withdrawQuestion(): void {
+  useQuestion.getState().open?.answer(false);
+}
+
 /** Shows a confirmation dialog. One that was open already is answered no. */
 export function ask(question: Question): Promise<boolean> {
-  useQuestion.getState().open?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     function answer(confirmed: boolean): void {
       useQuestion.setState({ open: null });

@@ -4,7 +4,6 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
-import { Input } from "@/components/ui/field";
 import { Header } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import type { Draft, DraftFields } from "@/core/capture/drafts";
@@ -17,6 +16,7 @@ import { useSavedNotice } from "@/hooks/use-saved-notice";
 import { bodyTooLong, sourceTooLong, typeNameTooLong } from "@/lib/phrases";
 import { hideSnack } from "@/lib/snackbar";
 import { BodyHints } from "./body-hints";
+import { BodyInput } from "./body-input";
 import { SourceField } from "./source-field";
 import { TypePicker } from "./type-picker";
 
@@ -77,18 +77,12 @@ export function NoteForm({ title, begin, notice, onExit }: NoteFormProps): React
           {savedCount > 0 && t`${savedCount} saved`}
         </Text>
       </Header>
-      <Input
+      <BodyInput
         // A new input for each note, so that an input method cannot carry a word into the next.
         key={id}
         ref={bodyInput}
-        label={t`Note`}
-        placeholder={t`A thought, a quote, a to-do…`}
-        multiline
-        autoFocus
-        textAlignVertical="top"
-        className="px-4 py-2 text-lg"
         value={fields.body}
-        onChangeText={(body) => form.change({ body })}
+        onChange={(body) => form.change({ body })}
       />
       <BodyHints draft={form.draft} notice={notice} failed={form.failed} />
       <View className="gap-1 border-hairline border-t pt-1 pb-2">

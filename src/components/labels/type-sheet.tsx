@@ -56,7 +56,7 @@ export function TypeSheet({ type, notes, onClose }: TypeSheetProps): ReactElemen
           onMerge={others.length > 0 ? () => setMerging(true) : undefined}
           onRemove={() => closeAfter(confirmTypeDelete(store, type, notes))}
         >
-          <ChipRow contentContainerClassName="px-2">
+          <ChipRow contentContainerClassName="px-0.5">
             <ColorChoice value={color} onChange={setColor} />
           </ChipRow>
         </LabelForm>

@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { useLingui } from "@lingui/react/macro";
+import { useNavigation } from "@react-navigation/native";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, type ReactNode, useId } from "react";
+import { type ReactElement, type ReactNode, useEffect, useId } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDismiss } from "@/hooks/use-keys";
+import { hideSnack } from "@/lib/snackbar";
 import { useCoverScreens } from "@/stores/cover-store";
 import { IconButton } from "./button";
 import { InSheet } from "./field";
@@ -29,10 +31,15 @@ function Grip(): ReactElement {
 /** A bottom sheet that fits its content, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useLingui();
+  const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const maxHeight = (useWindowDimensions().height - top) * 0.85;
   useDismiss(onClose);
   useCoverScreens();
+  // A message would lie over the sheet's rows.
+  useEffect(() => hideSnack(), []);
+  // A share or a link can open another screen under the sheet.
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   return (
     <Portal name={useId()}>
       <View role="dialog" aria-modal aria-label={title} className="absolute inset-0">

@@ -63,7 +63,8 @@ export function draftKeeper(store: NoteStore): (draft: Draft) => Promise<void> {
       const latest = waiting.get(draft.id) ?? draft;
       waiting.delete(draft.id);
       // Shared text exists nowhere else, even before it is touched.
-      if (latest.kind !== "share" && !hasUnsavedWork(latest)) return removeDraft(sql, latest.id);
+      const isShared = latest.kind === "share" && latest.fields.body !== "";
+      if (!isShared && !hasUnsavedWork(latest)) return removeDraft(sql, latest.id);
       return sql.run(
         "INSERT INTO drafts (id, draft) VALUES (?, ?) ON CONFLICT DO UPDATE SET draft = excluded.draft",
         [latest.id, JSON.stringify(latest)],
