@@ -6,7 +6,10 @@ import { resetClipboard } from "../native/expo-clipboard";
 import { setDeviceLanguages } from "../native/expo-localization";
 import { deleteDatabases } from "../native/expo-sqlite";
 import { setWallpaperSchemes } from "../native/expo-ui";
+import { resetFiles } from "../native/files";
+import { setWifiAddress } from "../native/netinfo";
 import { resetShares } from "../native/share";
+import { resetSockets } from "../native/tcp-socket";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -29,6 +32,10 @@ jest.mock("@expo/ui/jetpack-compose", () => require("../native/expo-ui").compose
 jest.mock("expo-clipboard", () => require("../native/expo-clipboard"));
 jest.mock("expo-crypto", () => require("../native/expo-crypto"));
 jest.mock("expo-localization", () => require("../native/expo-localization"));
+jest.mock("@react-native-community/netinfo", () => require("../native/netinfo"));
+jest.mock("expo-document-picker", () => require("../native/files").pickerModule);
+jest.mock("expo-file-system", () => require("../native/files").fileSystemModule);
+jest.mock("expo-sharing", () => require("../native/files").sharingModule);
 jest.mock("expo-sqlite", () => require("../native/expo-sqlite"));
 
 setUpTests();
@@ -38,6 +45,9 @@ beforeEach(async () => {
   deleteDatabases();
   resetClipboard();
   resetShares();
+  resetFiles();
+  resetSockets();
+  setWifiAddress(null);
   setWallpaperSchemes(null);
   setDeviceLanguages("en-US");
   await AsyncStorage.clear();

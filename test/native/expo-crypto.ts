@@ -1,6 +1,7 @@
 import { randomFillSync } from "node:crypto";
 
 export { randomUUID } from "node:crypto";
+export * from "./expo-crypto-aes";
 
 export const getRandomValues = (array) => randomFillSync(array);
 

@@ -32,9 +32,11 @@ const overflowedInstant = z
   .refine((text) => !Number.isNaN(Date.parse(text)));
 
 /** Accepts any offset and gives UTC, so that equal instants are equal strings. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
-  .or(overflowedInstant)
+export const instantSchema = z
+  .string()
+  // Databases and scripts write a space for the T, or an offset with no colon.
+  .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(z.iso.datetime({ offset: true }).or(overflowedInstant))
   .transform((text) => toInstant(Date.parse(text)));
 
 export const deviceIdSchema = z.string().overwrite(tidy).min(1).max(100);
