@@ -4,18 +4,26 @@ import { App } from "@/app/app";
 import { closeDatabases, databasePath } from "../native/expo-sqlite";
 import { openLibrary } from "./library";
 
-let backHandlers = [];
+let backHandlers = new Set();
+let linkHandlers = new Set();
+
+/** Stands in for a native event source, and gives the handlers that listen to it. */
+function listenersOf(source) {
+  const handlers = new Set();
+  jest.spyOn(source, "addEventListener").mockImplementation((_event, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  return handlers;
+}
 
 /** Lets queries that are under way finish and draw. */
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 10)));
 
 /** Starts the whole app, from the launcher or from a `notecapture://` link. */
 export async function renderApp(link = null) {
-  backHandlers = [];
-  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_event, handler) => {
-    backHandlers.unshift(handler);
-    return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
-  });
+  backHandlers = listenersOf(BackHandler);
+  linkHandlers = listenersOf(Linking);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
   render(<App />);
   await waitFor(() => expect(screen.queryAllByRole("button")).not.toHaveLength(0), {
@@ -54,11 +62,26 @@ export async function type(label, text) {
 
 /** Android's Back button or gesture. */
 export async function pressBack() {
-  act(() => void backHandlers.some((handler) => handler()));
+  act(() => void [...backHandlers].reverse().some((handler) => handler()));
   await settle();
 }
 
-/** The first line of text of each card, from the top. */
+/** A `notecapture://` link that reaches the running app. */
+export async function openLink(url) {
+  act(() => {
+    for (const handler of linkHandlers) handler({ url });
+  });
+  await settle();
+}
+
+/** Answers the open question with the button of that name. */
+export async function answer(name) {
+  const dialog = await waitFor(() => screen.UNSAFE_getAllByProps({ role: "alertdialog" })[0]);
+  fireEvent.press(within(dialog).getByRole("button", { name }));
+  await settle();
+}
+
+/** The text of each card, from the top. */
 export function cardTexts() {
   return screen.queryAllByTestId("note-card").map((card) => {
     const text = within(card).UNSAFE_getAllByProps({ numberOfLines: 4 })[0];

@@ -10,7 +10,7 @@ import { useType } from "@/stores/types-store";
 
 function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-6 px-3.5 py-2">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-6 px-3.5 py-2">
       <Text kind="hint">{label}</Text>
       {typeof children === "string" ? (
         <Text selectable className="shrink text-sm">

@@ -27,6 +27,7 @@ export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps)
   return (
     <Pressable
       role="button"
+      aria-label={count && `${label} ${count}`}
       aria-checked={chosen}
       className="min-h-12 min-w-12 justify-center active:opacity-70 web:-outline-offset-2"
       {...props}

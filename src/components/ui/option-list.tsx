@@ -48,6 +48,7 @@ export function OptionList<Value>({
           <Touch
             role={chosen === undefined ? "button" : "radio"}
             aria-checked={chosen === undefined ? undefined : item.value === chosen}
+            aria-label={item.count === undefined ? undefined : `${item.label} ${item.count}`}
             className={classes(
               "min-h-13 flex-row items-center gap-3 px-4 py-2",
               item.value === chosen && "bg-tonal",

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDismiss } from "@/hooks/use-keys";
 import { hideSnack } from "@/lib/snackbar";
 import { useCoverScreens } from "@/stores/cover-store";
+import { useQuestion } from "@/stores/question-store";
 import { IconButton } from "./button";
 import { InSheet } from "./field";
 import { Text } from "./text";
@@ -34,6 +35,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const maxHeight = (useWindowDimensions().height - top) * 0.85;
+  // A modal sheet would hide its own confirmation from a screen reader.
+  const asking = useQuestion(({ open }) => open !== null);
   useDismiss(onClose);
   useCoverScreens();
   // A message would lie over the sheet's rows.
@@ -42,7 +45,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   return (
     <Portal name={useId()}>
-      <View role="dialog" aria-modal aria-label={title} className="absolute inset-0">
+      <View
+        role="dialog"
+        aria-modal={!asking}
+        aria-hidden={asking}
+        aria-label={title}
+        className="absolute inset-0"
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}

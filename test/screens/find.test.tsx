@@ -1,0 +1,90 @@
+import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { DAY } from "../support/library";
+import { cardTexts, pressBack, renderApp, tap, type, withLibrary } from "../support/render-app";
+
+const chips = () => screen.getAllByTestId("type-filter");
+const expectChips = (...texts) => {
+  expect(chips()).toHaveLength(texts.length);
+  for (const [index, text] of texts.entries()) expect(chips()[index]).toHaveTextContent(text);
+};
+
+async function renderShelf() {
+  await withLibrary(async ({ add, addType }) => {
+    const [idea, quote] = [await addType("Idea"), await addType("Quote")];
+    await add("40% rye", { type: idea.id, source: "Book" });
+    await add("a_b", { type: quote.id, source: "Book" });
+    await add("axb", { type: quote.id, source: "Film" });
+    await add("Crème brûlée");
+  });
+  await renderApp();
+}
+
+test("chips combine with the source, and each count is what choosing it would give", async () => {
+  await renderShelf();
+  expectChips("All 4", "Idea 1", "Quote 2", "No type 1");
+  await tap(/^Quote/, "checkbox");
+  await tap(/^No type/, "checkbox");
+  expect(cardTexts()).toEqual(["Crème brûlée", "axb", "a_b"]);
+
+  await tap("Filter by source");
+  expect(await screen.findByRole("radio", { name: /^No source/ })).toHaveTextContent("No source 1");
+  await type("Search sources", "OO");
+  expect(screen.getAllByRole("radio")).toHaveLength(1);
+  await tap("Book 1", "radio");
+  expect(cardTexts()).toEqual(["a_b"]);
+  expectChips("All 2", "Idea 1", "Quote 1", "No type 0");
+  expect(screen.getByText("Showing Quote, No type · Book")).toBeOnTheScreen();
+
+  await tap("Clear all");
+  expect(cardTexts()).toHaveLength(4);
+});
+
+test("punctuation in a search is literal, and matches are highlighted", async () => {
+  await renderShelf();
+  await tap("Search");
+  await type("Search notes", "%");
+  expect(cardTexts()).toEqual(["40% rye"]);
+  await type("Search notes", "a_b");
+  expect(cardTexts()).toEqual(["a_b"]);
+  await type("Search notes", "creme");
+  expect(screen.getByTestId("match")).toHaveTextContent("Crème");
+  expectChips("All 1", "Idea 0", "Quote 0", "No type 1");
+  await pressBack();
+  expect(cardTexts()).toHaveLength(4);
+});
+
+test("when nothing matches, one tap clears the filters and the search", async () => {
+  await renderShelf();
+  await tap("Film");
+  await tap("Search");
+  await type("Search notes", "rye");
+  expect(screen.getByText("No notes match")).toBeOnTheScreen();
+  await tap("Clear filters");
+  expect(cardTexts()).toHaveLength(4);
+});
+
+test("headings are Today, Yesterday and then months, in either order, and times stay current", async () => {
+  const noon = new Date(2026, 2, 10, 12).getTime();
+  await withLibrary(async ({ add, clock }) => {
+    for (const days of [40, 3, 1, 0]) {
+      clock.time = noon - days * DAY - 1000;
+      await add(`${days} days`);
+    }
+  });
+  const now = jest.spyOn(Date, "now").mockReturnValue(noon);
+  const headings = () => screen.getAllByRole("heading").map((heading) => heading.props.children);
+  await renderApp();
+  expect(headings()).toEqual(["Notes", "Today", "Yesterday", "March 2026", "January 2026"]);
+  await tap("Newest first");
+  expect(headings()).toEqual(["Notes", "January 2026", "March 2026", "Yesterday", "Today"]);
+  expect(screen.getByText("just now")).toBeOnTheScreen();
+
+  now.mockReturnValue(noon + 2 * 3_600_000);
+  act(() => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      listener("active");
+  });
+  expect(screen.getByText("2 h ago")).toBeOnTheScreen();
+  now.mockRestore();
+});

@@ -1,0 +1,105 @@
+import { act, screen } from "@testing-library/react-native";
+import { reopenApp, sendShare, timesReturnedToSender } from "../native/share";
+import {
+  cardTexts,
+  openLink,
+  pressBack,
+  renderApp,
+  restartApp,
+  settle,
+  tap,
+  type,
+  withLibrary,
+} from "../support/render-app";
+
+const body = () => screen.getByLabelText("Note");
+
+async function share(sent) {
+  act(() => sendShare(sent));
+  await settle();
+}
+
+test("check 3: shared text is saved in one tap with the last-used type, and the sender is back", async () => {
+  await renderApp();
+  await tap("New note");
+  await type("Note", "earlier");
+  await tap("Quote", "radio");
+  await tap("Save");
+
+  await share({ text: "low tide", sender: "Firefox" });
+  expect(body()).toHaveDisplayValue("low tide");
+  expect(timesReturnedToSender()).toBe(0);
+  await tap("Save");
+
+  expect(timesReturnedToSender()).toBe(1);
+  expect(screen.getByRole("checkbox", { name: /^Quote/ })).toHaveTextContent("Quote 2");
+  expect(await withLibrary((library) => library.bodies({ source: "Firefox" }))).toEqual([
+    "low tide",
+  ]);
+});
+
+test("a share that starts the app is handled once, through Recents and a restart", async () => {
+  sendShare({ text: "low tide" });
+  await renderApp();
+  await tap("Save");
+  expect(timesReturnedToSender()).toBe(1);
+  act(reopenApp);
+  await restartApp();
+  expect(screen.queryByLabelText("Note")).toBeNull();
+  expect(cardTexts()).toEqual(["low tide"]);
+});
+
+test("a title and a link are both in the body, the domain is the source, and Cancel discards", async () => {
+  await renderApp();
+  await share({ title: "Rye loaves", text: "https://www.example.org/rye", sender: "Firefox" });
+  expect(body()).toHaveDisplayValue("Rye loaves\nhttps://www.example.org/rye");
+  expect(screen.getByLabelText("Source")).toHaveDisplayValue("example.org");
+  await tap("Cancel");
+  expect(timesReturnedToSender()).toBe(1);
+  await restartApp();
+  expect(screen.queryByLabelText("Note")).toBeNull();
+  expect(cardTexts()).toEqual([]);
+});
+
+test("a share during a draft loses neither, even when the app is then killed", async () => {
+  await renderApp();
+  await tap("New note");
+  await type("Note", "half a thought");
+  await share({ text: "shared words" });
+  await restartApp();
+  expect(body()).toHaveDisplayValue("shared words");
+  await tap("Save");
+  expect(body()).toHaveDisplayValue("half a thought");
+  await tap("Save");
+  expect(cardTexts()).toEqual(["half a thought", "shared words"]);
+});
+
+test("a share that arrives over the discard question withdraws it", async () => {
+  await renderApp();
+  await tap("New note");
+  await type("Note", "undecided");
+  await pressBack();
+  await share({ text: "shared words" });
+  expect(screen.queryByText("Discard this note?")).toBeNull();
+  await tap("Save");
+  expect(body()).toHaveDisplayValue("undecided");
+});
+
+test("an image is refused, and long text is cut with a notice", async () => {
+  await renderApp();
+  await share({});
+  expect(screen.getByText("Only text can be saved")).toBeOnTheScreen();
+  await share({ text: `${"x".repeat(19_999)}👍🏽 and more` });
+  expect(screen.getByText("The shared text was cut to 20,000 characters.")).toBeOnTheScreen();
+  expect(body()).toHaveDisplayValue("x".repeat(19_999));
+});
+
+test("the share link fills the sheet and saves nothing, and a second link keeps the first", async () => {
+  await renderApp("notecapture://share?text=first%20link");
+  await openLink("notecapture://share?text=second&text=link&title");
+  expect(body()).toHaveDisplayValue("second\nlink");
+  await tap("Cancel");
+  expect(body()).toHaveDisplayValue("first link");
+  expect(await withLibrary((library) => library.bodies())).toEqual([]);
+  expect(timesReturnedToSender()).toBe(0);
+});

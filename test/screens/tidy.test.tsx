@@ -1,0 +1,218 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getStringAsync } from "expo-clipboard";
+import { Linking } from "react-native";
+import { deleteNotes } from "@/core/notes/note-commands";
+import { failNextWrite } from "../native/expo-sqlite";
+import { DAY } from "../support/library";
+import {
+  answer,
+  cardTexts,
+  pressBack,
+  renderApp,
+  settle,
+  tap,
+  type,
+  withLibrary,
+} from "../support/render-app";
+
+const count = () => screen.getByTestId("note-count");
+const chip = (name) => screen.getByRole("checkbox", { name });
+
+async function fill(counts) {
+  await withLibrary(async ({ add, addType }) => {
+    for (const [name, notes] of Object.entries(counts)) {
+      const { id } = await addType(name);
+      for (let n = 0; n < notes; n++)
+        await add(`${name} ${n}`, { type: id, source: `${name} book` });
+    }
+  });
+  await renderApp();
+}
+
+async function longPressFirstCard() {
+  fireEvent(screen.getAllByTestId("note-card")[0], "longPress");
+  await settle();
+}
+
+async function manage(page, row) {
+  await tap("Settings");
+  await tap(page);
+  await tap(row);
+}
+
+async function backToList() {
+  await pressBack();
+  await pressBack();
+}
+
+describe("note detail", () => {
+  const text = "Read https://example.org/rye today";
+
+  async function openNote() {
+    await withLibrary((library) => library.add(text, { source: "Blog" }));
+    await renderApp();
+    fireEvent.press(screen.getByTestId("note-card"));
+    await settle();
+  }
+
+  test("shows the text, source and both times, opens links and copies", async () => {
+    await openNote();
+    for (const shown of ["Blog", "No type", "Created", "Updated"])
+      expect(screen.getByText(shown)).toBeOnTheScreen();
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
+    await tap("https://example.org/rye", "link");
+    expect(Linking.openURL).toHaveBeenCalledWith("https://example.org/rye");
+    await tap("Copy");
+    expect(await getStringAsync()).toBe(text);
+  });
+
+  test("Delete asks, and Undo brings the note back", async () => {
+    await openNote();
+    await tap("Delete");
+    await answer("Cancel");
+    await tap("Delete");
+    await answer("Delete");
+    expect(cardTexts()).toEqual([]);
+    await tap("Undo");
+    expect(cardTexts()).toEqual([text]);
+  });
+
+  test("a delete that fails leaves the note on the screen and says so", async () => {
+    await openNote();
+    await tap("Delete");
+    failNextWrite();
+    await answer("Delete");
+    expect(screen.getByText(/^Could not save the change/)).toBeOnTheScreen();
+    expect(screen.getByTestId("note-body")).toHaveTextContent(text);
+  });
+
+  test("a link to a note that is not here says so", async () => {
+    await renderApp("notecapture://note/unknown");
+    expect(screen.getByText("This note is not on this device")).toBeOnTheScreen();
+  });
+});
+
+describe("multi-select", () => {
+  test("Select all takes what the filters match, loaded or not, and nothing else", async () => {
+    await fill({ Idea: 70, Quote: 2 });
+    await tap(/^Idea 70/, "checkbox");
+    await longPressFirstCard();
+    expect(screen.getByText("1 selected")).toBeOnTheScreen();
+    await tap("Select all");
+    await tap("Delete");
+    expect(screen.getByText("Delete 70 notes?")).toBeOnTheScreen();
+    await answer("Delete");
+    expect(await withLibrary((library) => library.bodies())).toEqual(["Quote 1", "Quote 0"]);
+    await tap("Undo");
+    expect(count()).toHaveTextContent("70 notes");
+  });
+
+  test("changes type and source in bulk, with Undo", async () => {
+    await fill({ Idea: 2, Quote: 1 });
+    await tap("Select");
+    await tap("Select all");
+    await tap("Change type");
+    await tap("Idea");
+    expect(chip(/^Idea/)).toHaveTextContent("Idea 3");
+    await tap("Undo");
+    expect(chip(/^Idea/)).toHaveTextContent("Idea 2");
+
+    await longPressFirstCard();
+    await tap("Change source");
+    await type("Search sources", "Radio");
+    await tap("Use “Radio”");
+    expect(await withLibrary((library) => library.bodies({ source: "Radio" }))).toEqual([
+      "Quote 0",
+    ]);
+  });
+
+  test("starts from a screen reader's action, and ends when the filters change", async () => {
+    await fill({ Idea: 1, Quote: 1 });
+    fireEvent(screen.getByRole("button", { name: "Quote 0" }), "accessibilityAction", {
+      nativeEvent: { actionName: "longpress" },
+    });
+    expect(screen.getByRole("checkbox", { name: "Quote 0" })).toBeChecked();
+    await tap("Idea 1", "checkbox");
+    expect(screen.queryByText(/selected/)).toBeNull();
+  });
+});
+
+describe("types and sources", () => {
+  test('renaming "Ideas" to the existing "Idea" offers a merge, which the filter follows', async () => {
+    await fill({ Ideas: 2, Idea: 3, Quote: 1 });
+    await tap("Ideas 2", "checkbox");
+    await manage("Manage types", "Ideas");
+    await type("Type name", "idea");
+    await tap("Save");
+    expect(screen.getByText("2 notes will move.")).toBeOnTheScreen();
+    await answer("Merge");
+    await backToList();
+    expect(chip("Idea 5")).toBeChecked();
+    expect(screen.queryByText("Ideas")).toBeNull();
+  });
+
+  test("deleting the filtered type drops the filter, and the notes remain", async () => {
+    await fill({ Recipe: 2, Idea: 1 });
+    await tap("Recipe 2", "checkbox");
+    await manage("Manage types", "Recipe");
+    await tap("Delete");
+    expect(screen.getByText("2 notes will be kept, with no type.")).toBeOnTheScreen();
+    await answer("Delete");
+    await backToList();
+    expect(count()).toHaveTextContent("3 notes");
+    expect(chip("No type 2")).not.toBeChecked();
+  });
+
+  test("a type takes a new name and colour", async () => {
+    await fill({ Idea: 1 });
+    await manage("Manage types", "Idea");
+    await type("Type name", "Spark");
+    await tap("Pink", "radio");
+    await tap("Save");
+    await tap("Spark");
+    expect(screen.getByRole("radio", { name: "Pink" })).toBeChecked();
+  });
+
+  test("the source filter follows a rename and a merge, and drops a removed source", async () => {
+    await fill({ Idea: 2, Quote: 1 });
+    await tap("Quote book");
+    await manage("Manage sources", /^Quote book/);
+    await type("Source name", "Walden");
+    await tap("Save");
+    await answer("Rename");
+    await tap(/^Walden/);
+    await tap("Merge into…");
+    await tap(/^Idea book/);
+    await answer("Merge");
+    await backToList();
+    expect(screen.getByText("Showing Idea book")).toBeOnTheScreen();
+    expect(count()).toHaveTextContent("3 notes");
+
+    await manage("Manage sources", /^Idea book/);
+    await tap("Remove from notes");
+    expect(screen.getByText("3 notes will be kept, with no source.")).toBeOnTheScreen();
+    await answer("Remove");
+    await backToList();
+    expect(screen.getByText("All sources")).toBeOnTheScreen();
+  });
+});
+
+test("Recently deleted restores and erases, and the purge follows start-up", async () => {
+  await withLibrary(async ({ store, add, clock }) => {
+    clock.time -= 91 * DAY;
+    await deleteNotes(store, [(await add("expired")).id]);
+    clock.time += 90 * DAY;
+    for (const text of ["unwanted", "wanted"]) await deleteNotes(store, [(await add(text)).id]);
+  });
+  await renderApp("notecapture://settings/deleted");
+  await waitFor(() => expect(screen.getAllByTestId("deleted-card")).toHaveLength(2), {
+    timeout: 10_000,
+  });
+  fireEvent.press(screen.getAllByRole("button", { name: "Restore" })[0]);
+  await settle();
+  await tap("Delete forever");
+  await answer("Delete forever");
+  expect(screen.getByText("Nothing deleted")).toBeOnTheScreen();
+  await pressBack();
+  expect(cardTexts()).toEqual(["wanted"]);
+});
