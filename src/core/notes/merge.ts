@@ -15,7 +15,7 @@ import type { Note, NoteType } from "./records";
 import { repairTypes, typeResolver } from "./repair";
 import type { Transaction } from "./transaction";
 import { selectTypes, writeTypes } from "./type-rows";
-import { noteBeats, typeBeats } from "./versions";
+import { compareText, noteBeats, typeBeats } from "./versions";
 
 export interface MergeOptions {
   /** In a sync: the sender, and which of this device's versions it has not seen. */
@@ -161,7 +161,10 @@ export async function mergeRecords(
   };
   merge.result.relabelled = await countUnderRenamedTypes(merge);
 
-  const notes = newestPerId(records.notes, noteBeats);
+  // Oldest first, so that the indexes by date grow at their ends and not all over.
+  const notes = newestPerId(records.notes, noteBeats).sort((a, b) =>
+    compareText(a.createdAt, b.createdAt),
+  );
   let merged = 0;
   for (const batch of inBatches(notes)) {
     await mergeNotes(merge, batch);

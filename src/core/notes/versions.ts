@@ -18,7 +18,7 @@ export function typeVersionHash(type: NoteType): number {
   );
 }
 
-function compareText(a: string, b: string): number {
+export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
