@@ -1,3 +1,75 @@
-export function BackupSection(): null {
-  return null;
+import { useLingui } from "@lingui/react/macro";
+import Download from "lucide-react-native/icons/download";
+import Upload from "lucide-react-native/icons/upload";
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import { Group, Row } from "@/components/ui/group";
+import { Text } from "@/components/ui/text";
+import { useBackupActions } from "@/hooks/use-backup-actions";
+import { forgetBackupResult, useBackupState } from "@/stores/backup-store";
+import { describeFileProblem } from "./file-problem";
+import { ImportResult } from "./import-result";
+import { ProgressBar } from "./progress-bar";
+
+function Outcome(): ReactElement | null {
+  const { t } = useLingui();
+  const state = useBackupState();
+  const { restoreDeleted } = useBackupActions();
+  switch (state.status) {
+    case "idle":
+      return null;
+    case "exporting":
+      return <ProgressBar label={t`Exporting…`} done={state.done} />;
+    case "importing":
+      return <ProgressBar label={t`Importing…`} done={state.done} />;
+    case "imported":
+      return <ImportResult {...state} onRestore={() => restoreDeleted(state.summary)} />;
+    case "refused":
+      return (
+        <>
+          <Text kind="error">{t`This file is not a valid notes export`}</Text>
+          <Text kind="hint">{describeFileProblem(state.problem)}</Text>
+        </>
+      );
+    case "export-failed":
+      return (
+        <Text kind="error">{t`Could not export. Check that the device has free space, then try again.`}</Text>
+      );
+    case "import-failed":
+      return (
+        <Text kind="error">{t`Could not import, and nothing changed. Check that the file opens and the device has free space.`}</Text>
+      );
+  }
+}
+
+export function BackupSection(): ReactElement {
+  const { t } = useLingui();
+  const { exportFile, importFile } = useBackupActions();
+  const status = useBackupState((state) => state.status);
+  const busy = status === "exporting" || status === "importing";
+  useEffect(() => forgetBackupResult, []);
+
+  return (
+    <Group label={t`Backup`}>
+      <Row
+        icon={Upload}
+        label={t`Export`}
+        detail={t`Save all notes to a file`}
+        disabled={busy}
+        onPress={exportFile}
+      />
+      <Row
+        icon={Download}
+        label={t`Import`}
+        detail={t`Merge in notes from a file`}
+        disabled={busy}
+        onPress={importFile}
+      />
+      {status !== "idle" && (
+        <View className="gap-1 p-3.5">
+          <Outcome />
+        </View>
+      )}
+    </Group>
+  );
 }

@@ -1,5 +1,72 @@
+import { useLingui } from "@lingui/react/macro";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Group } from "@/components/ui/group";
+import { Text } from "@/components/ui/text";
+import type { EarlierVersion } from "@/core/notes/earlier-versions";
 import type { Note } from "@/core/notes/records";
+import { RETENTION_DAYS } from "@/core/notes/trash";
+import { previewText } from "@/core/text/preview";
+import { copyText } from "@/hooks/copy-text";
+import { useEarlierVersions } from "@/hooks/use-earlier-versions";
+import { fullTime } from "@/lib/times";
 
-export function EarlierVersions(_props: { note: Note }): null {
-  return null;
+interface VersionProps {
+  version: EarlierVersion;
+  onRestore(): void;
+  onDismiss(): void;
+}
+
+function Version({ version, onRestore, onDismiss }: VersionProps): ReactElement {
+  const { t } = useLingui();
+  const [open, setOpen] = useState(false);
+  const when = fullTime(version.replacedAt);
+  return (
+    <View testID="earlier-version" className="pt-3.5">
+      <Text selectable={open} numberOfLines={open ? undefined : 4} className="px-4">
+        {open ? version.body : previewText(version.body)}
+      </Text>
+      <Text kind="hint" className="px-4 pt-1 text-xs">
+        {version.lostConflict
+          ? t`Replaced ${when}. Kept until you dismiss it.`
+          : t`Replaced ${when}. Kept for ${RETENTION_DAYS} days.`}
+      </Text>
+      <View className="flex-row flex-wrap px-1">
+        <Button
+          look="text"
+          label={open ? t`Hide` : t`View`}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        />
+        <Button
+          look="text"
+          label={t`Copy`}
+          aria-label={t`Copy earlier version`}
+          onPress={() => copyText(version.body)}
+        />
+        <Button look="text" label={t`Restore`} onPress={onRestore} />
+        <Button look="danger" label={t`Dismiss`} onPress={onDismiss} />
+      </View>
+    </View>
+  );
+}
+
+/** Text that a sync or an import replaced. */
+export function EarlierVersions({ note }: { note: Note }): ReactElement | null {
+  const { t } = useLingui();
+  const { versions, restore, dismiss } = useEarlierVersions(note.id);
+  if (versions.length === 0) return null;
+  return (
+    <Group label={versions.length === 1 ? t`Earlier version` : t`Earlier versions`}>
+      {versions.map((version) => (
+        <Version
+          key={version.id}
+          version={version}
+          onRestore={() => restore(version)}
+          onDismiss={() => dismiss(version)}
+        />
+      ))}
+    </Group>
+  );
 }

@@ -104,6 +104,7 @@ test.each([
   ["indentation", (text) => `\n${JSON.stringify(JSON.parse(text), null, "\t")}\n\n`],
   ["escaped characters", (text) => text.replaceAll("è", "\\u00e8")],
   ["offsets", (text) => text.replace(/T00:(\d\d:[\d.]+)Z/g, "T05:$1+05:00")],
+  ["a database's times", (text) => text.replace(/T00:(\d\d:[\d.]+)Z/g, " 01:$1+0100")],
   ["unknown fields", (text) => text.replaceAll('"deviceId"', '"pinned":true,"deviceId"')],
 ])("a file with %s imports as the clean one does", async (_, rewrite) => {
   const { library, text } = await threeNotes();

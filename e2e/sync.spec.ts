@@ -1,0 +1,103 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { Page } from "@playwright/test";
+import { newPeer } from "../test/support/peer";
+import { exportOf, noteSaying, pickToImport, typeNamed } from "./export-files";
+import { test as base, expect } from "./fixtures";
+
+const [ideaOfA, ideaOfB] = [typeNamed("Idea"), typeNamed("Idea")];
+const x = noteSaying("Note X", { typeId: ideaOfA.id });
+const y = noteSaying("Note Y");
+const z = noteSaying("Note Z", { typeId: ideaOfB.id });
+
+/** Device A is `pnpm peer host` with X and Y. Device B is the browser, with Z. */
+const test = base.extend({
+  a: async ({ guard, page }, use) => {
+    const peer = newPeer();
+    await peer.import(exportOf([x, y], [ideaOfA]));
+    const { address, code } = await peer.host();
+    guard.allow(`http://${address}`);
+    await page.goto("/settings");
+    await pickToImport(page, exportOf([z], [ideaOfB]));
+    await expect(page.getByText("added 1")).toBeVisible();
+    const bodies = async () => (await peer.export()).notes.map((note) => note.body).sort();
+    await use({ import: peer.import, bodies, address, code });
+    await peer.remove();
+  },
+});
+
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+
+async function join(page: Page, { address, code }) {
+  await page.goto("/sync");
+  await page.getByRole("textbox", { name: "IP address" }).fill(address);
+  await page.getByRole("textbox", { name: "Pairing code" }).pressSequentially(code);
+  await button(page, "Sync").click();
+}
+
+async function expectCards(page: Page, bodies: string[]) {
+  await page.goto("/");
+  const cards = page.getByTestId("note-card");
+  await expect(cards).toHaveCount(bodies.length);
+  for (const hasText of bodies) await expect(cards.filter({ hasText })).toBeVisible();
+}
+
+test("check 7: the browser joins the Node host, sealed", async ({ page, a }) => {
+  const requests = [];
+  page.on("request", (request) => request.method() === "POST" && requests.push(request));
+  await join(page, a);
+  await expect(page.getByRole("status")).toHaveText("Received 2, sent 1");
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+  const paths = requests.map((request) => new URL(request.url()).pathname);
+  expect(paths).toEqual(["/pair", "/hello", "/sync"]);
+  const sent = Buffer.concat(requests.map((request) => request.postDataBuffer()));
+  expect([sent.includes(`"${a.code}"`), sent.includes("Note Z")]).toEqual([false, false]);
+
+  expect(await a.bodies()).toEqual(["Note X", "Note Y", "Note Z"]);
+  await expectCards(page, ["Note X", "Note Y", "Note Z"]);
+});
+
+test("check 8: the later edit wins, the deletion spreads, and the other text is kept", async ({
+  page,
+  a,
+}) => {
+  await join(page, a);
+  await expect(page.getByRole("status")).toHaveText("Received 2, sent 1");
+  await page.goto(`/note/${x.id}`);
+  await button(page, "Edit").click();
+  await page.getByRole("textbox", { name: "Note" }).fill("X from B");
+  await button(page, "Save").click();
+  await expect(button(page, "Edit")).toBeVisible();
+  await page.goto(`/note/${y.id}`);
+  await button(page, "Delete").click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+  await expect(button(page, "Undo")).toBeVisible();
+  const updatedAt = new Date().toISOString();
+  await a.import(exportOf([{ ...x, body: "X from A", updatedAt }]));
+
+  await join(page, a);
+  await expect(page.getByRole("status")).toHaveText("Received 1, sent 1, conflicts resolved 1");
+  await button(page, "X from A").click();
+  await expect(page.getByTestId("earlier-version")).toContainText("X from B");
+  expect(await a.bodies()).toEqual(["Note Z", "X from A"]);
+  await expectCards(page, ["Note Z", "X from A"]);
+});
+
+test("check 9: a wrong code is named, and neither device changes", async ({ page, a }) => {
+  await join(page, { ...a, code: a.code === "000000" ? "000001" : "000000" });
+  await expect(page.getByRole("alert")).toHaveText("Pairing code incorrect");
+  expect(await a.bodies()).toEqual(["Note X", "Note Y"]);
+  await expectCards(page, ["Note Z"]);
+});
+
+test("an address typed with its port is split, and hosting points to the phone", async ({
+  page,
+}) => {
+  await page.goto("/sync");
+  await page.getByRole("textbox", { name: "IP address" }).pressSequentially("192.168.1.23:9000");
+  await page.keyboard.press("Tab");
+  await expect(page.getByRole("textbox", { name: "IP address" })).toHaveValue("192.168.1.23");
+  await expect(page.getByRole("textbox", { name: "Port" })).toHaveValue("9000");
+  await page.getByRole("radio", { name: "Host" }).click();
+  await expect(page.getByText("Hosting needs the phone app")).toBeVisible();
+});

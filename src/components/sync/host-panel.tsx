@@ -1,0 +1,80 @@
+import { useLingui } from "@lingui/react/macro";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Check from "lucide-react-native/icons/check";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleStop from "lucide-react-native/icons/circle-stop";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Page } from "@/components/ui/screen";
+import type { CreateServer } from "@/core/sync/sockets";
+import { useHost } from "@/hooks/use-host";
+import { createServer } from "@/platform/sockets";
+import { ConflictLinks } from "./conflict-links";
+import { PairingCard } from "./pairing-card";
+import { StatusCard } from "./status-card";
+import { describeHostResult, describeHostStatus, describeStop } from "./sync-phrases";
+
+const STATUS_ICONS = {
+  waiting: Hourglass,
+  connected: ArrowLeftRight,
+  done: Check,
+  failed: CircleAlert,
+};
+
+interface HostingProps {
+  createServer: CreateServer;
+  ip: string;
+  onRestart(): void;
+}
+
+function Hosting({ createServer, ip, onRestart }: HostingProps): ReactElement {
+  const { t } = useLingui();
+  const { host, status, stopped, result } = useHost(createServer, ip);
+  const running = stopped ? undefined : host;
+  return (
+    <Page>
+      {running && <PairingCard {...running} />}
+      {(running || status === "done") && (
+        <StatusCard
+          icon={STATUS_ICONS[status]}
+          label={describeHostStatus(status)}
+          detail={result && status === "done" ? describeHostResult(result) : undefined}
+        />
+      )}
+      {running && <Button look="tonal" label={t`Stop`} onPress={running.stop} />}
+      {stopped && (
+        <>
+          <StatusCard icon={CircleStop} label={t`Stopped`} detail={describeStop(stopped)} />
+          <Button label={t`Start again`} onPress={onRestart} />
+        </>
+      )}
+      {result && <ConflictLinks {...result} />}
+    </Page>
+  );
+}
+
+export function HostPanel({ ip }: { ip: string }): ReactElement {
+  const { t } = useLingui();
+  const [starts, setStarts] = useState(0);
+  if (!createServer) {
+    return (
+      <EmptyState
+        icon={Smartphone}
+        title={t`Hosting needs the phone app`}
+        hint={t`A browser can only join. Host on your phone, then choose Join here.`}
+      />
+    );
+  }
+  return (
+    <Hosting
+      // Each start, and each new address, is a new session with a new code.
+      key={`${ip} ${starts}`}
+      createServer={createServer}
+      ip={ip}
+      onRestart={() => setStarts(starts + 1)}
+    />
+  );
+}

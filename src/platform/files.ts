@@ -1,0 +1,44 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import type { PickedFile } from "@/core/backup/export-file";
+import type { WriteText } from "@/core/backup/export-notes";
+
+const EXPORTS = "exports";
+
+/** Lets the user choose a file, and gives what `read` makes of it, or null for no choice. */
+export async function withPickedFile<Result>(
+  read: (file: PickedFile) => Promise<Result>,
+): Promise<Result | null> {
+  // Android reads in place, so a file that is too large is not even copied.
+  const copied = Platform.OS === "ios";
+  // No system knows the extension, so the picker has to offer everything.
+  const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: copied });
+  if (!assets?.[0]) return null;
+  const file = new File(assets[0].uri);
+  try {
+    return await read({ size: assets[0].size ?? file.size, bytes: () => file.bytes() });
+  } finally {
+    if (copied) file.delete();
+  }
+}
+
+/** The app that an export went to may read it late, so it stays until this is next called. */
+export function discardExports(): void {
+  const folder = new Directory(Paths.cache, EXPORTS);
+  if (folder.exists) folder.delete();
+}
+
+/** Has `fill` write a new file, then opens the share sheet on it. */
+export async function shareNewFile(
+  name: string,
+  fill: (write: WriteText) => Promise<unknown>,
+): Promise<void> {
+  discardExports();
+  const file = new File(Paths.cache, EXPORTS, name);
+  file.create({ intermediates: true });
+  await fill((text) => file.write(text, { append: true }));
+  // As JSON, some apps would save it under another extension.
+  await shareAsync(file.uri, { mimeType: "application/octet-stream", UTI: "public.data" });
+}
