@@ -95,10 +95,10 @@ describe("the Host tab", () => {
     ["Stop", () => tap("Stop")],
     ["the Join tab", () => tap("Join", "radio")],
     ["Back", pressBack],
-    ["losing Wi-Fi", () => act(() => setWifiAddress(null))],
+    ["losing Wi-Fi", () => act(async () => setWifiAddress(null))],
     [
       "leaving the app",
-      () => act(() => jest.mocked(AppState.addEventListener).mock.lastCall[1]("background")),
+      () => act(async () => jest.mocked(AppState.addEventListener).mock.lastCall[1]("background")),
     ],
   ])("%s stops the server", async (_, leave) => {
     await renderApp("notecapture://sync");
@@ -134,7 +134,7 @@ test.each([null, "0.0.0.0"])("with the Wi-Fi address %s, both tabs are disabled"
   for (const name of ["Host", "Join"]) expect(screen.getByRole("radio", { name })).toBeDisabled();
   expect(jest.mocked(configure).mock.calls[0][0].reachabilityShouldRun()).toBe(false);
 
-  act(() => setWifiAddress(WIFI_ADDRESS));
+  act(async () => setWifiAddress(WIFI_ADDRESS));
   expect(await find("Waiting")).toBeOnTheScreen();
 });
 
