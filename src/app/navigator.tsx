@@ -7,6 +7,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { ScreenGate } from "@/components/shell/screen-gate";
 import { useBackgroundWork } from "@/hooks/use-background-work";
@@ -31,6 +32,9 @@ import { SyncScreen } from "./sync";
 import { TypesScreen } from "./types";
 
 const Stack = createNativeStackNavigator<Routes>();
+
+// A browser's stack takes the screens below a card out of the layout, and the list loses its place.
+const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 export function Navigator(): ReactElement {
   const { t } = useLingui();
@@ -63,7 +67,12 @@ export function Navigator(): ReactElement {
     >
       <Stack.Navigator
         screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
-        screenOptions={{ headerShown: false, animation }}
+        screenOptions={{
+          headerShown: false,
+          animation,
+          presentation,
+          contentStyle: { backgroundColor: paper },
+        }}
       >
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="New" component={NewScreen} />
@@ -72,7 +81,11 @@ export function Navigator(): ReactElement {
           name="Share"
           component={ShareScreen}
           // Contained, so that dialogs and messages stay above it on iOS.
-          options={{ presentation: "containedTransparentModal", animation: "none" }}
+          options={{
+            presentation: "containedTransparentModal",
+            animation: "none",
+            contentStyle: null,
+          }}
         />
         <Stack.Screen name="Note" component={NoteScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { discardExports } from "@/platform/files";
 import { useNoteStore } from "@/providers/library-provider";
 import { keepWidgetCurrent } from "@/widget/keep-current";
 
@@ -10,8 +11,12 @@ export function useBackgroundWork(): void {
   const store = useNoteStore();
   useEffect(() => keepWidgetCurrent(store), [store]);
   useEffect(() => {
-    // A purge that fails is tried again at the next start.
-    const timer = setTimeout(() => store.purgeTombstones().catch(() => undefined), DELAY_MS);
+    async function cleanUp(): Promise<void> {
+      await store.purgeTombstones();
+      discardExports();
+    }
+    // What fails is tried again at the next start.
+    const timer = setTimeout(() => cleanUp().catch(() => undefined), DELAY_MS);
     return () => clearTimeout(timer);
   }, [store]);
 }

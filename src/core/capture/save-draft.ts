@@ -15,7 +15,9 @@ import { type Draft, type DraftFields, fieldsOf, removeDraft } from "./drafts";
 async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
   if (type === null) return null;
   if (typeof type !== "string") return (await ensureType(tx, type)).id;
-  return typeResolver(await selectTypes(tx.sql))(type);
+  // Only a type that was merged or deleted while the form was open needs the others read.
+  const live = await tx.sql.all("SELECT 1 FROM types WHERE id = ? AND deleted = 0", [type]);
+  return live.length > 0 ? type : typeResolver(await selectTypes(tx.sql))(type);
 }
 
 /** A field that the person left alone follows the note, which a sync may have changed since. */

@@ -1,0 +1,106 @@
+import AxeBuilder from "@axe-core/playwright";
+import { noteSaying, typeNamed } from "./export-files";
+import { expect, test } from "./fixtures";
+import { answer, button, cards, chip, field, load } from "./steps";
+
+/** Opens every screen, sheet and dialog, and calls `check` on each. */
+async function tour(page, check) {
+  const open = async (name, title = name) => {
+    await button(page, name).click();
+    await check(title);
+  };
+  await page.goto("/");
+  await expect(button(page, "New note")).toBeVisible();
+  await check("empty list");
+  const types = [
+    typeNamed("Idea"),
+    { ...typeNamed("A type with a name of forty characters!!"), color: "#000" },
+  ];
+  const notes = types.map(({ id }, index) =>
+    noteSaying(`Note ${index}, with https://example.org/${"long".repeat(30)}`, {
+      typeId: id,
+      source: index ? "A very long source ".repeat(10).trim() : "Book",
+    }),
+  );
+  await load(page, notes, types);
+  await check("list");
+  await open("Filter by source");
+  await button(page, "Close").click();
+  await chip(page, "Idea").click();
+  await check("filtered list");
+  await button(page, "Clear all").click();
+  await button(page, "Search").click();
+  await field(page, "Search notes").fill("note");
+  await check("search");
+  await button(page, "Close search").click();
+  await button(page, "Select").click();
+  await open("Select all");
+  await open("Change type");
+  await button(page, "Close").click();
+  await button(page, "End selection").click();
+
+  await button(page, "New note").click();
+  await field(page, "Note").fill(notes[0].body);
+  await check("editor");
+  await open("New type");
+  await open("Cancel", "question");
+  await answer(page, "Discard");
+  await cards(page).first().getByRole("button").first().click();
+  await check("note");
+  await button(page, "Delete").click();
+  await answer(page, "Delete");
+  await check("snackbar");
+  for (const screen of ["Random review", "Sync"]) {
+    await open(screen);
+    await button(page, "Back").click();
+  }
+  await open("Settings");
+  await open("Manage types");
+  await open("Idea", "type sheet");
+  await button(page, "Close").click();
+  await button(page, "Back").click();
+  for (const screen of ["Manage sources", "Recently deleted"]) {
+    await open(screen);
+    await button(page, "Back").click();
+  }
+  await page.goto("/share?text=shared");
+  await expect(field(page, "Note")).toBeVisible();
+  await check("share");
+}
+
+test.use({ contextOptions: { reducedMotion: "reduce" } });
+test.slow();
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`axe finds nothing serious on any screen, ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await tour(page, async (screen) => {
+      await page.waitForTimeout(150);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations
+        .filter(({ impact }) => impact === "serious" || impact === "critical")
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+      expect.soft(serious, screen).toEqual([]);
+    });
+  });
+}
+
+test("at 320 px every control is 44 px or more, and nothing pushes the page sideways", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await tour(page, async (screen) => {
+    const faults = await page.evaluate(() => {
+      const controls = document.querySelectorAll(
+        'button, input, [role="radio"], [role="checkbox"]',
+      );
+      const small = [...controls].filter((control) => {
+        const { width, height } = control.getBoundingClientRect();
+        return width > 0 && !control.closest("[inert]") && Math.min(width, height) < 44;
+      });
+      const wide = document.documentElement.scrollWidth > 320 ? ["the page"] : [];
+      return [...wide, ...small.map((control) => control.ariaLabel ?? control.textContent)];
+    });
+    expect.soft(faults, screen).toEqual([]);
+  });
+});
