@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { FilterBar } from "@/components/filters/filter-bar";
@@ -13,6 +14,7 @@ import { useNoteFeed } from "@/hooks/use-note-feed";
 import { endSelection, useSelection } from "@/stores/selection-store";
 
 export function NotesScreen(): ReactElement {
+  const { locale } = useLingui().i18n;
   const filters = useFilters();
   const [state, feed] = useNoteFeed(filters);
   const selecting = useSelection(({ ids }) => ids !== null);
@@ -20,7 +22,8 @@ export function NotesScreen(): ReactElement {
   useEffect(endSelection, [filters]);
 
   return (
-    <Screen>
+    // Counts and dates are memoized as text, which a new language must not inherit.
+    <Screen key={locale}>
       {selecting ? <SelectionHeader filters={filters} /> : <NotesHeader />}
       {state && <FilterBar filters={filters} counts={state.counts} />}
       <View className="flex-1">

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { z } from "zod";
 import { NoteForm } from "@/components/editor/note-form";
 import { Screen } from "@/components/ui/screen";
@@ -20,6 +21,7 @@ const sharedSchema = z.object({ text: part, title: part, url: part, sender: part
 export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactElement {
   const { t, i18n } = useLingui();
   const { newId } = useNoteStore().services;
+  const { bottom } = useSafeAreaInsets();
   const [params] = useState(route.params ?? {});
   const [{ body, source, wasCut }] = useState(() => parseShare(sharedSchema.parse(params)));
   // The text leaves the address, so that a reload or the browser's history cannot share it again.
@@ -33,6 +35,8 @@ export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactE
   const limit = i18n.number(LIMITS.body);
   return (
     <View className="flex-1 bg-[#00000066]">
+      {/* Carries the sheet on under the system's bottom bar. */}
+      <View className="absolute bottom-0 w-full bg-paper" style={{ height: bottom }} />
       <Screen>
         <View className="flex-1 justify-end pt-6">
           <View className="h-120 max-h-full rounded-t-3xl bg-paper pt-2">

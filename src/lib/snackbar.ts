@@ -9,6 +9,8 @@ export interface Snack {
 
 export function showSnack(message: string, action?: Snack["action"]): void {
   const snack: Snack = { message, action };
+  // The keyboard would cover it.
+  Keyboard.dismiss();
   showMessage({ ...snack, duration: 5000 });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -20,8 +22,6 @@ export async function attempt<Result>(write: () => Promise<Result>): Promise<Res
   try {
     return await write();
   } catch {
-    // The keyboard would cover the message.
-    Keyboard.dismiss();
     showSnack(t`Could not save the change. Check that the device has free space, then try again.`);
     return undefined;
   }

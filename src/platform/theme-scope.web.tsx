@@ -10,6 +10,7 @@ export function ThemeScope({ scheme, palette, children }: ThemeScopeProps): Reac
     for (const [name, color] of Object.entries(palette)) root.style.setProperty(`--${name}`, color);
     root.style.colorScheme = scheme;
     root.style.backgroundColor = palette.paper;
+    root.style.scrollbarColor = `${palette.hairline} transparent`;
     root.lang = locale;
   }, [scheme, palette, locale]);
   return children;

@@ -31,7 +31,8 @@ export function BodyInput({ ref, value, onChange }: BodyInputProps): ReactElemen
       autoFocus={inFront}
       selection={Platform.OS === "web" ? end : undefined}
       textAlignVertical="top"
-      className="px-4 py-2 text-lg"
+      // Side by side, since Android lets its own padding beat the `px` and `py` shorthands.
+      className="pt-2 pr-4 pb-2 pl-4 text-lg"
       value={value}
       onChangeText={onChange}
     />

@@ -53,7 +53,7 @@ export function SourceField({ value, body, onChange, onDone }: SourceFieldProps)
         </View>
         {suggestions.length > 0 && (
           <ChipRow
-            className="ml-2 flex-1"
+            className="ml-2 flex-1 web:[scrollbar-width:none]"
             contentContainerClassName="items-center gap-2 pr-4"
             key={value}
           >

@@ -51,7 +51,7 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
 
   function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // Far enough in to show the chips before it too.
-    row.current?.scrollTo({ x: Math.max(0, layout.x - 180), animated: false });
+    row.current?.scrollTo({ x: Math.max(0, layout.x - 130), animated: false });
   }
 
   return (

@@ -36,7 +36,7 @@ function ActiveFilters({ filters }: { filters: Filters }): ReactElement {
   const names = useFilterNames(filters);
   return (
     <View className="-mt-1 flex-row items-center pr-1 pl-4">
-      <Text kind="hint" className="flex-1" numberOfLines={3}>
+      <Text kind="hint" className="flex-1 py-1" numberOfLines={2}>
         {t`Showing ${names}`}
       </Text>
       <Button look="text" label={t`Clear all`} onPress={clearFilters} />
@@ -55,10 +55,10 @@ export function FilterBar({
     <View className="border-hairline border-b">
       <TypeFilters chosen={filters.typeIds} counts={counts} />
       <View className="flex-row flex-wrap items-center justify-between px-2">
-        <View className="flex-1 basis-24">
+        <View className="flex-1 basis-28">
           <SourceFilter filters={filters} />
         </View>
-        <Text kind="hint" testID="note-count" aria-live="polite" className="px-2">
+        <Text kind="hint" testID="note-count" aria-live="polite" className="px-1 text-xs">
           {noteCount(counts.total)}
         </Text>
         <SortToggle />

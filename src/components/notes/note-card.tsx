@@ -101,7 +101,7 @@ export function NoteCard({ note, age, terms, columns, onOpen }: NoteCardProps): 
             </Text>
           </Touch>
         )}
-        <Text kind="hint" className="ml-auto pl-2 text-xs">
+        <Text kind="hint" className="ml-auto shrink-0 pl-2 text-xs">
           {age}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import type { ComponentPropsWithRef, ReactElement } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Platform, Pressable, ScrollView, View } from "react-native";
 import { classes } from "@/lib/class-names";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -29,7 +29,7 @@ export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps)
       role="button"
       aria-label={count && `${label} ${count}`}
       aria-checked={chosen}
-      className="min-h-12 min-w-12 justify-center active:opacity-70 web:-outline-offset-2"
+      className="min-h-12 min-w-12 justify-center py-1 active:opacity-70 web:-outline-offset-2"
       {...props}
     >
       <View
@@ -51,7 +51,7 @@ export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps)
           {label}
         </Text>
         {count !== undefined && (
-          <Text kind="hint" className={classes("tabular-nums", chosen && "text-on-tonal")}>
+          <Text kind="hint" className={classes(chosen && "text-on-tonal")}>
             {` ${count}`}
           </Text>
         )}
@@ -66,8 +66,9 @@ export function ChipRow(props: ComponentPropsWithRef<typeof ScrollView>): ReactE
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
+      // A mouse has no other way to reach the far chips.
+      showsHorizontalScrollIndicator={Platform.OS === "web"}
+      className="shrink-0 grow-0 web:[scrollbar-width:thin]"
       contentContainerClassName="items-center gap-2 px-4"
       {...props}
     />

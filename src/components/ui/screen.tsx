@@ -51,7 +51,7 @@ export function Header({ title, leading = <BackButton />, children }: HeaderProp
       <Text
         kind="title"
         role="heading"
-        numberOfLines={1}
+        numberOfLines={2}
         className={classes("flex-1", leading ? "px-1" : "pl-3 text-xl")}
       >
         {title}
