@@ -10,6 +10,11 @@ config.resolver.assetExts.push("wasm");
 config.resolver.sourceExts.push("po");
 config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
 
+// A module runs when it is first used, so start-up does not pay for sync's curves or the sheets.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Metro keys a cached file on its own content, but these also shape what the file compiles to.
 config.cacheVersion = JSON.stringify([
   getConfig(__dirname, { skipPlugins: true }).exp,

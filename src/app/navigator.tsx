@@ -74,12 +74,12 @@ export function Navigator(): ReactElement {
           contentStyle: { backgroundColor: paper },
         }}
       >
-        <Stack.Screen name="Notes" component={NotesScreen} />
-        <Stack.Screen name="New" component={NewScreen} />
-        <Stack.Screen name="Edit" component={EditScreen} />
+        <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
+        <Stack.Screen name="New" getComponent={() => NewScreen} />
+        <Stack.Screen name="Edit" getComponent={() => EditScreen} />
         <Stack.Screen
           name="Share"
-          component={ShareScreen}
+          getComponent={() => ShareScreen}
           // Contained, so that dialogs and messages stay above it on iOS.
           options={{
             presentation: "containedTransparentModal",
@@ -87,13 +87,13 @@ export function Navigator(): ReactElement {
             contentStyle: null,
           }}
         />
-        <Stack.Screen name="Note" component={NoteScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="Sync" component={SyncScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Types" component={TypesScreen} />
-        <Stack.Screen name="Sources" component={SourcesScreen} />
-        <Stack.Screen name="Deleted" component={DeletedScreen} />
+        <Stack.Screen name="Note" getComponent={() => NoteScreen} />
+        <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+        <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Types" getComponent={() => TypesScreen} />
+        <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+        <Stack.Screen name="Deleted" getComponent={() => DeletedScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
