@@ -1,3 +1,5 @@
+// Kept aside, since a test takes it off the global object.
+const { Locale } = Intl;
 let languageTags = ["en-US"];
 
 /** Sets the phone's languages, most preferred first. Call it before rendering. */
@@ -7,7 +9,7 @@ export function setDeviceLanguages(...tags: string[]) {
 
 export function getLocales() {
   return languageTags.map((languageTag) => {
-    const { language, script, region } = new Intl.Locale(languageTag);
+    const { language, script, region } = new Locale(languageTag);
     return {
       languageTag,
       languageCode: language,
