@@ -1,3 +1,4 @@
+import { createServer } from "node:net";
 import { configure } from "@react-native-community/netinfo";
 import { act, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
@@ -17,7 +18,7 @@ import {
   type,
   withLibrary,
 } from "../support/render-app";
-import { hostOn, joinFrom, LOOPBACK, post, stopServers } from "../support/sync";
+import { hostOn, joinFrom, LOOPBACK, listenOnLoopback, post, stopServers } from "../support/sync";
 
 // Only ever shown: the fake sockets bind loopback in its place.
 const WIFI_ADDRESS = "192.168.1.23";
@@ -134,7 +135,7 @@ test.each([null, "0.0.0.0"])("with the Wi-Fi address %s, both tabs are disabled"
   for (const name of ["Host", "Join"]) expect(screen.getByRole("radio", { name })).toBeDisabled();
   expect(jest.mocked(configure).mock.calls[0][0].reachabilityShouldRun()).toBe(false);
 
-  act(async () => setWifiAddress(WIFI_ADDRESS));
+  await act(async () => setWifiAddress(WIFI_ADDRESS));
   expect(await find("Waiting")).toBeOnTheScreen();
 });
 
@@ -206,6 +207,16 @@ describe("the Join tab", () => {
     host.stop();
     await joinWith(host);
     expect(await find("Device not reachable. Check both are on the same Wi-Fi.")).toBeOnTheScreen();
+  });
+
+  test("while it waits it shows progress, and Cancel frees the form", async () => {
+    await renderApp("notecapture://sync");
+    await joinWith({ address: await listenOnLoopback(createServer()), code: "123456" });
+    expect(screen.getByRole("progressbar", { name: "Connecting…" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Sync" })).toBeDisabled();
+    await tap("Cancel");
+    await screen.findByRole("button", { name: "Sync", disabled: false });
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 
   test("a pasted address fills both fields, and bad input is refused before connecting", async () => {
