@@ -2,10 +2,11 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { exportOf, noteSaying, pickToImport, typeNamed } from "./export-files";
 import { expect, test } from "./fixtures";
+import { button, cards } from "./steps";
 
 async function download(page: Page) {
   const started = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Export" }).click();
+  await button(page, "Export").click();
   const file = await started;
   expect(file.suggestedFilename()).toMatch(/^notes-[\d-]+\.echonotes$/);
   return readFile(await file.path(), "utf8");
@@ -31,8 +32,8 @@ test("check 10: an export brings 3 notes into an empty browser, with types and d
   await pickToImport(empty, exported);
   await expect(empty.getByText("added 3, updated 0, skipped 0")).toBeVisible();
   expect(JSON.parse(await download(empty))).toMatchObject({ types: [idea], notes });
-  await empty.getByRole("button", { name: "Back" }).click();
-  await expect(empty.getByTestId("note-card")).toHaveCount(3);
+  await button(empty, "Back").click();
+  await expect(cards(empty)).toHaveCount(3);
 });
 
 test("check 11: a plain .txt file is refused, and the notes are unchanged", async ({ page }) => {

@@ -1,8 +1,9 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { newPeer } from "../test/support/peer";
-import { exportOf, noteSaying, pickToImport, typeNamed } from "./export-files";
+import { exportOf, noteSaying, typeNamed } from "./export-files";
 import { test as base, expect } from "./fixtures";
+import { answer, button, cards, field, load } from "./steps";
 
 const [ideaOfA, ideaOfB] = [typeNamed("Idea"), typeNamed("Idea")];
 const x = noteSaying("Note X", { typeId: ideaOfA.id });
@@ -16,29 +17,24 @@ const test = base.extend({
     await peer.import(exportOf([x, y], [ideaOfA]));
     const { address, code } = await peer.host();
     guard.allow(`http://${address}`);
-    await page.goto("/settings");
-    await pickToImport(page, exportOf([z], [ideaOfB]));
-    await expect(page.getByText("added 1")).toBeVisible();
+    await load(page, [z], [ideaOfB]);
     const bodies = async () => (await peer.export()).notes.map((note) => note.body).sort();
     await use({ import: peer.import, bodies, address, code });
     await peer.remove();
   },
 });
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-
 async function join(page: Page, { address, code }) {
   await page.goto("/sync");
-  await page.getByRole("textbox", { name: "IP address" }).fill(address);
-  await page.getByRole("textbox", { name: "Pairing code" }).pressSequentially(code);
+  await field(page, "IP address").fill(address);
+  await field(page, "Pairing code").pressSequentially(code);
   await button(page, "Sync").click();
 }
 
 async function expectCards(page: Page, bodies: string[]) {
   await page.goto("/");
-  const cards = page.getByTestId("note-card");
-  await expect(cards).toHaveCount(bodies.length);
-  for (const hasText of bodies) await expect(cards.filter({ hasText })).toBeVisible();
+  await expect(cards(page)).toHaveCount(bodies.length);
+  for (const hasText of bodies) await expect(cards(page).filter({ hasText })).toBeVisible();
 }
 
 test("check 7: the browser joins the Node host, sealed", async ({ page, a }) => {
@@ -65,12 +61,12 @@ test("check 8: the later edit wins, the deletion spreads, and the other text is 
   await expect(page.getByRole("status")).toHaveText("Received 2, sent 1");
   await page.goto(`/note/${x.id}`);
   await button(page, "Edit").click();
-  await page.getByRole("textbox", { name: "Note" }).fill("X from B");
+  await field(page, "Note").fill("X from B");
   await button(page, "Save").click();
   await expect(button(page, "Edit")).toBeVisible();
   await page.goto(`/note/${y.id}`);
   await button(page, "Delete").click();
-  await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+  await answer(page, "Delete");
   await expect(button(page, "Undo")).toBeVisible();
   const updatedAt = new Date().toISOString();
   await a.import(exportOf([{ ...x, body: "X from A", updatedAt }]));
@@ -94,10 +90,10 @@ test("an address typed with its port is split, and hosting points to the phone",
   page,
 }) => {
   await page.goto("/sync");
-  await page.getByRole("textbox", { name: "IP address" }).pressSequentially("192.168.1.23:9000");
+  await field(page, "IP address").pressSequentially("192.168.1.23:9000");
   await page.keyboard.press("Tab");
-  await expect(page.getByRole("textbox", { name: "IP address" })).toHaveValue("192.168.1.23");
-  await expect(page.getByRole("textbox", { name: "Port" })).toHaveValue("9000");
+  await expect(field(page, "IP address")).toHaveValue("192.168.1.23");
+  await expect(field(page, "Port")).toHaveValue("9000");
   await page.getByRole("radio", { name: "Host" }).click();
   await expect(page.getByText("Hosting needs the phone app")).toBeVisible();
 });
