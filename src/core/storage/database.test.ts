@@ -1,6 +1,7 @@
 import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 import { DAY, openLibrary } from "../../../test/support/library";
+import { rowsIn } from "../../../test/support/sync";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { watchedDriver } from "../../../test/support/watched-driver";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
@@ -21,14 +22,6 @@ async function expectRefusedUntouched(path, error) {
   const before = readFileSync(path);
   await expect(Database.open(openNodeSqlite(path))).rejects.toThrow(error);
   expect(readFileSync(path).equals(before)).toBe(true);
-}
-
-/** Every row of every table. */
-async function contents(sql) {
-  const tables = await sql.all("SELECT name FROM sqlite_schema WHERE type = 'table'");
-  return Promise.all(
-    tables.map(async ({ name }) => [name, await sql.all(`SELECT * FROM ${name}`)]),
-  );
 }
 
 function failAt(driver, position) {
@@ -109,7 +102,7 @@ test.each([
   const deleted = await library.add("low tide", { type: idea.id, source: "Book" });
   await deleteNotes(library.store, [deleted.id]);
   library.clock.time += 100 * DAY;
-  const before = await contents(driver.real);
+  const before = await rowsIn(library);
   const listener = jest.fn();
   library.store.subscribe(listener);
 
@@ -120,24 +113,25 @@ test.each([
       () => null,
       (thrown) => thrown,
     );
+    driver.watcher = () => {};
     if (!error) break;
     expect(error.message).toBe("disk full");
-    expect(await contents(driver.real)).toEqual(before);
+    expect(await rowsIn(library)).toEqual(before);
     expect(listener).not.toHaveBeenCalled();
   }
   expect(position).toBeGreaterThan(3);
-  expect(await contents(driver.real)).not.toEqual(before);
+  expect(await rowsIn(library)).not.toEqual(before);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test("a save that really fills the disk is refused whole, and the next one that fits is kept", async () => {
   const driver = openNodeSqlite(":memory:");
-  const { add, bodies } = await openLibrary({ driver });
+  const { add, bodies, store } = await openLibrary({ driver });
   // SQLite raises this to the present size.
   await driver.exec("PRAGMA max_page_count = 1");
-  const before = await contents(driver);
+  const before = await rowsIn({ store });
   await expect(add("rye ".repeat(4000))).rejects.toThrow("disk is full");
-  expect(await contents(driver)).toEqual(before);
+  expect(await rowsIn({ store })).toEqual(before);
   await add("rye");
   expect(await bodies({ search: "rye" })).toEqual(["rye"]);
 });
