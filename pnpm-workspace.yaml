@@ -15,3 +15,6 @@ patchedDependencies:
   # Two tap areas made in one millisecond shared a request code, and one cancelled the other.
   react-native-android-widget@0.22.1: patches/react-native-android-widget.patch
 verifyDepsBeforeRun: install
+# bench/ is installed apart, and would otherwise make every command install again.
+packages:
+  - .
