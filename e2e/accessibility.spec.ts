@@ -104,3 +104,20 @@ test("at 320 px every control is 44 px or more, and nothing pushes the page side
     expect.soft(faults, screen).toEqual([]);
   });
 });
+
+test("with less motion asked for, a sheet is in place from its first frame", async ({ page }) => {
+  await page.goto("/");
+  await button(page, "Filter by source").waitFor();
+  const places = page.evaluate(async () => {
+    const seen = new Set<number>();
+    for (let frames = 0; frames < 30; await new Promise(requestAnimationFrame)) {
+      const top = document.querySelector('[role="dialog"] input')?.getBoundingClientRect().top;
+      if (top === undefined || top >= innerHeight) continue;
+      seen.add(top);
+      frames++;
+    }
+    return seen.size;
+  });
+  await button(page, "Filter by source").click();
+  expect(await places).toBe(1);
+});

@@ -7,23 +7,40 @@ export interface Snack {
   action?: { label: string; run(): void };
 }
 
-export function showSnack(message: string, action?: Snack["action"]): void {
-  const snack: Snack = { message, action };
+const SHOWN_MS = 5000;
+
+/** A write that takes longer, such as a change to thousands of notes, says that it is under way. */
+const NOTICEABLE_MS = 600;
+
+function show(snack: Snack, autoHide: boolean): void {
   // The keyboard would cover it.
   Keyboard.dismiss();
-  showMessage({ ...snack, duration: 5000 });
-  AccessibilityInfo.announceForAccessibility(message);
+  showMessage({ ...snack, autoHide, duration: SHOWN_MS });
+  AccessibilityInfo.announceForAccessibility(snack.message);
+}
+
+export function showSnack(message: string, action?: Snack["action"]): void {
+  show({ message, action }, true);
 }
 
 export const hideSnack: () => void = hideMessage;
 
 /** Runs a write and tells the person if it fails. The result is then undefined. */
 export async function attempt<Result>(write: () => Promise<Result>): Promise<Result | undefined> {
+  let slow = false;
+  const timer = setTimeout(() => {
+    slow = true;
+    show({ message: t`Working…` }, false);
+  }, NOTICEABLE_MS);
   try {
-    return await write();
+    const result = await write();
+    if (slow) hideSnack();
+    return result;
   } catch {
     showSnack(t`Could not save the change. Check that the device has free space, then try again.`);
     return undefined;
+  } finally {
+    clearTimeout(timer);
   }
 }
 

@@ -68,7 +68,7 @@ export function ChipRow(props: ComponentPropsWithRef<typeof ScrollView>): ReactE
       keyboardShouldPersistTaps="always"
       // A mouse has no other way to reach the far chips.
       showsHorizontalScrollIndicator={Platform.OS === "web"}
-      className="shrink-0 grow-0 web:[scrollbar-width:thin]"
+      className="shrink-0 grow-0 web:[scrollbar-width:none] web:pointer-fine:[scrollbar-width:thin]"
       contentContainerClassName="items-center gap-2 px-4"
       {...props}
     />

@@ -30,7 +30,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function BackButton(): ReactElement {
+function BackButton(): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
   return <IconButton label={t`Back`} icon={ArrowLeft} onPress={() => navigation.goBack()} />;

@@ -39,7 +39,7 @@ const ipSchema = z
   .pipe(z.ipv4("not an address"))
   .refine(isLocal, "not private");
 
-export const portSchema = z
+const portSchema = z
   .string()
   .overwrite(plainDigits)
   .regex(/^\d*$/, "not a port")

@@ -9,7 +9,7 @@ import { newPairingCode } from "./pairing-code";
 import type { CreateServer } from "./sockets";
 
 export const IDLE_TIMEOUT = 10 * 60_000;
-export const MAX_ATTEMPTS = 3;
+const MAX_ATTEMPTS = 3;
 
 export type StopReason = "asked" | "idle" | "wrong-codes" | "network";
 
