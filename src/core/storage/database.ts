@@ -12,7 +12,7 @@ const CONNECTION_SETUP = `
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -32000;
+  PRAGMA cache_size = -64000;
   -- Or the log would stay as large as the largest import.
   PRAGMA journal_size_limit = 8000000;
 
