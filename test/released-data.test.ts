@@ -1,0 +1,72 @@
+import { copyFileSync, readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { importNotes } from "@/core/backup/import-notes";
+import { selectDrafts } from "@/core/capture/drafts";
+import { countByType } from "@/core/notes/counts";
+import { selectEarlierVersions } from "@/core/notes/earlier-versions";
+import { NO_FILTERS } from "@/core/notes/filters";
+import { selectDeleted } from "@/core/notes/trash";
+import { selectLiveTypes } from "@/core/notes/type-rows";
+import { parseSettings } from "@/core/settings/settings";
+import { selectMarks } from "@/core/sync/peers";
+import { openLibrary } from "./support/library";
+import { fileOf, stopServers, sync } from "./support/sync";
+import { tempDatabase } from "./support/temp-database";
+
+const FIXTURES = join(__dirname, "fixtures");
+
+afterEach(stopServers);
+
+describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
+  const read = (name) => readFileSync(join(FIXTURES, version, name), "utf8");
+  const exported = JSON.parse(read("export.echonotes"));
+
+  function openCopy() {
+    copyFileSync(join(FIXTURES, version, "notes.db"), tempDatabase());
+    return openLibrary({ path: tempDatabase() });
+  }
+
+  async function expectWhole({ store, bodies }) {
+    for (const note of exported.notes) expect(await store.get(note.id)).toMatchObject(note);
+    expect(await store.read(selectLiveTypes)).toMatchObject(exported.types);
+    expect((await store.read((sql) => countByType(sql, NO_FILTERS))).total).toBe(3);
+    expect(await bodies({ search: "creme" })).toEqual(["Crème brûlée wants a hot torch 👨‍👩‍👧"]);
+    expect(await bodies({ source: "Book", search: "茶" })).toEqual(["明天买绿茶\nשלום עולם"]);
+  }
+
+  test("the database opens whole, with its draft, deleted note, earlier version and peer", async () => {
+    const library = await openCopy();
+    const { store } = library;
+    await expectWhole(library);
+    const door = exported.notes.find(({ body }) => body === "green door");
+    expect(store.deviceId).toBe(exported.deviceId);
+    expect(await store.read(selectDrafts)).toMatchObject([
+      { fields: { body: "oil the hin", source: "Garden", type: { name: "To-do" } } },
+    ]);
+    expect(await store.read((sql) => selectDeleted(sql, 10))).toMatchObject([
+      { body: "deleted, and still here" },
+    ]);
+    expect(await store.read((sql) => selectEarlierVersions(sql, door.id))).toMatchObject([
+      { body: "blue door", lostConflict: true },
+    ]);
+    expect(await store.read((sql) => selectMarks(sql, door.deviceId))).toBeDefined();
+  });
+
+  test("its stored hashes still agree with a new device's in a sync", async () => {
+    const fresh = await openLibrary();
+    expect(await sync(await openCopy(), fresh)).toMatchObject({ received: 3, sent: 0 });
+    await expectWhole(fresh);
+  });
+
+  test("the export imports whole", async () => {
+    const library = await openLibrary();
+    expect(await importNotes(library.store, fileOf(read("export.echonotes")))).toMatchObject({
+      added: 3,
+    });
+    await expectWhole(library);
+  });
+
+  test("every setting keeps its value", () => {
+    expect(parseSettings(read("settings.json"))).toMatchObject(JSON.parse(read("settings.json")));
+  });
+});
