@@ -121,3 +121,13 @@ test("with less motion asked for, a sheet is in place from its first frame", asy
   await button(page, "Filter by source").click();
   expect(await places).toBe(1);
 });
+
+test("the space bar works a chip, and focus comes back from a sheet", async ({ page }) => {
+  await page.goto("/");
+  await chip(page, "No type").press("Space");
+  await expect(chip(page, "No type")).toBeChecked();
+  await button(page, "Filter by source").press("Enter");
+  await page.getByRole("radio", { name: "No source" }).press("Space");
+  await expect(button(page, "Filter by source")).toHaveText("No source");
+  await expect(button(page, "Filter by source")).toBeFocused();
+});

@@ -82,6 +82,22 @@ test("reloading the editor's page gives one editor, with the draft", async ({ pa
   await expectList(page, ["see https://example.org"]);
 });
 
+test("reloading an edit or a share gives its one form back, and asks nothing", async ({ page }) => {
+  async function typeReloadAndSave(text) {
+    await field(page, "Note").fill(text);
+    await page.waitForTimeout(300);
+    await page.reload();
+    await expect(field(page, "Note")).toHaveValue(text);
+    await button(page, "Save").click();
+    await expectList(page, [text]);
+  }
+  await page.goto("/share?text=door");
+  await typeReloadAndSave("blue door");
+  await cards(page).click();
+  await button(page, "Edit").click();
+  await typeReloadAndSave("green door");
+});
+
 test("the browser's Back asks before discarding, each time", async ({ page }) => {
   await page.goto("/");
   await button(page, "New note").click();
@@ -115,6 +131,9 @@ test("a double click on Save makes one note and opens nothing else", async ({ pa
   await button(page, "Save").dblclick({ delay: 100, position: { x: 70, y: 12 } });
   await expectList(page, ["once"]);
   await expect(field(page, "Note")).toBeHidden();
+
+  await button(page, "Filter by source").dblclick({ delay: 100 });
+  await expect(page.getByRole("dialog")).toBeVisible();
 });
 
 test("saving while an input method composes leaves each note its own text", async ({ page }) => {

@@ -30,7 +30,7 @@ export const links: LinkingOptions<Routes> = {
     const action =
       name === "Share"
         ? StackActions.push(name, params)
-        : CommonActions.navigate(name, params, { pop: name === "Notes" });
+        : CommonActions.navigate(name, params, { pop: name === "Notes" || name === "Edit" });
     return action as LinkAction;
   },
 };

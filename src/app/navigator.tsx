@@ -35,6 +35,8 @@ const Stack = createNativeStackNavigator<Routes>();
 
 // A browser's stack takes the screens below a card out of the layout, and the list loses its place.
 const presentation = Platform.OS === "web" ? "transparentModal" : "card";
+// iOS draws every card below every modal, so a note opened from the sheet would be behind it.
+const sharePresentation = Platform.OS === "ios" ? "card" : "transparentModal";
 
 export function Navigator(): ReactElement {
   const { t } = useLingui();
@@ -76,13 +78,16 @@ export function Navigator(): ReactElement {
       >
         <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
         <Stack.Screen name="New" getComponent={() => NewScreen} />
-        <Stack.Screen name="Edit" getComponent={() => EditScreen} />
+        <Stack.Screen
+          name="Edit"
+          getId={({ params }) => params.id}
+          getComponent={() => EditScreen}
+        />
         <Stack.Screen
           name="Share"
           getComponent={() => ShareScreen}
-          // Contained, so that dialogs and messages stay above it on iOS.
           options={{
-            presentation: "containedTransparentModal",
+            presentation: sharePresentation,
             animation: "none",
             contentStyle: null,
           }}

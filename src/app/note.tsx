@@ -37,7 +37,8 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
             <Action
               label={t`Edit`}
               icon={Pencil}
-              onPress={() => navigation.navigate("Edit", { id })}
+              // Back to this note's editor if one is open, since two would share one draft.
+              onPress={() => navigation.navigate("Edit", { id }, { pop: true })}
             />
             <Action label={t`Copy`} icon={Copy} onPress={() => copyText(note.body)} />
             <Action

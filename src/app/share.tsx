@@ -24,13 +24,12 @@ export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactE
   const { bottom } = useSafeAreaInsets();
   const [params] = useState(route.params ?? {});
   const [{ body, source, wasCut }] = useState(() => parseShare(sharedSchema.parse(params)));
-  // The text leaves the address, so that a reload or the browser's history cannot share it again.
-  useEffect(() => navigation.replaceParams({}), [navigation]);
-
-  function begin(): Draft {
+  const [draft] = useState((): Draft => {
     const fields = { body, source, type: useSettings.getState().lastTypeId };
     return leftDraft(params.draftId) ?? { id: newId(), kind: "share", initial: fields, fields };
-  }
+  });
+  // The text leaves the address, so that a reload finds the draft and does not share it again.
+  useEffect(() => navigation.replaceParams({ draftId: draft.id }), [navigation, draft]);
 
   const limit = i18n.number(LIMITS.body);
   return (
@@ -42,7 +41,7 @@ export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactE
           <View className="h-120 max-h-full rounded-t-3xl bg-paper pt-2">
             <NoteForm
               title={t`Save as note`}
-              begin={begin}
+              begin={() => draft}
               notice={wasCut ? t`The shared text was cut to ${limit} characters.` : undefined}
               onExit={params.fromApp === true ? returnToSender : undefined}
             />

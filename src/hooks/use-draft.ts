@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { type Draft, type DraftFields, discardDraft, draftKeeper } from "@/core/capture/drafts";
 import { saveDraft } from "@/core/capture/save-draft";
@@ -37,12 +36,9 @@ export function useDraft(begin: () => Draft): DraftForm {
     keep(next).catch(() => setFailed(true));
   }
 
-  // A share is stored before it is touched. A form above this one may have edited the same note.
-  const focused = useIsFocused();
-  const keepAgain = useEffectEvent(() => phase.current === "open" && replace(latest.current));
-  useEffect(() => {
-    if (focused) keepAgain();
-  }, [focused]);
+  // A share is stored before it is touched.
+  const keepFirst = useEffectEvent(() => replace(latest.current));
+  useEffect(() => keepFirst(), []);
 
   async function write(saved: Draft): Promise<Note | null> {
     const note = await saveDraft(store, saved).catch(() => null);

@@ -4,6 +4,7 @@ import { failNextWrite } from "../native/expo-sqlite";
 import { pressFormKey } from "../native/share";
 import {
   cardTexts,
+  openLink,
   pressBack,
   renderApp,
   restartApp,
@@ -136,6 +137,17 @@ test("an unsaved edit comes back too, and leaves the note as it was until saved"
   expect(await withLibrary((library) => library.bodies())).toEqual(["blue door"]);
   await tap("Save");
   expect(cardTexts()).toEqual(["green door"]);
+});
+
+test("Edit on a note that is being edited goes back to that editor", async () => {
+  const { id } = await withLibrary((library) => library.add("blue door"));
+  await renderApp(`notecapture://note/${id}`);
+  await tap("Edit");
+  await type("Note", "green door");
+  await openLink(`notecapture://note/${id}`);
+  await tap("Edit");
+  await restartApp();
+  expect(body()).toHaveDisplayValue("green door");
 });
 
 test("Save and add another keeps the labels: three quotes cost one labelling", async () => {

@@ -85,6 +85,14 @@ test("a share that arrives over the discard question withdraws it", async () => 
   expect(body()).toHaveDisplayValue("undecided");
 });
 
+test("a share link that starts the app keeps an earlier share's draft too", async () => {
+  await renderApp("notecapture://share?text=first");
+  await restartApp("notecapture://share?text=second");
+  await tap("Save");
+  await tap("Save");
+  expect(cardTexts()).toEqual(["first", "second"]);
+});
+
 test("an image is refused, and long text is cut with a notice", async () => {
   await renderApp();
   await share({});

@@ -1,10 +1,25 @@
 import { useIsFocused, useNavigationState } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Platform, View } from "react-native";
 import { classes } from "@/lib/class-names";
 import { useScreensCovered } from "@/stores/cover-store";
 
-/** Keeps screen readers and a browser's Tab key out of a screen that something lies over. */
+/** The props that keep a browser's focus out of a hidden screen, and give it back afterwards. */
+function useBrowserFocus(hidden: boolean): object {
+  const last = useRef<HTMLElement>(null);
+  useEffect(() => {
+    // Not to a field, which would raise a touch screen's keyboard.
+    if (!hidden && !last.current?.matches("input, textarea"))
+      last.current?.focus({ preventScroll: true });
+  }, [hidden]);
+
+  function onFocus({ target }: FocusEvent): void {
+    last.current = target as HTMLElement;
+  }
+  return Platform.OS === "web" ? { inert: hidden, onFocus } : {};
+}
+
+/** Keeps screen readers and the Tab key out of a screen that something lies over. */
 export function ScreenGate({ children }: { children: ReactNode }): ReactElement {
   const covered = useScreensCovered();
   const focused = useIsFocused();
@@ -12,9 +27,11 @@ export function ScreenGate({ children }: { children: ReactNode }): ReactElement 
   const hidden = !focused || covered;
   return (
     <View
+      // Or hiding it would move the whole screen to another native parent.
+      collapsable={false}
       className={classes("flex-1", !focused && !underShare && "web:invisible")}
       aria-hidden={hidden}
-      {...{ inert: hidden }}
+      {...useBrowserFocus(hidden)}
     >
       {children}
     </View>

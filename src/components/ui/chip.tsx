@@ -1,11 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import type { ComponentPropsWithRef, ReactElement } from "react";
-import { Platform, Pressable, ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { classes } from "@/lib/class-names";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import type { TouchProps } from "./touch";
+import { Touch, type TouchProps } from "./touch";
 
 export function Dot({ color }: { color: string }): ReactElement {
   return <View className="size-2.5 rounded-md" style={{ backgroundColor: color }} />;
@@ -25,11 +25,11 @@ interface ChipProps extends TouchProps {
 export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps): ReactElement {
   const mark = chosen && color ? Check : icon;
   return (
-    <Pressable
-      role="button"
+    <Touch
+      android_ripple={null}
       aria-label={count && `${label} ${count}`}
       aria-checked={chosen}
-      className="min-h-12 min-w-12 justify-center py-1 active:opacity-70 web:-outline-offset-2"
+      className="min-h-12 min-w-12 justify-center py-1"
       {...props}
     >
       <View
@@ -56,7 +56,7 @@ export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps)
           </Text>
         )}
       </View>
-    </Pressable>
+    </Touch>
   );
 }
 

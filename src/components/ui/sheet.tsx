@@ -4,12 +4,14 @@ import { useNavigation } from "@react-navigation/native";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, type ReactNode, useEffect, useId } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Keyboard, Pressable, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDismiss } from "@/hooks/use-keys";
 import { hideSnack } from "@/lib/snackbar";
 import { useCoverScreens } from "@/stores/cover-store";
 import { useQuestion } from "@/stores/question-store";
+import { browserPresses } from "./browser-presses";
 import { IconButton } from "./button";
 import { InSheet } from "./field";
 import { Text } from "./text";
@@ -34,13 +36,17 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
-  const maxHeight = (useWindowDimensions().height - top) * 0.85;
+  const keyboard = useKeyboardState(({ height }) => height);
+  const maxHeight = (useWindowDimensions().height - top - keyboard) * 0.85;
   // A modal sheet would hide its own confirmation from a screen reader.
   const asking = useQuestion(({ open }) => open !== null);
   useDismiss(onClose);
   useCoverScreens();
-  // A message would lie over the sheet's rows.
-  useEffect(() => hideSnack(), []);
+  // A message, or the keyboard of a field on the screen, would lie over the sheet's rows.
+  useEffect(() => {
+    hideSnack();
+    Keyboard.dismiss();
+  }, []);
   // A share or a link can open another screen under the sheet.
   useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   return (
@@ -57,6 +63,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           tabIndex={-1}
           className="absolute inset-0 bg-[#00000066]"
           onPress={onClose}
+          {...browserPresses({ onPress: onClose })}
         />
         <BottomSheet
           accessible={false}

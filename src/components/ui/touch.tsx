@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { Pressable } from "react-native";
 import { classes } from "@/lib/class-names";
 import { usePalette } from "@/providers/theme-provider";
+import { browserPresses } from "./browser-presses";
 
 export type TouchProps = ComponentProps<typeof Pressable>;
 
@@ -19,6 +20,7 @@ export function Touch({ className, ...props }: TouchProps): ReactElement {
         className,
       )}
       {...props}
+      {...browserPresses(props)}
     />
   );
 }
