@@ -1,3 +1,6 @@
+# bench/ is installed apart, and would otherwise make every command install again.
+packages:
+  - .
 # Its install script would add Git hooks unasked; `pnpm hooks` does that.
 ignoredBuiltDependencies:
   - lefthook
@@ -9,12 +12,11 @@ overrides:
   # Later versions break the compilation of CSS to native styles.
   lightningcss: 1.30.1
 patchedDependencies:
+  # It threw when a row reported its size after the list had become shorter.
+  "@shopify/flash-list@2.0.2": patches/@shopify__flash-list@2.0.2.patch
   # Its engine ended with the first activity and was never made again. package.json has Gradle
   # build this module from source, since the prebuilt copy lacks the patch.
   expo-speech: patches/expo-speech.patch
   # Two tap areas made in one millisecond shared a request code, and one cancelled the other.
   react-native-android-widget@0.22.1: patches/react-native-android-widget.patch
 verifyDepsBeforeRun: install
-# bench/ is installed apart, and would otherwise make every command install again.
-packages:
-  - .

@@ -88,3 +88,13 @@ test("headings are Today, Yesterday and then months, in either order, and times 
   expect(screen.getByText("2 h ago")).toBeOnTheScreen();
   now.mockRestore();
 });
+
+test("a card's size that is reported after the list has shrunk is ignored", async () => {
+  await renderShelf();
+  const { onLayout } = screen
+    .UNSAFE_getAllByProps({ index: 3 })
+    .find((cell) => cell.props.onLayout).props;
+  await tap("Film");
+  expect(cardTexts()).toEqual(["axb"]);
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 1 } } })).not.toThrow();
+});
