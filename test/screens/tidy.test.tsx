@@ -126,6 +126,16 @@ describe("multi-select", () => {
     ]);
   });
 
+  test("can move notes to a type that does not exist yet", async () => {
+    await fill({ Idea: 2 });
+    await longPressFirstCard();
+    await tap("Change type");
+    await tap("New type");
+    await type("Type name", "Recipe");
+    await tap("Add type");
+    expect(chip("Recipe 1")).toBeOnTheScreen();
+  });
+
   test("starts from a screen reader's action, and ends when the filters change", async () => {
     await fill({ Idea: 1, Quote: 1 });
     fireEvent(screen.getByRole("button", { name: "Quote 0" }), "accessibilityAction", {

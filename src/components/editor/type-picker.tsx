@@ -2,12 +2,15 @@ import { useLingui } from "@lingui/react/macro";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useRef, useState } from "react";
 import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
+import { NewTypePanel } from "@/components/labels/new-type-panel";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import type { DraftFields } from "@/core/capture/drafts";
-import { TYPE_COLORS, type TypeLook, typeNamed } from "@/core/notes/type-commands";
+import { createType, TYPE_COLORS, type TypeLook, typeNamed } from "@/core/notes/type-commands";
+import { isBlank } from "@/core/text/characters";
 import { typeNameTooLong } from "@/lib/phrases";
+import { attempt } from "@/lib/snackbar";
+import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
-import { NewTypePanel } from "./new-type-panel";
 
 type Choice = DraftFields["type"];
 
@@ -23,7 +26,12 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
   const { types, resolve } = useTypes();
   const row = useRef<ScrollView>(null);
   const unmade = typeof value === "string" ? null : value;
-  const [naming, setNaming] = useState(() => Boolean(unmade && typeNameTooLong(unmade.name)));
+  const store = useNoteStore();
+  const unfinished = unmade && typeNameTooLong(unmade.name) ? unmade : undefined;
+  // While a new type is being named: the choice to go back to.
+  const [naming, setNaming] = useState<{ before: Choice } | null>(
+    unfinished ? { before: null } : null,
+  );
   const starters: TypeLook[] = [
     { name: t`Idea`, color: TYPE_COLORS[0] },
     { name: t`Quote`, color: TYPE_COLORS[1] },
@@ -32,13 +40,27 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
 
   function pick(type: Choice): void {
     onChange(type);
-    setNaming(false);
+    setNaming(null);
     onDone();
   }
 
+  function create(look: TypeLook): void {
+    // The panel closes at once; the draft finds the new type by its name.
+    pick(look);
+    void attempt(() => createType(store, look));
+  }
+
   if (naming) {
-    const unused = starters.filter((starter) => !typeNamed(types, starter.name));
-    return <NewTypePanel value={value} starters={unused} onChange={onChange} onFinish={pick} />;
+    return (
+      <NewTypePanel
+        initial={unfinished}
+        suggestions={types.length > 0 ? starters.filter(({ name }) => !typeNamed(types, name)) : []}
+        // The name goes into the draft as it is typed, so a Save without confirming keeps it.
+        onChange={(look) => onChange(isBlank(look.name) ? naming.before : look)}
+        onConfirm={create}
+        onClose={() => pick(naming.before)}
+      />
+    );
   }
 
   const chosenId =
@@ -85,7 +107,7 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
           onPress={() => pick(null)}
         />
       </View>
-      <Chip label={t`New type`} icon={Plus} onPress={() => setNaming(true)} />
+      <Chip label={t`New type`} icon={Plus} onPress={() => setNaming({ before: value })} />
     </ChipRow>
   );
 }

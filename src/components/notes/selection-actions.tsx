@@ -4,25 +4,14 @@ import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
 import { SourceSearch } from "@/components/labels/source-search";
+import { TypeChoice } from "@/components/labels/type-choice";
 import { Action, ActionBar } from "@/components/ui/action-bar";
-import { type Option, OptionList } from "@/components/ui/option-list";
+import type { Option } from "@/components/ui/option-list";
 import { Sheet } from "@/components/ui/sheet";
 import { labelKey } from "@/core/text/fold";
 import { useNoteActions } from "@/hooks/use-note-actions";
 import { useSources } from "@/hooks/use-sources";
 import { endSelection, useSelection } from "@/stores/selection-store";
-import { useTypes } from "@/stores/types-store";
-
-function TypeChoice({ onPick }: { onPick(typeId: string | null): void }): ReactElement {
-  const { t } = useLingui();
-  const types = useTypes((state) => state.types);
-  const options: Option<string | null>[] = types.map(({ id, name, color }) => ({
-    value: id,
-    label: name,
-    color,
-  }));
-  return <OptionList options={[...options, { value: null, label: t`No type` }]} onPick={onPick} />;
-}
 
 function SourceChoice({ onPick }: { onPick(source: string): void }): ReactElement {
   const { t } = useLingui();

@@ -3,56 +3,47 @@ import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { ColorChoice } from "@/components/labels/color-choice";
 import { IconButton } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
-import type { DraftFields } from "@/core/capture/drafts";
-import { createType, nextTypeColor, type TypeLook } from "@/core/notes/type-commands";
+import { nextTypeColor, type TypeLook } from "@/core/notes/type-commands";
 import { isBlank } from "@/core/text/characters";
 import { useDismiss } from "@/hooks/use-keys";
 import { typeNameTooLong } from "@/lib/phrases";
-import { attempt } from "@/lib/snackbar";
-import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
-
-type Choice = DraftFields["type"];
+import { ColorChoice } from "./color-choice";
 
 interface NewTypePanelProps {
-  value: Choice;
-  starters: TypeLook[];
-  onChange(type: Choice): void;
-  onFinish(type: Choice): void;
+  /** A name that was left unfinished. */
+  initial?: TypeLook;
+  /** Offered until a name is typed. */
+  suggestions?: TypeLook[];
+  onChange?(look: TypeLook): void;
+  onConfirm(look: TypeLook): void;
+  onClose(): void;
 }
 
-/** The name goes into the draft as it is typed, so saving the note without confirming keeps it. */
+/** Asks for a type's name and colour. */
 export function NewTypePanel({
-  value,
-  starters,
+  initial,
+  suggestions = [],
   onChange,
-  onFinish,
+  onConfirm,
+  onClose,
 }: NewTypePanelProps): ReactElement {
   const { t } = useLingui();
-  const store = useNoteStore();
   const types = useTypes((state) => state.types);
-  const unfinished =
-    typeof value === "object" && value && typeNameTooLong(value.name) ? value : null;
-  const [before] = useState(unfinished ? null : value);
-  const [look, setLook] = useState(unfinished ?? { name: "", color: nextTypeColor(types) });
+  const [look, setLook] = useState(initial ?? { name: "", color: nextTypeColor(types) });
   const error = typeNameTooLong(look.name);
-  const close = (): void => onFinish(before);
-  useDismiss(close);
+  useDismiss(onClose);
 
   function change(next: TypeLook): void {
     setLook(next);
-    onChange(isBlank(next.name) ? before : next);
+    onChange?.(next);
   }
 
-  async function create(chosen: TypeLook): Promise<void> {
-    if (isBlank(chosen.name) || typeNameTooLong(chosen.name)) return;
-    // The panel closes at once; the draft's pending type finds the new one by its name.
-    onFinish(chosen);
-    await attempt(() => createType(store, chosen));
+  function confirm(): void {
+    if (!error && !isBlank(look.name)) onConfirm(look);
   }
 
   return (
@@ -68,7 +59,7 @@ export function NewTypePanel({
             submitBehavior="submit"
             blurOnSubmit={false}
             onChangeText={(name) => change({ ...look, name })}
-            onSubmitEditing={() => create(look)}
+            onSubmitEditing={confirm}
           />
         </View>
         <IconButton
@@ -76,19 +67,18 @@ export function NewTypePanel({
           icon={Check}
           tone="accentInk"
           disabled={isBlank(look.name)}
-          onPress={() => create(look)}
+          onPress={confirm}
         />
-        <IconButton label={t`Close`} icon={X} tone="faint" onPress={close} />
+        <IconButton label={t`Close`} icon={X} tone="faint" onPress={onClose} />
       </View>
       <ChipRow>
-        {types.length > 0 &&
-          look.name === "" &&
-          starters.map((starter) => (
+        {look.name === "" &&
+          suggestions.map((suggestion) => (
             <Chip
-              key={starter.name}
-              label={starter.name}
-              color={starter.color}
-              onPress={() => create(starter)}
+              key={suggestion.name}
+              label={suggestion.name}
+              color={suggestion.color}
+              onPress={() => onConfirm(suggestion)}
             />
           ))}
         <ColorChoice value={look.color} onChange={(color) => change({ ...look, color })} />
