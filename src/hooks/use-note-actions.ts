@@ -1,11 +1,9 @@
 import { plural, t } from "@lingui/core/macro";
-import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
+import { deleteNotes, type Label, relabelNotes } from "@/core/notes/note-commands";
 import { RETENTION_DAYS } from "@/core/notes/trash";
 import { attempt, offerUndo } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
-
-type Label = Parameters<typeof relabelNotes>[2];
 
 /** Each gives whether it was done. */
 interface NoteActions {

@@ -1,4 +1,4 @@
-import { selectNotes } from "../notes/note-rows";
+import { lastSeq, selectNotes } from "../notes/note-rows";
 import type { NoteStore } from "../notes/note-store";
 import type { OnProgress } from "../notes/progress";
 import { toInstant } from "../notes/records";
@@ -33,8 +33,7 @@ export function exportNotes(
     };
     await write(`${JSON.stringify(head).slice(0, -1)},"notes":[`);
 
-    const [last] = await sql.all<{ seq: number | null }>("SELECT max(seq) AS seq FROM notes");
-    const rows = last?.seq ?? 0;
+    const rows = await lastSeq(sql);
     let written = 0;
     for (let after = 0; after < rows; after += ROWS_PER_PIECE) {
       const upTo = Math.min(after + ROWS_PER_PIECE, rows);

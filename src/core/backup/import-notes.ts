@@ -3,9 +3,8 @@ import { rewriteNotes } from "../notes/note-rows";
 import type { NoteStore } from "../notes/note-store";
 import { type OnProgress, stretch } from "../notes/progress";
 import type { Note } from "../notes/records";
-import { typeResolver } from "../notes/repair";
+import { selectTypeResolver } from "../notes/repair";
 import { edited } from "../notes/transaction";
-import { selectTypes } from "../notes/type-rows";
 import { type PickedFile, readExport } from "./export-file";
 
 export interface ImportSummary {
@@ -37,7 +36,7 @@ export async function importNotes(
  */
 export function restoreFromFile(store: NoteStore, notes: readonly Note[]): Promise<number> {
   return store.write(async (tx) => {
-    const resolve = typeResolver(await selectTypes(tx.sql));
+    const resolve = await selectTypeResolver(tx.sql);
     const inFile = new Map(notes.map((note) => [note.id, note]));
     const passedOver: Note[] = [];
     const restored = await rewriteNotes(tx, [...inFile.keys()], (stored) => {

@@ -2,11 +2,10 @@ import { keepEarlierVersion } from "../notes/earlier-versions";
 import { readNotes, selectNotes, writeNotes } from "../notes/note-rows";
 import type { NoteStore } from "../notes/note-store";
 import { bodySchema, type Note, sourceSchema, toInstant } from "../notes/records";
-import { typeResolver } from "../notes/repair";
+import { selectTypeResolver } from "../notes/repair";
 import { spellingInUse } from "../notes/sources";
 import { edited, type Transaction } from "../notes/transaction";
 import { ensureType } from "../notes/type-commands";
-import { selectTypes } from "../notes/type-rows";
 import { hashText } from "../notes/versions";
 import type { SqlDriver } from "../storage/sql";
 import { tidy } from "../text/characters";
@@ -17,7 +16,7 @@ async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<st
   if (typeof type !== "string") return (await ensureType(tx, type)).id;
   // Only a type that was merged or deleted while the form was open needs the others read.
   const live = await tx.sql.all("SELECT 1 FROM types WHERE id = ? AND deleted = 0", [type]);
-  return live.length > 0 ? type : typeResolver(await selectTypes(tx.sql))(type);
+  return live.length > 0 ? type : (await selectTypeResolver(tx.sql))(type);
 }
 
 /** A field that the person left alone follows the note, which a sync may have changed since. */

@@ -133,7 +133,7 @@ async function mergeNotes(merge: Merge, arrivals: readonly Note[]): Promise<void
 
 async function countUnderRenamedTypes({ tx, nameBefore, nameAfter }: Merge): Promise<number> {
   const rows = await tx.sql.all<{ type_id: string; notes: number }>(
-    `SELECT type_id, sum(notes) AS notes FROM tally WHERE type_id <> '${NO_TYPE}' GROUP BY type_id`,
+    `SELECT type_id, notes FROM type_tally WHERE type_id <> '${NO_TYPE}'`,
   );
   return rows
     .filter((row) => nameBefore(row.type_id) !== nameAfter(row.type_id))

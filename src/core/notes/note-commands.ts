@@ -1,11 +1,10 @@
 import { rewriteNotes } from "./note-rows";
 import type { NoteStore } from "./note-store";
 import { type Note, sourceSchema } from "./records";
-import { typeResolver } from "./repair";
+import { selectTypeResolver } from "./repair";
 import { spellingInUse } from "./sources";
 import { edited, type Transaction } from "./transaction";
 import { erase } from "./trash";
-import { selectTypes } from "./type-rows";
 
 export interface Undoable {
   /** How many notes changed. */
@@ -23,7 +22,7 @@ export async function deleteNotes(store: NoteStore, ids: readonly string[]): Pro
 /** Brings back the deleted notes that still have their text, and gives how many. */
 export function restoreNotes(store: NoteStore, ids: readonly string[]): Promise<number> {
   return store.write(async (tx) => {
-    const resolve = typeResolver(await selectTypes(tx.sql));
+    const resolve = await selectTypeResolver(tx.sql);
     const restored = await rewriteNotes(tx, ids, (note) =>
       note.deleted && note.body !== ""
         ? edited(tx, note, { deleted: false, typeId: resolve(note.typeId) })
@@ -37,14 +36,14 @@ export function deleteForever(store: NoteStore, ids: string[]): Promise<void> {
   return store.write((tx) => erase(tx, ids));
 }
 
-type Label = Pick<Note, "typeId"> | Pick<Note, "source">;
+export type Label = Pick<Note, "typeId"> | Pick<Note, "source">;
 
 /** Gives each live note its label, and returns the labels that they had. */
 async function applyLabels(
   tx: Transaction,
   labels: Map<string, Label>,
 ): Promise<Map<string, Label>> {
-  const resolve = typeResolver(await selectTypes(tx.sql));
+  const resolve = await selectTypeResolver(tx.sql);
   const previous = new Map<string, Label>();
   await rewriteNotes(tx, [...labels.keys()], (note) => {
     const wanted = { ...note, ...labels.get(note.id) };

@@ -45,6 +45,12 @@ export function readNotes(sql: SqlDriver, ids: string[]): Promise<Note[]> {
   return selectNotes(sql, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]);
 }
 
+/** Rows are never removed, so this is also how many there are, tombstones included. */
+export async function lastSeq(sql: SqlDriver): Promise<number> {
+  const [row] = await sql.all<{ seq: number | null }>("SELECT max(seq) AS seq FROM notes");
+  return row?.seq ?? 0;
+}
+
 const UPSERT_NOTES = `
   INSERT INTO notes (id, type_id, source, source_key, created_at, updated_at, deleted, device_id,
                      version_hash, body_hash, body, changed_at, origin)

@@ -1,3 +1,4 @@
+import type { SqlDriver } from "../storage/sql";
 import { labelKey } from "../text/fold";
 import { NO_TYPE } from "./filters";
 import { selectIds } from "./note-query";
@@ -5,6 +6,7 @@ import { rewriteNotes } from "./note-rows";
 import type { NoteType } from "./records";
 import { housekeepingStamp, type Transaction } from "./transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "./type-rows";
+import { compareText } from "./versions";
 
 /** Gives the live type that an id stands for now: null for a deleted or missing type, or a loop. */
 export type TypeResolver = (typeId: string | null) => string | null;
@@ -20,8 +22,12 @@ export function typeResolver(types: readonly NoteType[]): TypeResolver {
   };
 }
 
+export async function selectTypeResolver(sql: SqlDriver): Promise<TypeResolver> {
+  return typeResolver(await selectTypes(sql));
+}
+
 async function unifyNamesakes(tx: Transaction): Promise<void> {
-  const lowestIdFirst = (await selectLiveTypes(tx.sql)).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const lowestIdFirst = (await selectLiveTypes(tx.sql)).sort((a, b) => compareText(a.id, b.id));
   const keepers = new Map<string, string>();
   for (const type of lowestIdFirst) {
     const mergedInto = keepers.get(labelKey(type.name));
@@ -37,11 +43,11 @@ async function unifyNamesakes(tx: Transaction): Promise<void> {
 export async function repairTypes(tx: Transaction): Promise<void> {
   await unifyNamesakes(tx);
   const strays = await tx.sql.all<{ type_id: string }>(
-    `SELECT DISTINCT type_id FROM tally
+    `SELECT type_id FROM type_tally
      WHERE type_id <> '${NO_TYPE}' AND type_id NOT IN (SELECT id FROM types WHERE deleted = 0)`,
   );
   if (strays.length === 0) return;
-  const resolve = typeResolver(await selectTypes(tx.sql));
+  const resolve = await selectTypeResolver(tx.sql);
   const ids = await selectIds(tx.sql, { typeIds: strays.map((row) => row.type_id), source: null });
   await rewriteNotes(tx, ids, (note) => ({
     ...note,

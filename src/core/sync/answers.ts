@@ -1,5 +1,6 @@
 import { selectChanges, selectChecksum } from "../notes/changes";
 import { countChanged, type MergeResult, mergeRecords } from "../notes/merge";
+import { lastSeq } from "../notes/note-rows";
 import type { NoteStore } from "../notes/note-store";
 import type { Hello, HelloReply, SyncReply, SyncRequest } from "./messages";
 import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
@@ -7,9 +8,8 @@ import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
 export function answerHello(store: NoteStore, { deviceId }: Hello): Promise<HelloReply> {
   return store.read(async (sql) => {
     const marks = await selectMarks(sql, deviceId);
-    const [last] = await sql.all<{ seq: number | null }>("SELECT max(seq) AS seq FROM notes");
     const since = marks?.receivedUntil ?? null;
-    return { deviceId: store.deviceId, since, records: last?.seq ?? 0 };
+    return { deviceId: store.deviceId, since, records: await lastSeq(sql) };
   });
 }
 
