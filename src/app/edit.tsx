@@ -22,7 +22,7 @@ export function EditScreen({ route }: ScreenProps<"Edit">): ReactElement {
   return (
     <Screen>
       {draft ? (
-        <NoteForm title={t`Edit note`} begin={() => draft} />
+        <NoteForm title={t`Edit note`} draft={draft} />
       ) : (
         <>
           <Header title={t`Edit note`} />

@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { NoteForm } from "@/components/editor/note-form";
 import { Screen } from "@/components/ui/screen";
 import type { Draft } from "@/core/capture/drafts";
@@ -13,17 +13,17 @@ export function NewScreen({ route }: ScreenProps<"New">): ReactElement {
   const { t } = useLingui();
   const { newId } = useNoteStore().services;
 
-  function begin(): Draft {
+  const [draft] = useState((): Draft => {
     const { activeFilters, lastTypeId } = useSettings.getState();
     const fields = startingFields(activeFilters, lastTypeId);
     return (
       leftDraft(route.params?.draftId) ?? { id: newId(), kind: "new", initial: fields, fields }
     );
-  }
+  });
 
   return (
     <Screen>
-      <NoteForm title={t`New note`} begin={begin} />
+      <NoteForm title={t`New note`} draft={draft} />
     </Screen>
   );
 }

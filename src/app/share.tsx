@@ -41,7 +41,7 @@ export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactE
           <View className="h-120 max-h-full rounded-t-3xl bg-paper pt-2">
             <NoteForm
               title={t`Save as note`}
-              begin={() => draft}
+              draft={draft}
               notice={wasCut ? t`The shared text was cut to ${limit} characters.` : undefined}
               onExit={params.fromApp === true ? returnToSender : undefined}
             />

@@ -22,10 +22,10 @@ export interface DraftForm {
 }
 
 /** A form's fields, written to the database as they are typed. */
-export function useDraft(begin: () => Draft): DraftForm {
+export function useDraft(first: Draft): DraftForm {
   const store = useNoteStore();
   const [keep] = useState(() => draftKeeper(store));
-  const [draft, setDraft] = useState(begin);
+  const [draft, setDraft] = useState(first);
   const [failed, setFailed] = useState(false);
   const latest = useRef(draft);
   const phase = useRef<"open" | "saving" | "ended">("open");

@@ -4,12 +4,12 @@ import Upload from "lucide-react-native/icons/upload";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { Group, Row } from "@/components/ui/group";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useBackupActions } from "@/hooks/use-backup-actions";
 import { forgetBackupResult, useBackupState } from "@/stores/backup-store";
 import { describeFileProblem } from "./file-problem";
 import { ImportResult } from "./import-result";
-import { ProgressBar } from "./progress-bar";
 
 function Outcome(): ReactElement | null {
   const { t } = useLingui();

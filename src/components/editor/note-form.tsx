@@ -22,7 +22,8 @@ import { TypePicker } from "./type-picker";
 
 interface NoteFormProps {
   title: string;
-  begin(): Draft;
+  /** What the form starts with. */
+  draft: Draft;
   /** Something to say about the text that the form started with. */
   notice?: string;
   /** Called as the form goes, saved or not. */
@@ -36,10 +37,10 @@ function canSave({ body, source, type }: DraftFields): boolean {
 }
 
 /** The form for a new note, an edit and a share. */
-export function NoteForm({ title, begin, notice, onExit }: NoteFormProps): ReactElement {
+export function NoteForm({ title, draft, notice, onExit }: NoteFormProps): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const form = useDraft(begin);
+  const form = useDraft(draft);
   const { id, kind, fields } = form.draft;
   const bodyInput = useRef<TextInput>(null);
   const lastSaved = useRef<Note>(null);

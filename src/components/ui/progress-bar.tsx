@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/ui/text";
+import { Text } from "./text";
 
 /** `done` runs from 0 to 1. */
 export function ProgressBar({ label, done }: { label: string; done: number }): ReactElement {
