@@ -15,7 +15,21 @@ import {
 const numberOf = ({ text }) => Number(/\d+/.exec(text)[0]);
 const firstInView = async (page) => (await cardsInView(page))[0];
 
-/** Scrolls, and waits until the cards have stopped moving. */
+/** FlashList fills the view over several frames. Only a card still to come leaves over 100 px. */
+const isFilled = (page) =>
+  page.getByTestId("note-list").evaluate((list) => {
+    const frame = list.getBoundingClientRect();
+    const boxes = [...list.querySelectorAll('[data-testid="note-card"]')]
+      .map((card) => card.getBoundingClientRect())
+      .sort((a, b) => a.top - b.top);
+    let reached = frame.top;
+    for (const { top, bottom } of boxes) {
+      if (top - reached <= 100) reached = Math.max(reached, bottom);
+    }
+    return frame.bottom - reached <= 100;
+  });
+
+/** Scrolls, and waits until the cards are all drawn and have stopped moving. */
 async function scrollBy(page, distance) {
   await page.getByTestId("note-list").evaluate((list, by) => {
     list.scrollTop += by;
@@ -26,7 +40,7 @@ async function scrollBy(page, distance) {
       async () => {
         const before = last;
         last = JSON.stringify(await cardsInView(page));
-        return last === before && last !== "[]";
+        return last === before && (await isFilled(page));
       },
       { intervals: [60] },
     )

@@ -1,19 +1,17 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { expect, test } from "./fixtures";
+import { addNote, button } from "./steps";
 
 const WORDS = ["alder", "birch", "cedar", "elm", "fir"];
 const LONG_NOTE = "This is one sentence of a long note. ".repeat(600).slice(0, 19_999).concat("!");
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const card = (page: Page) => page.getByTestId("review-card");
 
 async function addNotes(page: Page, bodies: string[]) {
   await page.goto("/");
   for (const body of bodies) {
-    await button(page, "New note").first().click();
-    await page.getByRole("textbox", { name: "Note", exact: true }).fill(body);
-    await button(page, "Save").click();
+    await addNote(page, body);
     await expect(page.getByTestId("note-card").first()).toContainText(body.slice(0, 20));
   }
 }
