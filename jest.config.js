@@ -10,17 +10,29 @@ const untranspiled = [
   "@react-navigation",
   "@rn-primitives",
   "@shopify/flash-list",
+  "dom",
+  "entities",
   "expo",
+  "htmlparser2",
   "input-otp-native",
   "lucide-react-native",
   "nativewind",
+  "p-limit",
+  "react-error-boundary",
   "react-native",
   "standard-navigation",
+  "uuid",
+  "yocto-queue",
 ];
 
 /** @param {string[]} presets */
 function transformWith(presets) {
-  const caller = { name: "metro", bundler: "jest", platform: "android" };
+  const caller = {
+    name: "metro",
+    bundler: "jest",
+    platform: "android",
+    supportsReactCompiler: true,
+  };
   return {
     "\\.m?[jt]sx?$": ["babel-jest", { caller, presets }],
     "\\.po$": "<rootDir>/test/jest/po-transformer.js",

@@ -7,7 +7,7 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 import { exportNotes } from "@/core/backup/export-notes";
 import { importNotes } from "@/core/backup/import-notes";
-import { NoteStore } from "@/core/notes/note-store";
+import { NoteStore } from "@/core/library/note-store";
 import { addressSchema, DEFAULT_PORT, formatAddress, splitAddress } from "@/core/sync/address";
 import { type HostState, startHost } from "@/core/sync/host";
 import { joinHost } from "@/core/sync/join";

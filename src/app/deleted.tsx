@@ -4,16 +4,16 @@ import Trash from "lucide-react-native/icons/trash-2";
 import Undo from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useState } from "react";
 import { DeletedCard } from "@/components/notes/deleted-card";
+import { useTrashActions } from "@/components/notes/use-trash-actions";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { PAGE_SIZE } from "@/core/notes/note-query";
-import { RETENTION_DAYS, selectDeleted, selectDeletedIds } from "@/core/notes/trash";
-import { useLiveQuery } from "@/hooks/use-live-query";
+import { RETENTION_DAYS, selectDeletedIds } from "@/core/notes/trash";
+import { PAGE_SIZE } from "@/core/query/note-query";
+import { useDeletedNotes } from "@/hooks/queries/deleted";
 import { useNow } from "@/hooks/use-now";
-import { useTrashActions } from "@/hooks/use-trash-actions";
-import { reportFailedRead } from "@/lib/snackbar";
+import { reportFailedRead } from "@/lib/failures";
 import { useNoteStore } from "@/providers/library-provider";
 
 export function DeletedScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function DeletedScreen(): ReactElement {
   const store = useNoteStore();
   const now = useNow();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const notes = useLiveQuery(String(limit), () => store.read((sql) => selectDeleted(sql, limit)));
+  const notes = useDeletedNotes(limit);
   const { restore, erase } = useTrashActions();
   const withAll = (action: (ids: string[]) => Promise<void>): void =>
     void store.read(selectDeletedIds).then(action, reportFailedRead);

@@ -4,14 +4,14 @@ import { NoteForm } from "@/components/editor/note-form";
 import { MissingNote } from "@/components/notes/missing-note";
 import { Header, Screen } from "@/components/ui/screen";
 import { type Draft, fieldsOf } from "@/core/capture/drafts";
-import { useLiveQuery } from "@/hooks/use-live-query";
+import { useNote } from "@/hooks/queries/notes";
 import type { ScreenProps } from "@/lib/routes";
 import { leftDraft } from "@/stores/left-drafts-store";
 
 export function EditScreen({ route }: ScreenProps<"Edit">): ReactElement {
   const { t } = useLingui();
   const [id] = useState(route.params.id);
-  const note = useLiveQuery(id, (store) => store.get(id));
+  const note = useNote(id);
   // Once begun, the form stays, also if a sync deletes the note under it.
   const [draft, setDraft] = useState<Draft | undefined>(() => leftDraft(id));
   if (!draft && note && !note.deleted) {

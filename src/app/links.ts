@@ -22,6 +22,7 @@ export const links: LinkingOptions<Routes> = {
       Types: "settings/types",
       Sources: "settings/sources",
       Deleted: "settings/deleted",
+      Problems: "settings/problems",
     },
   },
   // A link opens its screen on top. The default would close open forms, or replace a share's text.

@@ -9,8 +9,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { ScreenBoundary } from "@/components/shell/screen-boundary";
 import { ScreenGate } from "@/components/shell/screen-gate";
-import { useBackgroundWork } from "@/hooks/use-background-work";
+import { useBackgroundWork } from "@/components/shell/use-background-work";
+import { WorkBar } from "@/components/shell/work-bar";
 import type { Routes } from "@/lib/routes";
 import { showSnack } from "@/lib/snackbar";
 import { onShare } from "@/platform/share";
@@ -23,6 +25,7 @@ import { links } from "./links";
 import { NewScreen } from "./new";
 import { NoteScreen } from "./note";
 import { NotesScreen } from "./notes";
+import { ProblemsScreen } from "./problems";
 import { reopenDrafts } from "./reopen-drafts";
 import { ReviewScreen } from "./review";
 import { SettingsScreen } from "./settings";
@@ -37,6 +40,9 @@ const Stack = createNativeStackNavigator<Routes>();
 const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 // iOS draws every card below every modal, so a note opened from the sheet would be behind it.
 const sharePresentation = Platform.OS === "ios" ? "card" : "transparentModal";
+
+/** Nothing may lie over their fields. */
+const FORMS: (keyof Routes)[] = ["New", "Edit", "Share"];
 
 export function Navigator(): ReactElement {
   const { t } = useLingui();
@@ -68,7 +74,12 @@ export function Navigator(): ReactElement {
       }}
     >
       <Stack.Navigator
-        screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
+        screenLayout={({ children, route }) => (
+          <ScreenGate>
+            <ScreenBoundary name={route.name}>{children}</ScreenBoundary>
+            {!FORMS.includes(route.name) && <WorkBar />}
+          </ScreenGate>
+        )}
         screenOptions={{
           headerShown: false,
           animation,
@@ -99,6 +110,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Types" getComponent={() => TypesScreen} />
         <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
         <Stack.Screen name="Deleted" getComponent={() => DeletedScreen} />
+        <Stack.Screen name="Problems" getComponent={() => ProblemsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

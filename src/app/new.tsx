@@ -7,6 +7,7 @@ import { startingFields } from "@/core/capture/starting-fields";
 import type { ScreenProps } from "@/lib/routes";
 import { useNoteStore } from "@/providers/library-provider";
 import { leftDraft } from "@/stores/left-drafts-store";
+import { currentFilters } from "@/stores/list-store";
 import { useSettings } from "@/stores/settings-store";
 
 export function NewScreen({ route }: ScreenProps<"New">): ReactElement {
@@ -14,8 +15,7 @@ export function NewScreen({ route }: ScreenProps<"New">): ReactElement {
   const { newId } = useNoteStore().services;
 
   const [draft] = useState((): Draft => {
-    const { activeFilters, lastTypeId } = useSettings.getState();
-    const fields = startingFields(activeFilters, lastTypeId);
+    const fields = startingFields(currentFilters(), useSettings.getState().lastTypeId);
     return (
       leftDraft(route.params?.draftId) ?? { id: newId(), kind: "new", initial: fields, fields }
     );

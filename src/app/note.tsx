@@ -11,14 +11,14 @@ import { ListenAction } from "@/components/speech/listen-action";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import { Header, Page, Screen } from "@/components/ui/screen";
 import { copyText } from "@/hooks/copy-text";
-import { useLiveQuery } from "@/hooks/use-live-query";
+import { useNote } from "@/hooks/queries/notes";
 import { useNoteActions } from "@/hooks/use-note-actions";
 import type { ScreenProps } from "@/lib/routes";
 
 export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactElement {
   const { t } = useLingui();
   const { id } = route.params;
-  const note = useLiveQuery(id, (store) => store.get(id));
+  const note = useNote(id);
   const { remove } = useNoteActions();
 
   return (

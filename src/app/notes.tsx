@@ -1,25 +1,22 @@
 import { useLingui } from "@lingui/react";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FilterBar } from "@/components/filters/filter-bar";
-import { NewNoteButton } from "@/components/notes/new-note-button";
-import { NoNotes } from "@/components/notes/no-notes";
-import { NoteList } from "@/components/notes/note-list";
-import { NotesHeader } from "@/components/notes/notes-header";
-import { SelectionActions } from "@/components/notes/selection-actions";
-import { SelectionHeader } from "@/components/notes/selection-header";
+import { NewNoteButton } from "@/components/list/new-note-button";
+import { NoNotes } from "@/components/list/no-notes";
+import { NoteList } from "@/components/list/note-list";
+import { NotesHeader } from "@/components/list/notes-header";
+import { SelectionActions } from "@/components/list/selection-actions";
+import { SelectionHeader } from "@/components/list/selection-header";
+import { useNoteFeed } from "@/components/list/use-note-feed";
 import { Screen } from "@/components/ui/screen";
-import { useFilters } from "@/hooks/use-filters";
-import { useNoteFeed } from "@/hooks/use-note-feed";
-import { endSelection, useSelection } from "@/stores/selection-store";
+import { useFilters, useList } from "@/stores/list-store";
 
 export function NotesScreen(): ReactElement {
   const { locale } = useLingui().i18n;
   const filters = useFilters();
   const [state, feed] = useNoteFeed(filters);
-  const selecting = useSelection(({ ids }) => ids !== null);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a hidden note must not stay selected
-  useEffect(endSelection, [filters]);
+  const selecting = useList(({ selection }) => selection !== null);
 
   return (
     // Counts and dates are memoized as text, which a new language must not inherit.

@@ -3,16 +3,16 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { NoNotes } from "@/components/notes/no-notes";
+import { NoNotes } from "@/components/list/no-notes";
 import { ReviewCard } from "@/components/review/review-card";
 import { ReviewScope } from "@/components/review/review-scope";
+import { useReview } from "@/components/review/use-review";
 import { ListenAction } from "@/components/speech/listen-action";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import { Header, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useFilters } from "@/hooks/use-filters";
-import { useReview } from "@/hooks/use-review";
 import type { ScreenProps } from "@/lib/routes";
+import { useFilters } from "@/stores/list-store";
 
 export function ReviewScreen({ navigation }: ScreenProps<"Review">): ReactElement {
   const { t } = useLingui();

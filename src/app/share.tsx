@@ -7,7 +7,7 @@ import { NoteForm } from "@/components/editor/note-form";
 import { Screen } from "@/components/ui/screen";
 import type { Draft } from "@/core/capture/drafts";
 import { parseShare } from "@/core/capture/shared-text";
-import { LIMITS } from "@/core/notes/records";
+import { LIMITS } from "@/core/library/records";
 import type { ScreenProps } from "@/lib/routes";
 import { returnToSender } from "@/platform/share";
 import { useNoteStore } from "@/providers/library-provider";

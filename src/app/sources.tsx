@@ -5,7 +5,7 @@ import { SourceSearch } from "@/components/labels/source-search";
 import { SourceSheet } from "@/components/labels/source-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header, Screen } from "@/components/ui/screen";
-import { useSources } from "@/hooks/use-sources";
+import { useSources } from "@/hooks/queries/labels";
 
 export function SourcesScreen(): ReactElement {
   const { t } = useLingui();

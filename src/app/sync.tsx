@@ -4,10 +4,10 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { HostPanel } from "@/components/sync/host-panel";
 import { JoinPanel } from "@/components/sync/join-panel";
+import { useWifiAddress } from "@/components/sync/use-wifi-address";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header, Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
-import { useWifiAddress } from "@/hooks/use-wifi-address";
 import { createServer } from "@/platform/sockets";
 
 type Role = "host" | "join";

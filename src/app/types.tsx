@@ -5,17 +5,16 @@ import { TypeSheet } from "@/components/labels/type-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Group, Row } from "@/components/ui/group";
 import { Header, Page, Screen } from "@/components/ui/screen";
-import { countByType } from "@/core/notes/counts";
-import { NO_FILTERS } from "@/core/notes/filters";
-import type { NoteType } from "@/core/notes/records";
-import { useLiveQuery } from "@/hooks/use-live-query";
+import type { NoteType } from "@/core/library/records";
+import { NO_FILTERS } from "@/core/query/filters";
+import { useTypeCounts } from "@/hooks/queries/labels";
 import { noteCount } from "@/lib/phrases";
 import { useTypes } from "@/stores/types-store";
 
 export function TypesScreen(): ReactElement {
   const { t } = useLingui();
   const types = useTypes((state) => state.types);
-  const counts = useLiveQuery("", (store) => store.read((sql) => countByType(sql, NO_FILTERS)));
+  const counts = useTypeCounts(NO_FILTERS);
   const [editing, setEditing] = useState<NoteType | null>(null);
   const notesOf = (type: NoteType): number => counts?.byType.get(type.id) ?? 0;
 

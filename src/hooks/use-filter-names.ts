@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Filters } from "@/core/notes/filters";
+import type { Filters } from "@/core/query/filters";
 import { useTypes } from "@/stores/types-store";
 
 /** The active filters in words, such as "Idea, Quote · Book". Empty when there are none. */

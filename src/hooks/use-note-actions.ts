@@ -1,9 +1,9 @@
 import { plural, t } from "@lingui/core/macro";
 import { deleteNotes, type Label, relabelNotes } from "@/core/notes/note-commands";
 import { RETENTION_DAYS } from "@/core/notes/trash";
-import { attempt, offerUndo } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
+import { attempt, offerUndo } from "./attempt";
 
 /** Each gives whether it was done. */
 interface NoteActions {
@@ -34,12 +34,12 @@ export function useNoteActions(): NoteActions {
   return {
     async remove(ids) {
       if (!(await confirmDelete(ids.length))) return false;
-      const done = await attempt(() => deleteNotes(store, ids));
+      const done = await attempt("delete notes", () => deleteNotes(store, ids));
       if (done) offerUndo(deletedMessage(done.count), done.undo);
       return done !== undefined;
     },
     async relabel(ids, label) {
-      const done = await attempt(() => relabelNotes(store, ids, label));
+      const done = await attempt("relabel notes", () => relabelNotes(store, ids, label));
       if (done) offerUndo(changedMessage(done.count), done.undo);
       return done !== undefined;
     },

@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import type { OnProgress } from "@/core/notes/progress";
+import type { OnProgress } from "@/core/library/progress";
 
 const PAINT_INTERVAL = 100;
 

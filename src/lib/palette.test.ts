@@ -1,5 +1,5 @@
 import { getContrast } from "color2k";
-import { TYPE_COLORS } from "@/core/notes/type-commands";
+import { TYPE_COLORS } from "@/core/labels/type-commands";
 import { tint, WARM_PALETTES } from "./palette";
 
 const GROUNDS = {

@@ -6,7 +6,7 @@ import {
   problemWith,
   sourceSchema,
   typeNameSchema,
-} from "@/core/notes/records";
+} from "@/core/library/records";
 
 export function noteCount(count: number): string {
   return plural(count, { one: "# note", other: "# notes" });

@@ -15,6 +15,7 @@ export type Routes = {
   Types: undefined;
   Sources: undefined;
   Deleted: undefined;
+  Problems: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

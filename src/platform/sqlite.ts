@@ -2,8 +2,8 @@ import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import { Platform } from "react-native";
 import type { SqlDriver, SqlValue } from "@/core/storage/sql";
 
-export async function openSqlite(): Promise<SqlDriver> {
-  const connection = await openDatabaseAsync("notes.db");
+export async function openSqlite(fileName: string): Promise<SqlDriver> {
+  const connection = await openDatabaseAsync(fileName);
   // A browser pays per read and write of a page, in a private window a trip to another process.
   if (Platform.OS === "web") await connection.execAsync("PRAGMA page_size = 32768");
   const statements = new Map<string, SQLiteStatement>();

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
-import { NoteStore } from "@/core/notes/note-store";
+import { NoteStore } from "@/core/library/note-store";
 import { closeLibrary, type OpenFailure, openLibrary } from "./open-library";
 
 const StoreContext = createContext<NoteStore | null>(null);

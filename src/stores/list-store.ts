@@ -1,18 +1,63 @@
 import { create } from "zustand";
+import { type Filters, NO_FILTERS } from "@/core/query/filters";
 
 interface ListState {
-  /** Null while the search field is closed. Unlike the filters, it does not outlive the app. */
-  search: string | null;
+  /** What the list, random review and "Select all" show. `search` is absent while it is closed. */
+  filters: Filters;
+  /** The notes chosen in multi-select, or null outside it. */
+  selection: ReadonlySet<string> | null;
   /** Goes up each time the list should return to its top. */
   topRequests: number;
 }
 
-export const useListState = create<ListState>(() => ({ search: null, topRequests: 0 }));
+export const useList = create<ListState>(() => ({
+  filters: NO_FILTERS,
+  selection: null,
+  topRequests: 0,
+}));
 
-export function setSearch(search: string | null): void {
-  useListState.setState({ search });
+export function useFilters(): Filters {
+  return useList((list) => list.filters);
+}
+
+export function currentFilters(): Filters {
+  return useList.getState().filters;
+}
+
+/** Also ends the selection, since a note that is hidden must not stay selected. */
+export function setFilters(filters: Filters): void {
+  if (JSON.stringify(filters) === JSON.stringify(currentFilters())) return;
+  useList.setState({ filters, selection: null });
+}
+
+export function filterBy(changes: Partial<Filters>): void {
+  setFilters({ ...currentFilters(), ...changes });
+}
+
+export function toggleTypeFilter(typeId: string): void {
+  const typeIds = new Set(currentFilters().typeIds);
+  if (!typeIds.delete(typeId)) typeIds.add(typeId);
+  filterBy({ typeIds: [...typeIds] });
+}
+
+export function clearFilters(): void {
+  setFilters(NO_FILTERS);
 }
 
 export function requestListTop(): void {
-  useListState.setState(({ topRequests }) => ({ topRequests: topRequests + 1 }));
+  useList.setState(({ topRequests }) => ({ topRequests: topRequests + 1 }));
+}
+
+export function select(ids: Iterable<string>): void {
+  useList.setState({ selection: new Set(ids) });
+}
+
+export function toggleSelected(id: string): void {
+  const ids = new Set(useList.getState().selection);
+  if (!ids.delete(id)) ids.add(id);
+  useList.setState({ selection: ids.size > 0 ? ids : null });
+}
+
+export function endSelection(): void {
+  useList.setState({ selection: null });
 }

@@ -1,6 +1,6 @@
 import { create } from "zustand";
-import type { NoteType } from "@/core/notes/records";
-import { type TypeResolver, typeResolver } from "@/core/notes/repair";
+import { type TypeResolver, typeResolver } from "@/core/labels/repair";
+import type { NoteType } from "@/core/library/records";
 
 interface TypesState {
   /** The live types, in the order they were made. */

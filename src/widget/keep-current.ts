@@ -1,7 +1,7 @@
 import { i18n } from "@lingui/core";
 import { Platform } from "react-native";
-import { coalesced } from "@/core/coalesced";
-import type { NoteStore } from "@/core/notes/note-store";
+import { followLibrary } from "@/core/library/follow";
+import type { NoteStore } from "@/core/library/note-store";
 import { takeSnapshot } from "@/core/widget/take-snapshot";
 import { useSettings } from "@/stores/settings-store";
 import { updateWidget } from "./update-widget";
@@ -12,18 +12,17 @@ const WIDGET_SETTINGS = ["widgetMode", "widgetTypeId", "widgetRefreshMin"] as co
 export function keepWidgetCurrent(store: NoteStore): () => void {
   if (Platform.OS !== "android") return () => undefined;
   // Not on a timer: Android stops timers when a saved share sends the app to the background.
-  const update = coalesced(() =>
+  const { refresh, stop } = followLibrary(store, () =>
     updateWidget((previous) => takeSnapshot(store, useSettings.getState(), previous)),
   );
   const stops = [
-    store.subscribe(update),
-    i18n.on("change", update),
+    stop,
+    i18n.on("change", refresh),
     useSettings.subscribe((next, previous) => {
-      if (WIDGET_SETTINGS.some((key) => next[key] !== previous[key])) update();
+      if (WIDGET_SETTINGS.some((key) => next[key] !== previous[key])) refresh();
     }),
   ];
-  update();
   return () => {
-    for (const stop of stops) stop();
+    for (const end of stops) end();
   };
 }

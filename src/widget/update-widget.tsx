@@ -1,14 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import pLimit from "p-limit";
 import { requestWidgetUpdate } from "react-native-android-widget";
 import { parseSnapshot, type Snapshot } from "@/core/widget/snapshot";
 import { WARM_PALETTES } from "@/lib/palette";
+import { recordProblem } from "@/platform/problem-log";
 import { NoteWidget } from "./note-widget";
 
 const KEY = "widget-snapshot";
 
 type Revise = (previous: Snapshot) => Snapshot | Promise<Snapshot>;
 
-let queue: Promise<void> = Promise.resolve();
+const inTurn = pLimit(1);
+
+function recordFailure(error: unknown): void {
+  recordProblem("update the widget", error);
+}
 
 function draw(snapshot: Snapshot): Promise<void> {
   return requestWidgetUpdate({
@@ -23,14 +29,15 @@ function draw(snapshot: Snapshot): Promise<void> {
 
 async function store(snapshot: Snapshot): Promise<void> {
   // The old one may hold a note that has since been deleted.
-  await AsyncStorage.setItem(KEY, JSON.stringify(snapshot)).catch(() =>
-    AsyncStorage.removeItem(KEY),
-  );
+  await AsyncStorage.setItem(KEY, JSON.stringify(snapshot)).catch((error: unknown) => {
+    recordFailure(error);
+    return AsyncStorage.removeItem(KEY);
+  });
 }
 
 async function apply(revise: Revise): Promise<void> {
   const snapshot = await revise(parseSnapshot(await AsyncStorage.getItem(KEY).catch(() => null)));
-  await Promise.allSettled([store(snapshot), draw(snapshot)]);
+  await Promise.all([store(snapshot).catch(recordFailure), draw(snapshot).catch(recordFailure)]);
 }
 
 /**
@@ -38,6 +45,5 @@ async function apply(revise: Revise): Promise<void> {
  * write back a note that the app had just removed. It never rejects: the next change tries again.
  */
 export function updateWidget(revise: Revise): Promise<void> {
-  queue = queue.then(() => apply(revise)).catch(() => undefined);
-  return queue;
+  return inTurn(apply, revise).catch(recordFailure);
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { selectLiveTypes } from "@/core/notes/type-rows";
+import { selectLiveTypes } from "@/core/library/type-rows";
 import { failNextWrite } from "../native/expo-sqlite";
 import { pressFormKey } from "../native/share";
 import {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { saveDraft } from "@/core/capture/save-draft";
-import { NO_FILTERS } from "@/core/notes/filters";
-import { NoteStore } from "@/core/notes/note-store";
-import { createType } from "@/core/notes/type-commands";
+import { createType } from "@/core/labels/type-commands";
+import { NoteStore } from "@/core/library/note-store";
+import { NO_FILTERS } from "@/core/query/filters";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 
 export const DAY = 86_400_000;

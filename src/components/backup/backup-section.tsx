@@ -6,15 +6,17 @@ import { View } from "react-native";
 import { Group, Row } from "@/components/ui/group";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { useBackupActions } from "@/hooks/use-backup-actions";
-import { forgetBackupResult, useBackupState } from "@/stores/backup-store";
+import { describeCause } from "@/lib/failures";
+import { forgetBackupResult, useBackupState } from "./backup-store";
 import { describeFileProblem } from "./file-problem";
 import { ImportResult } from "./import-result";
+import { useBackupActions } from "./use-backup-actions";
 
 function Outcome(): ReactElement | null {
   const { t } = useLingui();
   const state = useBackupState();
   const { restoreDeleted } = useBackupActions();
+  const reason = "cause" in state ? describeCause(state.cause) : "";
   switch (state.status) {
     case "idle":
       return null;
@@ -32,13 +34,9 @@ function Outcome(): ReactElement | null {
         </>
       );
     case "export-failed":
-      return (
-        <Text kind="error">{t`Could not export. Check that the device has free space, then try again.`}</Text>
-      );
+      return <Text kind="error">{t`Could not export. ${reason}`}</Text>;
     case "import-failed":
-      return (
-        <Text kind="error">{t`Could not import, and nothing changed. Check that the file opens and the device has free space.`}</Text>
-      );
+      return <Text kind="error">{t`Could not import, and nothing changed. ${reason}`}</Text>;
   }
 }
 

@@ -5,10 +5,11 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { Draft } from "@/core/capture/drafts";
-import { selectTwin } from "@/core/capture/save-draft";
-import { LIMITS } from "@/core/notes/records";
+import { LIMITS } from "@/core/library/records";
+import type { Cause } from "@/core/problems/cause";
 import { countCharacters, tidy } from "@/core/text/characters";
-import { useLiveQuery } from "@/hooks/use-live-query";
+import { useDuplicate } from "@/hooks/queries/notes";
+import { describeCause } from "@/lib/failures";
 import { bodyTooLong } from "@/lib/phrases";
 
 const COUNT_FROM = LIMITS.body * 0.9;
@@ -16,19 +17,20 @@ const COUNT_FROM = LIMITS.body * 0.9;
 interface BodyHintsProps {
   draft: Draft;
   notice?: string;
-  failed: boolean;
+  failure: Cause | null;
 }
 
-export function BodyHints({ draft, notice, failed }: BodyHintsProps): ReactElement {
+export function BodyHints({ draft, notice, failure }: BodyHintsProps): ReactElement {
   const { t, i18n } = useLingui();
   const navigation = useNavigation();
   const body = tidy(draft.fields.body);
-  const twin = useLiveQuery(body, (store) => store.read((sql) => selectTwin(sql, draft.id, body)));
+  const duplicate = useDuplicate(draft.id, body);
   const count = countCharacters(body);
+  const reason = failure && describeCause(failure);
   const tooLong = bodyTooLong(body);
   return (
     <View className="px-4">
-      {twin?.body === body && (
+      {duplicate?.body === body && (
         <View className="-mr-3 flex-row items-center">
           <Text kind="hint" aria-live="polite" className="flex-1">
             {t`You already have this note.`}
@@ -36,7 +38,7 @@ export function BodyHints({ draft, notice, failed }: BodyHintsProps): ReactEleme
           <Button
             look="text"
             label={t`Open`}
-            onPress={() => navigation.dispatch(StackActions.push("Note", { id: twin.id }))}
+            onPress={() => navigation.dispatch(StackActions.push("Note", { id: duplicate.id }))}
           />
         </View>
       )}
@@ -45,9 +47,9 @@ export function BodyHints({ draft, notice, failed }: BodyHintsProps): ReactEleme
           {notice}
         </Text>
       )}
-      {failed && (
+      {reason && (
         <Text kind="error" className="pb-2">
-          {t`Could not save. Your text is still here. Check that the device has free space, then try again.`}
+          {t`Could not save. Your text is still here. ${reason}`}
         </Text>
       )}
       {count >= COUNT_FROM && (

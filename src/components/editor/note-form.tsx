@@ -7,18 +7,18 @@ import { Button, IconButton } from "@/components/ui/button";
 import { Header } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import type { Draft, DraftFields } from "@/core/capture/drafts";
-import type { Note } from "@/core/notes/records";
+import type { Note } from "@/core/library/records";
 import { isBlank } from "@/core/text/characters";
-import { useDraft } from "@/hooks/use-draft";
-import { useFormExit } from "@/hooks/use-form-exit";
 import { useKeys } from "@/hooks/use-keys";
-import { useSavedNotice } from "@/hooks/use-saved-notice";
 import { bodyTooLong, sourceTooLong, typeNameTooLong } from "@/lib/phrases";
 import { hideSnack } from "@/lib/snackbar";
 import { BodyHints } from "./body-hints";
 import { BodyInput } from "./body-input";
 import { SourceField } from "./source-field";
 import { TypePicker } from "./type-picker";
+import { useDraft } from "./use-draft";
+import { useFormExit } from "./use-form-exit";
+import { useSavedNotice } from "./use-saved-notice";
 
 interface NoteFormProps {
   title: string;
@@ -85,7 +85,7 @@ export function NoteForm({ title, draft, notice, onExit }: NoteFormProps): React
         value={fields.body}
         onChange={(body) => form.change({ body })}
       />
-      <BodyHints draft={form.draft} notice={notice} failed={form.failed} />
+      <BodyHints draft={form.draft} notice={notice} failure={form.failure} />
       <View className="gap-1 border-hairline border-t pt-1 pb-2">
         <TypePicker
           value={fields.type}

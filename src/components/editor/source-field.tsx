@@ -8,7 +8,7 @@ import { Chip, ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { suggestSources } from "@/core/capture/source-suggestions";
-import { useSources } from "@/hooks/use-sources";
+import { useSources } from "@/hooks/queries/labels";
 import { sourceTooLong } from "@/lib/phrases";
 
 interface SourceFieldProps {

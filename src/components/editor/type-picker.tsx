@@ -5,10 +5,10 @@ import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
 import { NewTypePanel } from "@/components/labels/new-type-panel";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import type { DraftFields } from "@/core/capture/drafts";
-import { createType, TYPE_COLORS, type TypeLook, typeNamed } from "@/core/notes/type-commands";
+import { createType, TYPE_COLORS, type TypeStyle, typeNamed } from "@/core/labels/type-commands";
 import { isBlank } from "@/core/text/characters";
+import { attempt } from "@/hooks/attempt";
 import { typeNameTooLong } from "@/lib/phrases";
-import { attempt } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
 
@@ -32,7 +32,7 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
   const [naming, setNaming] = useState<{ before: Choice } | null>(
     unfinished ? { before: null } : null,
   );
-  const starters: TypeLook[] = [
+  const starters: TypeStyle[] = [
     { name: t`Idea`, color: TYPE_COLORS[0] },
     { name: t`Quote`, color: TYPE_COLORS[1] },
     { name: t`To-do`, color: TYPE_COLORS[2] },
@@ -44,10 +44,10 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
     onDone();
   }
 
-  function create(look: TypeLook): void {
+  function create(style: TypeStyle): void {
     // The panel closes at once; the draft finds the new type by its name.
-    pick(look);
-    void attempt(() => createType(store, look));
+    pick(style);
+    void attempt("create a type", () => createType(store, style));
   }
 
   if (naming) {
@@ -56,7 +56,7 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
         initial={unfinished}
         suggestions={types.length > 0 ? starters.filter(({ name }) => !typeNamed(types, name)) : []}
         // The name goes into the draft as it is typed, so a Save without confirming keeps it.
-        onChange={(look) => onChange(isBlank(look.name) ? naming.before : look)}
+        onChange={(style) => onChange(isBlank(style.name) ? naming.before : style)}
         onConfirm={create}
         onClose={() => pick(naming.before)}
       />
@@ -66,7 +66,7 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
   const chosenId =
     typeof value === "string" ? resolve(value) : value && typeNamed(types, value.name)?.id;
   const offered = types.length === 0 ? starters : [];
-  const looks =
+  const newTypes =
     unmade && !chosenId && !offered.some(({ name }) => name === unmade.name)
       ? [...offered, unmade]
       : offered;
@@ -90,14 +90,14 @@ export function TypePicker({ value, onChange, onDone }: TypePickerProps): ReactE
             onPress={() => pick(id)}
           />
         ))}
-        {looks.map((look) => (
+        {newTypes.map((style) => (
           <Chip
-            key={look.name}
+            key={style.name}
             role="radio"
-            label={look.name}
-            color={look.color}
-            chosen={look.name === unmade?.name}
-            onPress={() => pick(look)}
+            label={style.name}
+            color={style.color}
+            chosen={style.name === unmade?.name}
+            onPress={() => pick(style)}
           />
         ))}
         <Chip

@@ -6,11 +6,9 @@ import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
-import { countBySource } from "@/core/notes/counts";
-import type { Filters } from "@/core/notes/filters";
-import { filterBy } from "@/hooks/use-filters";
-import { useLiveQuery } from "@/hooks/use-live-query";
-import { useSources } from "@/hooks/use-sources";
+import type { Filters } from "@/core/query/filters";
+import { useSourceCounts, useSources } from "@/hooks/queries/labels";
+import { filterBy } from "@/stores/list-store";
 
 function SourceFilterSheet({
   filters,
@@ -21,9 +19,7 @@ function SourceFilterSheet({
 }): ReactElement | null {
   const { t } = useLingui();
   const sources = useSources();
-  const counts = useLiveQuery(JSON.stringify(filters), (store) =>
-    store.read((sql) => countBySource(sql, filters)),
-  );
+  const counts = useSourceCounts(filters);
   if (!sources || !counts) return null;
 
   const counted = sources.map((source) => ({ ...source, notes: counts.get(source.name) ?? 0 }));

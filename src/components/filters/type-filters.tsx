@@ -1,9 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { Chip, ChipRow } from "@/components/ui/chip";
-import type { TypeCounts } from "@/core/notes/counts";
-import { NO_TYPE } from "@/core/notes/filters";
-import { filterBy, toggleTypeFilter } from "@/hooks/use-filters";
+import type { TypeCounts } from "@/core/query/counts";
+import { NO_TYPE } from "@/core/query/filters";
+import { filterBy, toggleTypeFilter } from "@/stores/list-store";
 import { useTypes } from "@/stores/types-store";
 
 interface TypeFiltersProps {

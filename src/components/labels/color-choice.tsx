@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Touch } from "@/components/ui/touch";
-import { TYPE_COLORS } from "@/core/notes/type-commands";
+import { TYPE_COLORS } from "@/core/labels/type-commands";
 import { classes } from "@/lib/class-names";
 
 interface ColorChoiceProps {

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
-import { nextTypeColor, type TypeLook } from "@/core/notes/type-commands";
+import { nextTypeColor, type TypeStyle } from "@/core/labels/type-commands";
 import { isBlank } from "@/core/text/characters";
 import { useDismiss } from "@/hooks/use-keys";
 import { typeNameTooLong } from "@/lib/phrases";
@@ -15,11 +15,11 @@ import { ColorChoice } from "./color-choice";
 
 interface NewTypePanelProps {
   /** A name that was left unfinished. */
-  initial?: TypeLook;
+  initial?: TypeStyle;
   /** Offered until a name is typed. */
-  suggestions?: TypeLook[];
-  onChange?(look: TypeLook): void;
-  onConfirm(look: TypeLook): void;
+  suggestions?: TypeStyle[];
+  onChange?(style: TypeStyle): void;
+  onConfirm(style: TypeStyle): void;
   onClose(): void;
 }
 
@@ -33,17 +33,17 @@ export function NewTypePanel({
 }: NewTypePanelProps): ReactElement {
   const { t } = useLingui();
   const types = useTypes((state) => state.types);
-  const [look, setLook] = useState(initial ?? { name: "", color: nextTypeColor(types) });
-  const error = typeNameTooLong(look.name);
+  const [style, setStyle] = useState(initial ?? { name: "", color: nextTypeColor(types) });
+  const error = typeNameTooLong(style.name);
   useDismiss(onClose);
 
-  function change(next: TypeLook): void {
-    setLook(next);
+  function change(next: TypeStyle): void {
+    setStyle(next);
     onChange?.(next);
   }
 
   function confirm(): void {
-    if (!error && !isBlank(look.name)) onConfirm(look);
+    if (!error && !isBlank(style.name)) onConfirm(style);
   }
 
   return (
@@ -53,12 +53,12 @@ export function NewTypePanel({
           <Field
             label={t`Type name`}
             autoFocus
-            value={look.name}
+            value={style.name}
             error={error}
             returnKeyType="done"
             submitBehavior="submit"
             blurOnSubmit={false}
-            onChangeText={(name) => change({ ...look, name })}
+            onChangeText={(name) => change({ ...style, name })}
             onSubmitEditing={confirm}
           />
         </View>
@@ -66,13 +66,13 @@ export function NewTypePanel({
           label={t`Add type`}
           icon={Check}
           tone="accentInk"
-          disabled={isBlank(look.name)}
+          disabled={isBlank(style.name)}
           onPress={confirm}
         />
         <IconButton label={t`Close`} icon={X} tone="faint" onPress={onClose} />
       </View>
       <ChipRow>
-        {look.name === "" &&
+        {style.name === "" &&
           suggestions.map((suggestion) => (
             <Chip
               key={suggestion.name}
@@ -81,7 +81,7 @@ export function NewTypePanel({
               onPress={() => onConfirm(suggestion)}
             />
           ))}
-        <ColorChoice value={look.color} onChange={(color) => change({ ...look, color })} />
+        <ColorChoice value={style.color} onChange={(color) => change({ ...style, color })} />
       </ChipRow>
     </View>
   );

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Field } from "@/components/ui/field";
 import { type Option, OptionList } from "@/components/ui/option-list";
 import { Text } from "@/components/ui/text";
-import { type Source, sourcesMatching } from "@/core/notes/sources";
+import { type Source, sourcesMatching } from "@/core/labels/sources";
 import { sourceTooLong } from "@/lib/phrases";
 
 interface SourceSearchProps<Value> {

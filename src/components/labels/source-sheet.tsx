@@ -1,15 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactElement, useState } from "react";
 import { Sheet } from "@/components/ui/sheet";
-import type { Source } from "@/core/notes/sources";
+import type { Source } from "@/core/labels/sources";
 import { labelKey } from "@/core/text/fold";
-import {
-  confirmSourceMerge,
-  confirmSourceRemoval,
-  confirmSourceRename,
-} from "@/hooks/label-actions";
 import { sourceTooLong } from "@/lib/phrases";
 import { useNoteStore } from "@/providers/library-provider";
+import { confirmSourceMerge, confirmSourceRemoval, confirmSourceRename } from "./label-actions";
 import { LabelForm } from "./label-form";
 import { SourceSearch } from "./source-search";
 
@@ -33,9 +29,9 @@ export function SourceSheet({ source, others, onClose }: SourceSheetProps): Reac
 
   async function save(name: string): Promise<void> {
     if (name === source.name) return onClose();
-    const namesake = others.find((other) => labelKey(other.name) === labelKey(name));
-    return namesake
-      ? mergeInto(namesake.name)
+    const sameName = others.find((other) => labelKey(other.name) === labelKey(name));
+    return sameName
+      ? mergeInto(sameName.name)
       : closeAfter(confirmSourceRename(store, source, name));
   }
 

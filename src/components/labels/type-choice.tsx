@@ -3,8 +3,8 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { type Option, OptionList } from "@/components/ui/option-list";
-import { createType, type TypeLook } from "@/core/notes/type-commands";
-import { attempt } from "@/lib/snackbar";
+import { createType, type TypeStyle } from "@/core/labels/type-commands";
+import { attempt } from "@/hooks/attempt";
 import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
 import { NewTypePanel } from "./new-type-panel";
@@ -16,8 +16,8 @@ export function TypeChoice({ onPick }: { onPick(typeId: string | null): void }):
   const types = useTypes((state) => state.types);
   const [naming, setNaming] = useState(false);
 
-  async function create(look: TypeLook): Promise<void> {
-    const type = await attempt(() => createType(store, look));
+  async function create(style: TypeStyle): Promise<void> {
+    const type = await attempt("create a type", () => createType(store, style));
     if (type) onPick(type.id);
   }
 

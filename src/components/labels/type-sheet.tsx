@@ -3,14 +3,14 @@ import { type ReactElement, useState } from "react";
 import { ChipRow } from "@/components/ui/chip";
 import { OptionList } from "@/components/ui/option-list";
 import { Sheet } from "@/components/ui/sheet";
-import type { NoteType } from "@/core/notes/records";
-import { restyleType, typeNamed } from "@/core/notes/type-commands";
-import { confirmTypeDelete, confirmTypeMerge } from "@/hooks/label-actions";
+import { restyleType, typeNamed } from "@/core/labels/type-commands";
+import type { NoteType } from "@/core/library/records";
+import { attempt } from "@/hooks/attempt";
 import { typeNameTooLong } from "@/lib/phrases";
-import { attempt } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
 import { ColorChoice } from "./color-choice";
+import { confirmTypeDelete, confirmTypeMerge } from "./label-actions";
 import { LabelForm } from "./label-form";
 
 interface TypeSheetProps {
@@ -34,9 +34,11 @@ export function TypeSheet({ type, notes, onClose }: TypeSheetProps): ReactElemen
     closeAfter(confirmTypeMerge(store, type, into, notes));
 
   function save(name: string): Promise<void> {
-    const namesake = typeNamed(others, name);
-    if (namesake) return mergeInto(namesake);
-    return closeAfter(attempt(() => restyleType(store, type.id, { name, color }).then(() => true)));
+    const sameName = typeNamed(others, name);
+    if (sameName) return mergeInto(sameName);
+    return closeAfter(
+      attempt("edit a type", () => restyleType(store, type.id, { name, color }).then(() => true)),
+    );
   }
 
   return (

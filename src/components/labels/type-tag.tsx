@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Dot } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
-import type { TypeLook } from "@/core/notes/type-commands";
+import type { TypeStyle } from "@/core/labels/type-commands";
 import { tint } from "@/lib/palette";
 import { usePalette } from "@/providers/theme-provider";
 
 /** A note's type, as a small tonal chip. */
-export function TypeTag({ name, color }: TypeLook): ReactElement {
+export function TypeTag({ name, color }: TypeStyle): ReactElement {
   const backgroundColor = tint(usePalette(), color);
   return (
     <View

@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Group } from "@/components/ui/group";
 import { Text } from "@/components/ui/text";
-import type { EarlierVersion } from "@/core/notes/earlier-versions";
-import type { Note } from "@/core/notes/records";
+import type { Note } from "@/core/library/records";
+import type { EarlierVersion } from "@/core/notes/earlier-version-rows";
 import { RETENTION_DAYS } from "@/core/notes/trash";
 import { previewText } from "@/core/text/preview";
 import { copyText } from "@/hooks/copy-text";
-import { useEarlierVersions } from "@/hooks/use-earlier-versions";
 import { fullTime } from "@/lib/times";
+import { useEarlierVersions } from "./use-earlier-versions";
 
 interface VersionProps {
   version: EarlierVersion;

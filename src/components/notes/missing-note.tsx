@@ -3,8 +3,8 @@ import FileX from "lucide-react-native/icons/file-x";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import type { Note } from "@/core/notes/records";
-import { useTrashActions } from "@/hooks/use-trash-actions";
+import type { Note } from "@/core/library/records";
+import { useTrashActions } from "./use-trash-actions";
 
 /** For a link to a note that is deleted (`tombstone`) or was never here. */
 export function MissingNote({ tombstone }: { tombstone: Note | null }): ReactElement {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { TypeTag } from "@/components/labels/type-tag";
 import { Group } from "@/components/ui/group";
 import { Text } from "@/components/ui/text";
-import type { Note } from "@/core/notes/records";
+import type { Note } from "@/core/library/records";
 import { fullTime } from "@/lib/times";
 import { useType } from "@/stores/types-store";
 

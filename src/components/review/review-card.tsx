@@ -6,7 +6,7 @@ import Animated from "react-native-reanimated";
 import { NoteFacts } from "@/components/notes/note-facts";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
-import type { Note } from "@/core/notes/records";
+import type { Note } from "@/core/library/records";
 import { fitsIn } from "@/core/text/characters";
 import { useCardMotion } from "./use-card-motion";
 

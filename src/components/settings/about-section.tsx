@@ -1,15 +1,18 @@
 import { useLingui } from "@lingui/react/macro";
+import { useNavigation } from "@react-navigation/native";
 import Info from "lucide-react-native/icons/info";
 import Mail from "lucide-react-native/icons/mail";
 import Scale from "lucide-react-native/icons/scale";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { Group, Row } from "@/components/ui/group";
-import { writeFeedback } from "@/hooks/write-feedback";
 import { appVersion } from "@/platform/app-config";
+import { writeFeedback } from "./write-feedback";
 
 export function AboutSection(): ReactElement {
   const { t } = useLingui();
+  const navigation = useNavigation();
   const version = appVersion();
   return (
     <Group label={t`About`}>
@@ -18,6 +21,12 @@ export function AboutSection(): ReactElement {
         label={t`Feedback`}
         detail={t`Opens your mail app. This app sends nothing itself.`}
         onPress={writeFeedback}
+      />
+      <Row
+        icon={TriangleAlert}
+        label={t`Recent problems`}
+        detail={t`What went wrong lately, without any of your text`}
+        onPress={() => navigation.navigate("Problems")}
       />
       <Row icon={Info} label="Note Capture Review" detail={t`Version ${version}`} />
       <Row icon={Scale} label={t`Licence`} detail={t`Open source, under the MIT licence`} />

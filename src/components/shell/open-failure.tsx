@@ -2,14 +2,16 @@ import { useLingui } from "@lingui/react/macro";
 import { reloadAppAsync } from "expo";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
+import { CopyProblemsButton } from "@/components/problems/copy-problems-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
+import { describeCause } from "@/lib/failures";
 import type { OpenFailure } from "@/providers/open-library";
 
-export function OpenFailureScreen({ reason, detail }: OpenFailure): ReactElement {
+export function OpenFailureScreen(failure: OpenFailure): ReactElement {
   const { t } = useLingui();
+  const reason = failure.reason === "failed" ? describeCause(failure.cause) : "";
   const { title, hint } = {
     elsewhere: {
       title: t`The app is open elsewhere`,
@@ -19,20 +21,16 @@ export function OpenFailureScreen({ reason, detail }: OpenFailure): ReactElement
       title: t`A newer version wrote these notes`,
       hint: t`Update the app to open them. Nothing has been changed or removed.`,
     },
-    unreadable: {
+    failed: {
       title: t`Your notes could not be opened`,
-      hint: t`Nothing has been changed or removed. Check that the device has free space, then retry.`,
+      hint: t`Nothing has been changed or removed. ${reason}`,
     },
-  }[reason];
+  }[failure.reason];
   return (
     <Screen>
       <EmptyState icon={TriangleAlert} title={title} hint={hint}>
         <Button label={t`Retry`} onPress={() => void reloadAppAsync()} />
-        {detail && (
-          <Text kind="hint" selectable className="text-center text-xs">
-            {detail}
-          </Text>
-        )}
+        {failure.reason === "failed" && <CopyProblemsButton />}
       </EmptyState>
     </Screen>
   );

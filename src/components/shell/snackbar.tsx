@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { hideSnack, type Snack } from "@/lib/snackbar";
 
 /** Above the floating button and the action bars, so that it never takes a tap meant for them. */
-const LIFT = 84;
+export const LIFT = 84;
 
 function Bar({ message: { message, action } }: { message: Snack }): ReactElement {
   return (

@@ -3,7 +3,7 @@ import Square from "lucide-react-native/icons/square";
 import Volume from "lucide-react-native/icons/volume-2";
 import type { ReactElement } from "react";
 import { Action } from "@/components/ui/action-bar";
-import { useReadAloud } from "@/hooks/use-read-aloud";
+import { useReadAloud } from "./use-read-aloud";
 
 export function ListenAction({ text }: { text: string }): ReactElement {
   const { t } = useLingui();

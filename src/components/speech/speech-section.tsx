@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { Group } from "@/components/ui/group";
 import { SPEECH_RATE } from "@/core/settings/settings";
-import { useVoiceLanguages } from "@/hooks/use-voice-languages";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { languageName } from "./language-name";
+import { useVoiceLanguages } from "./use-voice-languages";
 
 const RATES = [SPEECH_RATE.min, 0.75, 1, 1.25, 1.5, 1.75, SPEECH_RATE.max];
 

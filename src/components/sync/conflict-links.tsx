@@ -4,10 +4,9 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Group, Row } from "@/components/ui/group";
 import { Text } from "@/components/ui/text";
-import { readNotes } from "@/core/notes/note-rows";
 import type { HostResult } from "@/core/sync/host";
 import { cutTo } from "@/core/text/characters";
-import { useLiveQuery } from "@/hooks/use-live-query";
+import { useNotes } from "@/hooks/queries/notes";
 
 const PAGE_SIZE = 20;
 const TITLE_LENGTH = 60;
@@ -23,7 +22,7 @@ export function ConflictLinks({ conflicts, lostHere }: HostResult): ReactElement
   const navigation = useNavigation();
   const [shown, setShown] = useState(PAGE_SIZE);
   const ids = lostHere.slice(0, shown);
-  const notes = useLiveQuery(ids.join(), (store) => store.read((sql) => readNotes(sql, ids)));
+  const notes = useNotes(ids);
   return (
     <>
       {notes?.length ? (

@@ -10,12 +10,12 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Page } from "@/components/ui/screen";
 import type { CreateServer } from "@/core/sync/sockets";
-import { useHost } from "@/hooks/use-host";
 import { createServer } from "@/platform/sockets";
 import { ConflictLinks } from "./conflict-links";
 import { PairingCard } from "./pairing-card";
 import { StatusCard } from "./status-card";
 import { describeHostResult, describeHostStatus, describeStop } from "./sync-phrases";
+import { useHost } from "./use-host";
 
 const STATUS_ICONS = {
   waiting: Hourglass,

@@ -6,11 +6,11 @@ import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useJoin } from "@/hooks/use-join";
 import { ConflictLinks } from "./conflict-links";
 import { JoinForm } from "./join-form";
 import { StatusCard } from "./status-card";
 import { describeJoinProblem, describeJoinResult } from "./sync-phrases";
+import { useJoin } from "./use-join";
 
 export function JoinPanel(): ReactElement {
   const { t } = useLingui();

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { AddressProblem } from "@/core/sync/address";
 import type { SyncResult } from "@/core/sync/exchange";
 import type { HostResult, HostState, StopReason } from "@/core/sync/host";
-import type { JoinProblem } from "@/hooks/use-join";
+import type { JoinProblem } from "./use-join";
 
 export function describeJoinResult({ received, sent, conflicts }: SyncResult): string {
   return conflicts > 0

@@ -9,9 +9,9 @@ import {
   sync,
   versionsIn,
 } from "../../../test/support/sync";
-import { selectEarlierVersions } from "../notes/earlier-versions";
+import { deleteType } from "../labels/type-commands";
+import { selectEarlierVersions } from "../notes/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
-import { deleteType } from "../notes/type-commands";
 import { exportFileName, exportNotes } from "./export-notes";
 import { importNotes, restoreFromFile } from "./import-notes";
 

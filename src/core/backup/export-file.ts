@@ -1,8 +1,8 @@
 import { z } from "zod";
-import type { Records } from "../notes/changes";
-import { checkRecords, InvalidRecordError, recordListsSchema } from "../notes/check-records";
-import type { OnProgress } from "../notes/progress";
-import { deviceIdSchema, instantSchema } from "../notes/records";
+import { checkRecords, InvalidRecordError, recordListsSchema } from "../library/check-records";
+import type { OnProgress } from "../library/progress";
+import { deviceIdSchema, instantSchema } from "../library/records";
+import type { Records } from "../merge/changes";
 import { decodeText } from "../text/utf8";
 
 export const EXPORT_FORMAT = { format: "notes-export", version: 1 } as const;

@@ -1,8 +1,8 @@
-import { lastSeq, selectNotes } from "../notes/note-rows";
-import type { NoteStore } from "../notes/note-store";
-import type { OnProgress } from "../notes/progress";
-import { toInstant } from "../notes/records";
-import { selectLiveTypes } from "../notes/type-rows";
+import { lastSeq, selectNotes } from "../library/note-rows";
+import type { NoteStore } from "../library/note-store";
+import type { OnProgress } from "../library/progress";
+import { toInstant } from "../library/records";
+import { selectLiveTypes } from "../library/type-rows";
 import { EXPORT_FORMAT } from "./export-file";
 
 /** Takes the next piece of the file. */

@@ -1,10 +1,10 @@
-import { keepEarlierVersion } from "../notes/earlier-versions";
-import { rewriteNotes } from "../notes/note-rows";
-import type { NoteStore } from "../notes/note-store";
-import { type OnProgress, stretch } from "../notes/progress";
-import type { Note } from "../notes/records";
-import { selectTypeResolver } from "../notes/repair";
-import { edited } from "../notes/transaction";
+import { selectTypeResolver } from "../labels/repair";
+import { rewriteNotes } from "../library/note-rows";
+import type { NoteStore } from "../library/note-store";
+import { type OnProgress, progressBetween } from "../library/progress";
+import type { Note } from "../library/records";
+import { edited } from "../library/transaction";
+import { keepEarlierVersion } from "../notes/earlier-version-rows";
 import { type PickedFile, readExport } from "./export-file";
 
 export interface ImportSummary {
@@ -23,9 +23,9 @@ export async function importNotes(
   file: PickedFile,
   onProgress?: OnProgress,
 ): Promise<ImportSummary> {
-  const { types, notes } = await readExport(file, stretch(onProgress, 0, CHECKING));
+  const { types, notes } = await readExport(file, progressBetween(onProgress, 0, CHECKING));
   const { added, updated, deletedHere } = await store.applyMerge(types, notes, {
-    onProgress: stretch(onProgress, CHECKING, 1),
+    onProgress: progressBetween(onProgress, CHECKING, 1),
   });
   return { added, updated, skipped: notes.length - added - updated, deletedHere };
 }

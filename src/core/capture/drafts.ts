@@ -1,13 +1,13 @@
 import { z } from "zod";
-import type { NoteStore } from "../notes/note-store";
-import type { Note } from "../notes/records";
+import type { NoteStore } from "../library/note-store";
+import type { Note } from "../library/records";
 import type { SqlDriver } from "../storage/sql";
 
 // No limits here: a draft keeps whatever was typed, also when it cannot be saved as it is.
 const fieldsSchema = z.object({
   body: z.string(),
   source: z.string(),
-  /** A type's id, or the look of one that is created only if the note is saved. */
+  /** A type's id, or the name and colour of one that is created only if the note is saved. */
   type: z.union([z.string(), z.object({ name: z.string(), color: z.string() })]).nullable(),
 });
 

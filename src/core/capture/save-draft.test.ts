@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { openLibrary } from "../../../test/support/library";
-import { NO_TYPE } from "../notes/filters";
+import { selectSources } from "../labels/sources";
+import { mergeType } from "../labels/type-commands";
+import { selectLiveTypes } from "../library/type-rows";
 import { deleteNotes } from "../notes/note-commands";
-import { selectSources } from "../notes/sources";
-import { mergeType } from "../notes/type-commands";
-import { selectLiveTypes } from "../notes/type-rows";
+import { NO_TYPE } from "../query/filters";
 import { draftKeeper, selectDrafts } from "./drafts";
-import { saveDraft, selectTwin } from "./save-draft";
+import { saveDraft, selectDuplicate } from "./save-draft";
 import { suggestSources } from "./source-suggestions";
 import { startingFields } from "./starting-fields";
 
@@ -111,14 +111,17 @@ test("an offered type is created with its first note, and a merged one is follow
   expect((await add("c", { type: gone.id })).typeId).toBe(first.typeId);
 });
 
-test("a twin is another live note with the very same text", async () => {
+test("a duplicate is another live note with the very same text", async () => {
   const { store, add } = await openLibrary();
   const note = await add("low tide");
-  const twin = (id, text) => store.read((sql) => selectTwin(sql, id, text));
-  expect(await twin("other", " low tide\n")).toEqual(note);
-  expect([await twin(note.id, "low tide"), await twin("other", "Low tide")]).toEqual([null, null]);
+  const duplicate = (id, text) => store.read((sql) => selectDuplicate(sql, id, text));
+  expect(await duplicate("other", " low tide\n")).toEqual(note);
+  expect([await duplicate(note.id, "low tide"), await duplicate("other", "Low tide")]).toEqual([
+    null,
+    null,
+  ]);
   await deleteNotes(store, [note.id]);
-  expect(await twin("other", "low tide")).toBeNull();
+  expect(await duplicate("other", "low tide")).toBeNull();
 });
 
 test("sources are offered by recent use, matched anywhere whatever the case or accents", async () => {

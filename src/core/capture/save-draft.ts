@@ -1,12 +1,12 @@
-import { keepEarlierVersion } from "../notes/earlier-versions";
-import { readNotes, selectNotes, writeNotes } from "../notes/note-rows";
-import type { NoteStore } from "../notes/note-store";
-import { bodySchema, type Note, sourceSchema, toInstant } from "../notes/records";
-import { selectTypeResolver } from "../notes/repair";
-import { spellingInUse } from "../notes/sources";
-import { edited, type Transaction } from "../notes/transaction";
-import { ensureType } from "../notes/type-commands";
-import { hashText } from "../notes/versions";
+import { selectTypeResolver } from "../labels/repair";
+import { spellingInUse } from "../labels/sources";
+import { ensureType } from "../labels/type-commands";
+import { readNotes, selectNotes, writeNotes } from "../library/note-rows";
+import type { NoteStore } from "../library/note-store";
+import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
+import { edited, type Transaction } from "../library/transaction";
+import { hashText } from "../merge/versions";
+import { keepEarlierVersion } from "../notes/earlier-version-rows";
 import type { SqlDriver } from "../storage/sql";
 import { tidy } from "../text/characters";
 import { type Draft, type DraftFields, fieldsOf, removeDraft } from "./drafts";
@@ -66,12 +66,16 @@ export function saveDraft(store: NoteStore, draft: Draft): Promise<Note> {
 }
 
 /** Another live note that says exactly this. */
-export async function selectTwin(sql: SqlDriver, id: string, typed: string): Promise<Note | null> {
+export async function selectDuplicate(
+  sql: SqlDriver,
+  id: string,
+  typed: string,
+): Promise<Note | null> {
   const body = tidy(typed);
-  const [twin] = await selectNotes(
+  const [duplicate] = await selectNotes(
     sql,
     "INDEXED BY notes_by_body WHERE deleted = 0 AND body_hash = ? AND body = ? AND id <> ? LIMIT 1",
     [hashText(body), body, id],
   );
-  return twin ?? null;
+  return duplicate ?? null;
 }

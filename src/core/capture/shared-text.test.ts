@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { bodySchema, LIMITS, problemWith, sourceSchema } from "../notes/records";
+import { bodySchema, LIMITS, problemWith, sourceSchema } from "../library/records";
 import { countCharacters } from "../text/characters";
 import { parseShare } from "./shared-text";
 

@@ -1,4 +1,4 @@
-import { LIMITS } from "../notes/records";
+import { LIMITS } from "../library/records";
 import { countCharacters, cutTo, fitsIn, tidy } from "../text/characters";
 import { firstDomain } from "../text/links";
 

@@ -1,4 +1,4 @@
-import { type Source, sourcesMatching } from "../notes/sources";
+import { type Source, sourcesMatching } from "../labels/sources";
 import { labelKey } from "../text/fold";
 import { firstDomain } from "../text/links";
 

@@ -1,4 +1,4 @@
-import { type Filters, NO_TYPE } from "../notes/filters";
+import { type Filters, NO_TYPE } from "../query/filters";
 import type { DraftFields } from "./drafts";
 
 /** A new note starts with the one type and the source that the list is filtered to. */

@@ -1,10 +1,10 @@
 import { DAY, openLibrary } from "../../../test/support/library";
-import { NO_TYPE } from "./filters";
+import { moveSource } from "../labels/sources";
+import { deleteType, mergeType, restyleType } from "../labels/type-commands";
+import { selectLiveTypes } from "../library/type-rows";
+import { NO_TYPE } from "../query/filters";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "./note-commands";
-import { moveSource } from "./sources";
 import { selectDeleted } from "./trash";
-import { deleteType, mergeType, restyleType } from "./type-commands";
-import { selectLiveTypes } from "./type-rows";
 
 const justAfter = (note) => new Date(Date.parse(note.updatedAt) + 1).toISOString();
 

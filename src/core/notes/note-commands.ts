@@ -1,9 +1,9 @@
-import { rewriteNotes } from "./note-rows";
-import type { NoteStore } from "./note-store";
-import { type Note, sourceSchema } from "./records";
-import { selectTypeResolver } from "./repair";
-import { spellingInUse } from "./sources";
-import { edited, type Transaction } from "./transaction";
+import { selectTypeResolver } from "../labels/repair";
+import { spellingInUse } from "../labels/sources";
+import { rewriteNotes } from "../library/note-rows";
+import type { NoteStore } from "../library/note-store";
+import { type Note, sourceSchema } from "../library/records";
+import { edited, type Transaction } from "../library/transaction";
 import { erase } from "./trash";
 
 export interface Undoable {

@@ -1,8 +1,8 @@
+import { NOTE_COLUMNS, type NoteRow, toNote } from "../library/note-rows";
+import { type Note, toInstant } from "../library/records";
+import type { Transaction } from "../library/transaction";
+import { hashText } from "../merge/versions";
 import type { SqlDriver, SqlValue } from "../storage/sql";
-import { NOTE_COLUMNS, type NoteRow, toNote } from "./note-rows";
-import { type Note, toInstant } from "./records";
-import type { Transaction } from "./transaction";
-import { hashText } from "./versions";
 
 export const RETENTION_DAYS = 90;
 

@@ -1,8 +1,8 @@
-import { countByType } from "../notes/counts";
-import { type Filters, passes } from "../notes/filters";
-import { matching } from "../notes/note-query";
-import { readNotes, selectNotes } from "../notes/note-rows";
-import type { Note } from "../notes/records";
+import { readNotes, selectNotes } from "../library/note-rows";
+import type { Note } from "../library/records";
+import { countByType } from "../query/counts";
+import { type Filters, passes } from "../query/filters";
+import { matching } from "../query/note-query";
 import type { SqlDriver } from "../storage/sql";
 
 /** How many of the notes last shown sit out, while there are more than that to pick from. */

@@ -1,6 +1,6 @@
-import { countByType } from "../notes/counts";
-import type { Filters } from "../notes/filters";
-import type { NoteStore } from "../notes/note-store";
+import type { NoteStore } from "../library/note-store";
+import { countByType } from "../query/counts";
+import type { Filters } from "../query/filters";
 import type { SqlDriver } from "../storage/sql";
 import { type Draw, NO_REPEAT_WINDOW, pickNote, readPassing } from "./pick-note";
 

@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 import { openLibrary } from "../../../test/support/library";
 import { watchedDriver } from "../../../test/support/watched-driver";
-import { NO_FILTERS, NO_TYPE } from "../notes/filters";
 import { deleteNotes } from "../notes/note-commands";
+import { NO_FILTERS, NO_TYPE } from "../query/filters";
 import { pickNote } from "./pick-note";
 import { ReviewSession } from "./review-session";
 

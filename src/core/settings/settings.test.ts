@@ -1,4 +1,4 @@
-import { NO_TYPE } from "../notes/filters";
+import { NO_TYPE } from "../query/filters";
 import { DEFAULT_SETTINGS, followSource, followTypes, parseSettings } from "./settings";
 
 test("a damaged field falls back alone", () => {
@@ -32,7 +32,7 @@ test("filters, the last type and the widget's type follow a merge and drop a del
     widgetTypeId: null,
     activeFilters: { typeIds: ["kept", NO_TYPE], source: "Book" },
   });
-  const sourceAfter = (from, to) => followSource(settings, from, to).activeFilters.source;
+  const sourceAfter = (from, to) => followSource(settings.activeFilters, from, to).source;
   expect([sourceAfter("Book", "Novel"), sourceAfter("Book", ""), sourceAfter("Film", "")]).toEqual([
     "Novel",
     null,

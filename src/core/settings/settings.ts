@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { NO_TYPE } from "../notes/filters";
-import type { TypeResolver } from "../notes/repair";
+import type { TypeResolver } from "../labels/repair";
+import { type Filters, NO_TYPE } from "../query/filters";
 
 export const SPEECH_RATE = { min: 0.5, max: 2 } as const;
 export const WIDGET_REFRESH_MINUTES = [30, 60, 180] as const;
@@ -38,19 +38,19 @@ export function parseSettings(stored: string | null): Settings {
   }
 }
 
+type TypeChoices = Pick<Settings, "lastTypeId" | "widgetTypeId"> & { activeFilters: Filters };
+
 /** Whatever names a type follows its merge, and drops it once it is deleted. */
-export function followTypes(settings: Settings, resolve: TypeResolver): Settings {
+export function followTypes(settings: TypeChoices, resolve: TypeResolver): TypeChoices {
   const follow = (id: string | null): string | null => (id === NO_TYPE ? id : resolve(id));
   const typeIds = new Set(settings.activeFilters.typeIds.flatMap((id) => follow(id) ?? []));
   return {
-    ...settings,
     lastTypeId: resolve(settings.lastTypeId),
     widgetTypeId: follow(settings.widgetTypeId),
     activeFilters: { ...settings.activeFilters, typeIds: [...typeIds] },
   };
 }
 
-export function followSource(settings: Settings, from: string, to: string): Settings {
-  if (settings.activeFilters.source !== from) return settings;
-  return { ...settings, activeFilters: { ...settings.activeFilters, source: to || null } };
+export function followSource(filters: Filters, from: string, to: string): Filters {
+  return filters.source === from ? { ...filters, source: to || null } : filters;
 }

@@ -4,9 +4,9 @@ import { DAY, openLibrary } from "../../../test/support/library";
 import { rowsIn } from "../../../test/support/sync";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { watchedDriver } from "../../../test/support/watched-driver";
+import { moveSource } from "../labels/sources";
+import { deleteType, mergeType } from "../labels/type-commands";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
-import { moveSource } from "../notes/sources";
-import { deleteType, mergeType } from "../notes/type-commands";
 import { Database, NewerDatabaseError } from "./database";
 import { MIGRATIONS } from "./migrations";
 
@@ -20,7 +20,7 @@ async function savedLibrary() {
 
 async function expectRefusedUntouched(path, error) {
   const before = readFileSync(path);
-  await expect(Database.open(openNodeSqlite(path))).rejects.toThrow(error);
+  await expect(Database.open(openNodeSqlite(path), MIGRATIONS)).rejects.toThrow(error);
   expect(readFileSync(path).equals(before)).toBe(true);
 }
 
@@ -137,7 +137,7 @@ test("a save that really fills the disk is refused whole, and the next one that 
 });
 
 test("a read that starts during a transaction does not see what it then rolls back", async () => {
-  const database = await Database.open(openNodeSqlite(":memory:"));
+  const database = await Database.open(openNodeSqlite(":memory:"), MIGRATIONS);
   let read: Promise<unknown> | undefined;
   const failed = database.transaction(async (sql) => {
     await sql.run("INSERT INTO device VALUES ('never')");

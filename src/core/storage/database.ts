@@ -1,9 +1,9 @@
-import { MIGRATIONS } from "./migrations";
+import pLimit from "p-limit";
 import type { SqlDriver } from "./sql";
 
 export class NewerDatabaseError extends Error {
-  constructor(version: number) {
-    super(`The database has version ${version}; this app reads up to ${MIGRATIONS.length}.`);
+  constructor(version: number, known: number) {
+    super(`The database has version ${version}; this app reads up to ${known}.`);
   }
 }
 
@@ -25,19 +25,19 @@ const CONNECTION_SETUP = `
 
 /** One connection behind one queue, since a statement would otherwise join another's transaction. */
 export class Database {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   private constructor(private readonly sql: SqlDriver) {}
 
   /** Brings the file up to date. One that cannot be read is closed as it was found. */
-  static async open(sql: SqlDriver): Promise<Database> {
+  static async open(sql: SqlDriver, migrations: readonly string[]): Promise<Database> {
     const database = new Database(sql);
     try {
       const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
       const version = row?.user_version ?? 0;
-      if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
+      if (version > migrations.length) throw new NewerDatabaseError(version, migrations.length);
       await sql.exec(CONNECTION_SETUP);
-      for (const [index, migration] of MIGRATIONS.entries()) {
+      for (const [index, migration] of migrations.entries()) {
         if (index < version) continue;
         await database.transaction(() =>
           sql.exec(`${migration}; PRAGMA user_version = ${index + 1}`),
@@ -52,9 +52,7 @@ export class Database {
 
   /** Runs `job` with the connection to itself. A job must not wait for another job. */
   read<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(() => job(this.sql));
-    this.queue = result.catch(() => undefined);
-    return result;
+    return this.inTurn(job, this.sql);
   }
 
   transaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {

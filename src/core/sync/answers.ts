@@ -1,7 +1,7 @@
-import { selectChanges, selectChecksum } from "../notes/changes";
-import { countChanged, type MergeResult, mergeRecords } from "../notes/merge";
-import { lastSeq } from "../notes/note-rows";
-import type { NoteStore } from "../notes/note-store";
+import { lastSeq } from "../library/note-rows";
+import type { NoteStore } from "../library/note-store";
+import { selectChanges, selectChecksum } from "../merge/changes";
+import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
 import type { Hello, HelloReply, SyncReply, SyncRequest } from "./messages";
 import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
 

@@ -1,8 +1,8 @@
-import { EVERYTHING, selectChanges, selectChecksum } from "../notes/changes";
-import { checkRecords } from "../notes/check-records";
-import { countChanged, mergeRecords } from "../notes/merge";
-import type { NoteStore } from "../notes/note-store";
-import { type OnProgress, stretch } from "../notes/progress";
+import { checkRecords } from "../library/check-records";
+import type { NoteStore } from "../library/note-store";
+import { type OnProgress, progressBetween } from "../library/progress";
+import { EVERYTHING, selectChanges, selectChecksum } from "../merge/changes";
+import { countChanged, mergeRecords } from "../merge/merge";
 import type { Bytes } from "./cryptography";
 import {
   decodeMessage,
@@ -65,14 +65,16 @@ async function round(
   await onProgress?.(0.1);
 
   const bytes = await call("/sync", encodeMessage(request), changes.notes.length + host.records);
-  const reply = await orBadReply(() => readSyncReply(bytes, stretch(onProgress, 0.4, 0.55)));
+  const reply = await orBadReply(() =>
+    readSyncReply(bytes, progressBetween(onProgress, 0.4, 0.55)),
+  );
 
   const sentUntil = marks?.sentUntil ?? null;
   const from = unseenBy(peerId, everything ? sentUntil : host.since, sentUntil);
   const { merged, checksum } = await store.write(async (tx) => {
     const merged = await mergeRecords(tx, reply, {
       from,
-      onProgress: stretch(onProgress, 0.55, 1),
+      onProgress: progressBetween(onProgress, 0.55, 1),
     });
     await writeMarks(tx.sql, peerId, { receivedUntil: reply.until, sentUntil: until });
     return { merged, checksum: await selectChecksum(tx.sql) };

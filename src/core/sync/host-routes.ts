@@ -1,7 +1,8 @@
+import pLimit from "p-limit";
 import { z } from "zod";
-import { checkRecords, InvalidRecordError } from "../notes/check-records";
-import type { MergeResult } from "../notes/merge";
-import type { NoteStore } from "../notes/note-store";
+import { checkRecords, InvalidRecordError } from "../library/check-records";
+import type { NoteStore } from "../library/note-store";
+import type { MergeResult } from "../merge/merge";
 import { answerHello, answerSync } from "./answers";
 import type { Bytes, Cryptography } from "./cryptography";
 import { type HttpRequest, Refusal, type RequestHead } from "./http-parser";
@@ -59,7 +60,7 @@ async function orMalformed<Result>(read: () => Result | Promise<Result>): Promis
 export class HostRoutes {
   private readonly seals = new Map<string, Seal>();
   private readonly greeted = new Set<string>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(private readonly session: HostSession) {}
 
@@ -76,14 +77,12 @@ export class HostRoutes {
     const { path, pairingId } = routeOf(request);
     if (path === "/pair") return this.pair(request.body);
     // One at a time, or guesses sent together would all be tried before the third was counted.
-    const reply = this.queue.then(async () => {
+    return this.inTurn(async () => {
       if (this.session.isStopped()) throw new Refusal(503, "The host has stopped.");
       return pairingId === undefined
         ? jsonReply(await this.handle(path, request.body, sender))
         : this.handleSealed(path, pairingId, request.body, sender);
     });
-    this.queue = reply.catch(() => undefined);
-    return reply;
   }
 
   private pair(body: Bytes): Promise<HttpReply> {
@@ -107,12 +106,12 @@ export class HostRoutes {
   ): Promise<HttpReply> {
     const seal = this.seals.get(pairingId);
     if (!seal) throw new Refusal(400, "No such pairing.");
-    const message = await seal.open(path, sealed).catch(() => {
+    const message = await seal.decrypt(path, sealed).catch(() => {
       this.seals.delete(pairingId);
       return this.refuseCode();
     });
     const reply = encodeMessage(await this.handle(path, message, sender));
-    return { status: 200, type: "application/octet-stream", body: await seal.close(path, reply) };
+    return { status: 200, type: "application/octet-stream", body: await seal.encrypt(path, reply) };
   }
 
   private async handle(path: MessagePath, body: Bytes, sender: string): Promise<object> {

@@ -1,5 +1,5 @@
-import { countChanged } from "../notes/merge";
-import type { NoteStore } from "../notes/note-store";
+import type { NoteStore } from "../library/note-store";
+import { countChanged } from "../merge/merge";
 import type { Address } from "./address";
 import type { Cryptography } from "./cryptography";
 import type { SyncResult } from "./exchange";

@@ -1,5 +1,5 @@
-import type { NoteStore } from "../notes/note-store";
-import type { OnProgress } from "../notes/progress";
+import type { NoteStore } from "../library/note-store";
+import type { OnProgress } from "../library/progress";
 import { type Address, addressSchema, formatAddress } from "./address";
 import type { Bytes, Cryptography } from "./cryptography";
 import { type Call, exchange, type SyncResult } from "./exchange";
@@ -69,9 +69,9 @@ async function pair(options: JoinOptions): Promise<Call> {
 
   return async (path, message, records) => {
     const timeout = REACH_TIMEOUT + records * TIME_PER_RECORD;
-    const sealed = await seal.close(path, message);
+    const sealed = await seal.encrypt(path, message);
     const answer = await post(options, `${path}?pairing=${id}`, sealed, timeout);
-    return orBadReply(() => seal.open(path, answer));
+    return orBadReply(() => seal.decrypt(path, answer));
   };
 }
 

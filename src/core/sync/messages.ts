@@ -1,7 +1,7 @@
 import { z } from "zod";
-import type { Records } from "../notes/changes";
-import { recordListsSchema } from "../notes/check-records";
-import { deviceIdSchema, instantSchema } from "../notes/records";
+import { recordListsSchema } from "../library/check-records";
+import { deviceIdSchema, instantSchema } from "../library/records";
+import type { Records } from "../merge/changes";
 import { decodeText, encodeText } from "../text/utf8";
 import type { Bytes } from "./cryptography";
 

@@ -1,6 +1,6 @@
-import type { Unseen } from "../notes/changes";
-import { toInstant } from "../notes/records";
-import { lastChangedAt } from "../notes/transaction";
+import { toInstant } from "../library/records";
+import { lastChangedAt } from "../library/transaction";
+import type { Unseen } from "../merge/changes";
 import type { SqlDriver } from "../storage/sql";
 
 /** Where the last exchange with a peer ended. A mark is on the clock of the device that made it. */

@@ -8,9 +8,9 @@ import {
   versionsIn,
 } from "../../../test/support/sync";
 import { importNotes } from "../backup/import-notes";
+import { moveSource } from "../labels/sources";
+import { deleteType, mergeType, restyleType, typeNamed } from "../labels/type-commands";
 import { deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
-import { moveSource } from "../notes/sources";
-import { deleteType, mergeType, restyleType, typeNamed } from "../notes/type-commands";
 
 const HOUR = DAY / 24;
 const NAMES = ["Idea", "idea", "Quote", "To-do"];

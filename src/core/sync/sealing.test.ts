@@ -167,7 +167,7 @@ test("a pairing allows one guess: after it, even the right key is refused", asyn
   const id = newPairingId(nodeCryptography);
   const { share, finish } = startPairing(nodeCryptography, "joiner", host.code, id);
   const seal = finish((await post(host, "/pair", { pairing: id, share })).json().share);
-  const hello = await seal.close("/hello", encodeMessage({ code: host.code, deviceId: "b" }));
+  const hello = await seal.encrypt("/hello", encodeMessage({ code: host.code, deviceId: "b" }));
   expect((await post(host, `/hello?pairing=${id}`, withBitFlipped(hello))).status).toBe(403);
   expect((await post(host, `/hello?pairing=${id}`, hello)).status).toBe(400);
   expect(host.statuses).toEqual([]);

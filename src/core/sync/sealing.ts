@@ -15,8 +15,8 @@ export const pairSchema = pairReplySchema.extend({ pairing: z.hex().length(32) }
 
 /** One side's end of a pairing. Each message opens once, in its turn, on its path. */
 export interface Seal {
-  close(path: MessagePath, message: Bytes): Promise<Bytes>;
-  open(path: MessagePath, sealed: Bytes): Promise<Bytes>;
+  encrypt(path: MessagePath, message: Bytes): Promise<Bytes>;
+  decrypt(path: MessagePath, sealed: Bytes): Promise<Bytes>;
 }
 
 export interface Pairing {
@@ -37,9 +37,9 @@ function sealWith(cryptography: Cryptography, side: Side, sessionKey: Uint8Array
   let sent = 0;
   let received = 0;
   return {
-    close: (path, message) =>
+    encrypt: (path, message) =>
       cryptography.encrypt(sendingKey, message, encodeText(`${sent++} ${path}`)),
-    open: (path, sealed) =>
+    decrypt: (path, sealed) =>
       cryptography.decrypt(receivingKey, sealed, encodeText(`${received++} ${path}`)),
   };
 }

@@ -1,5 +1,5 @@
-import type { Filters } from "../notes/filters";
-import { labelCondition, matching } from "../notes/note-query";
+import type { Filters } from "../query/filters";
+import { labelCondition, matching } from "../query/note-query";
 import type { SqlDriver } from "../storage/sql";
 
 /** The most rows that one sample looks at, however large the library is. */

@@ -1,6 +1,6 @@
-import { type Filters, NO_FILTERS } from "../notes/filters";
-import { labelCondition, selectPage } from "../notes/note-query";
-import type { NoteStore } from "../notes/note-store";
+import type { NoteStore } from "../library/note-store";
+import { type Filters, NO_FILTERS } from "../query/filters";
+import { labelCondition, selectPage } from "../query/note-query";
 import type { Settings } from "../settings/settings";
 import type { SqlDriver } from "../storage/sql";
 import { cutTo } from "../text/characters";

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 import { openLibrary } from "../../../test/support/library";
-import { NO_FILTERS, NO_TYPE } from "../notes/filters";
+import { writeNotes } from "../library/note-rows";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
-import { writeNotes } from "../notes/note-rows";
+import { NO_FILTERS, NO_TYPE } from "../query/filters";
 import { DEFAULT_SETTINGS } from "../settings/settings";
 import { afterTick, showAnother } from "./rotation";
 import { MOST_ROWS_READ, sampleIds } from "./sample";

@@ -1,0 +1,45 @@
+import { useLingui } from "@lingui/react/macro";
+import Check from "lucide-react-native/icons/check";
+import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Group } from "@/components/ui/group";
+import { Header, Page, Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { formatProblems, type Problem } from "@/core/problems/problem";
+import { copyText } from "@/hooks/copy-text";
+import { fullTime } from "@/lib/times";
+import { readProblems } from "@/platform/problem-log";
+
+export function ProblemsScreen(): ReactElement {
+  const { t } = useLingui();
+  const [problems, setProblems] = useState<Problem[]>();
+  useEffect(() => void readProblems().then(setProblems), []);
+
+  return (
+    <Screen>
+      <Header title={t`Recent problems`}>
+        {problems?.[0] && (
+          <Button look="text" label={t`Copy`} onPress={() => copyText(formatProblems(problems))} />
+        )}
+      </Header>
+      {problems?.length === 0 && <EmptyState icon={Check} title={t`Nothing has gone wrong`} />}
+      {problems?.[0] && (
+        <Page>
+          <Text kind="hint">{t`This list stays on your device, and holds none of your notes or labels. Copy it into your feedback to help find a fault.`}</Text>
+          <Group>
+            {problems.map(({ time, place, kind, version }, index) => (
+              // biome-ignore lint/suspicious/noArrayIndexKey: two can be alike, and none moves
+              <View key={index} testID="problem" className="px-3.5 py-2">
+                <Text>{place}</Text>
+                <Text kind="hint">{kind}</Text>
+                <Text kind="hint" className="text-xs">{`${fullTime(time)} · ${version}`}</Text>
+              </View>
+            ))}
+          </Group>
+        </Page>
+      )}
+    </Screen>
+  );
+}

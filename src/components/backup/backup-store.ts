@@ -1,0 +1,23 @@
+import { create } from "zustand";
+import type { FileProblem } from "@/core/backup/export-file";
+import type { ImportSummary } from "@/core/backup/import-notes";
+import type { Cause } from "@/core/problems/cause";
+
+export type BackupState =
+  | { status: "idle" }
+  | { status: "export-failed" | "import-failed"; cause: Cause }
+  | { status: "exporting" | "importing"; done: number }
+  | { status: "imported"; summary: ImportSummary; restored: number }
+  | { status: "refused"; problem: FileProblem };
+
+/** Outlives Settings, since an import goes on when the screen is left. */
+export const useBackupState = create<BackupState>(() => ({ status: "idle" }));
+
+export function setBackupState(state: BackupState): void {
+  useBackupState.setState(state, true);
+}
+
+/** Clears a finished job's result, and leaves a running job alone. */
+export function forgetBackupResult(): void {
+  if (!("done" in useBackupState.getState())) setBackupState({ status: "idle" });
+}

@@ -1,0 +1,87 @@
+import { plural, t } from "@lingui/core/macro";
+import { moveSource, type Source } from "@/core/labels/sources";
+import { deleteType, mergeType } from "@/core/labels/type-commands";
+import type { NoteStore } from "@/core/library/note-store";
+import type { NoteType } from "@/core/library/records";
+import { attempt } from "@/hooks/attempt";
+import { ask, type Question } from "@/stores/question-store";
+
+/** Gives whether the change was confirmed and made. */
+async function confirmThen(question: Question, change: () => Promise<void>): Promise<boolean> {
+  return (
+    (await ask(question)) &&
+    (await attempt("change a label", () => change().then(() => true))) === true
+  );
+}
+
+function mergeQuestion(from: string, into: string, notes: number): Question {
+  return {
+    title: t`Merge “${from}” into “${into}”?`,
+    detail: plural(notes, { one: "# note will move.", other: "# notes will move." }),
+    action: t`Merge`,
+  };
+}
+
+export function confirmTypeMerge(
+  store: NoteStore,
+  type: NoteType,
+  into: NoteType,
+  notes: number,
+): Promise<boolean> {
+  return confirmThen(mergeQuestion(type.name, into.name, notes), () =>
+    mergeType(store, type.id, into.id),
+  );
+}
+
+export function confirmTypeDelete(
+  store: NoteStore,
+  { id, name }: NoteType,
+  notes: number,
+): Promise<boolean> {
+  const question = {
+    title: t`Delete the type “${name}”?`,
+    detail: plural(notes, {
+      one: "# note will be kept, with no type.",
+      other: "# notes will be kept, with no type.",
+    }),
+    action: t`Delete`,
+    destructive: true,
+  };
+  return confirmThen(question, () => deleteType(store, id));
+}
+
+export function confirmSourceMerge(
+  store: NoteStore,
+  source: Source,
+  into: string,
+): Promise<boolean> {
+  return confirmThen(mergeQuestion(source.name, into, source.notes), () =>
+    moveSource(store, source.name, into),
+  );
+}
+
+export function confirmSourceRename(
+  store: NoteStore,
+  { name, notes }: Source,
+  newName: string,
+): Promise<boolean> {
+  const question = {
+    title: t`Rename “${name}” to “${newName}”?`,
+    detail: plural(notes, { one: "# note will change.", other: "# notes will change." }),
+    action: t`Rename`,
+  };
+  return confirmThen(question, () => moveSource(store, name, newName));
+}
+
+export function confirmSourceRemoval(store: NoteStore, { name, notes }: Source): Promise<boolean> {
+  const question = {
+    title: t`Remove the source “${name}”?`,
+    detail: plural(notes, {
+      one: "# note will be kept, with no source.",
+      other: "# notes will be kept, with no source.",
+    }),
+    action: t`Remove`,
+    destructive: true,
+  };
+  return confirmThen(question, () => moveSource(store, name, ""));
+}

@@ -1,0 +1,39 @@
+import { useLingui } from "@lingui/react/macro";
+import { useIsFocused } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { Button, IconButton } from "@/components/ui/button";
+import { Header } from "@/components/ui/screen";
+import type { Filters } from "@/core/query/filters";
+import { selectIds } from "@/core/query/note-query";
+import { useDismiss } from "@/hooks/use-keys";
+import { reportFailedRead } from "@/lib/failures";
+import { useNoteStore } from "@/providers/library-provider";
+import { endSelection, select, useList } from "@/stores/list-store";
+
+export function SelectionHeader({ filters }: { filters: Filters }): ReactElement {
+  const { t, i18n } = useLingui();
+  const store = useNoteStore();
+  const count = i18n.number(useList(({ selection }) => selection?.size ?? 0));
+  useDismiss(endSelection, useIsFocused());
+
+  async function selectAll(): Promise<void> {
+    const before = useList.getState().selection;
+    const ids = await store.read(selectIds, filters);
+    // The filters may have changed, and ended the selection, while the ids were read.
+    if (useList.getState().selection === before) select(ids);
+  }
+
+  return (
+    <Header
+      title={t`${count} selected`}
+      leading={<IconButton label={t`End selection`} icon={X} onPress={endSelection} />}
+    >
+      <Button
+        look="text"
+        label={t`Select all`}
+        onPress={() => selectAll().catch(reportFailedRead)}
+      />
+    </Header>
+  );
+}

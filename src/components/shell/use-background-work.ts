@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import { discardExports } from "@/platform/files";
+import { recordProblem } from "@/platform/problem-log";
+import { useNoteStore } from "@/providers/library-provider";
+import { keepWidgetCurrent } from "@/widget/keep-current";
+
+/** Well after the first card, and before most first taps are done. */
+const DELAY_MS = 1500;
+
+/** What the app does for itself once it is up. */
+export function useBackgroundWork(): void {
+  const store = useNoteStore();
+  useEffect(() => keepWidgetCurrent(store), [store]);
+  useEffect(() => {
+    async function cleanUp(): Promise<void> {
+      await store.purgeTombstones();
+      discardExports();
+    }
+    // What fails is tried again at the next start.
+    const timer = setTimeout(
+      () => cleanUp().catch((error) => recordProblem("clean up", error)),
+      DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [store]);
+}

@@ -1,0 +1,122 @@
+import { repairTypes } from "../labels/repair";
+import { type Records, selectChanges } from "../merge/changes";
+import { type MergeOptions, type MergeResult, mergeRecords } from "../merge/merge";
+import { purge, RETENTION_DAYS } from "../notes/trash";
+import type { Filters, SortOrder } from "../query/filters";
+import { type Page, selectPage } from "../query/note-query";
+import { Database } from "../storage/database";
+import { MIGRATIONS } from "../storage/migrations";
+import type { SqlDriver } from "../storage/sql";
+import { readNote, writeNotes } from "./note-rows";
+import { type Note, type NoteType, noteSchema } from "./records";
+import { type Change, lastChangedAt, type Transaction } from "./transaction";
+
+export interface StoreServices {
+  now(): number;
+  newId(): string;
+}
+
+export type Query<Args extends unknown[], Result> = (
+  sql: SqlDriver,
+  ...args: Args
+) => Promise<Result>;
+
+async function readDeviceId(sql: SqlDriver): Promise<string | undefined> {
+  return (await sql.all<{ id: string }>("SELECT id FROM device"))[0]?.id;
+}
+
+/**
+ * The library of notes and types. Commands elsewhere in the core go through `write`, and queries
+ * through `read`.
+ */
+export class NoteStore {
+  private readonly listeners = new Set<(change: Change) => void>();
+
+  private constructor(
+    private readonly database: Database,
+    readonly services: StoreServices,
+    private currentDeviceId: string,
+  ) {}
+
+  static async open(driver: SqlDriver, services: StoreServices): Promise<NoteStore> {
+    const database = await Database.open(driver, MIGRATIONS);
+    const deviceId = await database.read(readDeviceId);
+    const store = new NoteStore(database, services, deviceId ?? "");
+    if (deviceId === undefined) await store.renewDeviceId();
+    return store;
+  }
+
+  get deviceId(): string {
+    return this.currentDeviceId;
+  }
+
+  /** For a first start, and for a device that finds its id in use by a copy of itself. */
+  async renewDeviceId(): Promise<void> {
+    const id = this.services.newId();
+    await this.database.transaction((sql) =>
+      sql.run("INSERT OR REPLACE INTO device (rowid, id) VALUES (1, ?)", [id]),
+    );
+    this.currentDeviceId = id;
+  }
+
+  read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result> {
+    return this.database.read((sql) => query(sql, ...args));
+  }
+
+  /** Runs `command` as one durable transaction, then announces what it touched. */
+  async write<Result>(command: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const change: Change = { noteIds: [], typeIds: [] };
+    const result = await this.database.transaction(async (sql) => {
+      const now = this.services.now();
+      const changedAt = Math.max(now, (await lastChangedAt(sql)) + 1);
+      const { newId } = this.services;
+      return command({ sql, now, changedAt, deviceId: this.deviceId, newId, change });
+    });
+    if (change.noteIds.length + change.typeIds.length > 0) {
+      // Each on its own, so that a listener's failure cannot pass for a failed save.
+      for (const listener of this.listeners) void Promise.resolve(change).then(listener);
+    }
+    return result;
+  }
+
+  subscribe(listener: (change: Change) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** One page of the live notes that pass, ordered by `createdAt` and then id. */
+  list(filters: Filters, sort: SortOrder, page: Page = {}): Promise<Note[]> {
+    return this.read(selectPage, filters, sort, page);
+  }
+
+  /** A note or its tombstone. */
+  get(id: string): Promise<Note | null> {
+    return this.read(readNote, id);
+  }
+
+  /** Stores a whole record with the stamps that it carries. */
+  put(note: Note): Promise<void> {
+    return this.write(async (tx) => {
+      await writeNotes(tx, [noteSchema.parse(note)]);
+      await repairTypes(tx);
+    });
+  }
+
+  /** Merges records that have passed their schemas: all of them, or none. */
+  applyMerge(types: NoteType[], notes: Note[], options?: MergeOptions): Promise<MergeResult> {
+    return this.write((tx) => mergeRecords(tx, { types, notes }, options));
+  }
+
+  /** What was written on this device after `iso`, or everything for null. */
+  changedSince(iso: string | null): Promise<Records> {
+    return this.read(selectChanges, { since: iso, peerId: null });
+  }
+
+  purgeTombstones(days: number = RETENTION_DAYS): Promise<void> {
+    return this.write((tx) => purge(tx, days));
+  }
+
+  close(): Promise<void> {
+    return this.database.close();
+  }
+}

@@ -1,0 +1,47 @@
+import { selectNotes } from "../library/note-rows";
+import type { Note, NoteType } from "../library/records";
+import { selectTypes } from "../library/type-rows";
+import type { SqlDriver, SqlValue } from "../storage/sql";
+
+export interface Records {
+  types: NoteType[];
+  notes: Note[];
+}
+
+/** The rows that reached this device after the mark `since`, from anywhere but `peerId`. */
+export interface Unseen {
+  since: string | null;
+  peerId: string | null;
+  /** The peer's own rows are unseen too below this mark, since it may have lost them. */
+  lostBefore?: number;
+}
+
+export const UNSEEN_CONDITION =
+  "changed_at > ? AND (origin IS NULL OR origin IS NOT ? OR changed_at < ?)";
+
+export function unseenParams({ since, peerId, lostBefore = 0 }: Unseen): SqlValue[] {
+  return [since === null ? -1 : Date.parse(since), peerId, lostBefore];
+}
+
+export const EVERYTHING: Unseen = { since: null, peerId: null };
+
+/** A note as other devices get it: what a deleted note said stays where it was. */
+export function withoutDeletedText(note: Note): Note {
+  return note.deleted ? { ...note, body: "", source: "" } : note;
+}
+
+export async function selectChanges(sql: SqlDriver, unseen: Unseen): Promise<Records> {
+  const clause = `WHERE ${UNSEEN_CONDITION}`;
+  const types = await selectTypes(sql, clause, unseenParams(unseen));
+  const notes = await selectNotes(sql, clause, unseenParams(unseen));
+  return { types, notes: notes.map(withoutDeletedText) };
+}
+
+/** Equal on two devices that hold the same version of every record. */
+export async function selectChecksum(sql: SqlDriver): Promise<string> {
+  const [row] = await sql.all<{ checksum: string }>(
+    `SELECT (SELECT coalesce(sum(version_hash), 0) FROM types) || '-' ||
+            (SELECT coalesce(sum(version_hash), 0) FROM notes) AS checksum`,
+  );
+  return row?.checksum ?? "";
+}

@@ -1,0 +1,83 @@
+import fc from "fast-check";
+import { openLibrary } from "../../../test/support/library";
+import { deleteNotes } from "../notes/note-commands";
+import { NO_FILTERS } from "./filters";
+import { NoteFeed } from "./note-feed";
+import { WINDOW_LIMIT } from "./note-window";
+
+const idle = () => new Promise((resolve) => setImmediate(resolve));
+
+async function feedOf(size) {
+  const library = await openLibrary();
+  for (let index = 0; index < size; index++) await library.add(`note ${index}`);
+  const states = [];
+  const feed = new NoteFeed(
+    library.store,
+    (state) => states.push(state),
+    (error) => states.push(error),
+  );
+  const step = async (name) => {
+    feed.request(name);
+    await idle();
+    return states.at(-1);
+  };
+  return { ...library, feed, states, step };
+}
+
+test("however it is scrolled, the window is a bounded run of the whole list", async () => {
+  const { feed, step, bodies } = await feedOf(620);
+  const moves = fc.array(fc.constantFrom("below", "below", "above", "refresh"), {
+    minLength: 25,
+    maxLength: 40,
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom("asc", "desc"), moves, async (sort, steps) => {
+      const whole = await bodies({}, sort);
+      feed.show(NO_FILTERS, sort);
+      for (const name of steps) {
+        const { window } = await step(name);
+        const shown = window.notes.map((note) => note.body);
+        const start = whole.indexOf(shown[0]);
+        expect(shown).toEqual(whole.slice(start, start + shown.length));
+        expect(shown.length).toBeLessThanOrEqual(WINDOW_LIMIT);
+        expect(window.above?.body).toBe(whole[start - 1]);
+        expect(window.hasMoreBelow).toBe(start + shown.length < whole.length);
+      }
+    }),
+    { seed: 3, numRuns: 10 },
+  );
+});
+
+test("when everything from the window down is deleted, the notes above come into it", async () => {
+  const { store, feed, step } = await feedOf(400);
+  feed.show(NO_FILTERS, "asc");
+  for (let page = 0; page < 9; page++) await step("below");
+  const { window } = await step("refresh");
+  await deleteNotes(
+    store,
+    window.notes.map(({ id }) => id),
+  );
+  expect((await step("refresh")).window.notes.at(-1)).toEqual(window.above);
+});
+
+test("quick typing builds no backlog, and the last query's results come last", async () => {
+  const { feed, states } = await feedOf(200);
+  for (const search of ["n", "no", "note", "note 1", "note 19", "note 199"]) {
+    feed.show({ ...NO_FILTERS, search }, "desc");
+  }
+  await idle();
+  expect(states.map(({ window }) => window.filters.search)).toEqual(["n", "note 199"]);
+  expect(states[1].counts.total).toBe(1);
+});
+
+test("a note that arrives restarts a list at its top, but not a scrolled one", async () => {
+  const { feed, step, add } = await feedOf(3);
+  feed.show(NO_FILTERS, "desc");
+  const { restarts } = await step("refresh");
+  feed.setAtTop(false);
+  await add("while scrolled");
+  expect((await step("refresh")).restarts).toBe(restarts);
+  feed.setAtTop(true);
+  await add("at the top");
+  expect((await step("refresh")).restarts).toBe(restarts + 1);
+});

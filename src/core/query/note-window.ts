@@ -1,0 +1,66 @@
+import type { NoteStore } from "../library/note-store";
+import type { Note } from "../library/records";
+import type { Filters, SortOrder } from "./filters";
+import { type Cursor, PAGE_SIZE } from "./note-query";
+
+/** However far a list is scrolled, it holds no more notes than this. */
+export const WINDOW_LIMIT = PAGE_SIZE * 6;
+
+/** FlashList only finds its place again when the length changes, so a cut goes below the limit. */
+function keptOf(length: number): number {
+  return length > WINDOW_LIMIT ? WINDOW_LIMIT - 2 * PAGE_SIZE : length;
+}
+
+/** Consecutive notes from a filtered, sorted list. */
+export interface NoteWindow {
+  filters: Filters;
+  sort: SortOrder;
+  notes: Note[];
+  /** The note just above the window; absent at the top of the list. */
+  above?: Cursor;
+  hasMoreBelow: boolean;
+}
+
+type Lister = Pick<NoteStore, "list">;
+
+export function topWindow(store: Lister, filters: Filters, sort: SortOrder): Promise<NoteWindow> {
+  return refreshWindow(store, { filters, sort, notes: [], hasMoreBelow: true });
+}
+
+/** The same part of the list, as it is after a change. */
+export async function refreshWindow(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+  const size = Math.max(window.notes.length, PAGE_SIZE);
+  const page = { after: window.above, limit: size + 1 };
+  const notes = await store.list(window.filters, window.sort, page);
+  const next = { ...window, notes: notes.slice(0, size), hasMoreBelow: notes.length > size };
+  // If the notes in view were all deleted, those above them are shown instead.
+  return notes.length < PAGE_SIZE ? extendAbove(store, next) : next;
+}
+
+export async function extendBelow(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+  if (!window.hasMoreBelow) return window;
+  const page = { after: window.notes.at(-1), limit: PAGE_SIZE + 1 };
+  const more = await store.list(window.filters, window.sort, page);
+  const notes = [...window.notes, ...more.slice(0, PAGE_SIZE)];
+  const dropped = notes.length - keptOf(notes.length);
+  return {
+    ...window,
+    notes: notes.slice(dropped),
+    above: notes[dropped - 1] ?? window.above,
+    hasMoreBelow: more.length > PAGE_SIZE,
+  };
+}
+
+export async function extendAbove(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+  if (!window.above) return window;
+  const backwards = window.sort === "asc" ? "desc" : "asc";
+  const page = { after: window.notes[0], limit: PAGE_SIZE + 1 };
+  const more = await store.list(window.filters, backwards, page);
+  const notes = [...more.slice(0, PAGE_SIZE).reverse(), ...window.notes];
+  return {
+    ...window,
+    notes: notes.slice(0, keptOf(notes.length)),
+    above: more[PAGE_SIZE],
+    hasMoreBelow: window.hasMoreBelow || notes.length > WINDOW_LIMIT,
+  };
+}

@@ -1,0 +1,17 @@
+import { type Source, selectSources } from "@/core/labels/sources";
+import { countBySource, countByType, type TypeCounts } from "@/core/query/counts";
+import type { Filters } from "@/core/query/filters";
+import { useLiveQuery } from "./use-live-query";
+
+/** The most recently used first. */
+export function useSources(): Source[] | undefined {
+  return useLiveQuery(selectSources);
+}
+
+export function useSourceCounts(filters: Filters): Map<string, number> | undefined {
+  return useLiveQuery(countBySource, filters);
+}
+
+export function useTypeCounts(filters: Filters): TypeCounts | undefined {
+  return useLiveQuery(countByType, filters);
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import pLimit from "p-limit";
+import { Platform } from "react-native";
+import { type Cause, causeOf } from "@/core/problems/cause";
+import { PROBLEMS_KEPT, type Problem, parseProblems, toProblem } from "@/core/problems/problem";
+import { appVersion } from "./app-config";
+
+// Apart from the database, since a problem with the database must be recorded too.
+const KEY = "problems";
+
+const inTurn = pLimit(1);
+
+/** The latest first. On a full disk they wait here for a write that works. */
+let unstored: Problem[] = [];
+
+async function load(): Promise<Problem[]> {
+  const stored = parseProblems(await AsyncStorage.getItem(KEY).catch(() => null));
+  return [...unstored, ...stored].slice(0, PROBLEMS_KEPT);
+}
+
+async function add(problem: Problem): Promise<void> {
+  unstored = [problem, ...unstored].slice(0, PROBLEMS_KEPT);
+  await AsyncStorage.setItem(KEY, JSON.stringify(await load()));
+  unstored = [];
+}
+
+/** Adds a failure to the list in About, and gives its cause. `place` is what the app was doing. */
+export function recordProblem(place: string, error: unknown): Cause {
+  const version = `${appVersion()} ${Platform.OS} ${Platform.Version}`;
+  const problem = toProblem(error, { time: new Date().toISOString(), place, version });
+  inTurn(add, problem).catch(() => undefined);
+  return causeOf(error);
+}
+
+/** The latest first. */
+export function readProblems(): Promise<Problem[]> {
+  return inTurn(load);
+}

@@ -1,0 +1,53 @@
+import { create } from "zustand";
+import { CancelledError, type OnProgress } from "@/core/library/progress";
+import { paintProgress } from "@/lib/paint-progress";
+
+/** Work that ends sooner is never shown. */
+const NOTICEABLE_MS = 400;
+
+export interface Work {
+  id: symbol;
+  label: string;
+  done: number;
+  cancel(): void;
+}
+
+/** The long jobs under way, the first begun first. */
+export const useWork = create<{ jobs: Work[] }>(() => ({ jobs: [] }));
+
+function setJobs(change: (jobs: Work[]) => Work[]): void {
+  useWork.setState(({ jobs }) => ({ jobs: change(jobs) }));
+}
+
+/**
+ * Shows a job's progress and a Cancel, on whichever screen is open, once it has taken a moment.
+ * After Cancel, the job's next report of progress throws a `CancelledError`.
+ */
+export async function withProgress<Result>(
+  label: string,
+  job: (onProgress: OnProgress) => Promise<Result>,
+): Promise<Result> {
+  let cancelled = false;
+  let work: Work = {
+    id: Symbol(label),
+    label,
+    done: 0,
+    cancel() {
+      cancelled = true;
+    },
+  };
+  const paint = paintProgress((done) => {
+    work = { ...work, done };
+    setJobs((jobs) => jobs.map((shown) => (shown.id === work.id ? work : shown)));
+  });
+  const timer = setTimeout(() => setJobs((jobs) => [...jobs, work]), NOTICEABLE_MS);
+  try {
+    return await job(async (done) => {
+      await paint(done);
+      if (cancelled) throw new CancelledError();
+    });
+  } finally {
+    clearTimeout(timer);
+    setJobs((jobs) => jobs.filter(({ id }) => id !== work.id));
+  }
+}
