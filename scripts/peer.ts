@@ -1,6 +1,6 @@
 // A second device in Node: the app's own core over a library in a folder.
 import { randomUUID } from "node:crypto";
-import { mkdir, open, readFile, rename, stat } from "node:fs/promises";
+import { mkdir, open, rename } from "node:fs/promises";
 import { createServer } from "node:net";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
@@ -13,6 +13,7 @@ import { type HostState, startHost } from "@/core/sync/host";
 import { joinHost } from "@/core/sync/join";
 import { codeSchema } from "@/core/sync/pairing-code";
 import { nodeCryptography as cryptography } from "@/platform/node/cryptography";
+import { fileOnDisk } from "@/platform/node/files";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 
 const USAGE = `Usage: pnpm peer COMMAND --data DIR
@@ -71,8 +72,7 @@ async function joinAt(store: NoteStore, typed: string, code: string): Promise<vo
 }
 
 async function importFile(store: NoteStore, path: string): Promise<void> {
-  const { size } = await stat(path);
-  const summary = await importNotes(store, { size, bytes: () => readFile(path) });
+  const summary = await importNotes(store, await fileOnDisk(path));
   console.log(`added ${summary.added}, updated ${summary.updated}, skipped ${summary.skipped}`);
 }
 

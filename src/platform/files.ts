@@ -1,11 +1,22 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import type { PickedFile } from "@/core/backup/export-file";
 import type { WriteText } from "@/core/backup/export-notes";
+import type { PickedFile } from "@/core/files/picked-file";
 
 const EXPORTS = "exports";
+
+/** Android may close a handle that stays open while garbage is collected, so none is kept. */
+function readRange(file: File, start: number, end: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  } finally {
+    handle.close();
+  }
+}
 
 /** Lets the user choose a file, and gives what `read` makes of it, or null for no choice. */
 export async function withPickedFile<Result>(
@@ -18,7 +29,8 @@ export async function withPickedFile<Result>(
   if (!assets?.[0]) return null;
   const file = new File(assets[0].uri);
   try {
-    return await read({ size: assets[0].size ?? file.size, bytes: () => file.bytes() });
+    const size = assets[0].size ?? file.size;
+    return await read({ size, read: async (start, end) => readRange(file, start, end) });
   } finally {
     if (copied) file.delete();
   }

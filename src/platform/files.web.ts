@@ -9,7 +9,10 @@ export const withPickedFile: typeof Files.withPickedFile = async (read) => {
   if (!assets?.[0]?.file) return null;
   const { file, uri } = assets[0];
   URL.revokeObjectURL(uri);
-  return read({ size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
+  return read({
+    size: file.size,
+    read: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+  });
 };
 
 /** A download leaves no copy with the app. */

@@ -53,12 +53,30 @@ class File extends Entry {
     const kept = append ? [contents.get(this.uri)] : [];
     contents.set(this.uri, Buffer.concat([...kept, Buffer.from(text)]));
   }
-  async bytes() {
-    return Uint8Array.from(contents.get(this.uri));
+  open() {
+    const content = contents.get(this.uri);
+    let closed = false;
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        if (closed) throw new Error("file handle is closed");
+        const bytes = Uint8Array.from(content.subarray(this.offset, this.offset + length));
+        this.offset += bytes.length;
+        return bytes;
+      },
+      close() {
+        closed = true;
+      },
+    };
   }
 }
 
-export const fileSystemModule = { File, Directory: Entry, Paths: { cache: "file:///cache" } };
+export const fileSystemModule = {
+  File,
+  FileMode: { ReadOnly: "r" },
+  Directory: Entry,
+  Paths: { cache: "file:///cache" },
+};
 
 export const sharingModule = {
   async shareAsync(uri: string) {

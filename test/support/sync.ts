@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { exportNotes } from "@/core/backup/export-notes";
+import { fileInMemory } from "@/core/files/picked-file";
 import { answerHello, answerSync } from "@/core/sync/answers";
 import { exchange } from "@/core/sync/exchange";
 import { startHost, WAITING } from "@/core/sync/host";
@@ -126,8 +127,7 @@ export function rowsIn({ store }) {
 }
 
 export function fileOf(content) {
-  const bytes = Buffer.from(content);
-  return { size: bytes.length, bytes: async () => bytes };
+  return fileInMemory(Buffer.from(content));
 }
 
 export async function exportText({ store }) {

@@ -147,11 +147,11 @@ test.each([
 });
 
 test("a file over 256 MB is refused before it is read", async () => {
-  const file = { size: 256 * 2 ** 20 + 1, bytes: jest.fn() };
+  const file = { size: 256 * 2 ** 20 + 1, read: jest.fn() };
   await expect(importNotes((await openLibrary()).store, file)).rejects.toMatchObject({
     problem: { kind: "too-large" },
   });
-  expect(file.bytes).not.toHaveBeenCalled();
+  expect(file.read).not.toHaveBeenCalled();
 });
 
 test("of two entries with one id, the newer is taken wherever it stands", async () => {

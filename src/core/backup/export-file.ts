@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { PickedFile } from "../files/picked-file";
 import { checkRecords, InvalidRecordError, recordListsSchema } from "../library/check-records";
 import type { OnProgress } from "../library/progress";
 import { deviceIdSchema, instantSchema } from "../library/records";
@@ -7,11 +8,6 @@ import { decodeText } from "../text/utf8";
 
 export const EXPORT_FORMAT = { format: "notes-export", version: 1 } as const;
 export const MAX_FILE_MEGABYTES = 256;
-
-export interface PickedFile {
-  size: number;
-  bytes(): Promise<Uint8Array>;
-}
 
 export type FileProblem =
   | { kind: "too-large" | "not-utf8" | "not-json" | "not-an-export" }
@@ -47,7 +43,7 @@ function orRefuse<Result>(kind: "not-utf8" | "not-json", read: () => Result): Re
 
 async function readJson(file: PickedFile): Promise<unknown> {
   if (file.size > MAX_FILE_MEGABYTES * 2 ** 20) throw new InvalidExportError({ kind: "too-large" });
-  const bytes = await file.bytes();
+  const bytes = await file.read(0, file.size);
   const text = orRefuse("not-utf8", () => decodeText(bytes));
   return orRefuse("not-json", () => JSON.parse(text));
 }

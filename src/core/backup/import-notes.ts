@@ -1,3 +1,4 @@
+import type { PickedFile } from "../files/picked-file";
 import { selectTypeResolver } from "../labels/repair";
 import { rewriteNotes } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
@@ -5,7 +6,7 @@ import { type OnProgress, progressBetween } from "../library/progress";
 import type { Note } from "../library/records";
 import { edited } from "../library/transaction";
 import { keepEarlierVersion } from "../notes/earlier-version-rows";
-import { type PickedFile, readExport } from "./export-file";
+import { readExport } from "./export-file";
 
 export interface ImportSummary {
   added: number;
