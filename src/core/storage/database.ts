@@ -1,4 +1,5 @@
 import pLimit from "p-limit";
+import { wordsOf } from "../problems/cause";
 import type { SqlDriver } from "./sql";
 
 export class NewerDatabaseError extends Error {
@@ -26,6 +27,7 @@ const CONNECTION_SETUP = `
 /** One connection behind one queue, since a statement would otherwise join another's transaction. */
 export class Database {
   private readonly inTurn = pLimit(1);
+  private rollbackOwed = false;
 
   private constructor(private readonly sql: SqlDriver) {}
 
@@ -52,7 +54,11 @@ export class Database {
 
   /** Runs `job` with the connection to itself. A job must not wait for another job. */
   read<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
-    return this.inTurn(job, this.sql);
+    return this.inTurn(async () => {
+      // Or the job would join the failed transaction, and be lost with it.
+      if (this.rollbackOwed) await this.rollBack();
+      return job(this.sql);
+    });
   }
 
   transaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
@@ -63,14 +69,27 @@ export class Database {
         await sql.run("COMMIT");
         return result;
       } catch (error) {
-        // After a full disk or an I/O error, SQLite has rolled back already and refuses this.
-        await sql.run("ROLLBACK").catch(() => undefined);
+        this.rollbackOwed = true;
+        await this.rollBack().catch(() => undefined);
         throw error;
       }
     });
   }
 
+  /** The log holds earlier copies of pages, and with them text that has since been erased. */
+  emptyLog(): Promise<void> {
+    return this.read((sql) => sql.exec("PRAGMA wal_checkpoint(TRUNCATE)"));
+  }
+
   close(): Promise<void> {
-    return this.read((sql) => sql.close());
+    return this.inTurn(() => this.sql.close());
+  }
+
+  private async rollBack(): Promise<void> {
+    await this.sql.run("ROLLBACK").catch((error: unknown) => {
+      // After a full disk or an I/O error, SQLite has rolled back by itself.
+      if (!wordsOf(error).includes("no transaction is active")) throw error;
+    });
+    this.rollbackOwed = false;
   }
 }
