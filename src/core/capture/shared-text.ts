@@ -1,6 +1,6 @@
 import { LIMITS } from "../library/records";
 import { countCharacters, cutTo, fitsIn, tidy } from "../text/characters";
-import { firstDomain } from "../text/links";
+import { firstSite } from "../text/sites";
 
 /** What another app, or the `share` link, hands over. Any part may be missing. */
 export interface SharedText {
@@ -72,9 +72,9 @@ export function parseShare({
   const body = wasCut ? cutBeforeLastLink(whole) : whole;
   const source =
     creditedBook(body) ??
-    firstDomain(url.slice(0, LONGEST_LINK)) ??
-    firstDomain(splitLastLink(body).link) ??
-    firstDomain(body) ??
+    firstSite(url.slice(0, LONGEST_LINK)) ??
+    firstSite(splitLastLink(body).link) ??
+    firstSite(body) ??
     sender;
   return { body, source: cutTo(tidy(source), LIMITS.source).trimEnd(), wasCut };
 }

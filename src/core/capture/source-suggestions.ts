@@ -1,6 +1,6 @@
 import { type Source, sourcesMatching } from "../labels/sources";
 import { labelKey } from "../text/fold";
-import { firstDomain } from "../text/links";
+import { firstSite } from "../text/sites";
 
 const SHOWN = 8;
 
@@ -9,7 +9,7 @@ export function suggestSources(sources: readonly Source[], typed: string, body: 
   const known = sourcesMatching(sources, typed)
     .slice(0, SHOWN)
     .map((source) => source.name);
-  const domain = firstDomain(body);
+  const domain = firstSite(body);
   // A domain is also offered over a source that was carried from the last note.
   const offered = domain ? [domain, ...known.filter((name) => labelKey(name) !== domain)] : known;
   return offered.filter((name) => name !== typed.trim());

@@ -6,16 +6,65 @@ export interface WebLink {
   end: number;
 }
 
-/** Links that start with http(s):// or www. A bare "notes.md" is more often a name. */
-export function findWebLinks(text: string): WebLink[] {
-  if (!/:\/\/|www\./i.test(text)) return [];
-  return find(text, "url", { defaultProtocol: "https" })
-    .filter((link) => /^(https?:\/\/|www\.)/i.test(link.value))
-    .map(({ href, start, end }) => ({ href, start, end }));
+const LINK_START = /https?:\/\/|(?<![a-z\d.@-])www\./gi;
+
+/** Chinese and Japanese put no space after a link, so their prose has to be recognised. */
+const LINK_END = new RegExp(
+  [
+    // White space, and their punctuation. The dot inside a katakana name is part of the name.
+    /[\s—‘“”…、-〄〈-〠！-／：-＠［-｀｛-･]|・(?![ァ-ヺ])/,
+    // Kana straight after an ASCII letter or digit.
+    /[ぁ-ヿ](?<=[a-z\d].)/,
+    // Hanzi or Hangul straight after a host, a page's ending or an escape. Elsewhere in a path
+    // they are often its own, as in /wiki/C语言.
+    /[㐀-鿿가-힣](?<=(?:(?:\/\/|www\.)[\w.:-]*[a-z\d]|\.s?html?|%[\da-f]{2}).)/,
+  ]
+    .map((rule) => rule.source)
+    .join("|"),
+  "gi",
+);
+
+const WEB_LINK = /^(?:https?:\/\/|www\.)/i;
+
+/** Marks a browser's link to a selection, which ends in the selected words and their full stop. */
+export const SELECTION_MARK = ":~:text=";
+
+function indexOf(pattern: RegExp, text: string, from: number): number {
+  pattern.lastIndex = from;
+  return pattern.exec(text)?.index ?? text.length;
 }
 
-/** The site of the first link in `text`, as people say it: "example.org". */
-export function firstDomain(text: string): string | null {
-  const host = findWebLinks(text)[0]?.href.match(/^https?:\/\/(?:[^/?#]*@)?([^/?#:]+)/i)?.[1];
-  return host?.toLowerCase().replace(/^www\./, "") ?? null;
+/** Linkify leaves out a sentence's full stop, and a bracket that the link did not open. */
+function linksInWord(word: string, offset: number): WebLink[] {
+  // It would also stop at the dot in a katakana name.
+  return find(word.replaceAll("・", "_"), "url")
+    .filter(({ value }) => WEB_LINK.test(value))
+    .map(({ value, start, end }) => {
+      const ownsFullStop = value.includes(SELECTION_MARK) && /^\.+$/.test(word.slice(end));
+      const link = word.slice(start, ownsFullStop ? word.length : end);
+      const href = link.replace(/^(?=www\.)/i, "https://");
+      return { href, start: offset + start, end: offset + start + link.length };
+    });
+}
+
+/** Links that start with http(s):// or www. A bare "notes.md" is more often a name. */
+export function findWebLinks(text: string): WebLink[] {
+  const links: WebLink[] = [];
+  for (let from = indexOf(LINK_START, text, 0); from < text.length; ) {
+    const to = indexOf(LINK_END, text, from);
+    links.push(...linksInWord(text.slice(from, to), from));
+    from = indexOf(LINK_START, text, to);
+  }
+  return links;
+}
+
+/** `text` with each link replaced by what `rewrite` makes of its address. */
+export function replaceLinks(text: string, rewrite: (href: string) => string): string {
+  let result = "";
+  let done = 0;
+  for (const { href, start, end } of findWebLinks(text)) {
+    result += text.slice(done, start) + rewrite(href);
+    done = end;
+  }
+  return result + text.slice(done);
 }

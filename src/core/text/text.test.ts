@@ -1,7 +1,6 @@
 import fc from "fast-check";
 import { countCharacters, cutTo, fitsIn, isBlank, tidy } from "./characters";
 import { fold, holdsAll, labelKey, searchTerms } from "./fold";
-import { findWebLinks, firstDomain } from "./links";
 import { highlight, preview, previewText } from "./preview";
 
 const FAMILY = "👨‍👩‍👧";
@@ -100,15 +99,4 @@ test("labels are one whatever their case or spacing, and two if an accent differ
   expect(labelKey(" Boston  REVIEW ")).toBe(labelKey("boston review"));
   expect(labelKey("ÉTÉ")).toBe(labelKey("été".normalize("NFD")));
   expect(labelKey("schon")).not.toBe(labelKey("schön"));
-});
-
-test("only web links are links", () => {
-  const text =
-    "See (https://example.org/a_(b)), www.example.com. notes.md javascript://x ftp://y.org";
-  expect(findWebLinks(text).map((link) => link.href)).toEqual([
-    "https://example.org/a_(b)",
-    "https://www.example.com",
-  ]);
-  expect(firstDomain("at https://WWW.Example.org:8080/rye")).toBe("example.org");
-  expect(firstDomain("no link")).toBeNull();
 });

@@ -1,0 +1,44 @@
+import { LIMITS } from "../library/records";
+import { countCharacters, cutTo, tidy } from "../text/characters";
+
+const NAME_SUFFIX = /^(?:[JS]r\.?|I{2,3}|IV|Ph\.?D\.?|M\.?D\.?|Inc\.?|Ltd\.?|LLC)$/;
+const SURNAME_WITH_PARTICLE = /^(?:da|de|del|der|di|du|el|la|le|st\.|van|von) /i;
+const ENDS_IN_INITIAL = /(?:^|[ .])\p{Lu}\.?$/u;
+const NO_AUTHOR = /^(?:unknown(?: author)?|未知(?:作者)?)$/i;
+
+/** Chinese, Japanese and Korean names are written surname first, and with no comma. */
+const EAST_ASIAN = /[ぁ-鿿가-힣]/;
+
+const isOneWord = (name: string): boolean => !name.includes(" ");
+const oneLine = (text: string): string => tidy(text.replaceAll("\ufeff", "").replace(/\s+/g, " "));
+
+/** "Reed, Ann" as "Ann Reed". "Ann Reed, Bo Lin" is two people, unless it came in a list. */
+function firstNameFirst(name: string, isOnePerson: boolean): string {
+  const parts = name.split(",").map((part) => part.trim());
+  const [last = "", first = ""] = parts;
+  if (parts.length !== 2 || NAME_SUFFIX.test(first) || EAST_ASIAN.test(name)) return name;
+  const isTurned =
+    isOnePerson ||
+    isOneWord(last) ||
+    isOneWord(first) ||
+    SURNAME_WITH_PARTICLE.test(last) ||
+    ENDS_IN_INITIAL.test(first);
+  return isTurned ? `${first} ${last}`.trim() : name;
+}
+
+/** Apps join authors with ";", ",", "and" or "&". "Faber and Faber" is one name. */
+function listAuthors(authors: string): string {
+  const listed = authors.split(";").map(oneLine).filter(Boolean);
+  if (listed.length > 1) return listed.map((name) => firstNameFirst(name, true)).join(", ");
+  const joined = (listed[0] ?? "").split(/,? (?:and|&) /);
+  const names = joined.some(isOneWord) ? listed : joined;
+  return names.map((name) => firstNameFirst(name, false)).join(", ");
+}
+
+/** "Title, Author": one spelling, so that a share and an import of a book give one source. */
+export function bookSource(title: string, author: string): string {
+  const authors = cutTo(listAuthors(author), LIMITS.source / 2).trimEnd();
+  const credit = NO_AUTHOR.test(authors) ? "" : authors;
+  const room = LIMITS.source - (credit ? countCharacters(`, ${credit}`) : 0);
+  return [cutTo(oneLine(title), room).trimEnd(), credit].filter(Boolean).join(", ");
+}
