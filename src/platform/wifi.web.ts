@@ -5,3 +5,7 @@ export const watchWifiAddress: typeof Wifi.watchWifiAddress = (listener) => {
   listener("127.0.0.1");
   return () => undefined;
 };
+
+export const asksForLocalNetwork: boolean = false;
+
+export const watchMobileData: typeof Wifi.watchMobileData = () => () => undefined;

@@ -10,6 +10,7 @@ import { ConflictLinks } from "./conflict-links";
 import { JoinForm } from "./join-form";
 import { StatusCard } from "./status-card";
 import { describeJoinProblem, describeJoinResult } from "./sync-phrases";
+import { UnreachableHint } from "./unreachable-hint";
 import { useJoin } from "./use-join";
 
 export function JoinPanel(): ReactElement {
@@ -33,6 +34,7 @@ export function JoinPanel(): ReactElement {
         </View>
       )}
       {state.status === "failed" && <Text kind="error">{describeJoinProblem(state.problem)}</Text>}
+      {state.status === "failed" && state.problem === "unreachable" && <UnreachableHint />}
       {state.status === "done" && (
         <>
           <StatusCard icon={Check} label={describeJoinResult(state.result)} />

@@ -5,6 +5,7 @@ import { joinHost } from "@/core/sync/join";
 import { SyncError, type SyncProblem } from "@/core/sync/sync-error";
 import { paintProgress } from "@/lib/paint-progress";
 import { cryptography } from "@/platform/cryptography";
+import { asksForLocalNetwork } from "@/platform/wifi";
 import { useNoteStore } from "@/providers/library-provider";
 import { updateSettings } from "@/stores/settings-store";
 
@@ -36,7 +37,8 @@ export function useJoin(): Joining {
     updateSettings({ lastHostAddress: formatAddress(address) });
     setState({ status: "connecting" });
     const onProgress = paintProgress((done) => setState({ status: "exchanging", done }));
-    void joinHost({ store, cryptography, address, code, onProgress, signal })
+    const keepTrying = asksForLocalNetwork;
+    void joinHost({ store, cryptography, address, code, onProgress, signal, keepTrying })
       .then(
         (result) => setState({ status: "done", result }),
         (error: unknown) => {

@@ -10,6 +10,7 @@ import { orBadReply, SyncError, type SyncProblem } from "./sync-error";
 export const REACH_TIMEOUT = 15_000;
 /** A slow phone on weak Wi-Fi, with room to spare: 100,000 notes get about 17 minutes. */
 const TIME_PER_RECORD = 10;
+const RETRY_PAUSE = 500;
 
 export interface JoinOptions {
   store: NoteStore;
@@ -19,6 +20,8 @@ export interface JoinOptions {
   /** First called once the host has accepted the code. */
   onProgress?: OnProgress;
   signal?: AbortSignal;
+  /** For a system that fails every request while it asks whether the app may use the network. */
+  keepTrying?: boolean;
 }
 
 const REFUSALS: Record<number, SyncProblem> = {
@@ -50,7 +53,10 @@ async function post(
       signal: controller.signal,
     });
     if (!response.ok) throw new SyncError(REFUSALS[response.status] ?? "bad-reply");
-    return new Uint8Array(await response.arrayBuffer());
+    const reply = new Uint8Array(await response.arrayBuffer());
+    // When the connection is lost, Android gives the part that has come as if it were the whole.
+    if (reply.length < Number(response.headers.get("Content-Length"))) throw new Error("Cut off.");
+    return reply;
   } catch (error) {
     if (error instanceof SyncError) throw error;
     throw new SyncError(pairing ? "unreachable" : "interrupted");
@@ -60,11 +66,27 @@ async function post(
   }
 }
 
+/** Sends the first request. With `keepTrying`, it is sent again until the time to reach is up. */
+async function reach(options: JoinOptions, body: Bytes): Promise<Bytes> {
+  const deadline = performance.now() + REACH_TIMEOUT;
+  const timeLeft = (): number => deadline - performance.now();
+  for (;;) {
+    try {
+      return await post(options, "/pair", body, timeLeft());
+    } catch (error) {
+      const unreachable = error instanceof SyncError && error.problem === "unreachable";
+      const mayRetry = options.keepTrying && !options.signal?.aborted && timeLeft() > RETRY_PAUSE;
+      if (!unreachable || !mayRetry) throw error;
+    }
+    await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE));
+  }
+}
+
 /** Pairs on the code, and gives the only carrier that the joiner has: a sealed one. */
 async function pair(options: JoinOptions): Promise<Call> {
   const id = newPairingId(options.cryptography);
   const { share, finish } = startPairing(options.cryptography, "joiner", options.code, id);
-  const reply = await post(options, "/pair", encodeMessage({ pairing: id, share }), REACH_TIMEOUT);
+  const reply = await reach(options, encodeMessage({ pairing: id, share }));
   const seal = await orBadReply(() => finish(decodeMessage(pairReplySchema, reply).share));
 
   return async (path, message, records) => {
