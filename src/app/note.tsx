@@ -3,23 +3,30 @@ import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
+import { Byline } from "@/components/notes/byline";
 import { EarlierVersions } from "@/components/notes/earlier-versions";
 import { LinkedText } from "@/components/notes/linked-text";
 import { MissingNote } from "@/components/notes/missing-note";
-import { NoteFacts } from "@/components/notes/note-facts";
 import { ListenAction } from "@/components/speech/listen-action";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import { Header, Page, Screen } from "@/components/ui/screen";
+import { type Filters, NO_FILTERS } from "@/core/query/filters";
 import { copyText } from "@/hooks/copy-text";
 import { useNote } from "@/hooks/queries/notes";
 import { useNoteActions } from "@/hooks/use-note-actions";
 import type { ScreenProps } from "@/lib/routes";
+import { setFilters } from "@/stores/list-store";
 
 export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactElement {
   const { t } = useLingui();
   const { id } = route.params;
   const note = useNote(id);
   const { remove } = useNoteActions();
+
+  function showInList(label: Partial<Filters>): void {
+    setFilters({ ...NO_FILTERS, ...label });
+    navigation.popTo("Notes");
+  }
 
   return (
     <Screen>
@@ -29,7 +36,7 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
         <>
           <Page>
             <LinkedText text={note.body} />
-            <NoteFacts note={note} />
+            <Byline note={note} onFilter={showInList} />
             <EarlierVersions note={note} />
           </Page>
           <ActionBar>

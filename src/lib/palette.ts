@@ -1,5 +1,3 @@
-import { mix, toHex } from "color2k";
-
 export type Scheme = "light" | "dark";
 
 type Hex = `#${string}`;
@@ -8,7 +6,7 @@ type Hex = `#${string}`;
 export interface Palette {
   paper: Hex;
   card: Hex;
-  /** Icon tiles and fields: a step beyond a card. */
+  /** Icon tiles, which lie on a card. */
   tile: Hex;
   hairline: Hex;
   /** The edge of a control, at 3:1 or more. */
@@ -29,17 +27,17 @@ export interface Palette {
 
 export const WARM_PALETTES: Record<Scheme, Palette> = {
   light: {
-    paper: "#fdfcfa",
-    card: "#f8f6f2",
-    tile: "#eeebe5",
-    hairline: "#e2ddd6",
-    outline: "#8c837a",
+    paper: "#f5f1ea",
+    card: "#fffefc",
+    tile: "#eeeae2",
+    hairline: "#e3ddd3",
+    outline: "#887f76",
     ink: "#27211c",
     faint: "#675f58",
     accent: "#e0a526",
     onAccent: "#241a08",
     accentInk: "#7d5500",
-    tonal: "#f8e6bb",
+    tonal: "#f7e2b0",
     onTonal: "#3f2c00",
     danger: "#b3261e",
     inverse: "#332e2a",
@@ -65,8 +63,3 @@ export const WARM_PALETTES: Record<Scheme, Palette> = {
     inverseAccent: "#6f4b00",
   },
 };
-
-/** A wash of a type's colour, weak enough for ink to stay readable whatever the colour is. */
-export function tint(palette: Palette, color: string): string {
-  return toHex(mix(palette.card, color, 0.18));
-}

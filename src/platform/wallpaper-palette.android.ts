@@ -5,9 +5,11 @@ import type { Palette, Scheme } from "@/lib/palette";
 export function wallpaperPalette(scheme: Scheme): Palette | null {
   if (!isDynamicColorAvailable) return null;
   const colors = getMaterialColors({ scheme });
+  const light = scheme === "light";
   return {
-    paper: colors.surface,
-    card: colors.surfaceContainerLow,
+    // In both schemes a card is lighter than the ground.
+    paper: light ? colors.surfaceContainer : colors.surface,
+    card: light ? colors.surfaceContainerLowest : colors.surfaceContainer,
     tile: colors.surfaceContainerHigh,
     hairline: colors.outlineVariant,
     outline: colors.outline,

@@ -88,7 +88,7 @@ test("cards come from the list's filters, which are named, and a tap flips one",
   expect(card()).toBeCollapsed();
   await tap("alder");
   expect(card()).toBeExpanded();
-  expect(card()).toHaveTextContent(/^TypeIdeaSourceBookCreated.*\d{4}/);
+  expect(card()).toHaveTextContent(/^Idea·BookCreated.*\d{4}/);
 
   await tap("Next");
   expect(shownWord()).toBe("alder");

@@ -57,7 +57,7 @@ describe("note detail", () => {
 
   test("shows the text, source and both times, opens links and copies", async () => {
     await openNote();
-    for (const shown of ["Blog", "No type", "Created", "Updated"])
+    for (const shown of ["Blog", "No type", /^Created .*\d{4}/, /^Updated .*\d{4}/])
       expect(screen.getByText(shown)).toBeOnTheScreen();
     jest.mocked(Linking.openURL).mockResolvedValue(true);
     await tap("https://example.org/rye", "link");

@@ -1,9 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactElement, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
-import { NoteFacts } from "@/components/notes/note-facts";
+import { Byline } from "@/components/notes/byline";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
@@ -37,10 +37,7 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
             onPress={() => turnOver() && setFlipped(!flipped)}
           >
             {flipped ? (
-              // Selectable text would keep the tap for itself.
-              <View style={{ pointerEvents: "none" }}>
-                <NoteFacts note={note} />
-              </View>
+              <Byline note={note} />
             ) : (
               <Text className={fitsIn(note.body, SHORT_NOTE) ? "text-xl" : "text-lg"}>
                 {note.body}

@@ -2,13 +2,23 @@ import { coalesced } from "../coalesced";
 import type { NoteStore } from "../library/note-store";
 import { countByType, type TypeCounts } from "./counts";
 import type { Filters, SortOrder } from "./filters";
-import { extendAbove, extendBelow, type NoteWindow, refreshWindow, topWindow } from "./note-window";
+import type { Cursor } from "./note-query";
+import {
+  extendAbove,
+  extendBelow,
+  type NoteWindow,
+  refreshWindow,
+  topWindow,
+  windowAround,
+} from "./note-window";
 
 export interface FeedState {
   window: NoteWindow;
   counts: TypeCounts;
-  /** Goes up whenever the list starts again from its top. */
+  /** Goes up whenever the list starts again, from its top or from a month. */
   restarts: number;
+  /** The index of the note that it last started from. */
+  startIndex: number;
 }
 
 type Step = "top" | "refresh" | "above" | "below";
@@ -17,7 +27,7 @@ type Step = "top" | "refresh" | "above" | "below";
 export class NoteFeed {
   private atTop = true;
   private state?: FeedState;
-  private view?: { filters: Filters; sort: SortOrder };
+  private view?: { filters: Filters; sort: SortOrder; place?: Cursor };
   private steps = new Set<Step>();
   private readonly work = coalesced(() => this.takeSteps().catch(this.onError));
 
@@ -29,6 +39,12 @@ export class NoteFeed {
 
   show(filters: Filters, sort: SortOrder): void {
     this.view = { filters, sort };
+    this.request("top");
+  }
+
+  /** Starts the list again at the first note past `place`. */
+  goTo(place: Cursor): void {
+    this.view &&= { ...this.view, place };
     this.request("top");
   }
 
@@ -49,21 +65,26 @@ export class NoteFeed {
     const count = (): Promise<TypeCounts> => store.read((sql) => countByType(sql, view.filters));
 
     if (!state || steps.has("top")) {
-      const [window, counts] = await Promise.all([
-        topWindow(store, view.filters, view.sort),
+      const { filters, sort, place } = view;
+      const [start, counts] = await Promise.all([
+        place
+          ? windowAround(store, filters, sort, place)
+          : topWindow(store, filters, sort).then((window) => ({ window, startIndex: 0 })),
         count(),
       ]);
-      return this.publish({ window, counts, restarts: (state?.restarts ?? 0) + 1 });
+      return this.publish({ ...start, counts, restarts: (state?.restarts ?? 0) + 1 });
     }
-    let { window, counts, restarts } = state;
+    let { window, counts, restarts, startIndex } = state;
     if (steps.has("refresh")) {
       [window, counts] = await Promise.all([refreshWindow(store, window), count()]);
-      if (this.atTop && !window.above && window.notes[0]?.id !== state.window.notes[0]?.id)
+      if (this.atTop && !window.above && window.notes[0]?.id !== state.window.notes[0]?.id) {
         restarts++;
+        startIndex = 0;
+      }
     }
     if (steps.has("above")) window = await extendAbove(store, window);
     if (steps.has("below")) window = await extendBelow(store, window);
-    if (window !== state.window) this.publish({ window, counts, restarts });
+    if (window !== state.window) this.publish({ window, counts, restarts, startIndex });
   }
 
   private publish(state: FeedState): void {

@@ -27,6 +27,20 @@ export function topWindow(store: Lister, filters: Filters, sort: SortOrder): Pro
   return refreshWindow(store, { filters, sort, notes: [], hasMoreBelow: true });
 }
 
+/** The notes on both sides of a place in the list, and the index of the first one past it. */
+export async function windowAround(
+  store: Lister,
+  filters: Filters,
+  sort: SortOrder,
+  place: Cursor,
+): Promise<{ window: NoteWindow; startIndex: number }> {
+  const below = await store.list(filters, sort, { after: place, limit: PAGE_SIZE + 1 });
+  const notes = below.slice(0, PAGE_SIZE);
+  const hasMoreBelow = below.length > PAGE_SIZE;
+  const window = await extendAbove(store, { filters, sort, notes, above: place, hasMoreBelow });
+  return { window, startIndex: window.notes.length - notes.length };
+}
+
 /** The same part of the list, as it is after a change. */
 export async function refreshWindow(store: Lister, window: NoteWindow): Promise<NoteWindow> {
   const size = Math.max(window.notes.length, PAGE_SIZE);
