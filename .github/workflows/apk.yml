@@ -11,7 +11,7 @@ permissions:
 env:
   EXPO_OFFLINE: "1"
   EXPO_NO_TELEMETRY: "1"
-  APK: android/app/build/outputs/apk/release/app-release.apk
+  APK: note-capture-review.apk
 
 jobs:
   apk:
@@ -19,6 +19,17 @@ jobs:
     runs-on: ubuntu-latest
     timeout-minutes: 75
     steps:
+      - name: Stop unless the repository has a key of its own
+        env:
+          KEYSTORE: ${{ secrets.ANDROID_KEYSTORE_BASE64 }}
+          PASSWORD: ${{ secrets.ANDROID_KEYSTORE_PASSWORD }}
+        run: |
+          if [ -n "$KEYSTORE" ] && [ -n "$PASSWORD" ]; then exit 0; fi
+          echo "::error::The APK needs a signing key. In a checkout, run 'npx pnpm@10 android:key'." \
+            "It makes one with Java's keytool, and prints the commands that store it as the secrets" \
+            "ANDROID_KEYSTORE_BASE64 and ANDROID_KEYSTORE_PASSWORD."
+          exit 1
+
       - uses: actions/checkout@v6
       - uses: pnpm/action-setup@v5
         with:
@@ -34,7 +45,8 @@ jobs:
       - run: pnpm install --frozen-lockfile
       - run: pnpm expo prebuild --platform android --no-install
 
-      - name: Build
+      # The libraries' build scripts run here, so the key is not at hand yet.
+      - name: Build, unsigned
         working-directory: android
         run: >-
           ./gradlew :app:assembleRelease --no-daemon
@@ -49,12 +61,10 @@ jobs:
           KEYSTORE: ${{ secrets.ANDROID_KEYSTORE_BASE64 }}
           PASSWORD: ${{ secrets.ANDROID_KEYSTORE_PASSWORD }}
         run: |
-          if [ -z "$KEYSTORE" ]; then
-            echo "::warning::No key is set, so the APK keeps Expo's public debug key. Do not hand it out."
-            exit 0
-          fi
-          base64 --decode <<< "$KEYSTORE" > "$RUNNER_TEMP/release.keystore"
-          apksigner sign --ks "$RUNNER_TEMP/release.keystore" --ks-pass env:PASSWORD "$APK"
+          base64 --decode <<< "$KEYSTORE" > "$RUNNER_TEMP/android.keystore"
+          apksigner sign --ks "$RUNNER_TEMP/android.keystore" --ks-pass env:PASSWORD --out "$APK" \
+            android/app/build/outputs/apk/release/app-release-unsigned.apk
+          rm "$RUNNER_TEMP/android.keystore"
 
       - uses: actions/upload-artifact@v7
         with:
@@ -68,3 +78,26 @@ jobs:
           aapt2 dump permissions "$APK" | sed -n "s/^uses-permission[^']*'\([^']*\)'.*/\1/p" |
             grep -v DYNAMIC_RECEIVER_NOT_EXPORTED_PERMISSION | sort -u > "$RUNNER_TEMP/permissions"
           jq -r '.expo.android.permissions[]' app.json | sort | diff - "$RUNNER_TEMP/permissions"
+
+  # A job of its own, so that nothing that the build runs can write to the repository.
+  release:
+    if: github.ref_type == 'tag'
+    needs: apk
+    runs-on: ubuntu-latest
+    timeout-minutes: 10
+    permissions:
+      contents: write
+    env:
+      GH_TOKEN: ${{ github.token }}
+      GH_REPO: ${{ github.repository }}
+    steps:
+      - uses: actions/download-artifact@v8
+        with:
+          name: note-capture-review-apk
+      - name: Attach the APK to the tag's release
+        run: |
+          if ! gh release view "$GITHUB_REF_NAME" > /dev/null; then
+            gh release create "$GITHUB_REF_NAME" --verify-tag \
+              --notes "On an Android phone, download $APK and open it."
+          fi
+          gh release upload "$GITHUB_REF_NAME" "$APK" --clobber
