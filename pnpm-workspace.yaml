@@ -18,5 +18,6 @@ patchedDependencies:
   # build this module from source, since the prebuilt copy lacks the patch.
   expo-speech: patches/expo-speech.patch
   # Two tap areas made in one millisecond shared a request code, and one cancelled the other.
-  react-native-android-widget@0.22.1: patches/react-native-android-widget.patch
+  # And the drawn note had a name that any app could guess and ask for.
+  react-native-android-widget@0.22.1: patches/react-native-android-widget@0.22.1.patch
 verifyDepsBeforeRun: install
