@@ -1,4 +1,5 @@
 import { CommonActions, type LinkingOptions, StackActions } from "@react-navigation/native";
+import { Linking } from "react-native";
 import type { Routes } from "@/lib/routes";
 import { isShareUrl } from "@/platform/share";
 
@@ -7,6 +8,8 @@ type LinkAction = ReturnType<NonNullable<LinkingOptions<Routes>["getActionFromSt
 /** A link fills a form or opens a screen. None saves or deletes. */
 export const links: LinkingOptions<Routes> = {
   prefixes: ["notecapture://"],
+  // The default gives up after 150 ms, so a busy start would drop the link and show the list.
+  getInitialURL: () => Linking.getInitialURL(),
   filter: (url) => !isShareUrl(url),
   config: {
     initialRouteName: "Notes",

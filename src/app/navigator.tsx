@@ -54,9 +54,10 @@ export function Navigator(): ReactElement {
 
   useEffect(() => {
     if (!ready) return;
-    return onShare(({ kind, ...shared }) => {
-      if (kind === "other") showSnack(t`Only text can be saved`);
-      else navigation.dispatch(StackActions.push("Share", { ...shared, fromApp: true }));
+    return onShare((share) => {
+      if (share.kind === "other") return showSnack(t`Only text can be saved`);
+      const { kind: _, isOwn, ...shared } = share;
+      navigation.dispatch(StackActions.push("Share", { ...shared, fromApp: !isOwn }));
     });
   }, [ready, navigation, t]);
 

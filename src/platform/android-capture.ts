@@ -8,6 +8,8 @@ declare class AndroidCaptureModule extends NativeModule<{
 }> {
   /** The name of the app that sent the latest share. */
   getSender(): string | null;
+  /** Whether this app sent it, from one of its own fields or its own Share button. */
+  isOwnShare(): boolean;
   moveTaskToBack(): Promise<boolean | null>;
 }
 

@@ -3,7 +3,8 @@ import { Linking, Platform } from "react-native";
 import type { SharedText } from "@/core/capture/shared-text";
 import { androidCapture } from "./android-capture";
 
-export type IncomingShare = ({ kind: "text" } & SharedText) | { kind: "other" };
+/** `isOwn` is for text from this very app, which has no sender to name or to return to. */
+export type IncomingShare = ({ kind: "text"; isOwn?: boolean } & SharedText) | { kind: "other" };
 
 type Listener = (share: IncomingShare) => void;
 
@@ -34,8 +35,9 @@ function toShare({ text, meta, weburls }: Payload): IncomingShare {
     return { kind: "text", text: selection, title, url: page.url };
   }
   if (!text) return { kind: "other" };
-  const sender = androidCapture?.getSender() ?? undefined;
-  return { kind: "text", text, title: meta?.title ?? undefined, sender };
+  const title = meta?.title ?? undefined;
+  if (androidCapture?.isOwnShare()) return { kind: "text", text, title, isOwn: true };
+  return { kind: "text", text, title, sender: androidCapture?.getSender() ?? undefined };
 }
 
 function deliver(share: IncomingShare): void {

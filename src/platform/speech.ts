@@ -30,6 +30,8 @@ export const speechEngine: SpeechEngine = {
         rate,
         language: voice?.language,
         voice: voice?.id,
+        // The app's own audio session on iOS obeys the silent switch, and Listen would be mute.
+        useApplicationAudioSession: false,
         onDone: () => resolve(true),
         onStopped: () => resolve(false),
         onError: reject,

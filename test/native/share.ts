@@ -15,11 +15,14 @@ interface Sent {
   title?: string;
   /** The sending app's label. */
   sender?: string;
+  /** The app sent it to itself. */
+  isOwn?: boolean;
 }
 
 // One slot, as in ExpoShareIntentSingleton: a share that nobody asked for yet is overwritten.
 let held: Sent | null = null;
 let sender: string | null = null;
+let isOwn = false;
 let timesMovedBack = 0;
 
 const shareIntent = linkModule("ExpoShareIntentModule", {
@@ -35,6 +38,7 @@ const shareIntent = linkModule("ExpoShareIntentModule", {
 
 const androidCapture = linkModule("AndroidCapture", {
   getSender: () => sender,
+  isOwnShare: () => isOwn,
   async moveTaskToBack() {
     timesMovedBack += 1;
     return true;
@@ -49,7 +53,8 @@ export function reopenApp() {
 /** Shares into the app: before rendering for a cold start, or after for a running app. */
 export function sendShare(share: Sent) {
   held = share;
-  sender = share.sender ?? null;
+  isOwn = share.isOwn ?? false;
+  sender = isOwn ? "Note Capture Review" : (share.sender ?? null);
   reopenApp();
 }
 

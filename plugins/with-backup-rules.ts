@@ -13,15 +13,17 @@ const EXCLUDE_DATABASE = `    var databaseFolder = FileManager.default.urls(for:
     try? FileManager.default.createDirectory(at: databaseFolder, withIntermediateDirectories: true)
     try? databaseFolder.setResourceValues(noBackup)`;
 
-/** From Android 12, `allowBackup: false` no longer stops a transfer to a new phone. */
-const withoutAndroidTransfer: ConfigPlugin = (config) =>
+/** From Android 12, `allowBackup: false` stops only the cloud, and these rules govern a transfer. */
+const withAndroidTransfer: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    application.$["android:dataExtractionRules"] = "@xml/no_backup";
+    application.$["android:dataExtractionRules"] = "@xml/backup_rules";
+    // Uninstalling then offers to keep the notes.
+    application.$["android:hasFragileUserData"] = "true";
     return mod;
   });
 
-/** expo-sqlite keeps its files in Documents, which iOS sends to iCloud. */
+/** expo-sqlite keeps its files in Documents, which iOS sends to iCloud. One flag covers a folder. */
 const withoutIosBackup: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
     mod.modResults.contents = CodeGenerator.mergeContents({
@@ -35,6 +37,6 @@ const withoutIosBackup: ConfigPlugin = (config) =>
     return mod;
   });
 
-const withNoBackup: ConfigPlugin = (config) => withoutIosBackup(withoutAndroidTransfer(config));
+const withBackupRules: ConfigPlugin = (config) => withoutIosBackup(withAndroidTransfer(config));
 
-export default withNoBackup;
+export default withBackupRules;
