@@ -14,17 +14,35 @@ export function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && countCharacters(text) <= limit);
 }
 
+/** Longer than any emoji. A pile of marks beyond it is cut like text, so that something is left. */
+const LONGEST_LETTER = 50;
+
 /** The longest start of `text` within `limit` that splits no emoji or accented letter. */
 export function cutTo(text: string, limit: number): string {
   if (fitsIn(text, limit)) return text;
   let characters = 0;
   let end = 0;
   for (const cluster of splitGraphemes(text)) {
-    characters += countCharacters(cluster);
-    if (characters > limit) break;
+    const size = countCharacters(cluster);
+    if (characters + size > limit) {
+      if (size > LONGEST_LETTER) end += [...cluster].slice(0, limit - characters).join("").length;
+      break;
+    }
+    characters += size;
     end += cluster.length;
   }
   return text.slice(0, end);
+}
+
+// biome-ignore lint/suspicious/noMisleadingCharacterClass: each mark or joiner counts alone
+const MARK_PILE = /([\p{M}\u200c\u200d\uff9e\uff9f]{8})[\p{M}\u200c\u200d\uff9e\uff9f]+/gu;
+
+/**
+ * Keeps eight marks on a letter, more than any script needs. Normalizing thousands takes time that
+ * grows with their square, and drawing them covers the screen.
+ */
+export function withoutMarkPiles(text: string): string {
+  return text.replace(MARK_PILE, "$1");
 }
 
 export function isBlank(text: string): boolean {

@@ -1,37 +1,50 @@
+import { withoutMarkPiles } from "./characters";
+import { withPlainForms } from "./look-alikes";
+
 const NON_ASCII = /[\u0080-\uffff]/;
 
-// Accents, Hebrew and Arabic vowel points, and invisible joiners. Other marks stay: an Indic
+// Accents, Hebrew and Arabic vowel points, and variation selectors. Other marks stay: an Indic
 // vowel sign or a Japanese voicing mark makes a different word.
 const OPTIONAL_MARKS =
   // biome-ignore lint/suspicious/noMisleadingCharacterClass: each mark is meant to match alone
-  /[\u00ad\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670\u1ab0-\u1aff\u1dc0-\u1dff\u200b-\u200f\u2060\ufe00-\ufe0f\ufeff]/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u06d6-\u06dc\u06df-\u06e4\u1ab0-\u1aff\u1dc0-\u1dff\ufe00-\ufe0f\u{e0100}-\u{e01ef}]/gu;
 
-// Letters that Unicode does not decompose, but that people type in a plain form.
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: "ss",
-  æ: "ae",
-  œ: "oe",
-  ø: "o",
-  đ: "d",
-  ħ: "h",
-  ı: "i",
-  ł: "l",
-  ς: "σ",
-};
-const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join("")}]`, "g");
+/** Joiners, marks of direction, and the stroke that lengthens an Arabic word. */
+const FILLERS = /[\u061c\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** One Korean letter that stands alone, as in "ㅋㅋㅠㅠ", or the text between such letters. */
+const LONE_KOREAN_LETTER_OR_REST = /[^\u3131-\u318e\u3200-\u327e\uffa0-\uffdc]+|./g;
+
+function foldNonAscii(text: string): string {
+  // NFKD would make a space of the one and two apostrophes of the other.
+  const decomposed = text.replaceAll("´", "'").replaceAll("″", '"').normalize("NFKD");
+  return withPlainForms(decomposed.toLowerCase().replace(OPTIONAL_MARKS, ""))
+    .normalize("NFC")
+    .replace(FILLERS, "");
+}
+
+/** The half of `fold` in which no letter depends on its neighbours. All white space is " ". */
+export function foldLetters(text: string): string {
+  const folded = NON_ASCII.test(text)
+    ? // Folded together, lone Korean letters would join into syllables that nobody wrote.
+      withoutMarkPiles(text).replace(LONE_KOREAN_LETTER_OR_REST, foldNonAscii)
+    : text.toLowerCase();
+  return folded.replace(/[^\S ]/g, " ");
+}
 
 /**
- * Text without case, accents or width, for search, autocomplete and highlighting.
- * Its output is stored, so a change here needs a migration that folds every note again.
+ * What `fold` then leaves out: a hyphen between letters or a soft hyphen, with the space after it,
+ * and every space that follows a space.
+ */
+export const IGNORED = /-(?<=[\p{L}\p{M}]-)[ \u00ad]*(?=\p{L})|\u00ad *| (?<= {2})/gu;
+
+/**
+ * Text as search, autocomplete and highlighting compare it: without case, accents, width,
+ * look-alikes or the hyphens inside words. Its output is stored, so a change here needs a migration
+ * that has every note folded again.
  */
 export function fold(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(OPTIONAL_MARKS, "")
-    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .normalize("NFC");
+  return foldLetters(text).replace(IGNORED, "");
 }
 
 /** Equal for two spellings of one label. Accents count: "schon" is not "schön". */
@@ -39,9 +52,16 @@ export function labelKey(label: string): string {
   return label.normalize("NFKC").toUpperCase().toLowerCase().replace(/\s+/g, " ").trim();
 }
 
-/** The distinct folded words of a query. A text matches when it holds them all. */
+const PHRASE_OR_WORD = /"([^"]+)"|\S+/g;
+
+/** While "well-known" is being typed, "well-" must find what the next letter will. */
+const UNFINISHED_HYPHEN = /(?<=[\p{L}\p{M}])- ?$/u;
+
+/** The distinct folded words and quoted phrases of a query. A text matches when it holds them all. */
 export function searchTerms(query: string): string[] {
-  return [...new Set(fold(query).split(/\s+/))].filter((term) => term !== "");
+  const found = fold(query).replace(UNFINISHED_HYPHEN, "").matchAll(PHRASE_OR_WORD);
+  const terms = Array.from(found, ([word, phrase]) => phrase?.trim() ?? word);
+  return [...new Set(terms)].filter((term) => term !== "");
 }
 
 export function holdsAll(folded: string, terms: string[]): boolean {

@@ -1,81 +1,99 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { cutTo } from "./characters";
+import { cutTo, withoutMarkPiles } from "./characters";
+import { excerpt, type MatchedText } from "./excerpt";
 import { fold } from "./fold";
+import { atAGlance, shortLink } from "./glance";
+import { highlight, joinPieces, lettersOf, matchTest, type Piece } from "./highlight";
+import { replaceLinks } from "./links";
+import { drawBoxes } from "./todos";
+
+const CARD_LINES = 4;
 
 /** More than four lines of the widest card can show. */
 const PREVIEW_CHARACTERS = 400;
 
-/** A match must start within these lines, which leaves the fourth for uneven wrapping. */
-const SAFE_LINES = 3;
+/** How much of a note is read for those characters, since links and blank lines shrink. */
+const CHARACTERS_READ = 2000;
 
-// Chinese, Japanese, Korean and emoji are about two Latin letters wide.
-const WIDE = /[\u1100-\u115f\u2e80-\udfff\uf900-\ufaff\uff00-\uff60]/;
-
-export interface Piece {
-  text: string;
-  matched: boolean;
+export interface Preview {
+  pieces: Piece[];
+  /** Some of the note is surely not seen. Only layout knows whether long lines hide more. */
+  cut: boolean;
 }
 
-/** Splits `text` where the folded `terms` occur in it, never inside a letter or an emoji. */
-export function highlight(text: string, terms: string[]): Piece[] {
-  const clusters = [...splitGraphemes(text)];
-  const folds = clusters.map(fold);
-  const folded = folds.join("");
-  const covered = new Uint8Array(folded.length);
-  for (const term of terms) {
-    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1)) {
-      covered.fill(1, at, at + term.length);
-    }
-  }
-  const pieces: Piece[] = [];
-  let offset = 0;
-  for (const [index, cluster] of clusters.entries()) {
-    const end = offset + (folds[index]?.length ?? 0);
-    const matched = covered.subarray(offset, end).includes(1);
-    const last = pieces.at(-1);
-    if (last?.matched === matched) last.text += cluster;
-    else pieces.push({ text: cluster, matched });
-    offset = end;
-  }
-  return pieces;
+const textOf = (pieces: Piece[]): string => pieces.map((piece) => piece.text).join("");
+
+function closeUp(body: string): string {
+  return withoutMarkPiles(body)
+    .split(/[\n-\r\u0085\u2028\u2029]/)
+    .filter((line) => line.trim() !== "")
+    .join("\n");
 }
 
-/** Where a card must start for its first match to be seen: 0, or a line or so before the match. */
-function excerptStart(body: string, terms: string[], columns: number): number {
-  const folded = fold(body);
-  const found = terms.map((term) => folded.indexOf(term)).filter((at) => at >= 0);
-  let remaining = found.length > 0 ? Math.min(...found) : 0;
-  let offset = 0;
-  let width = 0;
-  let lines = 0;
-  let lineStart = 0;
-  let previousLineStart = 0;
-  let wordStart = 0;
-  for (const cluster of splitGraphemes(body)) {
-    remaining -= fold(cluster).length;
-    if (remaining < 0) break;
-    offset += cluster.length;
-    width += WIDE.test(cluster) ? 2 : 1;
-    if (/\s/.test(cluster)) wordStart = offset;
-    const broken = cluster.endsWith("\n");
-    if (!broken && width < columns) continue;
-    const next = wordStart > lineStart ? wordStart : offset;
-    previousLineStart = broken ? next : lineStart;
-    lineStart = next;
-    width = offset - next;
-    lines++;
-  }
-  return lines < SAFE_LINES ? 0 : previousLineStart;
+/** `text` with its links short and its boxes drawn, except where that would hide a match. */
+function cardText(text: string, terms: string[]): string {
+  const short = atAGlance(text);
+  if (short === text || terms.length === 0) return short;
+
+  const holds = (shown: string, wanted: string[]): string[] => {
+    const folded = fold(shown);
+    return wanted.filter((term) => folded.includes(term));
+  };
+  const seen = holds(short, terms);
+  const hidden = holds(text, terms).filter((term) => !seen.includes(term));
+  if (hidden.length === 0) return short;
+  const withLinks = drawBoxes(
+    replaceLinks(text, (href) => (holds(href, hidden).length > 0 ? href : shortLink(href))),
+  );
+  return holds(withLinks, hidden).length === hidden.length ? withLinks : text;
 }
 
+/** The letters of `text` up to a card's worth past the first match of each term, and those matches. */
+function readToMatches(text: string, terms: string[]): MatchedText {
+  const folded = fold(text);
+  const found = terms
+    .map((term) => ({ start: folded.indexOf(term), length: term.length }))
+    .filter(({ start }) => start >= 0);
+  const limit = Math.max(0, ...found.map(({ start }) => start)) + PREVIEW_CHARACTERS;
+  const isMatched = matchTest(folded, terms);
+  const letters: Piece[] = [];
+  const letterAt: number[] = [];
+  for (const letter of lettersOf(text)) {
+    if (letter.start > limit) break;
+    while (letterAt.length < letter.end) letterAt.push(letters.length);
+    letters.push({ text: letter.text, matched: isMatched(letter) });
+  }
+  const matches = found.map(({ start, length }) => ({
+    start: letterAt[start] ?? 0,
+    end: (letterAt[start + length - 1] ?? letters.length - 1) + 1,
+  }));
+  return { letters, matches };
+}
+
+/** What a card shows of a note, on lines of about `columns` Latin letters. */
+export function cardPreview(body: string, terms: string[], columns: number): Preview {
+  const searching = terms.length > 0;
+  const whole = closeUp(body);
+  const read = searching ? whole : cutTo(whole, CHARACTERS_READ);
+  const text = cardText(read, terms);
+  const pieces = searching
+    ? joinPieces(excerpt(readToMatches(text, terms), columns).slice(0, PREVIEW_CHARACTERS))
+    : [{ text: cutTo(text, PREVIEW_CHARACTERS), matched: false }];
+  return {
+    pieces,
+    cut: read !== whole || textOf(pieces) !== text || text.split("\n").length > CARD_LINES,
+  };
+}
+
+/** The start of a note, for a card that highlights nothing. */
 export function previewText(body: string): string {
-  return cutTo(body, PREVIEW_CHARACTERS);
+  return textOf(cardPreview(body, [], 0).pieces);
 }
 
-/** What a card shows of a note, on lines of about `columns` letters. */
+/** All of a note, for a card that was opened in place. */
+export function wholeText(body: string, terms: string[]): Piece[] {
+  return highlight(cardText(closeUp(body), terms), terms);
+}
+
 export function preview(body: string, terms: string[], columns: number): Piece[] {
-  if (terms.length === 0) return [{ text: previewText(body), matched: false }];
-  const start = excerptStart(body, terms, columns);
-  const pieces = highlight(previewText(body.slice(start)), terms);
-  return start > 0 ? [{ text: "…", matched: false }, ...pieces] : pieces;
+  return cardPreview(body, terms, columns).pieces;
 }

@@ -1,0 +1,106 @@
+import type { Piece, Span } from "./highlight";
+
+export interface MatchedText {
+  /** One piece for each letter. */
+  letters: Piece[];
+  /** The letters of each term's first match. */
+  matches: Span[];
+}
+
+/** A match must end within these lines, which leaves a card's fourth to the words after it. */
+const SAFE_LINES = 3;
+
+/** The most that a character takes of a line, in Latin letters. The first row that fits counts. */
+const WIDTHS: [RegExp, number][] = [
+  [/[\p{Mn}\p{Cf}]/u, 0],
+  [/[\t\u2e3a\u2e3b\ufdf0-\ufdfd\u{12000}-\u{1254f}]/u, 6],
+  // Indic, Southeast Asian and East Asian scripts, symbols and emoji.
+  [/[^\0-\u08ff\u1e00-\u1fff]/u, 2],
+  [/[\p{Lu}mwжмфшщыюω@%\u0633-\u0636]/u, 1.5],
+];
+
+/** Lines break after a space, and anywhere in Chinese and Japanese. */
+const ENDS_WORD = /[\s\u2e80-\u9fff]/;
+
+function widthOf(letter: string): number {
+  let width = 0;
+  for (const character of letter) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? 1;
+  return width;
+}
+
+/** Whether `letters` surely take no more than `SAFE_LINES` lines. */
+function fits(letters: Piece[], columns: number): boolean {
+  let lines = 1;
+  let line = 0;
+  let word = 0;
+  for (const { text } of letters) {
+    const width = widthOf(text);
+    if (text === "\n" || line + width > columns) {
+      if (++lines > SAFE_LINES) return false;
+      // An unfinished word moves down with the letter, unless it fills the line.
+      line = word = text !== "\n" && word < line ? word : 0;
+    }
+    if (text !== "\n") line += width;
+    word = ENDS_WORD.test(text) ? 0 : word + width;
+  }
+  return true;
+}
+
+/**
+ * How many of `letters`, which lead away from a match, go with it: whole words within `room`, or
+ * part of a word if none fits. They come from the next line only if the match's own has none.
+ */
+function contextLength(letters: Piece[], room: number): number {
+  let width = 0;
+  let wholeWords = 0;
+  for (const [index, { text }] of letters.entries()) {
+    if (text === "\n" && index > 0) return index;
+    if (/\s/.test(text)) wholeWords = index;
+    width += widthOf(text);
+    if (width > room) return wholeWords || index;
+  }
+  return letters.length;
+}
+
+/** Each match with `room` for words on both sides. Spans that touch become one. */
+function around(letters: Piece[], matches: Span[], room: number): Span[] {
+  const spans: Span[] = [];
+  const reach = Math.ceil(room) * 4;
+  for (const { start, end } of matches) {
+    const before = letters.slice(Math.max(0, start - reach), start).reverse();
+    const span = {
+      start: start - contextLength(before, room),
+      end: end + contextLength(letters.slice(end, end + reach), room),
+    };
+    const last = spans.at(-1);
+    if (last && span.start <= last.end + 1) last.end = Math.max(last.end, span.end);
+    else spans.push(span);
+  }
+  return spans;
+}
+
+/** The letters of `spans`, with "…" for what is skipped. The last span goes on to `end`. */
+function joinSpans(letters: Piece[], spans: Span[], end: number): Piece[] {
+  return spans.flatMap((span, index) => [
+    ...(span.start > 0 ? [{ text: index > 0 ? " … " : "…", matched: false }] : []),
+    ...letters.slice(span.start, index === spans.length - 1 ? end : span.end),
+  ]);
+}
+
+/**
+ * The `letters` to show so that `matches` are in a card's first lines, each about `columns` Latin
+ * letters long. It skips as little as it can. If they cannot all be seen, the longest is.
+ */
+export function excerpt({ letters, matches }: MatchedText, columns: number): Piece[] {
+  const inOrder = [...matches].sort((a, b) => a.start - b.start);
+  const end = Math.max(0, ...matches.map((match) => match.end));
+  const longest = [...matches].sort((a, b) => b.end - b.start - (a.end - a.start)).slice(0, 1);
+  const choices = [
+    [{ start: 0, end }],
+    ...[columns, columns / 2, columns / 4].map((room) => around(letters, inOrder, room)),
+  ];
+  const spans =
+    choices.find((choice) => fits(joinSpans(letters, choice, end), columns)) ??
+    around(letters, longest, columns / 2);
+  return joinSpans(letters, spans, letters.length);
+}
