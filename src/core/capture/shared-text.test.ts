@@ -46,21 +46,35 @@ test.each([
     `See https://other.example/a now\n${FRAGMENT}`,
     "example.org",
   ],
+  [
+    "a url that starts a link in the text",
+    { text: "See https://example.org/post/12", url: "https://example.org/post/1" },
+    "See https://example.org/post/12\nhttps://example.org/post/1",
+    "example.org",
+  ],
+  ["a url with no scheme", { url: "example.org/page" }, "example.org/page", "example.org"],
+  [
+    "a host in Punycode",
+    { text: "https://xn--bcher-kva.example.org/a" },
+    "https://xn--bcher-kva.example.org/a",
+    "bücher.example.org",
+  ],
+  [
+    "a redirector",
+    { text: "Rye is back https://share.google/Ab12", sender: "Google" },
+    "Rye is back https://share.google/Ab12",
+    "Google",
+  ],
+  ["a redirector from an unknown sender", { url: "https://t.co/Ab12" }, "https://t.co/Ab12", ""],
+  [
+    "a link that runs into Chinese",
+    { text: "见 https://example.org，然后继续" },
+    "见 https://example.org，然后继续",
+    "example.org",
+  ],
   ["a url that is no web page", { url: "tel:5550100", sender: "Phone" }, "tel:5550100", "Phone"],
 ])("%s", (_, shared, body, source) => {
   expect(parseShare(shared)).toEqual({ body, source, wasCut: false });
-});
-
-test.each([
-  '"Simplify, simplify." (from "Walden" by Henry David Thoreau)\n\nRead it: https://a.example/1',
-  '"Simplify, simplify." - "Walden" by Henry David Thoreau\nhttps://a.example/1',
-  "“Simplify, simplify.”\n\nExcerpt From\nWalden\nHenry David Thoreau\nThis may be protected.",
-])("an e-reader's quote stays whole, and its book is the source: %j", (text) => {
-  expect(parseShare({ text, sender: "Reader" })).toEqual({
-    body: text,
-    source: "Walden, Henry David Thoreau",
-    wasCut: false,
-  });
 });
 
 test("text of exactly the limit is not cut, however many units it takes", () => {
@@ -98,6 +112,14 @@ test.each(["a", " x", '" ', "https://", " http://a", "www.", "a.", "\nExcerpt Fr
     const { body, wasCut } = parseShare({ text: huge, title: `${huge}b`, url: huge, sender: huge });
     expect(wasCut).toBe(true);
     expect(countCharacters(body)).toBeLessThanOrEqual(LIMITS.body);
+  },
+);
+
+test.each(['" - "a" by ', "(https://a", '"\nExcerpt From: a "', "\na. a (p. 1). ", " \n", "a: "])(
+  "a text made of the pieces of a form, %j, is read in one pass",
+  (piece) => {
+    const text = `"${piece.repeat(19_000 / piece.length)}!`;
+    expect(parseShare({ text }).body).toBe(text);
   },
 );
 

@@ -1,6 +1,8 @@
 import { LIMITS } from "../library/records";
-import { countCharacters, cutTo, fitsIn, tidy } from "../text/characters";
-import { firstSite } from "../text/sites";
+import { countCharacters, cutTo, fitsIn, isBlank, tidy } from "../text/characters";
+import { findWebLinks } from "../text/links";
+import { firstSite, siteOf } from "../text/sites";
+import { creditedBook, type FormParts, readForm } from "./read-form";
 
 /** What another app, or the `share` link, hands over. Any part may be missing. */
 export interface SharedText {
@@ -17,18 +19,17 @@ export interface ParsedShare {
   wasCut: boolean;
 }
 
+type Parts = Required<SharedText>;
+
 /** A longer link gets no room kept for it, since it would crowd out the words. */
 const LONGEST_LINK = 4000;
 const LAST_LINK = /(?:^|\s)(https?:\/\/\S+)$/i;
-const BROWSER_QUOTES = /^"(.+)"$/s;
 
-/** How e-readers credit a quote. Each gives the title and then the author. */
-const BOOK_CREDITS = [
-  // Kindle: "…" (from "Title" by Author), or "…" - "Title" by Author
-  /["”]\s{1,4}(?:\(from|[-–—―]) ["“]([^"”\n]{1,200})["”] by ([^\n)]{1,200})/,
-  // Apple Books: Excerpt From, then the title and the author on a line each
-  /\nExcerpt From\n([^\n]{1,200})\n([^\n]{1,200})/,
-];
+function tidyParts({ text = "", title = "", url = "", sender = "" }: SharedText): Parts {
+  return { text: tidy(text), title: tidy(title), url: tidy(url), sender: tidy(sender) };
+}
+
+const joinLines = (...lines: string[]): string => lines.filter(Boolean).join("\n");
 
 /** Senders put the page's link last, so it is told apart from any link among the words. */
 function splitLastLink(text: string): { words: string; link: string } {
@@ -36,45 +37,76 @@ function splitLastLink(text: string): { words: string; link: string } {
   return { words: text.slice(0, text.length - link.length), link };
 }
 
-function creditedBook(body: string): string | undefined {
-  const credit = BOOK_CREDITS.map((pattern) => pattern.exec(body)).find(Boolean);
-  return credit ? `${credit[1]}, ${credit[2]}` : undefined;
+/** The title, unless the text or the link says it already. */
+function newTitle({ text, title, url }: Parts): string {
+  const { words, link } = splitLastLink(text);
+  const isRepeated = fitsIn(title, LONGEST_LINK) && words.includes(title);
+  return isRepeated || title === link || title === url ? "" : title;
 }
 
-/** The share as one text. A part that another part already holds is not repeated. */
-function compose(text: string, title: string, url: string): string {
-  const { words, link } = splitLastLink(text);
-  const isNew = (part: string, within: string): boolean =>
-    !fitsIn(part, LONGEST_LINK) || !within.includes(part);
-  const heading = isNew(title, words) && title !== link && title !== url ? title : "";
-  // A selection comes first, so that a card starts with the words that were chosen.
-  const lines = link.includes(":~:text=")
-    ? [words.trim().replace(BROWSER_QUOTES, "$1"), heading, link]
-    : [heading, text];
-  return [...lines, isNew(url, text) ? url : ""].filter(Boolean).join("\n");
+/** The url, unless the text has that very link. ".../12" is not ".../1". */
+function newUrl({ text, url }: Parts): string {
+  if (url === "" || text === url) return "";
+  const links = findWebLinks(text.slice(-LIMITS.body)).map((link) => link.href);
+  links.push(splitLastLink(text).link);
+  return links.some((link) => link === url || link.startsWith(`${url}#`)) ? "" : url;
 }
 
 function cutBeforeLastLink(text: string): string {
+  if (fitsIn(text, LIMITS.body)) return text;
   const { words, link } = splitLastLink(text);
   const ending = link && `\n${link}`;
   return (cutTo(words, LIMITS.body - countCharacters(ending)).trimEnd() + ending).trimStart();
 }
 
-/** The source is the credited book, or else the page's domain, or else the sending app. */
-export function parseShare({
-  text = "",
-  title = "",
-  url = "",
-  sender = "",
-}: SharedText): ParsedShare {
-  const whole = compose(tidy(text), tidy(title), tidy(url));
-  const wasCut = !fitsIn(whole, LIMITS.body);
-  const body = wasCut ? cutBeforeLastLink(whole) : whole;
-  const source =
-    creditedBook(body) ??
-    firstSite(url.slice(0, LONGEST_LINK)) ??
-    firstSite(splitLastLink(body).link) ??
-    firstSite(body) ??
-    sender;
-  return { body, source: cutTo(tidy(source), LIMITS.source).trimEnd(), wasCut };
+const inOrder = (parts: Parts): string => joinLines(newTitle(parts), parts.text, newUrl(parts));
+
+/** The words first and the link last. With no words, the work is all that there is to keep. */
+export function passageOf({ words, byline, work, link }: FormParts, title = ""): string {
+  return joinLines(words || work, byline, title, link);
+}
+
+/** An e-reader's title only names the app, or the book again. */
+function isSubjectLine(title: string, { work }: FormParts, sender: string): boolean {
+  const [book] = work.split(", ");
+  return title === sender || title === "Kindle" || Boolean(book && title.includes(book));
+}
+
+/** A form can end in the url, or start in the title, so the parts are also read together. */
+function readKnownForm(parts: Parts): { whole: string; work: string } | null {
+  const [title, url] = [newTitle(parts), newUrl(parts)];
+  const form = (url ? readForm(joinLines(parts.text, url)) : null) ?? readForm(parts.text);
+  if (form) {
+    const passage = passageOf(form, isSubjectLine(title, form, parts.sender) ? "" : title);
+    return { whole: joinLines(passage, form.link === url ? "" : url), work: form.work };
+  }
+  const titled = title ? readForm(inOrder(parts)) : null;
+  return titled && { whole: passageOf(titled), work: titled.work };
+}
+
+/** The site that a share is from: that of its url, its last link, or else its first. */
+export function siteOfShare(body: string, url = ""): string | null {
+  const lastLink = findWebLinks(splitLastLink(body).link)[0]?.href ?? "";
+  return siteOf(url.slice(0, LONGEST_LINK)) ?? siteOf(lastLink) ?? firstSite(body);
+}
+
+export function asSource(name: string): string {
+  return isBlank(name) ? "" : cutTo(name, LIMITS.source).replace(/\s+/g, " ").trim();
+}
+
+/** The source is the work that the share names, or else its site, or else the sending app. */
+export function parseShare(shared: SharedText): ParsedShare {
+  const parts = tidyParts(shared);
+  const known = readKnownForm(parts);
+  const whole = known?.whole ?? inOrder(parts);
+  const body = cutBeforeLastLink(whole);
+  // A page that quotes a book is still the source of what was taken from it.
+  const book = known || parts.url ? known?.work : creditedBook(body);
+  const source = book || (siteOfShare(body, parts.url) ?? parts.sender);
+  return { body, source: asSource(source), wasCut: body !== whole };
+}
+
+/** The share with nothing dropped or moved. */
+export function asShared(shared: SharedText): string {
+  return cutBeforeLastLink(inOrder(tidyParts(shared)));
 }

@@ -27,7 +27,7 @@ const LINK_END = new RegExp(
 const WEB_LINK = /^(?:https?:\/\/|www\.)/i;
 
 /** Marks a browser's link to a selection, which ends in the selected words and their full stop. */
-export const SELECTION_MARK = ":~:text=";
+const SELECTION_MARK = ":~:text=";
 
 function indexOf(pattern: RegExp, text: string, from: number): number {
   pattern.lastIndex = from;
@@ -48,14 +48,16 @@ function linksInWord(word: string, offset: number): WebLink[] {
 }
 
 /** Links that start with http(s):// or www. A bare "notes.md" is more often a name. */
-export function findWebLinks(text: string): WebLink[] {
-  const links: WebLink[] = [];
+export function* eachWebLink(text: string): Generator<WebLink> {
   for (let from = indexOf(LINK_START, text, 0); from < text.length; ) {
     const to = indexOf(LINK_END, text, from);
-    links.push(...linksInWord(text.slice(from, to), from));
+    yield* linksInWord(text.slice(from, to), from);
     from = indexOf(LINK_START, text, to);
   }
-  return links;
+}
+
+export function findWebLinks(text: string): WebLink[] {
+  return [...eachWebLink(text)];
 }
 
 /** `text` with each link replaced by what `rewrite` makes of its address. */

@@ -1,5 +1,5 @@
 import { type Address, readAddress, withoutEscapes } from "./address";
-import { findWebLinks } from "./links";
+import { eachWebLink } from "./links";
 
 const hosts = (list: string): string[] => list.trim().split(/\s+/);
 
@@ -8,7 +8,7 @@ const REDIRECTORS = new Set(
   hosts(`
     a.co amzn.asia amzn.eu amzn.to app.link apple.co apple.news bit.do bit.ly bitly.com bl.ink
     buff.ly clck.ru cutt.ly dlvr.it dub.sh dwz.cn eepurl.com feedproxy.google.com flip.it g.co
-    goo.gl href.li ht.ly ift.tt is.gd j.mp lihi.cc lnk.to lnkd.in onelink.me ow.ly page.link
+    goo.gl href.li ht.ly ift.tt is.gd j.mp lihi.cc lnk.to lnkd.in mzl.la onelink.me ow.ly page.link
     pocket.co pse.is rb.gy rebrand.ly reurl.cc s.id search.app search.app.goo.gl shar.es
     share.google short.gy shorturl.at suo.im t.cn t.co t.ly tiny.cc tinyurl.com trib.al url.cn v.gd
     vk.cc wp.me x.gd zpr.io`),
@@ -31,7 +31,7 @@ const OTHER_DOMAINS: Record<string, string> = {
   "x.com": "x.com twitter.com",
   "xiaohongshu.com": "xiaohongshu.com xhslink.com xhslink.cn",
   "youtube.com": "youtube.com youtu.be youtube-nocookie.com",
-  "zhihu.com": "zhihu.com",
+  "zhihu.com": "zhihu.com zhi.hu",
 };
 const SITE_BY_DOMAIN = new Map(
   Object.entries(OTHER_DOMAINS).flatMap(([site, list]) => hosts(list).map((host) => [host, site])),
@@ -74,7 +74,7 @@ export function siteOf(url: string): string | null {
 
 /** The site of the first link in `text` that has one. */
 export function firstSite(text: string): string | null {
-  for (const { href } of findWebLinks(text)) {
+  for (const { href } of eachWebLink(text)) {
     const site = siteOf(href);
     if (site) return site;
   }

@@ -3,13 +3,16 @@ import { type Filters, NO_FILTERS } from "../query/filters";
 import { labelCondition, selectPage } from "../query/note-query";
 import type { Settings } from "../settings/settings";
 import type { SqlDriver } from "../storage/sql";
-import { cutTo } from "../text/characters";
+import { cutTo, fitsIn } from "../text/characters";
+import { atAGlance } from "../text/glance";
 import { sampleIds } from "./sample";
 import type { Snapshot, WidgetNote } from "./snapshot";
 
 // Together these keep a snapshot under 400 kB, and AsyncStorage holds about 2 MB a value.
 export const SAMPLE_SIZE = 100;
 const TEXT_LENGTH = 500;
+/** Links are shortened, so more is read than is kept. */
+const READ_LENGTH = 4 * TEXT_LENGTH;
 
 export type WidgetSettings = Pick<Settings, "widgetMode" | "widgetTypeId" | "widgetRefreshMin">;
 
@@ -27,17 +30,17 @@ async function readWidgetNotes(
   filters: Filters,
 ): Promise<WidgetNote[]> {
   const labels = labelCondition(filters);
-  // One character more than is kept, to see whether the cut would split an emoji.
   const rows = await sql.all<Row>(
-    `SELECT notes.id, substr(body, 1, ${TEXT_LENGTH + 1}) AS start, name, color
+    `SELECT notes.id, substr(body, 1, ${READ_LENGTH}) AS start, name, color
      FROM json_each(?) AS wanted CROSS JOIN notes ON notes.id = wanted.value
      LEFT JOIN types ON types.id = type_id AND types.deleted = 0
      WHERE notes.deleted = 0 AND ${labels.text} ORDER BY wanted.key`,
     [JSON.stringify(ids), ...labels.params],
   );
   return rows.map(({ id, start, name, color }) => {
-    const kept = cutTo(start, TEXT_LENGTH);
-    const text = kept === start ? kept : `${kept}…`;
+    const shown = atAGlance(start);
+    const kept = cutTo(shown, TEXT_LENGTH);
+    const text = kept === shown && fitsIn(start, READ_LENGTH - 1) ? kept : `${kept}…`;
     return { id, text, type: name === null ? null : { name, color } };
   });
 }

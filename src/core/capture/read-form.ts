@@ -1,0 +1,119 @@
+import { bookSource } from "../labels/book-source";
+import { DROPPED_SLOTS, KEPT_SLOTS, SHARE_FORMS, type ShareForm } from "./share-forms";
+
+/** What is left of a known form without the sender's fixed sentences. Any part may be "". */
+export interface FormParts {
+  words: string;
+  /** Who wrote a post, or where in a book the words are. */
+  byline: string;
+  /** The book, podcast or newspaper, spelled as a source. */
+  work: string;
+  link: string;
+}
+
+/** Only this much of each end of a text is matched, so a longer text takes no longer. */
+const END_LENGTH = 5000;
+
+const SHAPES: Record<string, string> = {
+  " ": "\\s{0,8}",
+  "\n": "[ \\t\\r]{0,4}\\n\\s{0,8}",
+  '"': '["“”„]',
+  "'": "['’]",
+  "-": "[-–—―]",
+  ":": "[:：]",
+  "(": "[(（]",
+  ")": "[)）]",
+};
+
+function slotPattern(name: string): string {
+  const kept = KEPT_SLOTS[name];
+  return kept ? `(?<${name}>${kept.source})` : `(?:${DROPPED_SLOTS[name]?.source})`;
+}
+
+function toPattern(text: string): string {
+  return text.replace(/\{(\w+)(\??)\}|[\s"':().[\]|/-]/g, (sign, slot, optional) =>
+    slot ? slotPattern(slot) + optional : (SHAPES[sign] ?? `\\${sign}`),
+  );
+}
+
+interface Matcher {
+  link?: RegExp;
+  /** What comes before the words, or all of a form that has none. */
+  head: RegExp;
+  /** What comes after the words. It starts as late as it can, so that no word is taken for it. */
+  tail: RegExp | null;
+  /** The part that names a book, to be found among other text. */
+  credit: RegExp | null;
+}
+
+function toMatcher({ text, link }: ShareForm): Matcher {
+  const [head = "", tail] = text.split("{words}").map(toPattern);
+  const last = `${tail ?? head}(?=\\s{0,8}(?:\\n|$))`;
+  const credit = [last, head].find((part) => /\?<(?:author|names|cited)>/.test(part));
+  return {
+    link,
+    head: new RegExp(tail === undefined ? `^${head}$` : `^${head}`),
+    tail: tail === undefined ? null : new RegExp(`^[^]*(?<tail>${tail})$`),
+    credit: credit ? new RegExp(credit) : null,
+  };
+}
+
+let matchers: Matcher[] | undefined;
+
+/** Made at the first share, which keeps the work out of the app's start. */
+function allMatchers(): Matcher[] {
+  matchers ??= SHARE_FORMS.map(toMatcher);
+  return matchers;
+}
+
+type Slots = Partial<Record<string, string>>;
+
+const NAME_PARTICLE = /^(?:and|al|bin|da|de|del|der|di|du|el|et|la|le|van|von|y)\.?$/;
+const SENTENCE_BREAK = /[!?:;()"“”！？，。]|\p{Ll}{3}\. |https?\b/u;
+
+/** True of "Ann Reed, Bo de Wit", and false of "Ann Reed, which I read last summer". */
+function looksLikeNames(text: string): boolean {
+  const words = text.split(/\s+/).filter((word) => !NAME_PARTICLE.test(word));
+  const lowerCase = words.filter((word) => /^\p{Ll}/u.test(word)).length;
+  const isLowerCaseName = lowerCase === words.length && lowerCase <= 2;
+  return (lowerCase === 0 || isLowerCaseName) && !SENTENCE_BREAK.test(text);
+}
+
+function workOf({ title = "", author, cited, names }: Slots): string | null {
+  if (names !== undefined && !looksLikeNames(names)) return null;
+  return bookSource(title, author ?? cited ?? names?.replace(/(?<=\p{Ll}{3})\.$/u, "") ?? "");
+}
+
+function match({ head, tail, link }: Matcher, text: string): FormParts | null {
+  const start = head.exec(tail ? text.slice(0, END_LENGTH) : text);
+  if (!start) return null;
+  const rest = text.slice(start[0].length);
+  const end = tail ? tail.exec(rest.slice(-END_LENGTH))?.groups : { tail: "" };
+  if (!end) return null;
+  const slots: Slots = { ...start.groups, ...end };
+  const work = workOf(slots);
+  if (work === null || (link && slots.link && !link.test(slots.link))) return null;
+  const words = rest.slice(0, rest.length - (end.tail?.length ?? 0)).trim();
+  return { words, byline: slots.byline ?? slots.page ?? "", work, link: slots.link ?? "" };
+}
+
+/** The parts of `text` if the whole of it is in a form that some app sends. */
+export function readForm(text: string): FormParts | null {
+  for (const matcher of allMatchers()) {
+    const parts = match(matcher, text);
+    if (parts) return parts;
+  }
+  return null;
+}
+
+/** The book that an e-reader credited in `text`, to which a person has added their own words. */
+export function creditedBook(text: string): string | null {
+  const lastEnd = text.slice(Math.max(END_LENGTH, text.length - END_LENGTH));
+  const ends = text.slice(0, END_LENGTH) + lastEnd;
+  for (const { credit } of allMatchers()) {
+    const slots = credit?.exec(ends)?.groups;
+    const book = slots && workOf(slots);
+    if (book) return book;
+  }
+  return null;
+}

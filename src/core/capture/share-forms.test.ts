@@ -1,0 +1,101 @@
+import { asShared, parseShare } from "./shared-text";
+
+const WORDS = "Tides keep no diary.";
+const BOOK = "Salt Roads, Ann Reed";
+const KINDLE = "https://read.amazon.com/kp/kshare?asin=B000000000";
+const SHORT = "https://a.co/0abc";
+const KINDLE_QUOTE = `I thought of you when I read this quote from "Salt Roads" by Ann Reed -\n\n"${WORDS}"\n\nStart reading this book for free: ${KINDLE}`;
+const APPLE_QUOTE = `“${WORDS}”\n\nExcerpt From\nSalt Roads\nReed, Ann\nThis material may be protected by copyright.`;
+const RIGHTS = "来源：知乎\n著作权归作者所有。商业转载请联系作者获得授权，非商业转载请注明出处。";
+const ANSWER = "https://www.zhihu.com/question/1/answer/2";
+const RED = "http://xhslink.com/o/Ab12";
+
+// biome-ignore format: one share a row
+test.each([
+  [KINDLE_QUOTE, `${WORDS}\n${KINDLE}`, BOOK],
+  [KINDLE_QUOTE.replaceAll("\n", "\r\n"), `${WORDS}\n${KINDLE}`, BOOK],
+  [`I think you might like this book – "Salt Roads" by Ann Reed.\nStart reading it for free: ${SHORT}`, `${BOOK}\n${SHORT}`, BOOK],
+  [`I think you might like this book – "Stand by Me (Book 1)" by A. J. Reed, Bo Lin.\n\nStart reading it for free: ${SHORT}`, `Stand by Me (Book 1), A. J. Reed, Bo Lin\n${SHORT}`, "Stand by Me (Book 1), A. J. Reed, Bo Lin"],
+  [`この本を1%読みました。あなたも気に入るかもしれません - "塩の道" (山田花子 著)\n\nこちらから無料で読み始められます: ${SHORT}`, `塩の道, 山田花子\n${SHORT}`, "塩の道, 山田花子"],
+  [`あなたもこの本が気に入るかもしれません。"塩の道"（山田花子; 林安 著）\nこちらから無料で読み始められます: ${SHORT}`, `塩の道, 山田花子, 林安\n${SHORT}`, "塩の道, 山田花子, 林安"],
+  [`"${WORDS}" - "Salt Roads" by Ann Reed ${SHORT}`, `${WORDS}\n${SHORT}`, BOOK],
+  [`"Say "no" - "never" twice." - "Salt Roads" by Ann Reed ${SHORT}`, `Say "no" - "never" twice.\n${SHORT}`, BOOK],
+  [`"${WORDS}" (from "Salt Roads" by Ann Reed)\n\nStart reading it for free: ${SHORT}`, `${WORDS}\n${SHORT}`, BOOK],
+  [`${WORDS}\n\nReed, Ann. Salt Roads (pp. 3-4). Low Tide Press. Kindle Edition. `, `${WORDS}\npp. 3-4`, BOOK],
+  ["潮水不写日记。\n\n林安. 盐路 (Kindle 位置 27-28). 海风出版社. Kindle 版本.", "潮水不写日记。\nKindle 位置 27-28", "盐路, 林安"],
+  [APPLE_QUOTE, WORDS, BOOK],
+  [`“${WORDS}”\n\nExcerpt From\nSalt Roads\nThis material may be protected by copyright.`, WORDS, "Salt Roads"],
+  ["“潮水不写日记。”\n\n摘录来自\n盐路\n林安\n此材料受版权保护。", "潮水不写日记。", "盐路, 林安"],
+  ["“潮水。\n\n日记。”\n\n摘录来自\n盐路\n林安\nhttps://books.apple.com/cn/book/id1\n此材料可能受版权保护。", "潮水。\n\n日记。\nhttps://books.apple.com/cn/book/id1", "盐路, 林安"],
+  [`“${WORDS}”\n\nExcerpt From: Ann Reed. “Salt Roads.” Apple Books. `, WORDS, BOOK],
+  ["“潮水不写日记。”\n\n摘录来自: 林安. “盐路”。 iBooks.", "潮水不写日记。", "盐路, 林安"],
+  ["“潮の話。”\n\n抜粋:: 山田花子  “塩の道”。 Apple Books  ", "潮の話。", "塩の道, 山田花子"],
+  ["《盐路》\n\n林安\n1个笔记\n\n第一章\n\n◆ 潮水不写日记。\n\n-- 来自微信读书", "潮水不写日记。\n第一章", "盐路, 林安"],
+  ["《盐路》\n\n林安\n2个笔记\n\n第一章\n\n◆ 潮水。\n\n◆ 日记。\n\n-- 来自微信读书", "第一章\n\n◆ 潮水。\n\n◆ 日记。", "盐路, 林安"],
+  ["https://example.org/a\n\nSent from Firefox 🦊 Try the mobile browser: https://mzl.la/Ab12", "https://example.org/a", "example.org"],
+  ["Rye is back\nSource: Daily Loaf https://search.app/Ab12C", "Rye is back\nhttps://search.app/Ab12C", "Daily Loaf"],
+  ["Rye is back\nSource: Daily Loaf\n https://share.google/Ab12\n\nShared via the Google App", "Rye is back\nhttps://share.google/Ab12", "Daily Loaf"],
+  ["Rye is back https://search.app/Ab12C\n\nShared via the Google app", "Rye is back\nhttps://search.app/Ab12C", "Reader"],
+  ['Watch "Rye in an hour" on YouTube https://youtu.be/Ab12', "Rye in an hour\nhttps://youtu.be/Ab12", "youtube.com"],
+  ["Check out @ann’s Tweet: https://twitter.com/ann/status/1?s=09", "@ann\nhttps://twitter.com/ann/status/1?s=09", "x.com"],
+  ['Ann Reed on X: "Rye is back" / X https://x.com/ann/status/1', "Rye is back\nAnn Reed\nhttps://x.com/ann/status/1", "x.com"],
+  ["From the Breadit community on Reddit: My first rye https://www.reddit.com/r/Breadit/s/A", "My first rye\nBreadit\nhttps://www.reddit.com/r/Breadit/s/A", "reddit.com"],
+  ["Here’s a song for you… Low Tide by Ann Reed\nhttps://open.spotify.com/track/A", "Low Tide by Ann Reed\nhttps://open.spotify.com/track/A", "spotify.com"],
+  ["[Crumb Talk] Rye: a life\nhttps://podcastaddict.com/crumb/episode/1 via @PodcastAddict", "Rye: a life\nhttps://podcastaddict.com/crumb/episode/1", "Crumb Talk"],
+  ["Crumb Talk: Rye\n\nEpisode webpage: https://a.example/1\n\nMedia file: https://b.example/1.mp3", "Rye\n\nEpisode webpage: https://a.example/1\nhttps://b.example/1.mp3", "Crumb Talk"],
+  ["【【烘焙】黑麦面包-哔哩哔哩】 https://b23.tv/Ab12", "【烘焙】黑麦面包\nhttps://b23.tv/Ab12", "bilibili.com"],
+  [`37 小林发布了一篇小红书笔记，快来看吧！ 😆 7Cn4GT 😆 ${RED}，复制本条信息，打开【小红书】App查看精彩内容！`, `小林\n${RED}`, "xiaohongshu.com"],
+  [`12 【黑麦面包 - 小林 | 小红书 - 你的生活指南】 😆 7Cn4GT 😆 ${RED}`, `黑麦面包 - 小林\n${RED}`, "xiaohongshu.com"],
+  [`黑麦面包 ${RED} 复制后打开【小红书】查看笔记！`, `黑麦面包\n${RED}`, "xiaohongshu.com"],
+  [`黑麦面包 ${RED}\n戳【小红书】围观这篇内容！`, `黑麦面包\n${RED}`, "xiaohongshu.com"],
+  [`黑麦好吃吗？ - 林安的回答 - 知乎\n${ANSWER}`, `黑麦好吃吗？ - 林安的回答\n${ANSWER}`, "zhihu.com"],
+  [`黑麦好吃吗？ ${ANSWER} （分享自知乎网）`, `黑麦好吃吗？\n${ANSWER}`, "zhihu.com"],
+  [`好吃。\n\n作者：林安\n链接：${ANSWER}\n${RIGHTS}`, `好吃。\n\n作者：林安\n${ANSWER}`, "zhihu.com"],
+  [`作者：林安\n链接：${ANSWER}\n${RIGHTS}\n\n好吃。`, `好吃。\n林安\n${ANSWER}`, "zhihu.com"],
+])("a known form gives its passage, then its link: %j", (text, body, source) => {
+  expect(parseShare({ text, sender: "Reader" })).toEqual({ body, source, wasCut: false });
+  expect(asShared({ text })).toBe(text.trim());
+});
+
+// biome-ignore format: one share a row
+test.each([
+  [`For the talk:\n${KINDLE_QUOTE}`, BOOK],
+  [`${KINDLE_QUOTE}\nUse this in the talk`, BOOK],
+  [`${APPLE_QUOTE}\nI doubt it.`, BOOK],
+  [`"${WORDS}" (from "Salt Roads" by Ann Reed)\n\nRead it: https://a.example/1`, BOOK],
+  [`"${WORDS}" - "Salt Roads" by Ann Reed\nhttps://a.example/1`, BOOK],
+  [`"Be kind" - "Salt Roads" by Ann Reed, which I read last summer. ${SHORT}`, "Reader"],
+  [`"Be kind" - "Salt Roads" by Ann Reed. Loved It! https://blog.example.org/p`, "blog.example.org"],
+  ["Rye is back\nSource: my aunt https://example.org/rye", "example.org"],
+  ['"Rye is back" https://example.org/rye', "example.org"],
+  [`黑麦面包 ${RED} 我在【小红书】看到的`, "xiaohongshu.com"],
+  [`黑麦面包 ${RED} 复制后打开【小红书】查看笔记！周末做`, "xiaohongshu.com"],
+  ["【黑麦面包-哔哩哔哩】 https://b23.tv/Ab12 周末做", "bilibili.com"],
+])("with a person's own words, nothing is dropped or moved: %j", (text, source) => {
+  expect(parseShare({ text, sender: "Reader" })).toEqual({ body: text, source, wasCut: false });
+});
+
+test("a page that mentions a book is the source", () => {
+  const text = '"Be kind" - "Salt Roads" by Ann Reed, which I read last summer.';
+  const url = "https://blog.example.org/p";
+  expect(parseShare({ text, url })).toMatchObject({
+    body: `${text}\n${url}`,
+    source: "blog.example.org",
+  });
+});
+
+test("a form is read across the title, the text and the url", () => {
+  const video = "https://youtu.be/Ab12";
+  expect(parseShare({ title: 'Watch "Rye" on YouTube', text: video }).body).toBe(`Rye\n${video}`);
+  expect(parseShare({ text: `"${WORDS}" - "Salt Roads" by Ann Reed`, url: SHORT })).toMatchObject({
+    body: `${WORDS}\n${SHORT}`,
+    source: BOOK,
+  });
+});
+
+test("a title goes only if it names the app or the book again", () => {
+  const bodyWith = (title) => parseShare({ title, text: KINDLE_QUOTE }).body;
+  expect(bodyWith("Kindle")).toBe(`${WORDS}\n${KINDLE}`);
+  expect(bodyWith("A quote from Salt Roads")).toBe(`${WORDS}\n${KINDLE}`);
+  expect(bodyWith("For the talk")).toBe(`${WORDS}\nFor the talk\n${KINDLE}`);
+});

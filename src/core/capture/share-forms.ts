@@ -1,0 +1,101 @@
+/**
+ * What apps send, word for word. The first form that fits a whole text is used.
+ *
+ * A space stands for any white space or none, and "\n" for one or more line breaks. Quotes, dashes,
+ * colons and brackets stand for all their shapes. `{name?}` is a slot that may be empty.
+ */
+export interface ShareForm {
+  text: string;
+  /** What the link must hold, where the wording alone could be a person's own. */
+  link?: RegExp;
+}
+
+const AMAZON = /^https?:\/\/(?:a\.co|amzn\.\w+|\w+\.amazon\.[a-z.]+)\//;
+const GOOGLE_APP = /^https:\/\/(?:search\.app|share\.google)\b/;
+const RED_NOTE = /^https?:\/\/(?:xhslink\.\w+|www\.xiaohongshu\.com)\//;
+const ZHIHU = /^https?:\/\/(?:\w+\.zhihu\.com|zhi\.hu)\//;
+
+// biome-ignore format: one form a line
+export const SHARE_FORMS: ShareForm[] = [
+  // Kindle
+  { text: `I thought of you when I read this quote from "{title}" by {author} -\n"{words}" {advert} {link}` },
+  { text: `I think you might like this book - "{title}" by {author}. {advert} {link}` },
+  { text: `この本を{number}%読みました。あなたも気に入るかもしれません - "{title}" ({author} 著) {advert} {link}` },
+  { text: `あなたもこの本が気に入るかもしれません。"{title}" ({author} 著) {advert} {link}` },
+  { text: `"{words}" - "{title}" by {names} {advert?} {link}`, link: AMAZON },
+  { text: `"{words}" (from "{title}" by {author}) {advert?} {link}`, link: AMAZON },
+  { text: `{words}\n{cited}. {title} ({page}). {publisher?} Kindle {edition}.` },
+
+  // Apple Books
+  { text: `"{words}"\n{excerpt}\n{title}\n{link?} {copyright}` },
+  { text: `"{words}"\n{excerpt}\n{title}\n{author}\n{link?} {copyright}` },
+  { text: `"{words}"\n{excerpt}\n{title}\n{names}` },
+  { text: `"{words}"\n{excerpt}: {author}{stop?} "{title}{stop?}"{stop?} {books}{stop?} {link?}` },
+
+  // WeChat Read
+  { text: "《{title}》\n{author}\n1个笔记\n{byline}\n◆ {words}\n-- 来自微信读书" },
+  { text: "《{title}》\n{author}\n{number}个笔记\n{words}\n-- 来自微信读书" },
+
+  // Chrome's selection, Firefox and the Google app
+  { text: `"{words}" {link}`, link: /:~:text=/ },
+  { text: "{link} Sent from Firefox 🦊 Try the mobile browser: {code}" },
+  { text: "{words}\nSource: {title} {link} {viaGoogle?}", link: GOOGLE_APP },
+  { text: "{words} {link} {viaGoogle}", link: GOOGLE_APP },
+
+  // YouTube, X and Reddit
+  { text: `Watch "{words}" on YouTube {link}` },
+  { text: "Check out {byline}'s Tweet: {link}", link: /\/status\// },
+  { text: `{byline} on X: "{words}" / X {link}` },
+  { text: "From the {byline} community on Reddit: {words} {link}" },
+
+  // Spotify, Podcast Addict and AntennaPod
+  { text: "Here's a song for you… {words} {link}", link: /spotify/ },
+  { text: "[{title}] {words} {link} via @PodcastAddict" },
+  { text: "{title}: {words}\nMedia file: {link}" },
+  { text: "{title}: {words}\nEpisode webpage: {link}" },
+
+  // Bilibili
+  { text: "【{words}-哔哩哔哩】 {link}" },
+
+  // Xiaohongshu
+  { text: "{number} {byline}发布了一篇小红书笔记，快来看吧！ 😆 {code} 😆 {link}{openRedNote}" },
+  { text: "{number?} 【{words} | 小红书 - 你的生活指南】 😆 {code} 😆 {link}{openRedNote?}" },
+  { text: "{words} {link}{openRedNote}", link: RED_NOTE },
+
+  // Zhihu
+  { text: "{words} - 知乎 {link}", link: ZHIHU },
+  { text: "{words} {link} (分享自知乎网)", link: ZHIHU },
+  { text: "{words} 链接: {link} 来源: 知乎 {rights}" },
+  { text: "作者: {byline} 链接: {link} 来源: 知乎 {rights} {words}" },
+];
+
+/** What the slots that are kept can hold, besides `{words}`, which holds anything. */
+export const KEPT_SLOTS: Record<string, RegExp> = {
+  title: /\S.{0,300}?/,
+  author: /(?!https?:)\S[^\n"“”]{0,200}?/,
+  /** An author with nothing fixed after it, so that a person's remark could pass for one. */
+  names: /[^\s"“”][^\n"“”]{0,200}?/,
+  /** An author that ends at a full stop, other than an initial's. */
+  cited: /\S.{0,200}?(?<!\b[A-Z])/,
+  byline: /\S.{0,100}?/,
+  page: /(?:pp?\. |Kindle ?(?:Locations?|位置) ?)[\divxlc-]{1,20}/,
+  link: /(?<![\w/=])https?:\/\/[^\s，。（]{1,4000}(?![^\s，。（])/,
+};
+
+/** The sender's own wording, where it varies. */
+export const DROPPED_SLOTS: Record<string, RegExp> = {
+  number: /\d{1,5}/,
+  code: /[!-~]{1,60}/,
+  stop: /[.。]/,
+  publisher: /.{1,80}\./,
+  advert: /Start reading (?:it|this book) for free:|こちらから無料で読み始められます:/,
+  edition: /Edition|版本/,
+  excerpt: /Excerpt [Ff]rom|摘录来自|抜粋:|Auszug aus/,
+  copyright: /This material may be protected by copyright\.?|此材料(?:可能)?受版权保护。?/,
+  books: /Apple\sBooks|iBooks/,
+  viaGoogle: /Shared via the Google [Aa]pp/,
+  rights: /著作权归作者所有。商业转载请联系作者获得授权，非商业转载请注明出处。/,
+  /** Xiaohongshu words this anew each time, always around its name and what to do with the text. */
+  openRedNote:
+    /[\s，]{1,4}(?=\S{0,20}(?:复制|口令|前往|跳转|戳|存好|候着))[^\s。！]{0,16}【小红书】[^\s。！~]{0,12}[。！~]?/,
+};
