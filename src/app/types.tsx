@@ -1,10 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import Tag from "lucide-react-native/icons/tag";
 import { type ReactElement, useState } from "react";
+import { TypeSearch } from "@/components/labels/type-search";
 import { TypeSheet } from "@/components/labels/type-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Group, Row } from "@/components/ui/group";
-import { Header, Page, Screen } from "@/components/ui/screen";
+import { Header, Screen } from "@/components/ui/screen";
 import type { NoteType } from "@/core/library/records";
 import { NO_FILTERS } from "@/core/query/filters";
 import { useTypeCounts } from "@/hooks/queries/labels";
@@ -29,19 +29,15 @@ export function TypesScreen(): ReactElement {
         />
       )}
       {types.length > 0 && counts && (
-        <Page>
-          <Group>
-            {types.map((type) => (
-              <Row
-                key={type.id}
-                color={type.color}
-                label={type.name}
-                detail={noteCount(notesOf(type))}
-                onPress={() => setEditing(type)}
-              />
-            ))}
-          </Group>
-        </Page>
+        <TypeSearch
+          options={types.map((type) => ({
+            value: type,
+            label: type.name,
+            color: type.color,
+            detail: noteCount(notesOf(type)),
+          }))}
+          onPick={setEditing}
+        />
       )}
       {editing && (
         <TypeSheet type={editing} notes={notesOf(editing)} onClose={() => setEditing(null)} />

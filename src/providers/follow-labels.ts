@@ -1,15 +1,22 @@
 import { followLibrary } from "@/core/library/follow";
 import type { NoteStore } from "@/core/library/note-store";
+import type { NoteType } from "@/core/library/records";
 import type { Change } from "@/core/library/transaction";
 import { selectTypes } from "@/core/library/type-rows";
+import { countByType } from "@/core/query/counts";
+import { NO_FILTERS } from "@/core/query/filters";
 import { followSource, followTypes } from "@/core/settings/settings";
 import { reportFailedRead } from "@/lib/failures";
 import { currentFilters, setFilters } from "@/stores/list-store";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { setTypes, useTypes } from "@/stores/types-store";
 
+async function orderByUse(store: NoteStore, types: NoteType[]): Promise<void> {
+  setTypes(types, (await store.read(countByType, NO_FILTERS)).byType);
+}
+
 async function loadTypes(store: NoteStore): Promise<void> {
-  setTypes(await store.read(selectTypes));
+  await orderByUse(store, await store.read(selectTypes));
   const { lastTypeId, widgetTypeId } = useSettings.getState();
   const { activeFilters, ...chosenTypes } = followTypes(
     { lastTypeId, widgetTypeId, activeFilters: currentFilters() },
@@ -24,6 +31,7 @@ async function follow(store: NoteStore, changes: Change[]): Promise<void> {
     if (movedSource) setFilters(followSource(currentFilters(), movedSource.from, movedSource.to));
   }
   if (changes.some(({ typeIds }) => typeIds.length > 0)) await loadTypes(store);
+  else if (changes.length > 0) await orderByUse(store, useTypes.getState().stored);
 }
 
 /** Loads the types, then keeps them, the filter and the settings true to the library's labels. */

@@ -1,43 +1,41 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
-import { Chip, ChipRow } from "@/components/ui/chip";
+import { TypeChips } from "@/components/labels/type-chips";
 import type { TypeCounts } from "@/core/query/counts";
 import { NO_TYPE } from "@/core/query/filters";
-import { filterBy, toggleTypeFilter } from "@/stores/list-store";
+import { useTypeCounts } from "@/hooks/queries/labels";
+import { filterBy, toggleTypeFilter, useList } from "@/stores/list-store";
 import { useTypes } from "@/stores/types-store";
+
+const ALL = "all";
 
 interface TypeFiltersProps {
   chosen: string[];
   counts: TypeCounts;
 }
 
-/** In the order the types were made, so a chip keeps its place as counts change. */
 export function TypeFilters({ chosen, counts }: TypeFiltersProps): ReactElement {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const types = useTypes((state) => state.types);
-  const chips = [...types, { id: NO_TYPE, name: t`No type`, color: undefined }];
+  // Only the source decides which types go last, so that a tap or a search never moves a chip.
+  const source = useList(({ filters }) => filters.source);
+  const ofSource = useTypeCounts({ typeIds: [], source })?.byType;
+  const isEmpty = (id: string): boolean => source !== null && ofSource?.has(id) === false;
+  const options = [...types, { id: NO_TYPE, name: t`No type`, color: undefined }].map(
+    ({ id, name, color }) => ({ value: id, label: name, color, count: counts.byType.get(id) ?? 0 }),
+  );
+
   return (
-    <ChipRow>
-      <Chip
-        testID="type-filter"
-        role="checkbox"
-        label={t`All`}
-        count={i18n.number(counts.allTypes)}
-        chosen={chosen.length === 0}
-        onPress={() => filterBy({ typeIds: [] })}
-      />
-      {chips.map(({ id, name, color }) => (
-        <Chip
-          key={id}
-          testID="type-filter"
-          role="checkbox"
-          label={name}
-          color={color}
-          count={i18n.number(counts.byType.get(id) ?? 0)}
-          chosen={chosen.includes(id)}
-          onPress={() => toggleTypeFilter(id)}
-        />
-      ))}
-    </ChipRow>
+    <TypeChips
+      role="checkbox"
+      chipTestID="type-filter"
+      options={[
+        { value: ALL, label: t`All`, count: counts.allTypes },
+        ...options.filter(({ value }) => !isEmpty(value)),
+        ...options.filter(({ value }) => isEmpty(value)),
+      ]}
+      chosen={chosen.length > 0 ? chosen : [ALL]}
+      onPick={(value) => (value === ALL ? filterBy({ typeIds: [] }) : toggleTypeFilter(value))}
+    />
   );
 }

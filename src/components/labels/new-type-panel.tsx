@@ -4,7 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
-import { Chip, ChipRow } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { nextTypeColor, type TypeStyle } from "@/core/labels/type-commands";
 import { isBlank } from "@/core/text/characters";
@@ -16,8 +16,6 @@ import { ColorChoice } from "./color-choice";
 interface NewTypePanelProps {
   /** A name that was left unfinished. */
   initial?: TypeStyle;
-  /** Offered until a name is typed. */
-  suggestions?: TypeStyle[];
   onChange?(style: TypeStyle): void;
   onConfirm(style: TypeStyle): void;
   onClose(): void;
@@ -26,7 +24,6 @@ interface NewTypePanelProps {
 /** Asks for a type's name and colour. */
 export function NewTypePanel({
   initial,
-  suggestions = [],
   onChange,
   onConfirm,
   onClose,
@@ -72,15 +69,6 @@ export function NewTypePanel({
         <IconButton label={t`Close`} icon={X} tone="faint" onPress={onClose} />
       </View>
       <ChipRow>
-        {style.name === "" &&
-          suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion.name}
-              label={suggestion.name}
-              color={suggestion.color}
-              onPress={() => onConfirm(suggestion)}
-            />
-          ))}
         <ColorChoice value={style.color} onChange={(color) => change({ ...style, color })} />
       </ChipRow>
     </View>

@@ -2,12 +2,13 @@ import { useLingui } from "@lingui/react/macro";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
-import { type Option, OptionList } from "@/components/ui/option-list";
+import type { Option } from "@/components/ui/option-list";
 import { createType, type TypeStyle } from "@/core/labels/type-commands";
 import { attempt } from "@/hooks/attempt";
 import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
 import { NewTypePanel } from "./new-type-panel";
+import { TypeSearch } from "./type-search";
 
 /** A sheet's list of the types, with a way to make one more. */
 export function TypeChoice({ onPick }: { onPick(typeId: string | null): void }): ReactElement {
@@ -29,7 +30,7 @@ export function TypeChoice({ onPick }: { onPick(typeId: string | null): void }):
   }));
   return (
     <>
-      <OptionList options={[...options, { value: null, label: t`No type` }]} onPick={onPick} />
+      <TypeSearch options={[...options, { value: null, label: t`No type` }]} onPick={onPick} />
       <Button
         look="text"
         icon={Plus}

@@ -1,7 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactElement, useState } from "react";
 import { ChipRow } from "@/components/ui/chip";
-import { OptionList } from "@/components/ui/option-list";
 import { Sheet } from "@/components/ui/sheet";
 import { restyleType, typeNamed } from "@/core/labels/type-commands";
 import type { NoteType } from "@/core/library/records";
@@ -12,6 +11,7 @@ import { useTypes } from "@/stores/types-store";
 import { ColorChoice } from "./color-choice";
 import { confirmTypeDelete, confirmTypeMerge } from "./label-actions";
 import { LabelForm } from "./label-form";
+import { TypeSearch } from "./type-search";
 
 interface TypeSheetProps {
   type: NoteType;
@@ -44,7 +44,7 @@ export function TypeSheet({ type, notes, onClose }: TypeSheetProps): ReactElemen
   return (
     <Sheet title={merging ? t`Merge into…` : t`Edit type`} onClose={onClose}>
       {merging ? (
-        <OptionList
+        <TypeSearch
           options={others.map((other) => ({ value: other, label: other.name, color: other.color }))}
           onPick={mergeInto}
         />

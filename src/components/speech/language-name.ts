@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { splitTag } from "@/core/speech/language-tag";
 
 // Hermes has no Intl.DisplayNames. Each language is named in itself, as in the Unicode CLDR.
@@ -5,16 +6,23 @@ const NAMES: Record<string, string> = {
   af: "Afrikaans",
   am: "አማርኛ",
   ar: "العربية",
+  as: "অসমীয়া",
+  az: "Azərbaycan",
+  be: "Беларуская",
   bg: "Български",
+  bho: "भोजपुरी",
   bn: "বাংলা",
+  brx: "बर’",
   bs: "Bosanski",
   ca: "Català",
   cs: "Čeština",
   cy: "Cymraeg",
   da: "Dansk",
   de: "Deutsch",
+  doi: "डोगरी",
   el: "Ελληνικά",
   en: "English",
+  eo: "Esperanto",
   es: "Español",
   et: "Eesti",
   eu: "Euskara",
@@ -22,36 +30,58 @@ const NAMES: Record<string, string> = {
   fi: "Suomi",
   fil: "Filipino",
   fr: "Français",
+  ga: "Gaeilge",
   gl: "Galego",
   gu: "ગુજરાતી",
+  ha: "Hausa",
   he: "עברית",
   hi: "हिन्दी",
   hr: "Hrvatski",
   hu: "Magyar",
+  hy: "Հայերեն",
   id: "Bahasa Indonesia",
   is: "Íslenska",
   it: "Italiano",
   ja: "日本語",
   jv: "Jawa",
+  ka: "ქართული",
+  kk: "Қазақ тілі",
   km: "ខ្មែរ",
   kn: "ಕನ್ನಡ",
   ko: "한국어",
+  kok: "कोंकणी",
+  ks: "کٲشُر",
+  la: "Latina",
+  lo: "ລາວ",
   lt: "Lietuvių",
   lv: "Latviešu",
+  mai: "मैथिली",
+  mk: "Македонски",
   ml: "മലയാളം",
+  mn: "Монгол",
+  mni: "মৈতৈলোন্",
   mr: "मराठी",
   ms: "Melayu",
+  mt: "Malti",
+  my: "မြန်မာ",
   nb: "Norsk bokmål",
   ne: "नेपाली",
   nl: "Nederlands",
+  nn: "Norsk nynorsk",
+  or: "ଓଡ଼ିଆ",
   pa: "ਪੰਜਾਬੀ",
   pl: "Polski",
+  ps: "پښتو",
   pt: "Português",
   ro: "Română",
   ru: "Русский",
+  sa: "संस्कृत भाषा",
+  sat: "ᱥᱟᱱᱛᱟᱲᱤ",
+  sd: "سنڌي",
   si: "සිංහල",
   sk: "Slovenčina",
   sl: "Slovenščina",
+  so: "Soomaali",
   sq: "Shqip",
   sr: "Српски",
   su: "Basa Sunda",
@@ -63,15 +93,26 @@ const NAMES: Record<string, string> = {
   tr: "Türkçe",
   uk: "Українська",
   ur: "اردو",
+  uz: "O‘zbek",
   vi: "Tiếng Việt",
+  wuu: "吴语",
   yue: "粵語",
   zh: "中文",
+  zu: "isiZulu",
 };
 
-/** "Deutsch (AT)" for "de-AT", or the tag itself for a language that is not listed. */
+/** Regions that are numbers in a tag. The whole world, 001, needs no mention. */
+const REGION_NAMES: Record<string, string> = {
+  "001": "",
+  "029": "Caribbean",
+  419: "Latinoamérica",
+};
+
+/** "Deutsch (AT)" for "de-AT". */
 export function languageName(tag: string): string {
-  const { language, region } = splitTag(tag);
+  const { language, region = "" } = splitTag(tag);
   const name = NAMES[language];
-  if (!name) return tag;
-  return region ? `${name} (${region})` : name;
+  if (!name) return t`Other language (${tag})`;
+  const place = REGION_NAMES[region] ?? region;
+  return place ? `${name} (${place})` : name;
 }

@@ -15,9 +15,10 @@ export function SpeechSection(): ReactElement {
   const { t, i18n } = useLingui();
   const { speechRate, voiceLang } = useSettings();
   // The chosen language stays listed after its voice is removed from the device.
-  const tags = [...new Set([...useVoiceLanguages(), voiceLang])].filter(Boolean);
-  const languages = tags
-    .map((tag) => ({ value: tag, label: languageName(tag) }))
+  const tags = [...useVoiceLanguages(), voiceLang].filter(Boolean);
+  // By name, since engines write one language in several ways.
+  const languages = [...new Map(tags.map((tag) => [languageName(tag), tag]))]
+    .map(([label, value]) => ({ value, label }))
     .sort((a, b) => a.label.localeCompare(b.label));
 
   return (
@@ -35,7 +36,7 @@ export function SpeechSection(): ReactElement {
       <ChoiceRow
         icon={Speech}
         label={t`Voice language`}
-        options={[{ value: "", label: t`Same as the device` }, ...languages]}
+        options={[{ value: "", label: t`Automatic` }, ...languages]}
         value={voiceLang}
         onChange={(next) => updateSettings({ voiceLang: next })}
       />

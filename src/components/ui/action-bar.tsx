@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "./icon";
-import { Text } from "./text";
+import { BAR_TEXT_GROWTH, Text } from "./text";
 import { Touch, type TouchProps } from "./touch";
 
 /** A screen's main actions, at the bottom where the thumb is. */
@@ -20,7 +20,11 @@ export function Action({ label, icon, destructive, ...props }: ActionProps): Rea
   return (
     <Touch className="min-h-15 grow items-center justify-center gap-1 rounded-xl px-2" {...props}>
       <Icon glyph={icon} tone={destructive ? "danger" : "ink"} />
-      <Text kind="label" className={destructive ? "text-danger" : undefined}>
+      <Text
+        kind="label"
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        className={destructive ? "text-danger" : undefined}
+      >
         {label}
       </Text>
     </Touch>

@@ -6,6 +6,7 @@ import { usePalette } from "@/providers/theme-provider";
 import { Icon } from "./icon";
 import { SheetInput } from "./sheet-input";
 import { Text } from "./text";
+import { forgetLastTap } from "./use-press";
 
 export const InSheet = createContext(false);
 
@@ -16,7 +17,7 @@ interface InputProps extends ComponentProps<typeof TextInput> {
 }
 
 /** A text input with no box of its own. */
-export function Input({ label, className, ...props }: InputProps): ReactElement {
+export function Input({ label, className, onChangeText, ...props }: InputProps): ReactElement {
   const palette = usePalette();
   const Base = use(InSheet) ? SheetInput : TextInput;
   return (
@@ -26,7 +27,16 @@ export function Input({ label, className, ...props }: InputProps): ReactElement 
       placeholderTextColor={palette.faint}
       cursorColor={palette.accentInk}
       autoComplete="off"
-      className={classes("min-h-12 min-w-0 flex-1 text-base text-ink web:outline-none", className)}
+      onChangeText={(text) => {
+        forgetLastTap();
+        onChangeText?.(text);
+      }}
+      className={classes(
+        "min-h-12 min-w-0 flex-1 text-ink web:outline-none",
+        // With a line height, iOS sets one line too low.
+        props.multiline ? "text-base" : "text-[16px]",
+        className,
+      )}
       {...props}
     />
   );

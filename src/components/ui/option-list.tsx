@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react";
 import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { classes } from "@/lib/class-names";
 import { Dot } from "./chip";
@@ -16,12 +16,16 @@ export interface Option<Value> {
   label: string;
   color?: string;
   count?: number;
+  /** Words in place of a count, which are no part of the row's name. */
+  detail?: string;
 }
 
-interface OptionListProps<Value> {
+export interface OptionListProps<Value> {
   options: Option<Value>[];
   /** Leave out when the rows are actions rather than a choice. */
   chosen?: Value;
+  /** In place of `chosen`, where several can be on. */
+  ticked?: Value[];
   onPick(value: Value): void;
   /** How many rows to make room for, so that a sheet keeps its size while the list is narrowed. */
   rows?: number;
@@ -31,27 +35,38 @@ interface OptionListProps<Value> {
 export function OptionList<Value>({
   options,
   chosen,
+  ticked,
   onPick,
   rows = options.length,
 }: OptionListProps<Value>): ReactElement {
   const { i18n } = useLingui();
   const { height, fontScale } = useWindowDimensions();
-  const fitted = Math.min(rows * Math.max(ROW_HEIGHT, 24 * fontScale + 16), height);
+  // Long names take two lines, so the height is only an estimate until the rows are drawn.
+  const [drawnHeight, setDrawnHeight] = useState(0);
+  const rowHeight = Math.max(ROW_HEIGHT, 24 * fontScale + 16);
+  const fitted = Math.min(Math.max(rows * rowHeight, drawnHeight), height);
+  const role = ticked ? "checkbox" : chosen === undefined ? "button" : "radio";
+  const isOn = ({ value }: Option<Value>): boolean => ticked?.includes(value) ?? value === chosen;
+  const chosenRow = options.findIndex(isOn);
+  const startsHidden = (chosenRow + 1) * rowHeight > height / 2;
   return (
     <View className="shrink" style={{ height: fitted }}>
       <FlashList
         data={options}
-        extraData={chosen}
+        initialScrollIndex={startsHidden ? chosenRow - 1 : undefined}
+        onContentSizeChange={(_width, contentHeight) => setDrawnHeight(contentHeight)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <Touch
-            role={chosen === undefined ? "button" : "radio"}
-            aria-checked={chosen === undefined ? undefined : item.value === chosen}
-            aria-label={item.count === undefined ? undefined : `${item.label} ${item.count}`}
+            key={item.label}
+            role={role}
+            aria-checked={role === "button" ? undefined : isOn(item)}
+            aria-label={item.count === undefined ? item.label : `${item.label} ${item.count}`}
+            accessibilityHint={item.detail}
             className={classes(
               "min-h-13 flex-row items-center gap-3 px-4 py-2",
-              item.value === chosen && "bg-tonal",
+              isOn(item) && "bg-tonal",
             )}
             onPress={() => onPick(item.value)}
           >
@@ -59,9 +74,10 @@ export function OptionList<Value>({
             <Text numberOfLines={2} className="flex-1">
               {item.label}
             </Text>
-            {item.value === chosen && <Icon glyph={Check} tone="onTonal" size={18} />}
+            {isOn(item) && <Icon glyph={Check} tone="onTonal" size={18} />}
+            {item.detail && <Text kind="hint">{item.detail}</Text>}
             {item.count !== undefined && (
-              <Text kind="hint" className={classes(item.value === chosen && "text-on-tonal")}>
+              <Text kind="hint" className={classes(isOn(item) && "text-on-tonal")}>
                 {` ${i18n.number(item.count)}`}
               </Text>
             )}

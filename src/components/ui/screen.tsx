@@ -7,7 +7,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classes } from "@/lib/class-names";
 import { IconButton } from "./button";
-import { Text } from "./text";
+import { BAR_TEXT_GROWTH, Text } from "./text";
 
 /** Keeps its children clear of the system's bars and of the keyboard. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -52,6 +52,7 @@ export function Header({ title, leading = <BackButton />, children }: HeaderProp
         kind="title"
         role="heading"
         numberOfLines={2}
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
         className={classes("flex-1", leading ? "px-1" : "pl-3 text-xl")}
       >
         {title}

@@ -11,10 +11,10 @@ import { useDismiss } from "@/hooks/use-keys";
 import { hideSnack } from "@/lib/snackbar";
 import { useCoverScreens } from "@/stores/cover-store";
 import { useQuestion } from "@/stores/question-store";
-import { browserPresses } from "./browser-presses";
 import { IconButton } from "./button";
 import { InSheet } from "./field";
-import { Text } from "./text";
+import { BAR_TEXT_GROWTH, Text } from "./text";
+import { usePress } from "./use-press";
 
 interface SheetProps {
   title: string;
@@ -40,6 +40,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const maxHeight = (useWindowDimensions().height - top - keyboard) * 0.85;
   // A modal sheet would hide its own confirmation from a screen reader.
   const asking = useQuestion(({ open }) => open !== null);
+  const pressOutside = usePress({ onPress: onClose });
   useDismiss(onClose);
   useCoverScreens();
   // A message, or the keyboard of a field on the screen, would lie over the sheet's rows.
@@ -62,8 +63,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           aria-hidden
           tabIndex={-1}
           className="absolute inset-0 bg-[#00000066]"
-          onPress={onClose}
-          {...browserPresses({ onPress: onClose })}
+          {...pressOutside}
         />
         <BottomSheet
           accessible={false}
@@ -82,7 +82,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           <BottomSheetView>
             <View className="bg-card" style={{ maxHeight, paddingBottom: bottom + 8 }}>
               <View className="flex-row items-center pr-1 pl-4">
-                <Text kind="title" role="heading" numberOfLines={2} className="flex-1">
+                <Text
+                  kind="title"
+                  role="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+                  className="flex-1"
+                >
                   {title}
                 </Text>
                 <IconButton label={t`Close`} icon={X} tone="faint" onPress={onClose} />

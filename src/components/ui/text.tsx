@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 import { classes } from "@/lib/class-names";
 
+/** Text in a bar grows no further with the system's text size, so that the content keeps its room. */
+export const BAR_TEXT_GROWTH = 1.3;
+
 const textStyle = cva("", {
   variants: {
     kind: {

@@ -3,13 +3,14 @@ import type { ComponentProps, ReactElement } from "react";
 import { Pressable } from "react-native";
 import { classes } from "@/lib/class-names";
 import { usePalette } from "@/providers/theme-provider";
-import { browserPresses } from "./browser-presses";
+import { usePress } from "./use-press";
 
 export type TouchProps = ComponentProps<typeof Pressable>;
 
 /** Anything that can be tapped: a button unless told otherwise, which shows that it is pressed. */
 export function Touch({ className, ...props }: TouchProps): ReactElement {
   const color = transparentize(usePalette().ink, 0.88);
+  const press = usePress(props);
   return (
     <Pressable
       role="button"
@@ -20,7 +21,7 @@ export function Touch({ className, ...props }: TouchProps): ReactElement {
         className,
       )}
       {...props}
-      {...browserPresses(props)}
+      {...press}
     />
   );
 }

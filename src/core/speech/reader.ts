@@ -1,15 +1,12 @@
+import { asSpoken } from "../text/glance";
 import { speechChunks } from "./chunks";
 import type { SpeechEngine, Voice } from "./speech-engine";
-import { defaultVoice, voiceFor } from "./voices";
+import { chooseVoice, type VoiceRequest } from "./voices";
 
 export type SpeechNotice = "default voice" | "only network voices" | "failed";
 
-export interface Reading {
-  text: string;
+export interface Reading extends VoiceRequest {
   rate: number;
-  /** A BCP 47 tag, or "" for the device's language. */
-  language: string;
-  deviceLanguage: string;
   onNotice(notice: SpeechNotice): void;
   /** Called once, however the reading ends. */
   onEnd(): void;
@@ -43,15 +40,15 @@ export class Reader {
   }
 
   private async speak(reading: Reading): Promise<void> {
-    const { text, rate, language, deviceLanguage, onNotice } = reading;
+    const { rate, language, onNotice } = reading;
+    const text = asSpoken(reading.text);
     const voices = await this.listVoices();
     if (this.current !== reading) return;
 
-    const wanted = voiceFor(voices, language || deviceLanguage);
-    const voice = wanted ?? defaultVoice(voices, deviceLanguage);
+    const { voice, isWanted } = chooseVoice(voices, { ...reading, text });
     if (!voice && voices.length > 0) return onNotice("only network voices");
     // With no list and no language chosen, the default is just what was asked for.
-    if (!wanted && (voice || language)) onNotice("default voice");
+    if (!isWanted && (voice || language)) onNotice("default voice");
 
     // One at a time, so that stopping leaves nothing queued.
     for (const chunk of speechChunks(text)) {

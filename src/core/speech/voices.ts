@@ -1,4 +1,5 @@
 import { splitTag } from "./language-tag";
+import { languagesFor } from "./scripts";
 import type { Voice } from "./speech-engine";
 
 /** A voice that runs on a server would be sent the note. */
@@ -26,7 +27,38 @@ export function voiceFor(voices: Voice[], tag: string): Voice | undefined {
   return best(speakers, region);
 }
 
-/** Chosen here because the system's own default may run on a server. */
-export function defaultVoice(voices: Voice[], deviceLanguage: string): Voice | undefined {
-  return voiceFor(voices, deviceLanguage) ?? best(voices);
+function voiceOfRegion(voices: Voice[], tag: string): Voice | undefined {
+  const { region } = splitTag(tag);
+  return voiceFor(
+    voices.filter((voice) => !region || splitTag(voice.language).region === region),
+    tag,
+  );
+}
+
+/** With no language chosen, the note's script decides. */
+function voiceForText(voices: Voice[], text: string, deviceLanguage: string): Voice | undefined {
+  const { language, region = "" } = splitTag(deviceLanguage);
+  return languagesFor(text, language)
+    .map((candidate) => voiceFor(voices, `${candidate}-${region}`))
+    .find(Boolean);
+}
+
+export interface VoiceRequest {
+  text: string;
+  /** A BCP 47 tag, or "" when none is chosen. */
+  language: string;
+  deviceLanguage: string;
+}
+
+/** Always names a voice if one is private, because the system's own default may run on a server. */
+export function chooseVoice(
+  voices: Voice[],
+  { text, language, deviceLanguage }: VoiceRequest,
+): { voice: Voice | undefined; isWanted: boolean } {
+  const wanted = language
+    ? voiceOfRegion(voices, language)
+    : voiceForText(voices, text, deviceLanguage);
+  const voice =
+    wanted ?? voiceFor(voices, language) ?? voiceFor(voices, deviceLanguage) ?? best(voices);
+  return { voice, isWanted: wanted !== undefined };
 }
