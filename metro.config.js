@@ -10,6 +10,12 @@ config.resolver.assetExts.push("wasm");
 config.resolver.sourceExts.push("po");
 config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
 
+// SQLite's worker gets the app's own version of its file pool, which survives a full disk.
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === "./wa-sqlite/AccessHandlePoolVFS"
+    ? { type: "sourceFile", filePath: require.resolve("./src/platform/browser-file-pool.ts") }
+    : context.resolveRequest(context, name, platform);
+
 // A module runs when it is first used, so start-up does not pay for sync's curves or the sheets.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

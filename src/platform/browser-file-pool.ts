@@ -1,0 +1,38 @@
+import { AccessHandlePoolVFS as FilePool } from "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS";
+
+/** Each of the two databases needs a file, and a second while it writes. */
+const FILES_NEEDED = 6;
+
+const [SQLITE_IOERR, SQLITE_FULL] = [10, 13];
+
+/** An exception would fly through SQLite and leave it half-way, so it becomes a result code. */
+function resultOf(operation: () => number): number {
+  try {
+    return operation();
+  } catch (error) {
+    return (error as Error).name === "QuotaExceededError" ? SQLITE_FULL : SQLITE_IOERR;
+  }
+}
+
+/** The files behind SQLite in a browser. metro.config.js puts this in place of expo-sqlite's. */
+export class AccessHandlePoolVFS extends FilePool {
+  static async create(name: string, module: unknown): Promise<FilePool> {
+    const pool = new AccessHandlePoolVFS(name, module);
+    await pool.isReady();
+    // The original fills only an empty pool, so an interrupted first start left it short for good.
+    await pool.addCapacity(FILES_NEEDED - pool.getCapacity());
+    return pool;
+  }
+
+  override jWrite(file: number, data: Uint8Array, offset: number): number {
+    return resultOf(() => super.jWrite(file, data, offset));
+  }
+
+  override jTruncate(file: number, size: number): number {
+    return resultOf(() => super.jTruncate(file, size));
+  }
+
+  override jSync(file: number, flags: number): number {
+    return resultOf(() => super.jSync(file, flags));
+  }
+}
