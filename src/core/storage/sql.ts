@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** A piece of a statement, with the values of its placeholders. */
 export interface Clause {
@@ -14,6 +14,9 @@ export interface SqlDriver {
   all<Row>(statement: string, params?: SqlValue[]): Promise<Row[]>;
   close(): Promise<void>;
 }
+
+/** What a query is given: it gets rows, and has no call that writes. */
+export type SqlReader = Pick<SqlDriver, "all">;
 
 /** Rows per statement. Each statement is a trip to another thread, and each batch is in memory. */
 const BATCH_SIZE = 1000;
