@@ -20,4 +20,6 @@ patchedDependencies:
   # Two tap areas made in one millisecond shared a request code, and one cancelled the other.
   # And the drawn note had a name that any app could guess and ask for.
   react-native-android-widget@0.22.1: patches/react-native-android-widget@0.22.1.patch
+  # Its base64 was written in JavaScript, and took a host longer than the merge. The engine has its own.
+  react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
 verifyDepsBeforeRun: install
