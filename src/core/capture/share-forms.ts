@@ -23,7 +23,7 @@ export const SHARE_FORMS: ShareForm[] = [
   { text: `この本を{number}%読みました。あなたも気に入るかもしれません - "{title}" ({author} 著) {advert} {link}` },
   { text: `あなたもこの本が気に入るかもしれません。"{title}" ({author} 著) {advert} {link}` },
   { text: `"{words}" - "{title}" by {names} {advert?} {link}`, link: AMAZON },
-  { text: `"{words}" (from "{title}" by {author}) {advert?} {link}`, link: AMAZON },
+  { text: `"{words}" (from "{title}" by {author}) {advert?} {link?}`, link: AMAZON },
   { text: `{words}\n{cited}. {title} ({page}). {publisher?} Kindle {edition}.` },
 
   // Apple Books

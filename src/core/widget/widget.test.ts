@@ -158,3 +158,8 @@ test("a large library is sampled evenly, from live notes of the type, with no sc
     expect(plan.map((step) => step.detail).join("\n")).not.toMatch(/SCAN notes/);
   }
 });
+
+test("links are short and boxes are drawn, so a long link crowds out no words", async () => {
+  const library = await libraryOf(`[ ] https://example.org/rye?from=${"x".repeat(900)} bake`);
+  expect(shown(await take(library))).toBe("☐ example.org/rye… bake");
+});
