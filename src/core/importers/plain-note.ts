@@ -1,0 +1,63 @@
+import type { OnProgress } from "../library/progress";
+import { inBatches } from "../storage/sql";
+import type { WrittenDate } from "./dates";
+
+/** A type that a reader picks itself, or one that the file names. */
+export type PlainType = "quote" | "idea" | { name: string };
+
+/** What a reader makes of one entry. It knows nothing of the library or of its limits. */
+export interface PlainNote {
+  /** Raw fields that are the same in every copy of the file. The note's id follows from them. */
+  identity: string[];
+  text: string;
+  /** The person's own note on a highlight. */
+  comment?: string;
+  tags?: string[];
+  /** The page or location, in the file's own words. */
+  place?: string;
+  type: PlainType | null;
+  source: string;
+  author?: string;
+  date: WrittenDate | null;
+  /** Higher in a later file if the entry has changed. It is added to the text's stamp, in ms. */
+  revision?: number;
+}
+
+export type Omission =
+  | "bookmark"
+  | "replaced"
+  | "over-limit"
+  | "cut-by-limit"
+  | "trashed"
+  | "discarded"
+  | "heading"
+  | "attachment"
+  | "empty"
+  | "unreadable"
+  | "above-header"
+  | "repeated";
+
+/** What a reader gives: its notes, and a count of all that it passed over. */
+export class Reading {
+  readonly notes: PlainNote[] = [];
+  /** Notes that an earlier copy of the file gave, and that have since become part of another. */
+  readonly absorbed: PlainNote[] = [];
+  readonly leftOut = new Map<Omission, number>();
+
+  leaveOut(reason: Omission, count = 1): void {
+    if (count > 0) this.leftOut.set(reason, (this.leftOut.get(reason) ?? 0) + count);
+  }
+}
+
+/** A loop that lets the screen paint, and the person cancel, between batches. */
+export async function visitEach<Item>(
+  items: readonly Item[],
+  onProgress: OnProgress | undefined,
+  visit: (item: Item, index: number) => void,
+): Promise<void> {
+  let visited = 0;
+  for (const batch of inBatches(items)) {
+    for (const item of batch) visit(item, visited++);
+    await onProgress?.(visited / items.length);
+  }
+}

@@ -1,0 +1,123 @@
+import { type Handler, Parser } from "htmlparser2";
+import type { OnProgress } from "../../library/progress";
+import { isBlank } from "../../text/characters";
+import { readDate } from "../dates";
+import type { Reading } from "../plain-note";
+import { checkEntryCount } from "../refusal";
+
+const PIECE = 2 ** 16;
+const BLOCKS = /^(?:p|div|li|ul|ol|blockquote|pre|h\d|tr)$/;
+const ATTACHMENTS = /^(?:img|audio|video)$/;
+const NOT_TEXT = /^(?:script|style|audio|video)$/;
+/** A "#" inside a word or a link starts no tag, and the punctuation after a tag is not part of it. */
+const TAG =
+  /(?<![\w/#&?=.-])#([^\s#,.;:!?，。；：！？、)）]+(?:\.[^\s#,.;:!?，。；：！？、)）]+)*)/;
+
+export function looksLikeFlomo(html: string): boolean {
+  const hasClass = (name: string): boolean =>
+    new RegExp(`<div[^<>]{0,200}class=["']?(?:[\\w-]+ )*${name}["' >]`, "i").test(html);
+  return /^\s*</.test(html) && hasClass("memo") && hasClass("time");
+}
+
+/** What the text inside an element belongs to. */
+interface Open {
+  part: "page" | "memo" | "time" | "text" | "hidden";
+  startsMemo?: boolean;
+  /** Lists that the element is in, the nearest last. */
+  lists: { isNumbered: boolean; items: number }[];
+  href?: string;
+}
+
+function partOf(name: string, classes: string[], { part }: Open): Open["part"] {
+  if (part === "page") return classes.includes("memo") ? "memo" : "page";
+  if (NOT_TEXT.test(name)) return "hidden";
+  if (part !== "memo") return part;
+  if (classes.includes("time")) return "time";
+  // A voice memo's transcript is with its files.
+  return classes.includes("content") || classes.includes("files") ? "text" : "memo";
+}
+
+class MemoCollector implements Partial<Handler> {
+  private readonly around: Open[] = [];
+  private current: Open = { part: "page", lists: [] };
+  private time = "";
+  private lines: string[] = [];
+  private line = "";
+  /** A list item's mark, which waits for the item's text. */
+  private bullet = "";
+
+  constructor(private readonly reading: Reading) {}
+
+  onopentag(name: string, attributes: Record<string, string>): void {
+    const outer = this.current;
+    const part = partOf(name, attributes.class?.split(" ") ?? [], outer);
+    const startsMemo = outer.part === "page" && part === "memo";
+    const isList = name === "ul" || name === "ol";
+    const lists = isList ? [...outer.lists, { isNumbered: name === "ol", items: 0 }] : outer.lists;
+    this.around.push(outer);
+    this.current = { part, startsMemo, lists: lists.slice(-8), href: attributes.href };
+    if (outer.part !== "text") return;
+    if (ATTACHMENTS.test(name)) this.reading.leaveOut("attachment");
+    if (name === "br" || BLOCKS.test(name)) this.endLine(name === "br");
+    const list = lists.at(-1);
+    if (name === "li") {
+      const indent = "  ".repeat(Math.max(0, lists.length - 1));
+      this.bullet = indent + (list?.isNumbered ? `${++list.items}. ` : "- ");
+    }
+  }
+
+  ontext(text: string): void {
+    if (this.current.part === "time") this.time += text;
+    if (this.current.part === "text") this.line += text;
+  }
+
+  onclosetag(name: string): void {
+    const { part, startsMemo, href, lists } = this.current;
+    this.current = this.around.pop() ?? this.current;
+    if (part === "text") {
+      if (href?.startsWith("http") && !this.line.includes(href)) this.line += ` (${href})`;
+      // An empty paragraph is how flomo writes a blank line.
+      if (BLOCKS.test(name)) this.endLine(name === "p" && lists.length === 0);
+    }
+    if (startsMemo) this.endMemo();
+  }
+
+  private endLine(evenIfEmpty: boolean): void {
+    const line = this.line.trim();
+    this.line = "";
+    if (line !== "") {
+      this.lines.push(this.bullet + line);
+      this.bullet = "";
+    } else if (evenIfEmpty && this.lines.at(-1) !== "") this.lines.push("");
+  }
+
+  private endMemo(): void {
+    const [text, time] = [this.lines.join("\n").trim(), this.time.trim()];
+    [this.lines, this.time, this.bullet] = [[], "", ""];
+    if (isBlank(text)) {
+      this.reading.leaveOut("empty");
+      return;
+    }
+    const tag = TAG.exec(text)?.[1];
+    const type = tag === undefined ? null : { name: tag };
+    const identity = ["flomo", time, text];
+    checkEntryCount(
+      this.reading.notes.push({ identity, text, type, source: "", date: readDate(time) }),
+    );
+  }
+}
+
+/** Adds the memos of one HTML file to `reading`. */
+export async function readFlomo(
+  html: string,
+  reading: Reading,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const parser = new Parser(new MemoCollector(reading));
+  const text = html.replace(/\r\n?/g, "\n");
+  for (let start = 0; start < text.length; start += PIECE) {
+    parser.write(text.slice(start, start + PIECE));
+    await onProgress?.(start / text.length);
+  }
+  parser.end();
+}

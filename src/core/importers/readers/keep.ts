@@ -1,0 +1,84 @@
+import { z } from "zod";
+import { isBlank } from "../../text/characters";
+import { firstSite, siteOf } from "../../text/sites";
+import { readNumberAsDate } from "../dates";
+import type { Reading } from "../plain-note";
+
+const microseconds = z.union([z.number(), z.string()]).transform(String).nullish();
+
+const keepNoteSchema = z.object({
+  title: z.string().nullish(),
+  textContent: z.string().nullish(),
+  listContent: z
+    .array(z.object({ text: z.string().nullish(), isChecked: z.boolean().nullish() }))
+    .nullish(),
+  labels: z.array(z.object({ name: z.string() })).nullish(),
+  annotations: z.array(z.object({ url: z.string().nullish() })).nullish(),
+  attachments: z.array(z.unknown()).nullish(),
+  isTrashed: z.boolean().nullish(),
+  createdTimestampUsec: microseconds,
+  userEditedTimestampUsec: microseconds,
+});
+
+type KeepNote = z.output<typeof keepNoteSchema>;
+
+/** Takeout holds other products' JSON too, and none of it has these fields. */
+const KEEP_FIELD = /"(?:userEditedTimestampUsec|createdTimestampUsec|textContent|listContent)"\s*:/;
+
+export function looksLikeKeepNote(text: string): boolean {
+  return /^\s*\{/.test(text) && KEEP_FIELD.test(text);
+}
+
+function parse(json: string): KeepNote | null {
+  try {
+    const note = keepNoteSchema.parse(JSON.parse(json));
+    return Object.keys(note).length > 0 ? note : null;
+  } catch {
+    return null;
+  }
+}
+
+function textOf({ title, textContent, listContent }: KeepNote, links: string[]): string {
+  const items = (listContent ?? [])
+    .filter((item) => item.text)
+    .map((item) => `- [${item.isChecked ? "x" : " "}] ${item.text}`);
+  const text = [title?.trim(), textContent?.trimEnd(), ...items].filter(Boolean).join("\n");
+  // Keep adds "https://" and a last "/" to a link that was typed without them.
+  const isInText = (link: string): boolean => text.includes(link.replace(/^https?:\/\/|\/$/g, ""));
+  return [text, ...links.filter((link) => !isInText(link))].join("\n");
+}
+
+/** Adds one of Takeout's `NAME.json` files to `reading`. */
+export function readKeepNote(json: string, reading: Reading): void {
+  const note = parse(json);
+  if (!note || note.isTrashed) {
+    reading.leaveOut(note ? "trashed" : "unreadable");
+    return;
+  }
+  reading.leaveOut("attachment", note.attachments?.length ?? 0);
+  const links = [...new Set(note.annotations?.flatMap(({ url }) => url || []))];
+  const text = textOf(note, links);
+  if (isBlank(text)) {
+    reading.leaveOut("empty");
+    return;
+  }
+  const [label, ...tags] = note.labels?.map(({ name }) => name) ?? [];
+  const { createdTimestampUsec: createdText, userEditedTimestampUsec: editedText } = note;
+  const created = readNumberAsDate(createdText ?? "");
+  const edited = readNumberAsDate(editedText ?? "");
+  reading.notes.push({
+    // There is no id. Without a creation time, an edit in Keep makes another note.
+    identity: [
+      "keep",
+      note.title ?? "",
+      ...(created ? [`${createdText}`] : [`${editedText}`, text]),
+    ],
+    text,
+    tags,
+    type: label === undefined ? null : { name: label },
+    source: links.map(siteOf).find(Boolean) ?? firstSite(text) ?? "",
+    date: created ?? edited,
+    // Seconds count as milliseconds, so that a late edit in Keep does not beat one made here.
+    revision: created && edited ? Math.max(0, Math.ceil((edited.clock - created.clock) / 1000)) : 0,
+  });
+}

@@ -1,0 +1,40 @@
+/** Each is far above real use: a decade of highlights is some 20,000 entries in 6 MB. */
+export const FILE_LIMITS = {
+  zipGigabytes: 50,
+  /** For a text file, and for the text unpacked from a zip. */
+  textMegabytes: 100,
+  entries: 200_000,
+  /** Keep writes two files a note, and its attachments. */
+  filesInZip: 600_000,
+} as const;
+
+export const MAX_TEXT_BYTES = FILE_LIMITS.textMegabytes * 2 ** 20;
+
+export type Refusal =
+  | {
+      kind:
+        | "empty"
+        | "own-export"
+        | "unknown"
+        | "not-utf8"
+        | "too-much-text"
+        | "too-many-entries"
+        | "zip-too-large"
+        | "zip-too-many-files"
+        | "zip-too-much-text"
+        | "zip-damaged"
+        | "zip-unsupported"
+        | "zip-without-notes";
+    }
+  /** Rows count from 1, as a spreadsheet shows them. */
+  | { kind: "bad-quotes" | "too-many-cells"; row: number };
+
+export class RefusedFileError extends Error {
+  constructor(readonly refusal: Refusal) {
+    super(`The file was refused: ${JSON.stringify(refusal)}`);
+  }
+}
+
+export function checkEntryCount(count: number): void {
+  if (count > FILE_LIMITS.entries) throw new RefusedFileError({ kind: "too-many-entries" });
+}

@@ -1,0 +1,76 @@
+import Papa from "papaparse";
+import type { OnProgress } from "../../library/progress";
+import { checkEntryCount, RefusedFileError } from "../refusal";
+
+/** A row that has something in it, with its cells trimmed. */
+export interface Row {
+  /** From 1, with empty rows counted, as a spreadsheet shows it. */
+  number: number;
+  cells: string[];
+}
+
+export interface Dialect {
+  delimiter: string;
+  quoteChar: string;
+}
+
+/** On Hermes, papaparse takes time that grows with the square of what it is given at once. */
+const PIECE = 2 ** 14;
+const SAMPLE_ROWS = 50;
+/** A tab-separated file may not quote at all, so that a quotation mark in it is only text. */
+const NO_QUOTES = "\0";
+
+/** Where two fit a file equally well, the earlier is taken. */
+export const DIALECTS: Dialect[] = [
+  { delimiter: "\t", quoteChar: '"' },
+  { delimiter: "\t", quoteChar: NO_QUOTES },
+  ...["; ", ";", ", ", ","].map((delimiter) => ({ delimiter, quoteChar: '"' })),
+];
+
+/** One kind of line end, and no code fence from a chat around the table. */
+export function asTableText(text: string): string {
+  const lines = text.replace(/\r\n?/g, "\n");
+  return lines.startsWith("```") ? lines.trimEnd().replace(/^.*|\n```$/g, "") : lines;
+}
+
+function parse(text: string, dialect: Dialect, isWhole: boolean): Papa.ParseResult<string[]> {
+  return new Papa.Parser({ ...dialect, newline: "\n" }).parse(text, 0, !isWhole);
+}
+
+function toRows(data: string[][], before: number): Row[] {
+  return data
+    .map((cells, index) => ({ number: before + index + 1, cells: cells.map((c) => c.trim()) }))
+    .filter(({ cells }) => cells.some(Boolean));
+}
+
+/** The first rows as `dialect` reads them, whether or not it is the file's. */
+export function sampleRows(text: string, dialect: Dialect): Row[] {
+  return toRows(parse(text.slice(0, PIECE * 4), dialect, true).data.slice(0, SAMPLE_ROWS), 0);
+}
+
+export async function readRows(
+  text: string,
+  dialect: Dialect,
+  onProgress?: OnProgress,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  let [start, length, before] = [0, PIECE, 0];
+  while (start < text.length) {
+    const isLast = start + length >= text.length;
+    const { data, errors, meta } = parse(text.slice(start, start + length), dialect, isLast);
+    // The row that the piece cuts through is read again with the next piece.
+    const broken = errors.find(({ row = 0 }) => row < data.length);
+    if (broken && dialect.delimiter === "\t" && dialect.quoteChar !== NO_QUOTES) {
+      return readRows(text, { ...dialect, quoteChar: NO_QUOTES }, onProgress);
+    }
+    if (broken)
+      throw new RefusedFileError({ kind: "bad-quotes", row: before + (broken.row ?? 0) + 1 });
+    rows.push(...toRows(data, before));
+    checkEntryCount(rows.length - 1);
+    before += data.length;
+    start = isLast ? text.length : start + meta.cursor;
+    length = data.length === 0 ? length * 2 : PIECE;
+    await onProgress?.(start / text.length);
+  }
+  return rows;
+}
