@@ -28,7 +28,9 @@ async function tour(page, check) {
   await button(page, "Close").click();
   await chip(page, "Idea").click();
   await check("filtered list");
-  await button(page, "Clear all").click();
+  await chip(page, "Idea").click();
+  await open("Go to month");
+  await button(page, "Close").click();
   await button(page, "Search").click();
   await field(page, "Search notes").fill("note");
   await check("search");
@@ -106,8 +108,7 @@ test("at 320 px every control is 44 px or more, and nothing pushes the page side
 });
 
 test("with less motion asked for, a sheet is in place from its first frame", async ({ page }) => {
-  await page.goto("/");
-  await button(page, "Filter by source").waitFor();
+  await load(page, [noteSaying("One")]);
   const places = page.evaluate(async () => {
     const seen = new Set<number>();
     for (let frames = 0; frames < 30; await new Promise(requestAnimationFrame)) {
@@ -123,7 +124,7 @@ test("with less motion asked for, a sheet is in place from its first frame", asy
 });
 
 test("the space bar works a chip, and focus comes back from a sheet", async ({ page }) => {
-  await page.goto("/");
+  await load(page, [noteSaying("One")]);
   await chip(page, "No type").press("Space");
   await expect(chip(page, "No type")).toBeChecked();
   await button(page, "Filter by source").press("Enter");

@@ -35,7 +35,14 @@ export function dateHeading(instant: string, now: number): string {
   if (date.toDateString() === day.toDateString()) return t`Today`;
   day.setDate(day.getDate() - 1);
   if (date.toDateString() === day.toDateString()) return t`Yesterday`;
+  return monthName(date.getTime());
+}
+
+/** The month and year of a time, in the time zone that the device is in now. */
+export function monthName(time: number): string {
+  const date = new Date(time);
   // Formatters are cached with the zone that they were made in, so this one is given none.
-  const month = new Date(Date.UTC(date.getFullYear(), date.getMonth()));
+  const month = new Date(0);
+  month.setUTCFullYear(date.getFullYear(), date.getMonth());
   return i18n.date(month, { year: "numeric", month: "long", timeZone: "UTC" });
 }

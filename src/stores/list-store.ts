@@ -6,6 +6,8 @@ interface ListState {
   filters: Filters;
   /** The notes chosen in multi-select, or null outside it. */
   selection: ReadonlySet<string> | null;
+  /** A selection begun with Select goes on when its last note is unticked. */
+  begunWithSelect: boolean;
   /** Goes up each time the list should return to its top. */
   topRequests: number;
 }
@@ -13,6 +15,7 @@ interface ListState {
 export const useList = create<ListState>(() => ({
   filters: NO_FILTERS,
   selection: null,
+  begunWithSelect: false,
   topRequests: 0,
 }));
 
@@ -34,6 +37,11 @@ export function filterBy(changes: Partial<Filters>): void {
   setFilters({ ...currentFilters(), ...changes });
 }
 
+/** Undefined closes the search. */
+export function searchFor(search: string | undefined): void {
+  filterBy({ search });
+}
+
 export function toggleTypeFilter(typeId: string): void {
   const typeIds = new Set(currentFilters().typeIds);
   if (!typeIds.delete(typeId)) typeIds.add(typeId);
@@ -48,14 +56,21 @@ export function requestListTop(): void {
   useList.setState(({ topRequests }) => ({ topRequests: topRequests + 1 }));
 }
 
+export function startSelection(): void {
+  useList.setState({ selection: new Set(), begunWithSelect: true });
+}
+
 export function select(ids: Iterable<string>): void {
   useList.setState({ selection: new Set(ids) });
 }
 
 export function toggleSelected(id: string): void {
-  const ids = new Set(useList.getState().selection);
-  if (!ids.delete(id)) ids.add(id);
-  useList.setState({ selection: ids.size > 0 ? ids : null });
+  useList.setState((list) => {
+    const begunWithSelect = list.selection !== null && list.begunWithSelect;
+    const ids = new Set(list.selection);
+    if (!ids.delete(id)) ids.add(id);
+    return { selection: ids.size > 0 || begunWithSelect ? ids : null, begunWithSelect };
+  });
 }
 
 export function endSelection(): void {

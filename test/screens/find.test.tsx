@@ -30,13 +30,14 @@ test("chips combine with the source, and each count is what choosing it would gi
   await tap("Filter by source");
   expect(await screen.findByRole("radio", { name: /^No source/ })).toHaveTextContent("No source 1");
   await type("Search sources", "OO");
-  expect(screen.getAllByRole("radio")).toHaveLength(1);
+  expect(screen.getAllByRole("radio", { name: /\d$/ })).toHaveLength(1);
   await tap("Book 1", "radio");
   expect(cardTexts()).toEqual(["a_b"]);
   expectChips("All 2", "Idea 1", "Quote 1", "No type 0");
-  expect(screen.getByText("Showing Quote, No type · Book")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Filter by source" })).toHaveTextContent("Book");
 
-  await tap("Clear all");
+  await tap("Clear source filter");
+  await tap(/^All \d/, "checkbox");
   expect(cardTexts()).toHaveLength(4);
 });
 

@@ -195,7 +195,7 @@ describe("types and sources", () => {
     await tap(/^Idea book/);
     await answer("Merge");
     await backToList();
-    expect(screen.getByText("Showing Idea book")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Filter by source" })).toHaveTextContent("Idea book");
     expect(count()).toHaveTextContent("3 notes");
 
     await manage("Manage sources", /^Idea book/);

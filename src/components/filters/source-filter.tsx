@@ -1,6 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
+import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 import { SourceSearch } from "@/components/labels/source-search";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
@@ -8,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Filters } from "@/core/query/filters";
 import { useSourceCounts, useSources } from "@/hooks/queries/labels";
+import { classes } from "@/lib/class-names";
 import { filterBy } from "@/stores/list-store";
 
 function SourceFilterSheet({
@@ -30,8 +33,7 @@ function SourceFilterSheet({
   return (
     <Sheet title={t`Sources`} onClose={onClose}>
       <SourceSearch
-        // Those that would show nothing go last.
-        sources={counted.sort((a, b) => Number(a.notes === 0) - Number(b.notes === 0))}
+        sources={counted}
         leading={(typed) => (typed === "" ? everything : [])}
         chosen={filters.source}
         onPick={(source) => {
@@ -50,22 +52,38 @@ export function SourceFilter({ filters }: { filters: Filters }): ReactElement {
   const value = active ? filters.source || t`No source` : t`All sources`;
   return (
     <>
-      <Touch
-        aria-label={t`Filter by source`}
-        accessibilityHint={value}
-        aria-expanded={open}
-        className="min-h-12 max-w-full flex-row items-center gap-1 self-start rounded-3xl px-2"
-        onPress={() => setOpen(true)}
+      <View
+        className={classes("max-w-full flex-row items-center self-start", active && "ml-2 pl-1")}
       >
-        <Text
-          kind="label"
-          numberOfLines={1}
-          className={active ? "shrink font-semibold text-accent-ink" : "shrink"}
+        {active && (
+          <View className="absolute inset-x-0 inset-y-1 rounded-lg border border-accent-ink bg-tonal" />
+        )}
+        <Touch
+          aria-label={t`Filter by source`}
+          accessibilityHint={value}
+          aria-expanded={open}
+          className="min-h-11 min-w-11 shrink flex-row items-center gap-1 rounded-lg pl-2"
+          onPress={() => setOpen(true)}
         >
-          {value}
-        </Text>
-        <Icon glyph={ChevronDown} tone={active ? "accentInk" : "faint"} size={16} />
-      </Touch>
+          <Text
+            kind="label"
+            numberOfLines={1}
+            className={classes("shrink", active && "text-on-tonal")}
+          >
+            {value}
+          </Text>
+          {!active && <Icon glyph={ChevronDown} tone="faint" size={16} />}
+        </Touch>
+        {active && (
+          <Touch
+            aria-label={t`Clear source filter`}
+            className="size-11 items-center justify-center rounded-lg"
+            onPress={() => filterBy({ source: null })}
+          >
+            <Icon glyph={X} tone="onTonal" size={16} />
+          </Touch>
+        )}
+      </View>
       {open && <SourceFilterSheet filters={filters} onClose={() => setOpen(false)} />}
     </>
   );

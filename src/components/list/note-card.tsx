@@ -1,31 +1,42 @@
 import { useLingui } from "@lingui/react/macro";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { ReactElement } from "react";
-import { Text as Span, View } from "react-native";
-import { TypeTag } from "@/components/labels/type-tag";
+import { memo, type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
-import { preview } from "@/core/text/preview";
+import { highlight, preview } from "@/core/text/preview";
 import { classes } from "@/lib/class-names";
-import { filterBy, toggleSelected, useList } from "@/stores/list-store";
-import { useType } from "@/stores/types-store";
+import { toggleSelected, useList } from "@/stores/list-store";
+import { CardFooter, FooterButton } from "./card-footer";
+import { FourLines } from "./four-lines";
+import { Highlighted } from "./highlighted";
+import type { Highlights } from "./use-highlights";
 
 interface NoteCardProps {
   note: Note;
   age: string;
-  /** The folded words to highlight. */
-  terms: string[];
-  /** About how many letters fit on a line. */
-  columns: number;
+  highlights: Highlights;
+  /** Shows the whole text. */
+  expanded: boolean;
+  onExpand(note: Note, expanded: boolean): void;
   onOpen(id: string): void;
 }
 
-export function NoteCard({ note, age, terms, columns, onOpen }: NoteCardProps): ReactElement {
+export const NoteCard = memo(function NoteCard(props: NoteCardProps): ReactElement {
+  const { note, age, highlights, expanded, onExpand, onOpen } = props;
   const { t } = useLingui();
-  const type = useType(note.typeId);
+  const { terms, sourceTerms, columns } = highlights;
+  const { pieces, cut } = useMemo(
+    () =>
+      expanded
+        ? { pieces: highlight(note.body, terms), cut: true }
+        : { pieces: preview(note.body, terms, columns), cut: false },
+    [note.body, terms, columns, expanded],
+  );
+  const [overflows, setOverflows] = useState(false);
   // Undefined outside multi-select.
   const selected = useList(({ selection }) => selection?.has(note.id));
   const selecting = selected !== undefined;
@@ -35,8 +46,7 @@ export function NoteCard({ note, age, terms, columns, onOpen }: NoteCardProps): 
     onLongPress: toggle,
   });
   const open = gestures(() => onOpen(note.id));
-  const { source } = note;
-  const typeName = type?.name;
+  const text = <Highlighted pieces={pieces} />;
 
   // The card takes taps anywhere. Screen readers get its text and labels as separate controls.
   return (
@@ -45,8 +55,9 @@ export function NoteCard({ note, age, terms, columns, onOpen }: NoteCardProps): 
       role="none"
       accessible={false}
       tabIndex={-1}
+      android_ripple={null}
       className={classes(
-        "mx-4 mb-2.5 rounded-2xl border",
+        "mx-3 mb-1.5 overflow-visible rounded-xl border",
         selected ? "border-accent-ink bg-tonal" : "border-hairline bg-card",
       )}
       {...open}
@@ -56,21 +67,13 @@ export function NoteCard({ note, age, terms, columns, onOpen }: NoteCardProps): 
         aria-checked={selected}
         accessibilityActions={[{ name: "longpress", label: t`Select` }]}
         onAccessibilityAction={toggle}
-        className="min-h-12 flex-row gap-3 px-4 pt-3.5"
+        android_ripple={null}
+        className="min-h-11 flex-row gap-3 px-3.5 py-2.5"
         {...open}
       >
-        <Text numberOfLines={4} className="flex-1">
-          {preview(note.body, terms, columns).map(({ text, matched }, index) =>
-            matched ? (
-              // biome-ignore lint/suspicious/noArrayIndexKey: pieces have no identity but their place
-              <Span key={index} testID="match" className="bg-accent text-on-accent">
-                {text}
-              </Span>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
+        <View className="flex-1">
+          {expanded ? <Text>{text}</Text> : <FourLines onOverflow={setOverflows}>{text}</FourLines>}
+        </View>
         {selecting && (
           <Icon
             glyph={selected ? CircleCheck : Circle}
@@ -79,31 +82,19 @@ export function NoteCard({ note, age, terms, columns, onOpen }: NoteCardProps): 
           />
         )}
       </Touch>
-      <View className="min-h-9 flex-row items-center pr-4 pl-3">
-        {type && (
-          <Touch
-            accessibilityHint={t`Shows only notes of the type ${typeName}`}
-            className="min-h-12 min-w-12 max-w-[45%] flex-row items-center px-1"
-            {...gestures(() => filterBy({ typeIds: [type.id] }))}
+      <CardFooter note={note} age={age} terms={sourceTerms} gestures={gestures}>
+        {(cut || overflows) && (
+          <FooterButton
+            aria-expanded={expanded}
+            className="items-end pl-3"
+            onPress={() => onExpand(note, !expanded)}
           >
-            <TypeTag name={type.name} color={type.color} />
-          </Touch>
-        )}
-        {source !== "" && (
-          <Touch
-            accessibilityHint={t`Shows only notes from ${source}`}
-            className="min-h-12 min-w-12 shrink justify-center px-1"
-            {...gestures(() => filterBy({ source }))}
-          >
-            <Text kind="hint" numberOfLines={1}>
-              {source}
+            <Text kind="label" className="font-semibold text-accent-ink text-xs">
+              {expanded ? t`Less` : t`More`}
             </Text>
-          </Touch>
+          </FooterButton>
         )}
-        <Text kind="hint" className="ml-auto shrink-0 pl-2 text-xs">
-          {age}
-        </Text>
-      </View>
+      </CardFooter>
     </Touch>
   );
-}
+});

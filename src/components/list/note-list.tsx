@@ -1,82 +1,82 @@
-import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useLayoutEffect, useRef } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { Button } from "@/components/ui/button";
+import { type ReactElement, useCallback, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { Text } from "@/components/ui/text";
 import type { Note } from "@/core/library/records";
 import type { FeedState, NoteFeed } from "@/core/query/note-feed";
-import { searchTerms } from "@/core/text/fold";
 import { useNow } from "@/hooks/use-now";
 import { dateHeading, relativeTime } from "@/lib/times";
-import { select, useList } from "@/stores/list-store";
 import { NoteCard } from "./note-card";
+import { useHighlights } from "./use-highlights";
+import { useListPlace } from "./use-list-place";
 
-/** A card's margins, the widest column, and a wide letter at the usual text size, in dp. */
-const [CARD_INSET, COLUMN_WIDTH, LETTER_WIDTH] = [66, 640, 10];
-
-/** The way into multi-select that needs no long press. */
-function SelectButton(): ReactElement | null {
-  const { t } = useLingui();
-  const selecting = useList(({ selection }) => selection !== null);
-  return selecting ? null : <Button look="text" label={t`Select`} onPress={() => select([])} />;
-}
+/** In dp: the room that keeps the last card clear of the floating button. */
+const END_ROOM = 88;
+/** In dp: the least that the header, the filter bar, the date heading and one card take. */
+const ROOM_ABOVE_SECOND_CARD = 260;
 
 export function NoteList({ state, feed }: { state: FeedState; feed: NoteFeed }): ReactElement {
-  const { window, restarts } = state;
+  const { window, restarts, startIndex } = state;
   const navigation = useNavigation();
   const list = useRef<FlashListRef<Note>>(null);
+  const place = useListPlace(list, state, feed);
   const now = useNow();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = (Math.min(width, COLUMN_WIDTH) - CARD_INSET) / (LETTER_WIDTH * fontScale);
-  const terms = searchTerms(window.filters.search ?? "");
-  const open = (id: string): void => navigation.navigate("Note", { id });
+  const { height } = useWindowDimensions();
+  const highlights = useHighlights(window.filters.search, false);
+  const [expanded, setExpanded] = useState<Record<string, boolean>>({});
+  const open = useCallback((id: string) => navigation.navigate("Note", { id }), [navigation]);
+  const expand = useCallback((note: Note, whole: boolean) => {
+    setExpanded((before) => ({ ...before, [note.id]: whole }));
+    // A long card that closes from its end would be left far above the view.
+    const index = list.current?.props.data?.indexOf(note);
+    if (!whole && index !== undefined && index === list.current?.getFirstVisibleIndex()) {
+      void list.current.scrollToIndex({ index, animated: false });
+    }
+  }, []);
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a restart goes to the top
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [restarts]);
-
+  // A row ends with the next note's heading. So a heading has slid under the fixed one by the time
+  // that its first note is at the top, and the two never show the same date.
   function renderNote({ item, index }: { item: Note; index: number }): ReactElement {
-    const previous = window.notes[index - 1] ?? window.above;
-    const heading = dateHeading(item.createdAt, now);
+    const nextHeading = dateHeading((window.notes[index + 1] ?? item).createdAt, now);
     return (
       <>
-        {(!previous || dateHeading(previous.createdAt, now) !== heading) && (
-          <View className="min-h-12 flex-row items-center justify-between pr-1 pl-5">
-            <Text kind="caps" role="heading" aria-level={2}>
-              {heading}
-            </Text>
-            {!previous && <SelectButton />}
-          </View>
-        )}
         <NoteCard
           note={item}
           age={relativeTime(item.createdAt, now)}
-          terms={terms}
-          columns={columns}
+          highlights={highlights}
+          expanded={expanded[item.id] ?? false}
+          onExpand={expand}
           onOpen={open}
         />
+        {nextHeading !== dateHeading(item.createdAt, now) && (
+          <Text kind="hint" role="heading" aria-level={2} className="px-4 py-1.5 font-semibold">
+            {nextHeading}
+          </Text>
+        )}
       </>
     );
   }
 
+  const atMonth = startIndex > 0;
   return (
     <FlashList
+      // FlashList reads `initialScrollIndex` only when it is new.
+      key={atMonth ? restarts : "top"}
       ref={list}
       testID="note-list"
       data={window.notes}
       // FlashList holds its place by key. New keys let a restart begin at the top instead.
       keyExtractor={(note) => `${restarts} ${note.id}`}
       renderItem={renderNote}
-      onStartReached={() => feed.request("above")}
       onStartReachedThreshold={2}
-      onEndReached={() => feed.request("below")}
       onEndReachedThreshold={2}
-      onScroll={({ nativeEvent }) => feed.setAtTop(nativeEvent.contentOffset.y <= 0)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: 88 }}
+      // Even the last month must be able to reach the top.
+      contentContainerStyle={{
+        paddingBottom: Math.max(END_ROOM, atMonth ? height - ROOM_ABOVE_SECOND_CARD : 0),
+      }}
+      {...place}
     />
   );
 }

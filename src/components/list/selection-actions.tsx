@@ -46,13 +46,15 @@ export function SelectionActions(): ReactElement {
   return (
     <ActionBar>
       <Action
-        label={t`Change type`}
+        label={t`Type`}
+        aria-label={t`Change type`}
         icon={Tag}
         disabled={disabled}
         onPress={() => setSheet("type")}
       />
       <Action
-        label={t`Change source`}
+        label={t`Source`}
+        aria-label={t`Change source`}
         icon={BookOpen}
         disabled={disabled}
         onPress={() => setSheet("source")}

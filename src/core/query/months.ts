@@ -48,3 +48,20 @@ export async function selectMonths(
 export function cursorAbove({ start, end }: Month, sort: SortOrder): Cursor {
   return { createdAt: toInstant(sort === "asc" ? start : end), id: "" };
 }
+
+export interface Year {
+  year: number;
+  notes: number;
+  months: Month[];
+}
+
+export function byYear(months: Month[]): Year[] {
+  const years = new Map<number, Year>();
+  for (const month of months) {
+    const year = years.get(month.year) ?? { year: month.year, notes: 0, months: [] };
+    year.notes += month.notes;
+    year.months.push(month);
+    years.set(month.year, year);
+  }
+  return [...years.values()];
+}

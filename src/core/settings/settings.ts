@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { TypeResolver } from "../labels/repair";
+import { SOURCE_ORDERS } from "../labels/source-order";
 import { type Filters, NO_TYPE } from "../query/filters";
 
 export const SPEECH_RATE = { min: 0.5, max: 2 } as const;
@@ -14,6 +15,7 @@ const settingsSchema = z.object({
   voiceLang: z.string().catch(""),
   lastTypeId: z.string().nullable().catch(null),
   sortOrder: z.enum(["asc", "desc"]).catch("desc"),
+  sourceOrder: z.enum(SOURCE_ORDERS).catch("recent"),
   activeFilters: z
     .object({
       typeIds: z.array(z.string()).catch([]),

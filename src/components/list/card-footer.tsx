@@ -1,0 +1,88 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { TypeTag } from "@/components/labels/type-tag";
+import { Text } from "@/components/ui/text";
+import { Touch, type TouchProps } from "@/components/ui/touch";
+import type { Note } from "@/core/library/records";
+import { highlight } from "@/core/text/preview";
+import { classes } from "@/lib/class-names";
+import { filterBy } from "@/stores/list-store";
+import { useType } from "@/stores/types-store";
+import { Highlighted } from "./highlighted";
+
+/** A target of 44 dp on a low line of text. It reaches downwards, away from the note's words. */
+export function FooterButton({ className, ...props }: TouchProps): ReactElement {
+  return (
+    <Touch
+      android_ripple={null}
+      className={classes("min-h-11 min-w-11 pt-0.5 pb-6", className)}
+      {...props}
+    />
+  );
+}
+
+interface CardFooterProps {
+  note: Note;
+  age: string;
+  /** The folded words to highlight in the source. */
+  terms: string[];
+  /** Gives a label's handlers, so that a long press on it selects as on the rest of the card. */
+  gestures(tap: () => void): TouchProps;
+  /** A button before the age. */
+  children?: ReactNode;
+}
+
+/** A card's type and source, each of which filters the list, and its age. */
+export function CardFooter({
+  note,
+  age,
+  terms,
+  gestures,
+  children,
+}: CardFooterProps): ReactElement {
+  const { t } = useLingui();
+  const type = useType(note.typeId);
+  const typeName = type?.name;
+  const { source } = note;
+  const pieces = terms.length > 0 ? highlight(source, terms) : [{ text: source, matched: false }];
+  return (
+    <View className="-mt-2 -mb-3.5 flex-row items-start px-3.5">
+      {type && (
+        <FooterButton
+          accessibilityHint={t`Shows only notes of the type ${typeName}`}
+          className="max-w-[40%] flex-row items-start"
+          {...gestures(() => filterBy({ typeIds: [type.id] }))}
+        >
+          <TypeTag name={type.name} color={type.color} />
+        </FooterButton>
+      )}
+      {type && source !== "" && (
+        <Text aria-hidden kind="hint" className="px-1.5 pt-0.5 text-xs">
+          ·
+        </Text>
+      )}
+      {source !== "" && (
+        <FooterButton
+          accessibilityHint={t`Shows only notes from ${source}`}
+          className="shrink"
+          {...gestures(() => filterBy({ source }))}
+        >
+          <Text
+            kind="hint"
+            // A match must be seen, wherever in the source it is.
+            numberOfLines={pieces.some(({ matched }) => matched) ? undefined : 1}
+            className="text-xs"
+          >
+            <Highlighted pieces={pieces} />
+          </Text>
+        </FooterButton>
+      )}
+      <View className="grow" />
+      {children}
+      <Text kind="hint" className="min-h-11 max-w-[40%] pt-0.5 pb-6 pl-3 text-right text-xs">
+        {age}
+      </Text>
+    </View>
+  );
+}

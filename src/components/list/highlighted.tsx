@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { Text as Span } from "react-native";
+import type { Piece } from "@/core/text/preview";
+
+/** The content of a text, with what a search found marked. */
+export function Highlighted({ pieces }: { pieces: Piece[] }): ReactNode {
+  return pieces.map(({ text, matched }, index) =>
+    matched ? (
+      // biome-ignore lint/suspicious/noArrayIndexKey: pieces have no identity but their place
+      <Span key={index} testID="match" className="bg-accent text-on-accent">
+        {text}
+      </Span>
+    ) : (
+      text
+    ),
+  );
+}

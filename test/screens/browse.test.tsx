@@ -1,0 +1,134 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { deleteNotes } from "@/core/notes/note-commands";
+import {
+  answer,
+  cardTexts,
+  renderApp,
+  restartApp,
+  settle,
+  tap,
+  type,
+  withLibrary,
+} from "../support/render-app";
+
+const sourceControl = () => screen.getByRole("button", { name: "Filter by source" });
+const namesOf = (role, name) =>
+  screen.getAllByRole(role, { name }).map((control) => control.props.accessibilityLabel);
+
+async function renderShelf() {
+  await withLibrary(async ({ add, addType, clock }) => {
+    const quote = await addType("Quote");
+    const shelf = [
+      [2024, 11, "Tides keep no diary.", "Walden"],
+      [2025, 2, "I went to the woods.", "Walden"],
+      [2025, 2, "A heron stood still.", "Émile"],
+      [2025, 4, "Read Walden again.", "Zola"],
+    ];
+    for (const [year, month, body, source] of shelf) {
+      clock.time = Math.max(new Date(year, month, 9).getTime(), year > 2024 ? clock.time : 0);
+      await add(body, { source, type: source === "Walden" ? quote.id : null });
+    }
+  });
+  await renderApp();
+}
+
+test("an empty library shows no filter bar", async () => {
+  await renderApp();
+  expect(screen.queryByTestId("type-filter")).toBeNull();
+  expect(screen.queryByRole("button", { name: "Filter by source" })).toBeNull();
+});
+
+test("the months follow the filters and the order", async () => {
+  await renderShelf();
+  await tap("Go to month");
+  expect(namesOf("button", /^\w+ 20\d\d \d/)).toEqual([
+    "May 2025 1",
+    "March 2025 2",
+    "December 2024 1",
+  ]);
+  await tap("Close");
+  await tap(/^Quote \d/, "checkbox");
+  await tap("Newest first");
+  await tap("Go to month");
+  expect(namesOf("button", /^\w+ 20\d\d \d/)).toEqual(["December 2024 1", "March 2025 1"]);
+  await tap(/^March 2025/);
+  expect(screen.getByRole("button", { name: "Go to month" })).toHaveTextContent("March 2025");
+});
+
+test("the source list keeps the order that was chosen for it", async () => {
+  const sources = () => namesOf("radio", /^(Walden|Émile|Zola)/);
+  await renderShelf();
+  await tap("Filter by source");
+  expect(sources()).toEqual(["Zola 1", "Émile 1", "Walden 2"]);
+  await tap("Count", "radio");
+  expect(sources()).toEqual(["Walden 2", "Zola 1", "Émile 1"]);
+  await tap("Name", "radio");
+  await restartApp();
+  await tap("Filter by source");
+  expect(sources()).toEqual(["Émile 1", "Walden 2", "Zola 1"]);
+});
+
+test("a note's source leads to all of its notes, and clears in one tap", async () => {
+  await renderShelf();
+  await tap("Search");
+  await type("Search notes", "woods");
+  await tap(/I went to the/);
+  fireEvent.press(within(screen.getByTestId("byline")).getByRole("button", { name: "Walden" }));
+  await settle();
+  expect(screen.queryByTestId("note-body")).toBeNull();
+  expect(cardTexts()).toEqual(["I went to the woods.", "Tides keep no diary."]);
+  await tap("Clear source filter");
+  expect(cardTexts()).toHaveLength(4);
+});
+
+test("a selection keeps the search in view, and ends with its last untick only after a long press", async () => {
+  await renderShelf();
+  await tap("Search");
+  await type("Search notes", "heron");
+  await tap("Select");
+  for (const count of [1, 0]) {
+    await tap(/stood still/, "checkbox");
+    expect(screen.getByText(`${count} selected`)).toBeOnTheScreen();
+  }
+  expect(screen.getByLabelText("Search notes")).toHaveDisplayValue("heron");
+  await tap("End selection");
+  fireEvent(screen.getByTestId("note-card"), "longPress");
+  await tap(/stood still/, "checkbox");
+  expect(screen.queryByText(/selected/)).toBeNull();
+});
+
+test("a filter on a source drops with its last note, also when that went before the start", async () => {
+  await renderShelf();
+  await tap("Zola");
+  await tap("Read Walden again.");
+  await tap("Delete");
+  await answer("Delete");
+  expect(sourceControl()).toHaveTextContent("All sources");
+  expect(cardTexts()).toHaveLength(3);
+
+  await tap("Émile");
+  await withLibrary(async ({ store }) => {
+    const [note] = await store.list({ typeIds: [], source: "Émile" }, "desc");
+    await deleteNotes(store, [note.id]);
+  });
+  await restartApp();
+  expect(sourceControl()).toHaveTextContent("All sources");
+});
+
+test("a card offers More once its text is found to go past four lines", async () => {
+  const text = "A long passage. ".repeat(15).trim();
+  await withLibrary(({ add }) => add(text));
+  await renderApp();
+  const layOut = (numberOfLines, height) =>
+    fireEvent(screen.UNSAFE_getAllByProps({ numberOfLines })[0], "layout", {
+      nativeEvent: { layout: { height } },
+    });
+  layOut(4, 96);
+  layOut(5, 96);
+  expect(screen.queryByRole("button", { name: "More" })).toBeNull();
+  layOut(5, 120);
+  await tap("More");
+  expect(screen.getByText(text).props.numberOfLines).toBeUndefined();
+  await tap("Less");
+  expect(screen.getByText(text).props.numberOfLines).toBe(4);
+});
