@@ -7,7 +7,7 @@ import { countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { followSource, followTypes } from "@/core/settings/settings";
 import { reportFailedRead } from "@/lib/failures";
-import { currentFilters, setFilters } from "@/stores/list-store";
+import { currentFilters, filterBy, setFilters } from "@/stores/list-store";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { setTypes, useTypes } from "@/stores/types-store";
 
@@ -26,12 +26,20 @@ async function loadTypes(store: NoteStore): Promise<void> {
   updateSettings(chosenTypes);
 }
 
+async function dropVanishedSource(store: NoteStore): Promise<void> {
+  const { source } = currentFilters();
+  if (!source) return;
+  const { total } = await store.read(countByType, { ...NO_FILTERS, source });
+  if (total === 0 && currentFilters().source === source) filterBy({ source: null });
+}
+
 async function follow(store: NoteStore, changes: Change[]): Promise<void> {
   for (const { movedSource } of changes) {
     if (movedSource) setFilters(followSource(currentFilters(), movedSource.from, movedSource.to));
   }
   if (changes.some(({ typeIds }) => typeIds.length > 0)) await loadTypes(store);
   else if (changes.length > 0) await orderByUse(store, useTypes.getState().stored);
+  await dropVanishedSource(store);
 }
 
 /** Loads the types, then keeps them, the filter and the settings true to the library's labels. */
