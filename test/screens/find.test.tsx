@@ -22,7 +22,7 @@ async function renderShelf() {
 
 test("chips combine with the source, and each count is what choosing it would give", async () => {
   await renderShelf();
-  expectChips("All 4", "Idea 1", "Quote 2", "No type 1");
+  expectChips("All 4", "Quote 2", "Idea 1", "No type 1");
   await tap(/^Quote/, "checkbox");
   await tap(/^No type/, "checkbox");
   expect(cardTexts()).toEqual(["Crème brûlée", "axb", "a_b"]);
@@ -33,7 +33,7 @@ test("chips combine with the source, and each count is what choosing it would gi
   expect(screen.getAllByRole("radio", { name: /\d$/ })).toHaveLength(1);
   await tap("Book 1", "radio");
   expect(cardTexts()).toEqual(["a_b"]);
-  expectChips("All 2", "Idea 1", "Quote 1", "No type 0");
+  expectChips("All 2", "Quote 1", "Idea 1", "No type 0");
   expect(screen.getByRole("button", { name: "Filter by source" })).toHaveTextContent("Book");
 
   await tap("Clear source filter");
@@ -50,7 +50,7 @@ test("punctuation in a search is literal, and matches are highlighted", async ()
   expect(cardTexts()).toEqual(["a_b"]);
   await type("Search notes", "creme");
   expect(screen.getByTestId("match")).toHaveTextContent("Crème");
-  expectChips("All 1", "Idea 0", "Quote 0", "No type 1");
+  expectChips("All 1", "Quote 0", "Idea 0", "No type 1");
   await pressBack();
   expect(cardTexts()).toHaveLength(4);
 });

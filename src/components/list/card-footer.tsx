@@ -5,7 +5,7 @@ import { TypeTag } from "@/components/labels/type-tag";
 import { Text } from "@/components/ui/text";
 import { Touch, type TouchProps } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
-import { highlight } from "@/core/text/preview";
+import { highlight } from "@/core/text/highlight";
 import { classes } from "@/lib/class-names";
 import { filterBy } from "@/stores/list-store";
 import { useType } from "@/stores/types-store";
@@ -45,22 +45,23 @@ export function CardFooter({
   const type = useType(note.typeId);
   const typeName = type?.name;
   const { source } = note;
-  const pieces = terms.length > 0 ? highlight(source, terms) : [{ text: source, matched: false }];
+  const pieces = highlight(source, terms);
   return (
     <View className="-mt-2 -mb-3.5 flex-row items-start px-3.5">
       {type && (
         <FooterButton
+          aria-label={type.name}
           accessibilityHint={t`Shows only notes of the type ${typeName}`}
           className="max-w-[40%] flex-row items-start"
           {...gestures(() => filterBy({ typeIds: [type.id] }))}
         >
           <TypeTag name={type.name} color={type.color} />
+          {source !== "" && (
+            <Text aria-hidden kind="hint" className="grow px-1.5 text-center text-xs">
+              ·
+            </Text>
+          )}
         </FooterButton>
-      )}
-      {type && source !== "" && (
-        <Text aria-hidden kind="hint" className="px-1.5 pt-0.5 text-xs">
-          ·
-        </Text>
       )}
       {source !== "" && (
         <FooterButton
@@ -80,7 +81,10 @@ export function CardFooter({
       )}
       <View className="grow" />
       {children}
-      <Text kind="hint" className="min-h-11 max-w-[40%] pt-0.5 pb-6 pl-3 text-right text-xs">
+      <Text
+        kind="hint"
+        className="min-h-11 max-w-[40%] shrink-0 pt-0.5 pb-6 pl-3 text-right text-xs"
+      >
         {age}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Text as Span } from "react-native";
-import type { Piece } from "@/core/text/preview";
+import type { Piece } from "@/core/text/highlight";
 
 /** The content of a text, with what a search found marked. */
 export function Highlighted({ pieces }: { pieces: Piece[] }): ReactNode {

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
-import { highlight, preview } from "@/core/text/preview";
+import { cardPreview, wholeText } from "@/core/text/preview";
 import { classes } from "@/lib/class-names";
 import { toggleSelected, useList } from "@/stores/list-store";
 import { CardFooter, FooterButton } from "./card-footer";
@@ -32,8 +32,8 @@ export const NoteCard = memo(function NoteCard(props: NoteCardProps): ReactEleme
   const { pieces, cut } = useMemo(
     () =>
       expanded
-        ? { pieces: highlight(note.body, terms), cut: true }
-        : { pieces: preview(note.body, terms, columns), cut: false },
+        ? { pieces: wholeText(note.body, terms), cut: true }
+        : cardPreview(note.body, terms, columns),
     [note.body, terms, columns, expanded],
   );
   const [overflows, setOverflows] = useState(false);

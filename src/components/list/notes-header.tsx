@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Shuffle from "lucide-react-native/icons/shuffle";
-import TabletSmartphone from "lucide-react-native/icons/tablet-smartphone";
+import WifiSync from "lucide-react-native/icons/wifi-sync";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { requestListTop, searchFor } from "@/stores/list-store";
 
@@ -22,7 +22,12 @@ export function NotesHeader(): ReactElement {
         className="min-h-13 grow justify-center pl-4"
         onPress={requestListTop}
       >
-        <Text kind="title" role="heading" maxFontSizeMultiplier={1.5} className="text-xl">
+        <Text
+          kind="title"
+          role="heading"
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          className="text-xl"
+        >
           {t`Notes`}
         </Text>
       </Touch>
@@ -33,11 +38,7 @@ export function NotesHeader(): ReactElement {
           icon={Shuffle}
           onPress={() => navigation.navigate("Review")}
         />
-        <IconButton
-          label={t`Sync`}
-          icon={TabletSmartphone}
-          onPress={() => navigation.navigate("Sync")}
-        />
+        <IconButton label={t`Sync`} icon={WifiSync} onPress={() => navigation.navigate("Sync")} />
         <IconButton
           label={t`Settings`}
           icon={Settings}

@@ -93,7 +93,3 @@ export function previewText(body: string): string {
 export function wholeText(body: string, terms: string[]): Piece[] {
   return highlight(cardText(closeUp(body), terms), terms);
 }
-
-export function preview(body: string, terms: string[], columns: number): Piece[] {
-  return cardPreview(body, terms, columns).pieces;
-}
