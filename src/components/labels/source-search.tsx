@@ -1,11 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
-import Search from "lucide-react-native/icons/search";
-import { type ReactElement, useMemo, useState } from "react";
-import { View } from "react-native";
-import { Field } from "@/components/ui/field";
-import { type Option, OptionList } from "@/components/ui/option-list";
+import { type ReactElement, useMemo } from "react";
+import type { Option } from "@/components/ui/option-list";
+import { SearchList } from "@/components/ui/search-list";
 import { Segmented } from "@/components/ui/segmented";
-import { Text } from "@/components/ui/text";
 import { orderSources } from "@/core/labels/source-order";
 import { type Source, sourcesMatching } from "@/core/labels/sources";
 import { sourceTooLong } from "@/lib/phrases";
@@ -33,10 +30,8 @@ export function SourceSearch<Value = never>({
     () => orderSources(sources, order, i18n.locale),
     [sources, order, i18n.locale],
   );
-  const [typed, setTyped] = useState("");
-  const error = sourceTooLong(typed);
-  const options: Option<string | Value>[] = [
-    ...(error ? [] : (leading?.(typed.trim()) ?? [])),
+  const optionsFor = (typed: string): Option<string | Value>[] => [
+    ...(sourceTooLong(typed) ? [] : (leading?.(typed.trim()) ?? [])),
     ...sourcesMatching(ordered, typed).map(({ name, notes }) => ({
       value: name,
       label: name,
@@ -44,36 +39,28 @@ export function SourceSearch<Value = never>({
     })),
   ];
   return (
-    <>
-      <View className="gap-2 px-4 pb-2">
-        <Field
-          label={t`Search sources`}
-          icon={Search}
-          value={typed}
-          error={error}
-          onChangeText={setTyped}
+    <SearchList
+      label={t`Search sources`}
+      noMatch={t`No sources match`}
+      optionsFor={optionsFor}
+      check={sourceTooLong}
+      order={order}
+      rows={sources.length + (leading ? 2 : 0)}
+      chosen={chosen}
+      onPick={onPick}
+    >
+      {sources.length > 1 && (
+        <Segmented
+          label={t`Order of the sources`}
+          options={[
+            { value: "recent", label: t`Recent` },
+            { value: "count", label: t`Count` },
+            { value: "name", label: t`Name` },
+          ]}
+          value={order}
+          onChange={(sourceOrder) => updateSettings({ sourceOrder })}
         />
-        {sources.length > 1 && (
-          <Segmented
-            label={t`Order of the sources`}
-            options={[
-              { value: "recent", label: t`Recent` },
-              { value: "count", label: t`Count` },
-              { value: "name", label: t`Name` },
-            ]}
-            value={order}
-            onChange={(sourceOrder) => updateSettings({ sourceOrder })}
-          />
-        )}
-        {options.length === 0 && <Text kind="hint">{t`No sources match`}</Text>}
-      </View>
-      <OptionList
-        key={`${order} ${typed}`}
-        options={options}
-        rows={sources.length + (leading ? 2 : 0)}
-        chosen={chosen}
-        onPick={onPick}
-      />
-    </>
+      )}
+    </SearchList>
   );
 }

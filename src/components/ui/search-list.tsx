@@ -1,5 +1,5 @@
 import Search from "lucide-react-native/icons/search";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Field } from "./field";
 import { type Option, OptionList, type OptionListProps } from "./option-list";
@@ -12,16 +12,20 @@ interface SearchListProps<Value> extends Omit<OptionListProps<Value>, "options">
   optionsFor(typed: string): Option<Value>[];
   /** Gives what is wrong with the typed text, if anything. */
   check?(typed: string): string | undefined;
+  /** Names the order of the rows. Another one starts them from the top. */
+  order?: string;
+  /** A control under the field. */
+  children?: ReactNode;
 }
 
 /** A search field over rows to pick from. */
 export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
-  const { label, noMatch, optionsFor, check, ...list } = props;
+  const { label, noMatch, optionsFor, check, order, children, ...list } = props;
   const [typed, setTyped] = useState("");
   const options = optionsFor(typed);
   return (
     <>
-      <View className="gap-3 px-4 pb-2">
+      <View className="gap-2 px-4 pb-2">
         <Field
           label={label}
           icon={Search}
@@ -29,9 +33,10 @@ export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
           error={check?.(typed)}
           onChangeText={setTyped}
         />
+        {children}
         {options.length === 0 && <Text kind="hint">{noMatch}</Text>}
       </View>
-      <OptionList key={typed} options={options} {...list} />
+      <OptionList key={`${order} ${typed}`} options={options} {...list} />
     </>
   );
 }
