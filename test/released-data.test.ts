@@ -1,7 +1,6 @@
 import { copyFileSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { importNotes } from "@/core/backup/import-notes";
-import { selectDrafts } from "@/core/capture/drafts";
 import { selectLiveTypes } from "@/core/library/type-rows";
 import { selectEarlierVersions } from "@/core/notes/earlier-version-rows";
 import { selectDeleted } from "@/core/notes/trash";
@@ -9,6 +8,7 @@ import { countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { parseSettings } from "@/core/settings/settings";
 import { selectMarks } from "@/core/sync/peers";
+import { openDraftStore } from "./support/drafts";
 import { openLibrary } from "./support/library";
 import { fileOf, stopServers, sync } from "./support/sync";
 import { tempDatabase } from "./support/temp-database";
@@ -40,7 +40,7 @@ describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
     await expectWhole(library);
     const door = exported.notes.find(({ body }) => body === "green door");
     expect(store.deviceId).toBe(exported.deviceId);
-    expect(await store.read(selectDrafts)).toMatchObject([
+    expect((await openDraftStore(store)).state().unsaved).toMatchObject([
       { fields: { body: "oil the hin", source: "Garden", type: { name: "To-do" } } },
     ]);
     expect(await store.read((sql) => selectDeleted(sql, 10))).toMatchObject([

@@ -3,21 +3,18 @@ import { type ReactElement, useState } from "react";
 import { NoteForm } from "@/components/editor/note-form";
 import { MissingNote } from "@/components/notes/missing-note";
 import { Header, Screen } from "@/components/ui/screen";
-import { type Draft, fieldsOf } from "@/core/capture/drafts";
+import { editDraft } from "@/core/capture/starting-drafts";
 import { useNote } from "@/hooks/queries/notes";
 import type { ScreenProps } from "@/lib/routes";
-import { leftDraft } from "@/stores/left-drafts-store";
+import { draftStore } from "@/stores/drafts-store";
 
 export function EditScreen({ route }: ScreenProps<"Edit">): ReactElement {
   const { t } = useLingui();
   const [id] = useState(route.params.id);
   const note = useNote(id);
   // Once begun, the form stays, also if a sync deletes the note under it.
-  const [draft, setDraft] = useState<Draft | undefined>(() => leftDraft(id));
-  if (!draft && note && !note.deleted) {
-    const fields = fieldsOf(note);
-    setDraft({ id, kind: "edit", initial: fields, fields });
-  }
+  const [draft, setDraft] = useState(() => draftStore().find(id));
+  if (!draft && note && !note.deleted) setDraft(editDraft(note));
 
   return (
     <Screen>

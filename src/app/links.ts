@@ -1,9 +1,25 @@
-import { CommonActions, type LinkingOptions, StackActions } from "@react-navigation/native";
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  type LinkingOptions,
+  StackActions,
+} from "@react-navigation/native";
 import { Linking } from "react-native";
+import { showForm } from "@/components/editor/draft-routes";
 import type { Routes } from "@/lib/routes";
 import { isShareUrl } from "@/platform/share";
 
 type LinkAction = ReturnType<NonNullable<LinkingOptions<Routes>["getActionFromState"]>>;
+
+export const navigation = createNavigationContainerRef<Routes>();
+
+function actionFor(name: string, params?: { id?: string }): unknown {
+  if (name === "Share") return StackActions.push(name, params);
+  const state = navigation.getRootState();
+  if (name === "Edit" && params?.id && state)
+    return showForm({ kind: "edit", id: params.id })(state);
+  return CommonActions.navigate(name, params, { pop: name === "Notes" });
+}
 
 /** A link fills a form or opens a screen. None saves or deletes. */
 export const links: LinkingOptions<Routes> = {
@@ -31,10 +47,6 @@ export const links: LinkingOptions<Routes> = {
   // A link opens its screen on top. The default would close open forms, or replace a share's text.
   getActionFromState({ routes }) {
     const { name = "Notes", params } = routes.at(-1) ?? {};
-    const action =
-      name === "Share"
-        ? StackActions.push(name, params)
-        : CommonActions.navigate(name, params, { pop: name === "Notes" || name === "Edit" });
-    return action as LinkAction;
+    return actionFor(name, params) as LinkAction;
   },
 };

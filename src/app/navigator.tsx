@@ -1,14 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
-import {
-  DefaultTheme,
-  NavigationContainer,
-  StackActions,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, StackActions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { reopenLatest } from "@/components/editor/draft-routes";
+import { receiveShare } from "@/components/editor/receive-share";
 import { ScreenBoundary } from "@/components/shell/screen-boundary";
 import { ScreenGate } from "@/components/shell/screen-gate";
 import { useBackgroundWork } from "@/components/shell/use-background-work";
@@ -17,16 +14,15 @@ import type { Routes } from "@/lib/routes";
 import { showSnack } from "@/lib/snackbar";
 import { onShare } from "@/platform/share";
 import { usePalette } from "@/providers/theme-provider";
-import { useLeftDrafts } from "@/stores/left-drafts-store";
+import { useDrafts } from "@/stores/drafts-store";
 import { withdrawQuestion } from "@/stores/question-store";
 import { DeletedScreen } from "./deleted";
 import { EditScreen } from "./edit";
-import { links } from "./links";
+import { links, navigation } from "./links";
 import { NewScreen } from "./new";
 import { NoteScreen } from "./note";
 import { NotesScreen } from "./notes";
 import { ProblemsScreen } from "./problems";
-import { reopenDrafts } from "./reopen-drafts";
 import { ReviewScreen } from "./review";
 import { SettingsScreen } from "./settings";
 import { ShareScreen } from "./share";
@@ -47,19 +43,21 @@ const FORMS: (keyof Routes)[] = ["New", "Edit", "Share"];
 export function Navigator(): ReactElement {
   const { t } = useLingui();
   const { paper } = usePalette();
-  const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
+  // Before any screen has added one.
+  const [leftDrafts] = useState(() => useDrafts.getState().unsaved);
   const animation = useReducedMotion() ? "none" : "default";
   useBackgroundWork();
 
   useEffect(() => {
     if (!ready) return;
-    return onShare((share) => {
+    return onShare(async (share) => {
       if (share.kind === "other") return showSnack(t`Only text can be saved`);
       const { kind: _, isOwn, ...shared } = share;
-      navigation.dispatch(StackActions.push("Share", { ...shared, fromApp: !isOwn }));
+      const { id } = await receiveShare(shared);
+      navigation.dispatch(StackActions.push("Share", { draftId: id, fromApp: !isOwn }));
     });
-  }, [ready, navigation, t]);
+  }, [ready, t]);
 
   return (
     <NavigationContainer
@@ -70,7 +68,7 @@ export function Navigator(): ReactElement {
       // A question is about the screen that asked it, which a share or a link can cover.
       onStateChange={withdrawQuestion}
       onReady={() => {
-        reopenDrafts(navigation, useLeftDrafts.getState().drafts);
+        navigation.dispatch(reopenLatest(leftDrafts));
         setReady(true);
       }}
     >
@@ -90,11 +88,7 @@ export function Navigator(): ReactElement {
       >
         <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
         <Stack.Screen name="New" getComponent={() => NewScreen} />
-        <Stack.Screen
-          name="Edit"
-          getId={({ params }) => params.id}
-          getComponent={() => EditScreen}
-        />
+        <Stack.Screen name="Edit" getComponent={() => EditScreen} />
         <Stack.Screen
           name="Share"
           getComponent={() => ShareScreen}

@@ -2,24 +2,18 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactElement, useState } from "react";
 import { NoteForm } from "@/components/editor/note-form";
 import { Screen } from "@/components/ui/screen";
-import type { Draft } from "@/core/capture/drafts";
-import { startingFields } from "@/core/capture/starting-fields";
+import { newDraft } from "@/core/capture/starting-drafts";
 import type { ScreenProps } from "@/lib/routes";
-import { useNoteStore } from "@/providers/library-provider";
-import { leftDraft } from "@/stores/left-drafts-store";
+import { draftStore, lastUsedType } from "@/stores/drafts-store";
 import { currentFilters } from "@/stores/list-store";
-import { useSettings } from "@/stores/settings-store";
 
 export function NewScreen({ route }: ScreenProps<"New">): ReactElement {
   const { t } = useLingui();
-  const { newId } = useNoteStore().services;
-
-  const [draft] = useState((): Draft => {
-    const fields = startingFields(currentFilters(), useSettings.getState().lastTypeId);
-    return (
-      leftDraft(route.params?.draftId) ?? { id: newId(), kind: "new", initial: fields, fields }
-    );
-  });
+  const [draft] = useState(
+    () =>
+      draftStore().find(route.params?.draftId) ??
+      newDraft(draftStore().newId(), currentFilters(), lastUsedType()),
+  );
 
   return (
     <Screen>

@@ -3,6 +3,7 @@ import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
+import { showForm } from "@/components/editor/draft-routes";
 import { Byline } from "@/components/notes/byline";
 import { EarlierVersions } from "@/components/notes/earlier-versions";
 import { LinkedText } from "@/components/notes/linked-text";
@@ -10,9 +11,10 @@ import { MissingNote } from "@/components/notes/missing-note";
 import { ListenAction } from "@/components/speech/listen-action";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import { Header, Page, Screen } from "@/components/ui/screen";
+import type { Note } from "@/core/library/records";
 import { type Filters, NO_FILTERS } from "@/core/query/filters";
 import { copyText } from "@/hooks/copy-text";
-import { useNote } from "@/hooks/queries/notes";
+import { handOverNote, useNote } from "@/hooks/queries/notes";
 import { useNoteActions } from "@/hooks/use-note-actions";
 import type { ScreenProps } from "@/lib/routes";
 import { setFilters } from "@/stores/list-store";
@@ -28,6 +30,11 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
     navigation.popTo("Notes");
   }
 
+  function edit(shown: Note): void {
+    handOverNote(shown);
+    navigation.dispatch(showForm({ kind: "edit", id }));
+  }
+
   return (
     <Screen>
       <Header title={t`Note`} />
@@ -41,12 +48,7 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
           </Page>
           <ActionBar>
             <ListenAction text={note.body} />
-            <Action
-              label={t`Edit`}
-              icon={Pencil}
-              // Back to this note's editor if one is open, since two would share one draft.
-              onPress={() => navigation.navigate("Edit", { id }, { pop: true })}
-            />
+            <Action label={t`Edit`} icon={Pencil} onPress={() => edit(note)} />
             <Action label={t`Copy`} icon={Copy} onPress={() => copyText(note.body)} />
             <Action
               label={t`Delete`}

@@ -4,33 +4,30 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { z } from "zod";
 import { NoteForm } from "@/components/editor/note-form";
+import { receiveShare } from "@/components/editor/receive-share";
 import { Screen } from "@/components/ui/screen";
-import type { Draft } from "@/core/capture/drafts";
 import { parseShare } from "@/core/capture/shared-text";
 import { LIMITS } from "@/core/library/records";
 import type { ScreenProps } from "@/lib/routes";
 import { returnToSender } from "@/platform/share";
-import { useNoteStore } from "@/providers/library-provider";
-import { leftDraft } from "@/stores/left-drafts-store";
-import { useSettings } from "@/stores/settings-store";
+import { draftStore } from "@/stores/drafts-store";
 
 // A link can repeat a parameter or leave one without a value.
 const part = z.preprocess((value) => [value ?? ""].flat().join("\n"), z.string());
 const sharedSchema = z.object({ text: part, title: part, url: part, sender: part });
 
-export function ShareScreen({ route, navigation }: ScreenProps<"Share">): ReactElement {
+export function ShareScreen({ route }: ScreenProps<"Share">): ReactElement | null {
   const { t, i18n } = useLingui();
-  const { newId } = useNoteStore().services;
   const { bottom } = useSafeAreaInsets();
   const [params] = useState(route.params ?? {});
-  const [{ body, source, wasCut }] = useState(() => parseShare(sharedSchema.parse(params)));
-  const [draft] = useState((): Draft => {
-    const fields = { body, source, type: useSettings.getState().lastTypeId };
-    return leftDraft(params.draftId) ?? { id: newId(), kind: "share", initial: fields, fields };
-  });
-  // The text leaves the address, so that a reload finds the draft and does not share it again.
-  useEffect(() => navigation.replaceParams({ draftId: draft.id }), [navigation, draft]);
+  const [draft, setDraft] = useState(() => draftStore().find(params.draftId));
+  // A link brings its text in the parameters.
+  useEffect(() => {
+    if (!draft) void receiveShare(sharedSchema.parse(params)).then(setDraft);
+  }, [draft, params]);
+  if (!draft) return null;
 
+  const { wasCut } = parseShare(draft.shared ?? {});
   const limit = i18n.number(LIMITS.body);
   return (
     <View className="flex-1 bg-[#00000066]">

@@ -1,12 +1,11 @@
 import { randomUUID } from "expo-crypto";
-import { selectDrafts } from "@/core/capture/drafts";
 import { NoteStore } from "@/core/library/note-store";
 import type { Cause } from "@/core/problems/cause";
 import { NewerDatabaseError } from "@/core/storage/database";
 import { recordProblem } from "@/platform/problem-log";
 import { openSqlite } from "@/platform/sqlite";
 import { claimStorage } from "@/platform/storage-claim";
-import { useLeftDrafts } from "@/stores/left-drafts-store";
+import { closeDraftStore, openDraftStore } from "@/stores/drafts-store";
 import { withdrawQuestion } from "@/stores/question-store";
 import { restoreSettings } from "@/stores/settings-store";
 import { followLabels } from "./follow-labels";
@@ -23,7 +22,7 @@ export async function openLibrary(): Promise<NoteStore | OpenFailure> {
       newId: randomUUID,
     });
     await followLabels(store);
-    useLeftDrafts.setState({ drafts: await store.read(selectDrafts) });
+    await openDraftStore(store);
     return store;
   } catch (error) {
     if (error instanceof NewerDatabaseError) return { reason: "newer" };
@@ -34,5 +33,5 @@ export async function openLibrary(): Promise<NoteStore | OpenFailure> {
 /** Lets queued writes finish, and leaves no question open for the next opening. */
 export async function closeLibrary(opened: NoteStore | OpenFailure): Promise<void> {
   withdrawQuestion();
-  if (opened instanceof NoteStore) await opened.close().catch(() => undefined);
+  if (opened instanceof NoteStore) await Promise.allSettled([opened.close(), closeDraftStore()]);
 }

@@ -7,6 +7,8 @@ export interface Question {
   action: string;
   /** The label of the button that does not; "Cancel" unless given. */
   refusal?: string;
+  /** A third button. It answers no, and then runs. */
+  alternative?: { label: string; run(): void };
   destructive?: boolean;
 }
 

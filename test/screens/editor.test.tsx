@@ -235,7 +235,7 @@ test("a note starts with the filters' labels, and one saved out of sight is offe
   expect(screen.getByLabelText("Source")).toHaveDisplayValue("Book");
   await tap("No type", "radio");
   await tap("Save");
-  expect(screen.getByText("Note saved")).toBeOnTheScreen();
+  expect(screen.getByText("Note saved: Book")).toBeOnTheScreen();
   await tap("Show");
   expect(screen.getByTestId("note-body")).toHaveTextContent("elsewhere");
 });

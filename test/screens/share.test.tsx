@@ -69,6 +69,8 @@ test("a share during a draft loses neither, even when the app is then killed", a
   await restartApp();
   expect(body()).toHaveDisplayValue("shared words");
   await tap("Save");
+  await tap("1 unsaved draft");
+  await tap("half a thought");
   expect(body()).toHaveDisplayValue("half a thought");
   await tap("Save");
   expect(cardTexts()).toEqual(["half a thought", "shared words"]);

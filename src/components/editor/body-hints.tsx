@@ -11,6 +11,7 @@ import { countCharacters, tidy } from "@/core/text/characters";
 import { useDuplicate } from "@/hooks/queries/notes";
 import { describeCause } from "@/lib/failures";
 import { bodyTooLong } from "@/lib/phrases";
+import { useDrafts } from "@/stores/drafts-store";
 
 const COUNT_FROM = LIMITS.body * 0.9;
 
@@ -26,7 +27,9 @@ export function BodyHints({ draft, notice, failure }: BodyHintsProps): ReactElem
   const body = tidy(draft.fields.body);
   const duplicate = useDuplicate(draft.id, body);
   const count = countCharacters(body);
-  const reason = failure && describeCause(failure);
+  const storeFailure = useDrafts((drafts) => drafts.storeFailure);
+  const cause = failure ?? storeFailure;
+  const reason = cause && describeCause(cause);
   const tooLong = bodyTooLong(body);
   return (
     <View className="px-4">
@@ -49,7 +52,9 @@ export function BodyHints({ draft, notice, failure }: BodyHintsProps): ReactElem
       )}
       {reason && (
         <Text kind="error" className="pb-2">
-          {t`Could not save. Your text is still here. ${reason}`}
+          {failure
+            ? t`Could not save. Your text is still here. ${reason}`
+            : t`Could not save a draft, so keep the app open. ${reason}`}
         </Text>
       )}
       {count >= COUNT_FROM && (

@@ -1,52 +1,116 @@
 import { useLingui } from "@lingui/react/macro";
-import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+  type NavigationAction,
+  StackActions,
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { hasUnsavedWork } from "@/core/capture/drafts";
+import { canSave, type Draft, hasUnsavedWork, holdsWords } from "@/core/capture/drafts";
+import type { OpenForm } from "@/core/capture/open-form";
+import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
-import type { DraftForm } from "./use-draft";
+import { showSaved } from "./show-saved";
+
+/** A Cancel this soon after the form came back to the front may be half of a double tap. */
+const DOUBLE_TAP_MS = 700;
+
+export interface FormExit {
+  saveAndLeave(): Promise<void>;
+  cancel(): void;
+}
 
 /**
- * Asks before any way back discards typing, and calls `onExit` as the form goes.
- * Gives the function that leaves without asking, for after a save.
+ * Every way out of a form. Only the form in front is ever discarded: one that a link closes from
+ * under other screens leaves its draft waiting. `onExit` is called once it is saved or discarded.
  */
-export function useFormExit(form: DraftForm, onExit: () => void): () => void {
+export function useFormExit(form: OpenForm, draft: Draft, onExit?: () => void): FormExit {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const settled = useRef(false);
+  const { key } = useRoute();
+  const store = useNoteStore();
+  const focused = useIsFocused();
+  const uncoveredAt = useRef(Number.NEGATIVE_INFINITY);
 
-  // Tells iOS to hold back its swipe, which it cannot undo once begun.
-  usePreventRemove(hasUnsavedWork(form.draft), () => undefined);
+  // Aimed at this form, since a share may have opened above it.
+  const closeThis = (): NavigationAction => ({
+    ...StackActions.pop(),
+    target: navigation.getState()?.key,
+  });
 
-  // The decision reads the latest keystroke, so going back in the same frame still asks.
-  const mayLeave = useEffectEvent(async () => {
-    if (settled.current || !hasUnsavedWork(form.latest())) return true;
+  function leave(action: NavigationAction): void {
+    const { lastSaved } = form.current();
+    if (lastSaved) showSaved(store, lastSaved, (id) => navigation.navigate("Note", { id }));
+    onExit?.();
+    navigation.dispatch(navigation.isFocused() ? action : closeThis());
+  }
+
+  async function saveAndLeave(action: NavigationAction): Promise<void> {
+    if (await form.save()) leave(action);
+  }
+
+  function mustAsk(latest: Draft, { type }: NavigationAction): boolean {
+    const meantForThis =
+      (type === "GO_BACK" || type === "POP") &&
+      performance.now() - uncoveredAt.current > DOUBLE_TAP_MS;
+    // Cancel on a share that was not touched discards it at once.
+    return meantForThis ? hasUnsavedWork(latest) : holdsWords(latest);
+  }
+
+  function askToDiscard(latest: Draft, action: NavigationAction): Promise<boolean> {
+    const save = { label: t`Save`, run: () => void saveAndLeave(action) };
     return ask({
-      title: form.draft.kind === "edit" ? t`Discard your changes?` : t`Discard this note?`,
-      detail: t`What you typed has not been saved.`,
+      title: latest.kind === "edit" ? t`Discard your changes?` : t`Discard this note?`,
+      detail: hasUnsavedWork(latest)
+        ? t`What you typed has not been saved.`
+        : t`The shared text has not been saved.`,
       action: t`Discard`,
       refusal: t`Keep editing`,
+      alternative: canSave(latest.fields) ? save : undefined,
       destructive: true,
     });
-  });
-  const exit = useEffectEvent(() => {
+  }
+
+  // The decision reads the latest keystroke, so going back in the same frame still asks.
+  const tryToLeave = useEffectEvent(async (action: NavigationAction) => {
+    const { draft: latest, phase } = form.current();
+    // The second of two quick taps finds this form gone, and must not close the one below.
+    const isGone = !navigation.getState()?.routes.some((route) => route.key === key);
+    if (isGone || phase === "saving") return;
+    if (phase === "ended") return navigation.dispatch(action);
+    if (mustAsk(latest, action) && !(await askToDiscard(latest, action))) return;
     form.discard();
-    onExit();
+    leave(action);
   });
+
+  // Tells iOS to hold back its swipe, which it cannot undo once begun.
+  usePreventRemove(focused && hasUnsavedWork(draft), () => undefined);
 
   useEffect(
     () =>
-      navigation.addListener("beforeRemove", async (event) => {
+      navigation.addListener("beforeRemove", (event) => {
+        if (!event.defaultPrevented && !navigation.isFocused()) return;
         event.preventDefault();
-        if (!(await mayLeave())) return;
-        exit();
-        navigation.dispatch(event.data.action);
+        // Afterwards, since the navigator is still in the middle of this action.
+        void Promise.resolve(event.data.action).then(tryToLeave);
       }),
     [navigation],
   );
 
-  return () => {
-    settled.current = true;
-    // Aimed at this form, since a share may have opened above it during the save.
-    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
+  useEffect(() => {
+    if (focused) return;
+    uncoveredAt.current = Number.POSITIVE_INFINITY;
+    return () => {
+      uncoveredAt.current = performance.now();
+    };
+  }, [focused]);
+
+  return {
+    saveAndLeave: () => saveAndLeave(closeThis()),
+    cancel() {
+      if (form.current().phase === "open") navigation.dispatch(closeThis());
+    },
   };
 }

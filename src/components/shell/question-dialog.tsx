@@ -10,6 +10,7 @@ import { type OpenQuestion, useQuestion } from "@/stores/question-store";
 
 function Dialog({ question }: { question: OpenQuestion }): ReactElement {
   const { t } = useLingui();
+  const { alternative } = question;
   const refuse = (): void => question.answer(false);
   useKeys({ cancel: refuse });
   useCoverScreens();
@@ -28,7 +29,7 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
                 <AlertDialog.Description asChild>
                   <Text className="text-faint">{question.detail}</Text>
                 </AlertDialog.Description>
-                <View className="-mr-3 flex-row flex-wrap justify-end gap-x-2">
+                <View className="-mr-3 flex-row flex-wrap justify-end">
                   <AlertDialog.Cancel asChild>
                     <Button look="plain" label={question.refusal ?? t`Cancel`} />
                   </AlertDialog.Cancel>
@@ -37,6 +38,16 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
                     label={question.action}
                     onPress={() => question.answer(true)}
                   />
+                  {alternative && (
+                    <Button
+                      look="text"
+                      label={alternative.label}
+                      onPress={() => {
+                        refuse();
+                        alternative.run();
+                      }}
+                    />
+                  )}
                 </View>
               </View>
             </AlertDialog.Content>

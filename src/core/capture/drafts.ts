@@ -1,7 +1,5 @@
 import { z } from "zod";
-import type { NoteStore } from "../library/note-store";
-import type { Note } from "../library/records";
-import type { SqlDriver } from "../storage/sql";
+import { bodySchema, type Note, sourceSchema, typeNameSchema } from "../library/records";
 
 // No limits here: a draft keeps whatever was typed, also when it cannot be saved as it is.
 const fieldsSchema = z.object({
@@ -11,13 +9,23 @@ const fieldsSchema = z.object({
   type: z.union([z.string(), z.object({ name: z.string(), color: z.string() })]).nullable(),
 });
 
-const draftSchema = z.object({
+const sharedSchema = z
+  .object({ text: z.string(), title: z.string(), url: z.string(), sender: z.string() })
+  .partial();
+
+export const draftSchema = z.object({
   /** The id of the note that it edits or will become, so saving twice cannot make two notes. */
-  id: z.string(),
+  id: z.guid(),
   kind: z.enum(["new", "edit", "share"]),
   /** What the form started with. */
   initial: fieldsSchema,
   fields: fieldsSchema,
+  /** A share as it arrived. */
+  shared: sharedSchema.optional(),
+  /** True while the source is the one that the list was filtered to, and not the person's choice. */
+  sourceInherited: z.boolean().optional(),
+  /** True after "Save and add another", whose labels are worth keeping before there is any text. */
+  followsAnother: z.boolean().optional(),
 });
 
 export type DraftFields = z.output<typeof fieldsSchema>;
@@ -27,48 +35,24 @@ export function fieldsOf(note: Note): DraftFields {
   return { body: note.body, source: note.source, type: note.typeId };
 }
 
-/** Whether closing the form would lose anything. A type alone is one tap, and not worth asking. */
+/** Whether anything was typed. A type alone is one tap, and not worth asking about. */
 export function hasUnsavedWork({ kind, initial, fields }: Draft): boolean {
   const differs = (field: "body" | "source"): boolean =>
     fields[field].trim() !== initial[field].trim();
   return differs("body") || differs("source") || (kind === "edit" && fields.type !== initial.type);
 }
 
-/** In the order they were begun. */
-export async function selectDrafts(sql: SqlDriver): Promise<Draft[]> {
-  const rows = await sql.all<{ draft: string }>("SELECT draft FROM drafts ORDER BY seq");
-  return rows.map((row) => draftSchema.parse(JSON.parse(row.draft)));
+/** Whether it holds words that exist nowhere else, as a share does before it is touched. */
+export function holdsWords(draft: Draft): boolean {
+  return (draft.kind === "share" && draft.fields.body !== "") || hasUnsavedWork(draft);
 }
 
-export function removeDraft(sql: SqlDriver, id: string): Promise<void> {
-  return sql.run("DELETE FROM drafts WHERE id = ?", [id]);
+export function isWorthKeeping(draft: Draft): boolean {
+  return draft.followsAnother === true || holdsWords(draft);
 }
 
-export function discardDraft(store: NoteStore, id: string): Promise<void> {
-  return store.read((sql) => removeDraft(sql, id));
-}
-
-/**
- * Gives a function that stores a draft at every keystroke. Keystrokes that come while a write
- * waits share that write, so none is ever queued behind a Save or a Cancel that followed it.
- */
-export function draftKeeper(store: NoteStore): (draft: Draft) => Promise<void> {
-  const waiting = new Map<string, Draft>();
-  return async (draft) => {
-    const queued = waiting.has(draft.id);
-    waiting.set(draft.id, draft);
-    if (queued) return;
-    // A lone statement is a durable transaction, at a fraction of the trips to SQLite's thread.
-    await store.read((sql) => {
-      const latest = waiting.get(draft.id) ?? draft;
-      waiting.delete(draft.id);
-      // Shared text exists nowhere else, even before it is touched.
-      const isShared = latest.kind === "share" && latest.fields.body !== "";
-      if (!isShared && !hasUnsavedWork(latest)) return removeDraft(sql, latest.id);
-      return sql.run(
-        "INSERT INTO drafts (id, draft) VALUES (?, ?) ON CONFLICT DO UPDATE SET draft = excluded.draft",
-        [latest.id, JSON.stringify(latest)],
-      );
-    });
-  };
+export function canSave({ body, source, type }: DraftFields): boolean {
+  const typeFits =
+    type === null || typeof type === "string" || typeNameSchema.safeParse(type.name).success;
+  return typeFits && bodySchema.safeParse(body).success && sourceSchema.safeParse(source).success;
 }

@@ -9,7 +9,7 @@ import { hashText } from "../merge/versions";
 import { keepEarlierVersion } from "../notes/earlier-version-rows";
 import type { SqlDriver } from "../storage/sql";
 import { tidy } from "../text/characters";
-import { type Draft, type DraftFields, fieldsOf, removeDraft } from "./drafts";
+import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 
 async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
   if (type === null) return null;
@@ -20,49 +20,51 @@ async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<st
 }
 
 /** A field that the person left alone follows the note, which a sync may have changed since. */
-function changesOnto(note: Note, { initial, fields }: Draft): DraftFields {
+export function changesOnto(note: Note, { initial, fields }: Draft): DraftFields {
   const pick = <Key extends keyof DraftFields>(key: Key): DraftFields[Key] =>
     fields[key] === initial[key] && !note.deleted ? fieldsOf(note)[key] : fields[key];
   return { body: pick("body"), source: pick("source"), type: pick("type") };
 }
 
-/** Turns a draft into a note and drops the draft, in one transaction. */
-export function saveDraft(store: NoteStore, draft: Draft): Promise<Note> {
-  return store.write(async (tx) => {
-    const [stored] = await readNotes(tx.sql, [draft.id]);
-    const fields = stored ? changesOnto(stored, draft) : draft.fields;
-    const body = bodySchema.parse(fields.body);
-    const typed = sourceSchema.parse(fields.source);
-    const source =
-      typed === stored?.source
-        ? typed
-        : await spellingInUse(tx.sql, typed, stored && { source: stored.source, notes: 1 });
-    const typeId = await typeIdFor(tx, fields.type);
-    await removeDraft(tx.sql, draft.id);
+/** Makes the note that a draft describes, or changes it if it exists. */
+export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
+  const [stored] = await readNotes(tx.sql, [draft.id]);
+  const fields = stored ? changesOnto(stored, draft) : draft.fields;
+  const body = bodySchema.parse(fields.body);
+  const typed = sourceSchema.parse(fields.source);
+  const source =
+    typed === stored?.source
+      ? typed
+      : await spellingInUse(tx.sql, typed, stored && { source: stored.source, notes: 1 });
+  const typeId = await typeIdFor(tx, fields.type);
 
-    const content = { body, source, typeId, deleted: false };
-    if (!stored) {
-      const now = toInstant(tx.now);
-      const note = {
-        id: draft.id,
-        ...content,
-        createdAt: now,
-        updatedAt: now,
-        deviceId: tx.deviceId,
-      };
-      await writeNotes(tx, [note]);
-      return note;
-    }
-    const sameLabels = source === stored.source && typeId === stored.typeId;
-    if (!stored.deleted && body === stored.body && sameLabels) return stored;
-    // Text that arrived while the form was open was never seen by the person replacing it.
-    if (draft.kind === "edit" && ![draft.initial.body, body, ""].includes(stored.body)) {
-      await keepEarlierVersion(tx, stored, { lostConflict: true });
-    }
-    const note = edited(tx, stored, content);
+  const content = { body, source, typeId, deleted: false };
+  if (!stored) {
+    const now = toInstant(tx.now);
+    const note = {
+      id: draft.id,
+      ...content,
+      createdAt: now,
+      updatedAt: now,
+      deviceId: tx.deviceId,
+    };
     await writeNotes(tx, [note]);
     return note;
-  });
+  }
+  const sameLabels = source === stored.source && typeId === stored.typeId;
+  if (!stored.deleted && body === stored.body && sameLabels) return stored;
+  // Text that arrived while the form was open was never seen by the person replacing it.
+  if (draft.kind === "edit" && ![draft.initial.body, body, ""].includes(stored.body)) {
+    await keepEarlierVersion(tx, stored, { lostConflict: true });
+  }
+  const note = edited(tx, stored, content);
+  await writeNotes(tx, [note]);
+  return note;
+}
+
+/** For a draft that is stored nowhere. A form saves through `DraftStore`. */
+export function saveDraft(store: NoteStore, draft: Draft): Promise<Note> {
+  return store.write((tx) => applyDraft(tx, draft));
 }
 
 /** Another live note that says exactly this. */

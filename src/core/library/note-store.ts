@@ -50,6 +50,11 @@ export class NoteStore {
     return this.currentDeviceId;
   }
 
+  /** Whether a read or a write that came now would have to wait its turn. */
+  get isBusy(): boolean {
+    return this.database.isBusy;
+  }
+
   /** For a first start, and for a device that finds its id in use by a copy of itself. */
   async renewDeviceId(): Promise<void> {
     const id = this.services.newId();

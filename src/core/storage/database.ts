@@ -52,6 +52,11 @@ export class Database {
     }
   }
 
+  /** Whether a job that came now would have to wait. */
+  get isBusy(): boolean {
+    return this.inTurn.activeCount + this.inTurn.pendingCount > 0;
+  }
+
   /** Runs `job` with the connection to itself. A job must not wait for another job. */
   read<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {

@@ -1,4 +1,5 @@
 import { FIRST_SCHEMA } from "./migrations/first-schema";
+import { SAVED_DRAFTS } from "./migrations/saved-drafts";
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [FIRST_SCHEMA];
+export const MIGRATIONS: readonly string[] = [FIRST_SCHEMA, SAVED_DRAFTS];

@@ -1,12 +1,32 @@
+import { useEffect, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { selectDuplicate } from "@/core/capture/save-draft";
+import { expectedNote } from "@/core/drafts/outbox";
 import { readNote, readNotes } from "@/core/library/note-rows";
 import type { Note } from "@/core/library/records";
 import { type EarlierVersion, selectEarlierVersions } from "@/core/notes/earlier-version-rows";
+import { useDrafts } from "@/stores/drafts-store";
 import { useLiveQuery } from "./use-live-query";
 
-/** A note or its tombstone, or null if this device never had it. */
+let handedOver: Note | undefined;
+
+/** Gives the screen that opens next its note at once, since long work holds up every read. */
+export function handOverNote(note: Note): void {
+  handedOver = note;
+}
+
+/** A note or its tombstone, or null if this device never had it. A Save in the outbox counts. */
 export function useNote(id: string): Note | null | undefined {
-  return useLiveQuery(readNote, id);
+  const read = useLiveQuery(readNote, id);
+  const [handed] = useState(handedOver);
+  useEffect(() => {
+    handedOver = undefined;
+  }, []);
+  const saves = useDrafts(
+    useShallow(({ outbox }) => outbox.filter(({ draft }) => draft.id === id)),
+  );
+  const stored = read === undefined && handed?.id === id ? handed : read;
+  return saves.reduce((note, save) => expectedNote(save, note ?? null), stored);
 }
 
 export function useNotes(ids: string[]): Note[] | undefined {

@@ -1,0 +1,43 @@
+import { create } from "zustand";
+import type { DraftFields } from "@/core/capture/drafts";
+import { DraftStore, type DraftsState } from "@/core/drafts/draft-store";
+import type { NoteStore } from "@/core/library/note-store";
+import { recordProblem } from "@/platform/problem-log";
+import { openSqlite } from "@/platform/sqlite";
+import { updateSettings, useSettings } from "./settings-store";
+
+/** Changes at every keystroke, so select no more from it than is drawn. */
+export const useDrafts = create<DraftsState>(() => ({
+  unsaved: [],
+  outbox: [],
+  storeFailure: null,
+  deliveryFailure: null,
+}));
+
+let opened: DraftStore | undefined;
+
+export function draftStore(): DraftStore {
+  if (!opened) throw new Error("The drafts are opened with the library.");
+  return opened;
+}
+
+export async function openDraftStore(library: NoteStore): Promise<void> {
+  opened = await DraftStore.open(library, {
+    openFile: () => openSqlite("drafts.db"),
+    record: recordProblem,
+    onChange: useDrafts.setState,
+    onDelivered({ kind }, { typeId }) {
+      if (kind !== "edit") updateSettings({ lastTypeId: typeId });
+    },
+  });
+}
+
+export async function closeDraftStore(): Promise<void> {
+  await opened?.close();
+}
+
+/** The type of the last new note, also while that note is still in the outbox. */
+export function lastUsedType(): DraftFields["type"] {
+  const waiting = useDrafts.getState().outbox.findLast(({ draft }) => draft.kind !== "edit");
+  return waiting ? waiting.draft.fields.type : useSettings.getState().lastTypeId;
+}

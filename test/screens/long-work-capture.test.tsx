@@ -1,0 +1,57 @@
+import { act, screen } from "@testing-library/react-native";
+import { NoteStore } from "@/core/library/note-store";
+import { closeDatabases } from "../native/expo-sqlite";
+import { sendShare } from "../native/share";
+import { startLongWork } from "../support/drafts";
+import { cardTexts, renderApp, settle, tap, type, withLibrary } from "../support/render-app";
+
+/** Starts the app on one note, and gives the library that the app has open. */
+async function startApp(link = () => null) {
+  const note = await withLibrary((library) => library.add("blue door"));
+  const open = jest.spyOn(NoteStore, "open");
+  await renderApp(link(note));
+  const store = await open.mock.results.at(-1).value;
+  open.mockRestore();
+  return store;
+}
+
+test("what is typed, shared and saved during long work is there after a kill", async () => {
+  const work = startLongWork(await startApp());
+  await tap("New note");
+  await type("Note", "one");
+  await tap("Quote", "radio");
+  await tap("Save and add another");
+  expect(screen.getByText("1 saved")).toBeOnTheScreen();
+  await type("Note", "two");
+  await tap("Save");
+  expect(screen.getByText("2 saved notes are waiting to join the list.")).toBeOnTheScreen();
+  await tap("New note");
+  await type("Note", "thr");
+  act(() => sendShare({ text: "shared words" }));
+  await settle();
+
+  closeDatabases();
+  screen.unmount();
+  await work.cancel();
+  await renderApp();
+  await tap("Save");
+  expect(cardTexts()).toEqual(["shared words", "two", "one", "blue door"]);
+  expect(screen.getByRole("checkbox", { name: /^Quote/ })).toHaveTextContent("Quote 3");
+  await tap("1 unsaved draft");
+  expect(screen.getByText("thr")).toBeOnTheScreen();
+});
+
+test("a note can be edited twice during long work, and shows what was saved", async () => {
+  const work = startLongWork(await startApp(({ id }) => `notecapture://note/${id}`));
+  await tap("Edit");
+  await type("Note", "green door");
+  await tap("Save");
+  expect(screen.getByTestId("note-body")).toHaveTextContent("green door");
+  await tap("Edit");
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("green door");
+  await type("Note", "red door");
+  await tap("Save");
+  await act(work.cancel);
+  expect(screen.getByTestId("note-body")).toHaveTextContent("red door");
+  expect(await withLibrary((library) => library.bodies())).toEqual(["red door"]);
+});
