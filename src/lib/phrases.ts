@@ -1,5 +1,6 @@
 import { i18n } from "@lingui/core";
 import { plural, t } from "@lingui/core/macro";
+import { meansNoType } from "@/core/labels/no-type";
 import {
   bodySchema,
   LIMITS,
@@ -24,7 +25,8 @@ export function sourceTooLong(source: string): string | undefined {
   return t`A source can hold up to ${limit} characters.`;
 }
 
-export function typeNameTooLong(name: string): string | undefined {
+export function typeNameProblem(name: string): string | undefined {
+  if (meansNoType(name)) return t`“No type” already stands for notes without a type.`;
   if (problemWith(typeNameSchema, name) !== "too long") return undefined;
   const limit = LIMITS.typeName;
   return t`A type name can hold up to ${limit} characters.`;

@@ -141,6 +141,17 @@ test("Cancel leaves no type that was made in the form", async () => {
   expect(await withLibrary(({ store }) => store.read(selectLiveTypes))).toEqual([]);
 });
 
+test("a new type cannot be called No type, and its note is saved without one", async () => {
+  await renderApp();
+  await startNote("plain");
+  await tap("New type");
+  await type("Type name", "no type");
+  await tap("Add type");
+  expect(screen.getByText(/already stands for notes without a type/)).toBeOnTheScreen();
+  await tap("Save");
+  expect(screen.getByText("Note saved")).toBeOnTheScreen();
+});
+
 test("the warning of a full disk goes when storing works again", async () => {
   await renderApp();
   await startNote("a");

@@ -6,10 +6,10 @@ import { startLongWork } from "../support/drafts";
 import { cardTexts, renderApp, settle, tap, type, withLibrary } from "../support/render-app";
 
 /** Starts the app on one note, and gives the library that the app has open. */
-async function startApp(link = () => null) {
-  const note = await withLibrary((library) => library.add("blue door"));
+async function startApp() {
+  await withLibrary((library) => library.add("blue door"));
   const open = jest.spyOn(NoteStore, "open");
-  await renderApp(link(note));
+  await renderApp();
   const store = await open.mock.results.at(-1).value;
   open.mockRestore();
   return store;
@@ -42,7 +42,8 @@ test("what is typed, shared and saved during long work is there after a kill", a
 });
 
 test("a note can be edited twice during long work, and shows what was saved", async () => {
-  const work = startLongWork(await startApp(({ id }) => `notecapture://note/${id}`));
+  const work = startLongWork(await startApp());
+  await tap("blue door");
   await tap("Edit");
   await type("Note", "green door");
   await tap("Save");

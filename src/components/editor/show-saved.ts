@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { Saved } from "@/core/capture/form";
+import { meansNoType } from "@/core/labels/no-type";
 import type { NoteStore } from "@/core/library/note-store";
 import { passes } from "@/core/query/filters";
 import { tidy } from "@/core/text/characters";
@@ -13,7 +14,7 @@ function labelsOf({ draft, note }: Saved): string {
   const { type } = draft.fields;
   const known = useTypes.getState().types.find(({ id }) => id === note.typeId);
   // A type that this Save makes may not be among the types yet.
-  const made = typeof type === "object" && type ? tidy(type.name) : "";
+  const made = typeof type === "object" && type && !meansNoType(type.name) ? tidy(type.name) : "";
   return [known?.name ?? made, note.source].filter(Boolean).join(" · ");
 }
 

@@ -6,7 +6,7 @@ import { TypeChips } from "@/components/labels/type-chips";
 import { IconButton } from "@/components/ui/button";
 import type { DraftFields } from "@/core/capture/drafts";
 import { isBlank } from "@/core/text/characters";
-import { typeNameTooLong } from "@/lib/phrases";
+import { typeNameProblem } from "@/lib/phrases";
 import { useTypes } from "@/stores/types-store";
 import { useTypesOnOffer } from "./use-types-on-offer";
 
@@ -29,7 +29,7 @@ export function TypePicker({ noteId, value, onChange, onDone }: TypePickerProps)
   const { t } = useLingui();
   const { types, resolve } = useTypes();
   const unmade = typeof value === "string" ? null : value;
-  const unfinished = unmade && typeNameTooLong(unmade.name) ? unmade : undefined;
+  const unfinished = unmade && typeNameProblem(unmade.name) ? unmade : undefined;
   // While a new type is being named: the choice to go back to.
   const [naming, setNaming] = useState<{ noteId?: string; before: Choice } | null>(
     unfinished ? { noteId, before: null } : null,

@@ -9,7 +9,7 @@ import { Field } from "@/components/ui/field";
 import { nextTypeColor, type TypeStyle } from "@/core/labels/type-commands";
 import { isBlank } from "@/core/text/characters";
 import { useDismiss } from "@/hooks/use-keys";
-import { typeNameTooLong } from "@/lib/phrases";
+import { typeNameProblem } from "@/lib/phrases";
 import { useTypes } from "@/stores/types-store";
 import { ColorChoice } from "./color-choice";
 
@@ -31,7 +31,7 @@ export function NewTypePanel({
   const { t } = useLingui();
   const types = useTypes((state) => state.types);
   const [style, setStyle] = useState(initial ?? { name: "", color: nextTypeColor(types) });
-  const error = typeNameTooLong(style.name);
+  const error = typeNameProblem(style.name);
   useDismiss(onClose);
 
   function change(next: TypeStyle): void {

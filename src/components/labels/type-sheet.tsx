@@ -5,7 +5,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { restyleType, typeNamed } from "@/core/labels/type-commands";
 import type { NoteType } from "@/core/library/records";
 import { attempt } from "@/hooks/attempt";
-import { typeNameTooLong } from "@/lib/phrases";
+import { typeNameProblem } from "@/lib/phrases";
 import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
 import { ColorChoice } from "./color-choice";
@@ -52,7 +52,7 @@ export function TypeSheet({ type, notes, onClose }: TypeSheetProps): ReactElemen
         <LabelForm
           label={t`Type name`}
           initial={type.name}
-          check={typeNameTooLong}
+          check={typeNameProblem}
           removal={t`Delete`}
           onSave={save}
           onMerge={others.length > 0 ? () => setMerging(true) : undefined}

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
 import { cardPreview, wholeText } from "@/core/text/preview";
+import { handOverNote } from "@/hooks/queries/notes";
 import { classes } from "@/lib/class-names";
 import { toggleSelected, useList } from "@/stores/list-store";
 import { CardFooter, FooterButton } from "./card-footer";
@@ -45,7 +46,10 @@ export const NoteCard = memo(function NoteCard(props: NoteCardProps): ReactEleme
     onPress: selecting ? toggle : tap,
     onLongPress: toggle,
   });
-  const open = gestures(() => onOpen(note.id));
+  const open = gestures(() => {
+    handOverNote(note);
+    onOpen(note.id);
+  });
   const text = <Highlighted pieces={pieces} />;
 
   // The card takes taps anywhere. Screen readers get its text and labels as separate controls.

@@ -1,3 +1,4 @@
+import { meansNoType } from "../labels/no-type";
 import { selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { ensureType } from "../labels/type-commands";
@@ -13,7 +14,9 @@ import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 
 async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
   if (type === null) return null;
-  if (typeof type !== "string") return (await ensureType(tx, type)).id;
+  if (typeof type !== "string") {
+    return meansNoType(type.name) ? null : (await ensureType(tx, type)).id;
+  }
   // Only a type that was merged or deleted while the form was open needs the others read.
   const live = await tx.sql.all("SELECT 1 FROM types WHERE id = ? AND deleted = 0", [type]);
   return live.length > 0 ? type : (await selectTypeResolver(tx.sql))(type);
