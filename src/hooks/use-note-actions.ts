@@ -1,5 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
-import { deleteNotes, type Label, relabelNotes } from "@/core/notes/note-commands";
+import type { Label } from "@/core/library/note-parts";
+import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
 import { RETENTION_DAYS } from "@/core/notes/trash";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
@@ -34,12 +35,16 @@ export function useNoteActions(): NoteActions {
   return {
     async remove(ids) {
       if (!(await confirmDelete(ids.length))) return false;
-      const done = await attempt("delete notes", () => deleteNotes(store, ids));
+      const done = await attempt("delete notes", (onProgress) =>
+        deleteNotes(store, ids, onProgress),
+      );
       if (done) offerUndo(deletedMessage(done.count), done.undo);
       return done !== undefined;
     },
     async relabel(ids, label) {
-      const done = await attempt("relabel notes", () => relabelNotes(store, ids, label));
+      const done = await attempt("relabel notes", (onProgress) =>
+        relabelNotes(store, ids, label, onProgress),
+      );
       if (done) offerUndo(changedMessage(done.count), done.undo);
       return done !== undefined;
     },

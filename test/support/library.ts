@@ -40,3 +40,10 @@ export async function openLibrary({
       (await store.list({ ...NO_FILTERS, ...filters }, sort, { limit: 1000 })).map((n) => n.body),
   };
 }
+
+/** Two starts a day apart, which is what it takes to erase anything that is due. */
+export async function purgeTwice({ store, clock }) {
+  await store.purgeTombstones();
+  clock.time += DAY;
+  await store.purgeTombstones();
+}

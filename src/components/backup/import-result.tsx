@@ -15,7 +15,7 @@ interface ImportResultProps {
 export function ImportResult({ summary, restored, onRestore }: ImportResultProps): ReactElement {
   const { t } = useLingui();
   const { added, updated, skipped } = summary;
-  const deleted = summary.deletedHere.length;
+  const deleted = summary.deletedHere;
   return (
     <View role="status" aria-live="polite" className="gap-2">
       <Text kind="label">{t`Import done: added ${added}, updated ${updated}, skipped ${skipped}`}</Text>

@@ -1,6 +1,7 @@
 import { InvalidExportError } from "@/core/backup/export-file";
 import { exportFileName, exportNotes } from "@/core/backup/export-notes";
-import { type ImportSummary, importNotes, restoreFromFile } from "@/core/backup/import-notes";
+import { type ImportSummary, importNotes } from "@/core/backup/import-notes";
+import { restoreFromFile } from "@/core/backup/take-offers";
 import type { OnProgress } from "@/core/library/progress";
 import { attempt } from "@/hooks/attempt";
 import { paintProgress } from "@/lib/paint-progress";
@@ -48,11 +49,11 @@ export function useBackupActions(): BackupActions {
       ),
 
     async restoreDeleted(summary) {
-      const restored = await attempt("restore from a file", () =>
-        restoreFromFile(store, summary.deletedHere),
+      const restored = await attempt("restore from a file", (onProgress) =>
+        restoreFromFile(store, onProgress),
       );
       if (restored === undefined) return;
-      setBackupState({ status: "imported", summary: { ...summary, deletedHere: [] }, restored });
+      setBackupState({ status: "imported", summary: { ...summary, deletedHere: 0 }, restored });
     },
   };
 }

@@ -2,16 +2,21 @@ import { plural, t } from "@lingui/core/macro";
 import { moveSource, type Source } from "@/core/labels/sources";
 import { deleteType, mergeType } from "@/core/labels/type-commands";
 import type { NoteStore } from "@/core/library/note-store";
+import type { OnProgress } from "@/core/library/progress";
 import type { NoteType } from "@/core/library/records";
-import { attempt } from "@/hooks/attempt";
+import type { Undoable } from "@/core/library/undo";
+import { attempt, offerUndo } from "@/hooks/attempt";
 import { ask, type Question } from "@/stores/question-store";
 
 /** Gives whether the change was confirmed and made. */
-async function confirmThen(question: Question, change: () => Promise<void>): Promise<boolean> {
-  return (
-    (await ask(question)) &&
-    (await attempt("change a label", () => change().then(() => true))) === true
-  );
+async function confirmThen(
+  question: Question,
+  change: (onProgress: OnProgress) => Promise<Undoable>,
+  doneMessage: string,
+): Promise<boolean> {
+  const done = (await ask(question)) && (await attempt("change a label", change));
+  if (done) offerUndo(doneMessage, done.undo);
+  return Boolean(done);
 }
 
 function mergeQuestion(from: string, into: string, notes: number): Question {
@@ -28,8 +33,10 @@ export function confirmTypeMerge(
   into: NoteType,
   notes: number,
 ): Promise<boolean> {
-  return confirmThen(mergeQuestion(type.name, into.name, notes), () =>
-    mergeType(store, type.id, into.id),
+  return confirmThen(
+    mergeQuestion(type.name, into.name, notes),
+    (onProgress) => mergeType(store, type.id, into.id, onProgress),
+    t`Types merged`,
   );
 }
 
@@ -47,7 +54,7 @@ export function confirmTypeDelete(
     action: t`Delete`,
     destructive: true,
   };
-  return confirmThen(question, () => deleteType(store, id));
+  return confirmThen(question, (onProgress) => deleteType(store, id, onProgress), t`Type deleted`);
 }
 
 export function confirmSourceMerge(
@@ -55,8 +62,10 @@ export function confirmSourceMerge(
   source: Source,
   into: string,
 ): Promise<boolean> {
-  return confirmThen(mergeQuestion(source.name, into, source.notes), () =>
-    moveSource(store, source.name, into),
+  return confirmThen(
+    mergeQuestion(source.name, into, source.notes),
+    (onProgress) => moveSource(store, source.name, into, onProgress),
+    t`Sources merged`,
   );
 }
 
@@ -70,7 +79,11 @@ export function confirmSourceRename(
     detail: plural(notes, { one: "# note will change.", other: "# notes will change." }),
     action: t`Rename`,
   };
-  return confirmThen(question, () => moveSource(store, name, newName));
+  return confirmThen(
+    question,
+    (onProgress) => moveSource(store, name, newName, onProgress),
+    t`Source renamed`,
+  );
 }
 
 export function confirmSourceRemoval(store: NoteStore, { name, notes }: Source): Promise<boolean> {
@@ -83,5 +96,9 @@ export function confirmSourceRemoval(store: NoteStore, { name, notes }: Source):
     action: t`Remove`,
     destructive: true,
   };
-  return confirmThen(question, () => moveSource(store, name, ""));
+  return confirmThen(
+    question,
+    (onProgress) => moveSource(store, name, "", onProgress),
+    t`Source removed`,
+  );
 }

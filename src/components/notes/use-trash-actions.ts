@@ -1,7 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import { deleteForever, restoreNotes } from "@/core/notes/note-commands";
-import { attempt } from "@/hooks/attempt";
-import { showSnack } from "@/lib/snackbar";
+import { attempt, offerUndo } from "@/hooks/attempt";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
 
@@ -27,12 +26,14 @@ export function useTrashActions(): TrashActions {
   const store = useNoteStore();
   return {
     async restore(ids) {
-      const count = await attempt("restore notes", () => restoreNotes(store, ids));
-      if (count) showSnack(restoredMessage(count));
+      const done = await attempt("restore notes", (onProgress) =>
+        restoreNotes(store, ids, onProgress),
+      );
+      if (done?.count) offerUndo(restoredMessage(done.count), done.undo);
     },
     async erase(ids) {
       if (await confirmErase(ids.length))
-        await attempt("erase notes", () => deleteForever(store, ids));
+        await attempt("erase notes", (onProgress) => deleteForever(store, ids, onProgress));
     },
   };
 }

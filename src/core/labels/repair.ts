@@ -1,24 +1,41 @@
-import { rewriteNotes } from "../library/note-rows";
-import type { NoteType } from "../library/records";
-import { housekeepingStamp, type Transaction } from "../library/transaction";
+import { selectGroups, stampTimeSql } from "../library/note-parts";
+import type { OnProgress } from "../library/progress";
+import { type NoteType, toInstant } from "../library/records";
+import type { Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
-import { compareText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
-import { selectIds } from "../query/note-query";
 import type { SqlDriver } from "../storage/sql";
+import { compareText } from "../text/compare";
 import { labelKey } from "../text/fold";
+import { type Move, makeMoves, planMoves } from "./moves";
+import { planOneSpelling } from "./spellings";
 
-/** Gives the live type that an id stands for now: null for a deleted or missing type, or a loop. */
+type TypesById = ReadonlyMap<string, NoteType>;
+
+const byId = (types: readonly NoteType[]): TypesById => new Map(types.map((t) => [t.id, t]));
+const lowestIdFirst = (a: NoteType, b: NoteType): number => compareText(a.id, b.id);
+
+/** Follows merges to a type that is live or was deleted. In a loop, that is its lowest id. */
+function afterMerges(types: TypesById, typeId: string | null): NoteType | undefined {
+  const path: NoteType[] = [];
+  let type = types.get(typeId ?? "");
+  while (type?.deleted && type.mergedInto) {
+    if (path.includes(type)) return path.slice(path.indexOf(type)).sort(lowestIdFirst)[0];
+    path.push(type);
+    type = types.get(type.mergedInto);
+  }
+  return type;
+}
+
+/** Gives the type that an id stands for now: null for a deleted or missing one. */
 export type TypeResolver = (typeId: string | null) => string | null;
 
 export function typeResolver(types: readonly NoteType[]): TypeResolver {
-  const byId = new Map(types.map((type) => [type.id, type]));
+  const index = byId(types);
   return (typeId) => {
-    let type = byId.get(typeId ?? "");
-    for (let steps = 0; type?.deleted && steps < byId.size; steps++) {
-      type = byId.get(type.mergedInto ?? "");
-    }
-    return type && !type.deleted ? type.id : null;
+    const type = afterMerges(index, typeId);
+    // One that is still marked as merged heads a loop, and the next repair brings it back.
+    return type && (!type.deleted || type.mergedInto) ? type.id : null;
   };
 }
 
@@ -26,32 +43,88 @@ export async function selectTypeResolver(sql: SqlDriver): Promise<TypeResolver> 
   return typeResolver(await selectTypes(sql));
 }
 
+/** By 1 ms, so that every device makes the same version, and a person's later change beats it. */
+const tidiedAt = (type: NoteType): number => Date.parse(type.updatedAt) + 1;
+
+export function revived({ mergedInto: _, ...type }: NoteType, at: number): NoteType {
+  return { ...type, deleted: false, updatedAt: toInstant(at) };
+}
+
+/** The types that live notes have, but that are not live themselves. */
+async function selectStrays(sql: SqlDriver): Promise<string[]> {
+  const rows = await sql.all<{ type_id: string }>(
+    `SELECT type_id FROM type_tally
+     WHERE type_id <> '${NO_TYPE}' AND type_id NOT IN (SELECT id FROM types WHERE deleted = 0)`,
+  );
+  return rows.map((row) => row.type_id);
+}
+
+async function wasFiledUnderSince(sql: SqlDriver, typeId: string, since: string): Promise<boolean> {
+  const rows = await sql.all(
+    `SELECT 1 FROM notes INDEXED BY notes_by_type
+     WHERE deleted = 0 AND type_id = ? AND ${stampTimeSql("typeId")} > ? LIMIT 1`,
+    [typeId, Date.parse(since)],
+  );
+  return rows.length > 0;
+}
+
+/** Brings back the head of each loop of merges, and a deleted type that a note was filed under since. */
+async function reviveTypes(tx: Transaction): Promise<void> {
+  const types = byId(await selectTypes(tx.sql));
+  const wanted = new Set(
+    [...types.values()].filter(
+      (type) => type.deleted && type.mergedInto && afterMerges(types, type.id) === type,
+    ),
+  );
+  for (const stray of await selectStrays(tx.sql)) {
+    const type = afterMerges(types, stray);
+    if (type?.deleted && (await wasFiledUnderSince(tx.sql, stray, type.updatedAt)))
+      wanted.add(type);
+  }
+  await writeTypes(
+    tx,
+    [...wanted].map((type) => revived(type, tidiedAt(type))),
+  );
+}
+
 async function mergeTypesOfOneName(tx: Transaction): Promise<void> {
-  const lowestIdFirst = (await selectLiveTypes(tx.sql)).sort((a, b) => compareText(a.id, b.id));
   const keepers = new Map<string, string>();
-  for (const type of lowestIdFirst) {
+  for (const type of (await selectLiveTypes(tx.sql)).sort(lowestIdFirst)) {
     const mergedInto = keepers.get(labelKey(type.name));
     if (mergedInto === undefined) keepers.set(labelKey(type.name), type.id);
     else {
-      const updatedAt = housekeepingStamp(type);
+      const updatedAt = toInstant(tidiedAt(type));
       await writeTypes(tx, [{ ...type, deleted: true, mergedInto, updatedAt }]);
     }
   }
 }
 
-/** Leaves one live type per name, and every live note on a live type or on none. */
-export async function repairTypes(tx: Transaction): Promise<void> {
+/** The moves that put every live note on a live type, or on none. */
+export async function planLiveTypes(sql: SqlDriver): Promise<Move[]> {
+  const strays = await selectStrays(sql);
+  if (strays.length === 0) return [];
+  const resolve = await selectTypeResolver(sql);
+  const groups = await selectGroups(sql, {
+    text: `INDEXED BY notes_by_type
+           WHERE deleted = 0 AND type_id IN (SELECT value FROM json_each(?))`,
+    params: [JSON.stringify(strays)],
+  });
+  return planMoves(groups, (group) => ({ typeId: resolve(group.type_id) }));
+}
+
+interface RepairOptions {
+  /** The spellings to keep, where a source has several. */
+  spellings?: ReadonlySet<string> | undefined;
+  onProgress?: OnProgress | undefined;
+}
+
+/** Leaves one live type per name, every live note on such a type or none, and one spelling per source. */
+export async function repairLabels(
+  tx: Transaction,
+  { spellings, onProgress }: RepairOptions = {},
+): Promise<void> {
+  await reviveTypes(tx);
   await mergeTypesOfOneName(tx);
-  const strays = await tx.sql.all<{ type_id: string }>(
-    `SELECT type_id FROM type_tally
-     WHERE type_id <> '${NO_TYPE}' AND type_id NOT IN (SELECT id FROM types WHERE deleted = 0)`,
-  );
-  if (strays.length === 0) return;
-  const resolve = await selectTypeResolver(tx.sql);
-  const ids = await selectIds(tx.sql, { typeIds: strays.map((row) => row.type_id), source: null });
-  await rewriteNotes(tx, ids, (note) => ({
-    ...note,
-    typeId: resolve(note.typeId),
-    updatedAt: housekeepingStamp(note),
-  }));
+  await makeMoves(tx, await planLiveTypes(tx.sql), "housekeeping", onProgress);
+  await makeMoves(tx, await planOneSpelling(tx.sql, spellings), "housekeeping", onProgress);
 }

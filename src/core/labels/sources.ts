@@ -1,10 +1,15 @@
-import { rewriteNotes } from "../library/note-rows";
+import { countIn, type NoteGroup, selectGroups } from "../library/note-parts";
 import type { NoteStore } from "../library/note-store";
+import type { OnProgress } from "../library/progress";
 import { sourceSchema } from "../library/records";
-import { housekeepingStamp } from "../library/transaction";
-import { selectIds } from "../query/note-query";
+import type { Transaction } from "../library/transaction";
+import type { Undoable } from "../library/undo";
+import { IN_TRASH } from "../notes/trash";
 import type { SqlDriver } from "../storage/sql";
 import { fold, holdsAll, labelKey, searchTerms } from "../text/fold";
+import { makeMoves, planMoves, undoMoves } from "./moves";
+import { repairLabels } from "./repair";
+import { selectLiveWithSources, selectSpellings } from "./spellings";
 
 export interface Source {
   name: string;
@@ -44,18 +49,42 @@ export async function spellingInUse(
   return row?.source ?? source;
 }
 
-/** Renames a source, merges it into another (the same thing), or removes it when `name` is "". */
-export function moveSource(store: NoteStore, from: string, name: string): Promise<void> {
+/** Notes in Recently deleted may spell the source in a way that the live ones no longer do. */
+async function selectNotesOf(sql: SqlDriver, source: string): Promise<NoteGroup[]> {
+  const deleted = await selectGroups(sql, {
+    text: `INDEXED BY notes_in_trash WHERE ${IN_TRASH} AND source_key = ?`,
+    params: [labelKey(source)],
+  });
+  return [...(await selectLiveWithSources(sql, [source])), ...deleted];
+}
+
+/**
+ * Renames a source, merges it into another (the same thing), or removes it when `name` is "".
+ * Notes in Recently deleted follow.
+ */
+export function moveSource(
+  store: NoteStore,
+  from: string,
+  name: string,
+  onProgress?: OnProgress,
+): Promise<Undoable> {
   return store.write(async (tx) => {
-    const ids = await selectIds(tx.sql, { typeIds: [], source: from });
-    const leaving = { source: from, notes: ids.length };
-    const to = await spellingInUse(tx.sql, sourceSchema.parse(name), leaving);
-    if (to === from) return;
-    await rewriteNotes(tx, ids, (note) => ({
-      ...note,
-      source: to,
-      updatedAt: housekeepingStamp(note),
-    }));
-    tx.change.movedSource = { from, to };
+    const groups = await selectNotesOf(tx.sql, from);
+    const count = countIn(groups.filter((group) => !group.deleted));
+    const to = await spellingInUse(tx.sql, sourceSchema.parse(name), {
+      source: from,
+      notes: count,
+    });
+    const isRename = to !== "" && !(await selectSpellings(tx.sql)).has(to);
+    const moves = planMoves(groups, () => ({ source: to }));
+    await makeMoves(tx, moves, "housekeeping", onProgress);
+    if (to !== from) tx.change.movedSource = { from, to };
+
+    async function undo(later: Transaction, onUndoProgress?: OnProgress): Promise<void> {
+      await undoMoves(later, moves, "housekeeping", onUndoProgress);
+      await repairLabels(later, { spellings: new Set([from]) });
+      if (isRename) later.change.movedSource = { from: to, to: from };
+    }
+    return { count, undo: (onUndoProgress) => store.write((later) => undo(later, onUndoProgress)) };
   });
 }

@@ -1,10 +1,15 @@
+import { stampTimeSql } from "../library/note-parts";
 import type { NoteStore } from "../library/note-store";
+import type { OnProgress } from "../library/progress";
 import { type NoteType, noteTypeSchema, toInstant, typeNameSchema } from "../library/records";
-import { actStamp, type Transaction } from "../library/transaction";
-import { selectLiveTypes, writeTypes } from "../library/type-rows";
+import { actTime, type Transaction } from "../library/transaction";
+import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
+import type { Undoable } from "../library/undo";
+import { IN_TRASH } from "../notes/trash";
 import { ObstacleError } from "../problems/cause";
 import { labelKey } from "../text/fold";
-import { repairTypes } from "./repair";
+import { countMoved, makeMoves, undoMoves } from "./moves";
+import { planLiveTypes, repairLabels, revived } from "./repair";
 
 export const TYPE_COLORS = [
   "#d97706",
@@ -46,33 +51,91 @@ export function createType(store: NoteStore, style: TypeStyle): Promise<NoteType
   return store.write((tx) => ensureType(tx, style));
 }
 
-function reviseType(store: NoteStore, id: string, fields: Partial<NoteType>): Promise<void> {
-  return store.write(async (tx) => {
-    const types = await selectLiveTypes(tx.sql);
-    const type = types.find((candidate) => candidate.id === id);
-    if (!type) throw new ObstacleError("type-gone");
-    const others = types.filter((other) => other !== type);
-    if (fields.name !== undefined && typeNamed(others, fields.name)) {
-      throw new ObstacleError("name-taken");
-    }
-    if (fields.mergedInto && !others.some((other) => other.id === fields.mergedInto)) {
-      throw new ObstacleError("type-gone");
-    }
-    const next = noteTypeSchema.parse({ ...type, ...fields, updatedAt: actStamp(tx, type) });
-    await writeTypes(tx, [next]);
-    await repairTypes(tx);
-  });
+/** Makes a deleted or merged type live again, unless another has its name now. Gives the live id. */
+export async function reviveType(tx: Transaction, typeId: string | null): Promise<string | null> {
+  const [type] = await selectTypes(tx.sql, "WHERE id = ?", [typeId]);
+  if (!type?.deleted) return type?.id ?? null;
+  const sameName = typeNamed(await selectLiveTypes(tx.sql), type.name);
+  if (!sameName) await writeTypes(tx, [revived(type, actTime(tx, type))]);
+  return (sameName ?? type).id;
+}
+
+async function readLiveType(tx: Transaction, id: string): Promise<NoteType> {
+  const [type] = await selectTypes(tx.sql, "WHERE deleted = 0 AND id = ?", [id]);
+  if (!type) throw new ObstacleError("type-gone");
+  return type;
 }
 
 /** Refuses another type's name: that is a merge, which a person has to choose. */
-export function restyleType(store: NoteStore, id: string, style: TypeStyle): Promise<void> {
-  return reviseType(store, id, { name: style.name, color: style.color });
+export function restyleType(
+  store: NoteStore,
+  id: string,
+  { name, color }: TypeStyle,
+): Promise<void> {
+  return store.write(async (tx) => {
+    const type = await readLiveType(tx, id);
+    const others = (await selectLiveTypes(tx.sql)).filter((other) => other.id !== id);
+    if (typeNamed(others, name)) throw new ObstacleError("name-taken");
+    const updatedAt = toInstant(actTime(tx, type));
+    await writeTypes(tx, [noteTypeSchema.parse({ ...type, name, color, updatedAt })]);
+  });
 }
 
-export function mergeType(store: NoteStore, id: string, intoId: string): Promise<void> {
-  return reviseType(store, id, { deleted: true, mergedInto: intoId });
+/** A note filed under a type after its deletion brings it back, which no note here must seem to be. */
+async function deletionTime(tx: Transaction, type: NoteType): Promise<number> {
+  const lastFiled = (index: string, rows: string): string =>
+    `(SELECT coalesce(max(${stampTimeSql("typeId")}), 0) FROM notes INDEXED BY ${index}
+      WHERE ${rows} AND type_id = ?)`;
+  const [row] = await tx.sql.all<{ at: number }>(
+    `SELECT max(${lastFiled("notes_by_type", "deleted = 0")},
+                ${lastFiled("notes_in_trash", IN_TRASH)}) AS at`,
+    [type.id, type.id],
+  );
+  return Math.max(actTime(tx, type), row?.at ?? 0);
 }
 
-export function deleteType(store: NoteStore, id: string): Promise<void> {
-  return reviseType(store, id, { deleted: true });
+/** Moves the type's notes to `mergedInto`, or to no type. */
+function removeType(
+  store: NoteStore,
+  id: string,
+  mergedInto: string | null,
+  onProgress?: OnProgress,
+): Promise<Undoable> {
+  return store.write(async (tx) => {
+    const type = await readLiveType(tx, id);
+    if (mergedInto === id) throw new ObstacleError("type-gone");
+    if (mergedInto !== null) await readLiveType(tx, mergedInto);
+    const updatedAt = toInstant(await deletionTime(tx, type));
+    await writeTypes(tx, [{ ...type, deleted: true, mergedInto, updatedAt }]);
+    const moves = await planLiveTypes(tx.sql);
+    await makeMoves(tx, moves, "housekeeping", onProgress);
+
+    async function undo(later: Transaction, onUndoProgress?: OnProgress): Promise<void> {
+      const [removed] = await selectTypes(later.sql, "WHERE deleted = 1 AND id = ?", [id]);
+      if (removed) await writeTypes(later, [revived(removed, actTime(later, removed))]);
+      await undoMoves(later, moves, "housekeeping", onUndoProgress);
+      await repairLabels(later);
+    }
+    return {
+      count: countMoved(moves),
+      undo: (onUndoProgress) => store.write((later) => undo(later, onUndoProgress)),
+    };
+  });
+}
+
+export function mergeType(
+  store: NoteStore,
+  id: string,
+  intoId: string,
+  onProgress?: OnProgress,
+): Promise<Undoable> {
+  return removeType(store, id, intoId, onProgress);
+}
+
+export function deleteType(
+  store: NoteStore,
+  id: string,
+  onProgress?: OnProgress,
+): Promise<Undoable> {
+  return removeType(store, id, null, onProgress);
 }

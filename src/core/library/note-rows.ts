@@ -1,35 +1,11 @@
-import { hashText, noteVersionHash } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
 import { inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
-import { fold, labelKey } from "../text/fold";
-import { type Note, toInstant } from "./records";
+import { NOTE_COLUMNS, type NoteRow, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
+import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
+import type { Note } from "./records";
+import { isErased } from "./stamps";
+import { type LabelPair, TallyChanges } from "./tally";
 import type { Transaction } from "./transaction";
-
-export const NOTE_COLUMNS = "id, body, type_id, source, created_at, updated_at, deleted, device_id";
-
-export interface NoteRow {
-  id: string;
-  body: string;
-  type_id: string;
-  source: string;
-  created_at: number;
-  updated_at: number;
-  deleted: number;
-  device_id: string;
-}
-
-export function toNote(row: NoteRow): Note {
-  return {
-    id: row.id,
-    body: row.body,
-    typeId: row.type_id === NO_TYPE ? null : row.type_id,
-    source: row.source,
-    createdAt: toInstant(row.created_at),
-    updatedAt: toInstant(row.updated_at),
-    deleted: row.deleted === 1,
-    deviceId: row.device_id,
-  };
-}
 
 /** `clause` is what follows `FROM notes`. */
 export async function selectNotes(
@@ -41,8 +17,11 @@ export async function selectNotes(
   return rows.map(toNote);
 }
 
+/** Takes the ids as a JSON array. */
+export const WITH_IDS = "id IN (SELECT value FROM json_each(?))";
+
 export function readNotes(sql: SqlDriver, ids: string[]): Promise<Note[]> {
-  return selectNotes(sql, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]);
+  return selectNotes(sql, `WHERE ${WITH_IDS}`, [JSON.stringify(ids)]);
 }
 
 export async function readNote(sql: SqlDriver, id: string): Promise<Note | null> {
@@ -55,84 +34,86 @@ export async function lastSeq(sql: SqlDriver): Promise<number> {
   return row?.seq ?? 0;
 }
 
-const UPSERT_NOTES = `
-  INSERT INTO notes (id, type_id, source, source_key, created_at, updated_at, deleted, device_id,
-                     version_hash, body_hash, body, changed_at, origin)
-  SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7,
-         value->>8, value->>9, value->>10, ?, ?
-  FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET
-    type_id = excluded.type_id, source = excluded.source, source_key = excluded.source_key,
-    created_at = excluded.created_at, updated_at = excluded.updated_at,
-    deleted = excluded.deleted, device_id = excluded.device_id,
-    version_hash = excluded.version_hash, body_hash = excluded.body_hash, body = excluded.body,
-    changed_at = excluded.changed_at, origin = excluded.origin`;
-
-const UPSERT_SEARCH_TEXT = `
-  INSERT OR REPLACE INTO note_search
-  SELECT notes.seq, value->>1 FROM json_each(?) CROSS JOIN notes ON notes.id = value->>0`;
-
-function toValues(note: Note): SqlValue[] {
-  const bodyHash = hashText(note.body);
-  return [
-    note.id,
-    note.typeId ?? NO_TYPE,
-    note.source,
-    labelKey(note.source),
-    Date.parse(note.createdAt),
-    Date.parse(note.updatedAt),
-    Number(note.deleted),
-    note.deviceId,
-    noteVersionHash(note, bodyHash),
-    bodyHash,
-    note.body,
-  ];
+/** A note, and what only this device knows of it. */
+export interface StoredNote {
+  note: Note;
+  seq: number;
+  changedAt: number;
+  deletedAt: number | null;
 }
 
-/** The one way a note's version reaches the database. `newTexts` are those that search lacks. */
-async function writeBatch(
-  tx: Transaction,
-  notes: Note[],
-  newTexts: Note[],
-  origin: string | null,
-): Promise<void> {
-  if (notes.length === 0) return;
-  await tx.sql.run(UPSERT_NOTES, [tx.changedAt, origin, JSON.stringify(notes.map(toValues))]);
-  const texts = newTexts.filter((note) => !note.deleted).map((note) => [note.id, fold(note.body)]);
-  if (texts.length > 0) await tx.sql.run(UPSERT_SEARCH_TEXT, [JSON.stringify(texts)]);
-  tx.change.noteIds.push(...notes.map((note) => note.id));
-}
-
-/** Stores whole records. `origin` is the peer that sent them. */
-export async function writeNotes(
-  tx: Transaction,
-  notes: readonly Note[],
-  origin: string | null = null,
-): Promise<void> {
-  for (const batch of inBatches(notes)) await writeBatch(tx, batch, batch, origin);
-}
-
-/**
- * Replaces each note with what `rewrite` makes of it, a batch at a time, and gives the ids that
- * it wrote. A null leaves the note alone.
- */
-export async function rewriteNotes(
-  tx: Transaction,
+export async function readStored(
+  sql: SqlDriver,
   ids: readonly string[],
-  rewrite: (note: Note) => Note | null,
-): Promise<string[]> {
-  const written: string[] = [];
-  for (const batch of inBatches(ids)) {
-    const next: Note[] = [];
-    const newTexts: Note[] = [];
-    for (const stored of await readNotes(tx.sql, batch)) {
-      const note = rewrite(stored);
-      if (!note) continue;
-      next.push(note);
-      if (stored.deleted || note.body !== stored.body) newTexts.push(note);
+): Promise<Map<string, StoredNote>> {
+  const rows = await sql.all<NoteRow & Omit<StoredNote, "note">>(
+    `SELECT ${NOTE_COLUMNS}, seq, changed_at AS changedAt, deleted_at AS deletedAt
+     FROM notes WHERE ${WITH_IDS}`,
+    [JSON.stringify(ids)],
+  );
+  return new Map(
+    rows.map((row) => {
+      const { seq, changedAt, deletedAt } = row;
+      return [row.id, { note: toNote(row), seq, changedAt, deletedAt }];
+    }),
+  );
+}
+
+export interface NoteWrite {
+  note: Note;
+  /** What it replaces. */
+  stored: StoredNote | undefined;
+  /** The peer that has this very version. */
+  origin: string | null;
+}
+
+const UPSERT_COLUMNS = [...WRITTEN_COLUMNS, "seq", "deleted_at", "origin"];
+const UPSERT_NOTES = `
+  INSERT OR REPLACE INTO notes (changed_at, ${UPSERT_COLUMNS})
+  SELECT ?, ${UPSERT_COLUMNS.map((_, position) => `value->>${position}`)} FROM json_each(?)`;
+
+function labelsOf(note: Note): LabelPair {
+  return { source: note.source, type_id: note.typeId ?? NO_TYPE };
+}
+
+/** Stores one batch of whole notes, each at most once. The caller stores `tally` afterwards. */
+export async function storeNotes(
+  tx: Transaction,
+  writes: readonly NoteWrite[],
+  tally: TallyChanges,
+): Promise<void> {
+  if (writes.length === 0) return;
+  let newSeq = await lastSeq(tx.sql);
+  const rows: SqlValue[][] = [];
+  const texts: NoteText[] = [];
+  const erased: number[] = [];
+  for (const { note, stored, origin } of writes) {
+    const seq = stored?.seq ?? ++newSeq;
+    const deletedAt = note.deleted && !isErased(note) ? (stored?.deletedAt ?? tx.now) : null;
+    rows.push(toValues(note).concat(seq, deletedAt, origin));
+    if (note.body !== (stored?.note.body ?? "")) {
+      if (isErased(note)) erased.push(seq);
+      else texts.push({ seq, body: note.body });
     }
-    await writeBatch(tx, next, newTexts, null);
-    written.push(...next.map((note) => note.id));
+    if (stored && !stored.note.deleted) tally.add(labelsOf(stored.note), -1);
+    if (!note.deleted) tally.add(labelsOf(note), 1, Date.parse(note.updatedAt));
+    tx.change.noteIds.push(note.id);
   }
-  return written;
+  await tx.sql.run(UPSERT_NOTES, [tx.changedAt, JSON.stringify(rows)]);
+  await writeTexts(tx.sql, texts);
+  await eraseTexts(tx.sql, erased);
+}
+
+/** Stores whole notes as this device's own, with the stamps that they carry. */
+export async function writeNotes(tx: Transaction, notes: readonly Note[]): Promise<void> {
+  const tally = new TallyChanges();
+  for (const batch of inBatches(notes)) {
+    const stored = await readStored(
+      tx.sql,
+      batch.map((note) => note.id),
+    );
+    const writes = batch.map((note) => ({ note, stored: stored.get(note.id), origin: null }));
+    await storeNotes(tx, writes, tally);
+  }
+  await tally.store(tx.sql);
 }

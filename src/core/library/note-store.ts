@@ -1,4 +1,4 @@
-import { repairTypes } from "../labels/repair";
+import { repairLabels } from "../labels/repair";
 import { type Records, selectChanges } from "../merge/changes";
 import { type MergeOptions, type MergeResult, mergeRecords } from "../merge/merge";
 import { purge, RETENTION_DAYS } from "../notes/trash";
@@ -103,7 +103,7 @@ export class NoteStore {
   put(note: Note): Promise<void> {
     return this.write(async (tx) => {
       await writeNotes(tx, [noteSchema.parse(note)]);
-      await repairTypes(tx);
+      await repairLabels(tx);
     });
   }
 

@@ -41,6 +41,19 @@ export const instantSchema = z
 
 export const deviceIdSchema = z.string().overwrite(tidy).min(1).max(100);
 
+/** What is set, stamped and merged apart from the rest of a note. */
+export const PARTS = ["body", "typeId", "source", "deleted"] as const;
+export type Part = (typeof PARTS)[number];
+
+const stampSchema = z.object({
+  /** Milliseconds since 1970. */
+  at: z.int().min(Date.UTC(-1, 0)).max(Date.UTC(10_001, 0)),
+  by: deviceIdSchema,
+  /** For each device, the time of its latest version among those that this one replaced. */
+  seen: z.record(z.string(), z.int()).optional(),
+});
+export type Stamp = z.output<typeof stampSchema>;
+
 export const noteSchema = z
   .object({
     id: z.guid(),
@@ -51,6 +64,8 @@ export const noteSchema = z
     updatedAt: instantSchema,
     deleted: z.boolean(),
     deviceId: deviceIdSchema,
+    /** Left out when every part is as of `updatedAt` and `deviceId`. */
+    stamps: z.partialRecord(z.enum(PARTS), stampSchema).optional().catch(undefined),
   })
   // Only a tombstone may be without text.
   .refine((note) => note.deleted || hasText(note.body), { path: ["body"], error: "blank" });

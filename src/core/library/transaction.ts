@@ -1,5 +1,6 @@
 import type { SqlDriver } from "../storage/sql";
-import { type Note, toInstant } from "./records";
+import type { Note, NoteType, Part } from "./records";
+import { ANY_DEVICE, isErased, stampOf, withStamps } from "./stamps";
 
 /** What one write did. Lists, counts, settings and the widget all follow from it. */
 export interface Change {
@@ -29,21 +30,25 @@ export async function lastChangedAt(sql: SqlDriver): Promise<number> {
   return row?.mark ?? 0;
 }
 
-interface Stamped {
-  updatedAt: string;
+/** The time of a person's act: it moves forward even when the clock went back. */
+export function actTime(tx: Transaction, previous: Note | NoteType): number {
+  return Math.max(tx.now, Date.parse(previous.updatedAt) + 1);
 }
 
-/** The stamp of a person's act: it moves forward even when the clock went back. */
-export function actStamp(tx: Transaction, previous: Stamped): string {
-  return toInstant(Math.max(tx.now, Date.parse(previous.updatedAt) + 1));
-}
-
-/** The stamp of a rewrite that nobody typed: it must not beat a later edit on another device. */
-export function housekeepingStamp(previous: Stamped): string {
-  return toInstant(Date.parse(previous.updatedAt) + 1);
-}
-
-/** The next version of a note, as a person's act on this device. */
+/**
+ * The next version of a note, as a person's act on this device. Only the parts that differ are
+ * stamped. `nextStampSql` does the same to many notes at once.
+ */
 export function edited(tx: Transaction, note: Note, fields: Partial<Note>): Note {
-  return { ...note, ...fields, updatedAt: actStamp(tx, note), deviceId: tx.deviceId };
+  const next = { ...note, ...fields };
+  const at = actTime(tx, note);
+  // Typing in a note also says that it should exist, which outranks an earlier deletion elsewhere.
+  const isSet = (part: Part): boolean =>
+    isErased(note) || next[part] !== note[part] || (part === "deleted" && next.body !== note.body);
+  return withStamps(next, (part) => {
+    const last = stampOf(note, part);
+    if (!isSet(part)) return last;
+    const seen = last.seen ? { ...last.seen, [last.by]: last.at } : { [ANY_DEVICE]: last.at };
+    return { at, by: tx.deviceId, seen };
+  });
 }

@@ -1,5 +1,6 @@
 import { selectNotes } from "../library/note-rows";
 import type { Note, NoteType } from "../library/records";
+import { stampOf, withStamps } from "../library/stamps";
 import { selectTypes } from "../library/type-rows";
 import type { SqlDriver, SqlValue } from "../storage/sql";
 
@@ -25,9 +26,10 @@ export function unseenParams({ since, peerId, lostBefore = 0 }: Unseen): SqlValu
 
 export const EVERYTHING: Unseen = { since: null, peerId: null };
 
-/** A note as other devices get it: what a deleted note said stays where it was. */
+/** A note as other devices get it: a deleted note's text and labels stay where they are. */
 export function withoutDeletedText(note: Note): Note {
-  return note.deleted ? { ...note, body: "", source: "" } : note;
+  if (!note.deleted) return note;
+  return withStamps({ ...note, body: "", source: "", typeId: null }, (part) => stampOf(note, part));
 }
 
 export async function selectChanges(sql: SqlDriver, unseen: Unseen): Promise<Records> {
@@ -35,13 +37,4 @@ export async function selectChanges(sql: SqlDriver, unseen: Unseen): Promise<Rec
   const types = await selectTypes(sql, clause, unseenParams(unseen));
   const notes = await selectNotes(sql, clause, unseenParams(unseen));
   return { types, notes: notes.map(withoutDeletedText) };
-}
-
-/** Equal on two devices that hold the same version of every record. */
-export async function selectChecksum(sql: SqlDriver): Promise<string> {
-  const [row] = await sql.all<{ checksum: string }>(
-    `SELECT (SELECT coalesce(sum(version_hash), 0) FROM types) || '-' ||
-            (SELECT coalesce(sum(version_hash), 0) FROM notes) AS checksum`,
-  );
-  return row?.checksum ?? "";
 }

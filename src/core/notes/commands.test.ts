@@ -1,4 +1,4 @@
-import { DAY, openLibrary } from "../../../test/support/library";
+import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType } from "../labels/type-commands";
 import { selectLiveTypes } from "../library/type-rows";
@@ -32,12 +32,14 @@ describe("types", () => {
     clock.time += DAY;
     await mergeType(store, from.id, into.id);
     const moved = await store.get(note.id);
-    expect(moved).toEqual({ ...note, typeId: into.id, updatedAt: justAfter(note) });
+    const stamps = expect.anything();
+    expect(moved).toEqual({ ...note, typeId: into.id, updatedAt: justAfter(note), stamps });
     await deleteType(store, into.id);
     expect(await store.get(note.id)).toEqual({
       ...note,
       typeId: null,
       updatedAt: justAfter(moved),
+      stamps,
     });
   });
 
@@ -95,9 +97,10 @@ describe("deleted notes", () => {
     expect(await store.read((sql) => selectDeleted(sql, 10))).toMatchObject([{ body: "secret" }]);
 
     clock.time += DAY;
-    await store.purgeTombstones();
-    expect(await store.get(id)).toEqual({ ...tombstone, body: "", source: "" });
-    expect(await restoreNotes(store, [id])).toBe(0);
+    await purgeTwice({ store, clock });
+    const stamps = { deleted: tombstone.stamps.deleted };
+    expect(await store.get(id)).toEqual({ ...tombstone, body: "", source: "", stamps });
+    expect((await restoreNotes(store, [id])).count).toBe(0);
   });
 
   test("Delete forever spares a note that is live", async () => {

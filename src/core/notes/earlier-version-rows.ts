@@ -1,44 +1,102 @@
-import { type Note, toInstant } from "../library/records";
+import { type Note, type Part, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
+import { NO_TYPE } from "../query/filters";
 import type { SqlDriver } from "../storage/sql";
 
-/** Text that a note once had on this device. It is never synced or exported. */
-export interface EarlierVersion {
+type Content = Pick<Note, "body" | "typeId" | "source">;
+
+/** What a note once was on this device. It is never synced or exported. */
+export interface EarlierVersion extends Content {
   id: number;
   noteId: string;
-  body: string;
+  /** The parts that were replaced, which are what restoring it puts back. */
+  parts: Part[];
   replacedAt: string;
+  /** Such a version stays until it is dismissed, or its note is erased by hand. */
   lostConflict: boolean;
 }
 
-/** Keeps text that is about to be replaced. A conflict's loser stays until it is dismissed. */
-export function keepEarlierVersion(
+export interface ReplacedVersion extends Pick<EarlierVersion, "parts" | "lostConflict"> {
+  note: Content & Pick<Note, "id">;
+}
+
+export async function keepEarlierVersions(
   tx: Transaction,
-  note: Pick<Note, "id" | "body">,
-  { lostConflict }: { lostConflict: boolean },
+  versions: readonly ReplacedVersion[],
 ): Promise<void> {
-  return tx.sql.run(
-    "INSERT INTO earlier_versions (note_id, body, replaced_at, lost_conflict) VALUES (?, ?, ?, ?)",
-    [note.id, note.body, tx.now, Number(lostConflict)],
+  if (versions.length === 0) return;
+  const rows = versions.map(({ note: { id, body, typeId, source }, ...version }) => ({
+    ...version,
+    ...{ id, body, typeId, source },
+  }));
+  await tx.sql.run(
+    `INSERT INTO earlier_versions (note_id, body, type_id, source, parts, lost_conflict, replaced_at)
+     SELECT value->>'id', value->>'body', value->>'typeId', value->>'source', value->'parts',
+            value->>'lostConflict', ? FROM json_each(?)`,
+    [tx.now, JSON.stringify(rows)],
   );
 }
 
-/** Each text once, the most recently replaced first, but not the text that the note has now. */
+/** Keeps text that is about to be replaced. */
+export function keepEarlierVersion(
+  tx: Transaction,
+  text: Pick<Note, "id" | "body">,
+  { lostConflict }: { lostConflict: boolean },
+): Promise<void> {
+  const note = { typeId: null, source: "", ...text };
+  return keepEarlierVersions(tx, [{ note, parts: ["body"], lostConflict }]);
+}
+
+const holds = (part: Part): string => `instr(version.parts, '"${part}"')`;
+
+/** Whether restoring `version` would change the row of `notes`. */
+export const WOULD_CHANGE = `(
+  (${holds("deleted")} AND notes.deleted = 1) OR
+  (${holds("source")} AND version.source <> notes.source) OR
+  (${holds("typeId")} AND coalesce(version.type_id, '${NO_TYPE}') <> notes.type_id) OR
+  (${holds("body")} AND version.body IS NOT (SELECT body FROM note_texts WHERE seq = notes.seq))
+)`;
+
+/** Drops the losing versions that their notes have become again, as by Restore after a deletion won. */
+export function forgetMootVersions(tx: Transaction): Promise<void> {
+  return tx.sql.run(
+    `DELETE FROM earlier_versions AS version WHERE lost_conflict = 1
+     AND EXISTS (SELECT 1 FROM notes WHERE notes.id = note_id AND NOT ${WOULD_CHANGE})`,
+  );
+}
+
+/** Equal for versions that restore to the same thing. */
+export const VERSION_CONTENT = `json_array(
+  parts,
+  iif(${holds("body")}, version.body, NULL),
+  iif(${holds("typeId")}, version.type_id, NULL),
+  iif(${holds("source")}, version.source, NULL)
+)`;
+
+interface VersionRow extends Content {
+  id: number;
+  parts: string;
+  replaced_at: number;
+  lost: number;
+}
+
+/** Each version once, the most recently replaced first, but none that the note is now. */
 export async function selectEarlierVersions(
   sql: SqlDriver,
   noteId: string,
 ): Promise<EarlierVersion[]> {
-  const rows = await sql.all<{ id: number; body: string; replaced_at: number; lost: number }>(
-    `SELECT max(id) AS id, body, max(replaced_at) AS replaced_at, max(lost_conflict) AS lost
-     FROM earlier_versions WHERE note_id = ? AND body <> (SELECT body FROM notes WHERE id = ?)
-     GROUP BY body ORDER BY 1 DESC`,
-    [noteId, noteId],
+  const rows = await sql.all<VersionRow>(
+    `SELECT max(version.id) AS id, version.body, version.type_id AS typeId, version.source, parts,
+            replaced_at, sum(lost_conflict) AS lost
+     FROM earlier_versions AS version CROSS JOIN notes ON notes.id = note_id
+     WHERE note_id = ? AND ${WOULD_CHANGE} GROUP BY ${VERSION_CONTENT} ORDER BY 1 DESC`,
+    [noteId],
   );
-  return rows.map((row) => ({
-    id: row.id,
+  return rows.map(({ parts, replaced_at, lost, ...content }) => ({
+    ...content,
     noteId,
-    body: row.body,
-    replacedAt: toInstant(row.replaced_at),
-    lostConflict: row.lost === 1,
+    parts: JSON.parse(parts),
+    replacedAt: toInstant(replaced_at),
+    lostConflict: lost > 0,
   }));
 }

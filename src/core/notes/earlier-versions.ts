@@ -1,26 +1,48 @@
+import { selectTypeResolver } from "../labels/repair";
+import { spellingInUse } from "../labels/sources";
+import { reviveType } from "../labels/type-commands";
 import { readNote, writeNotes } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
+import { isErased } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
 import { ObstacleError } from "../problems/cause";
-import { type EarlierVersion, keepEarlierVersion } from "./earlier-version-rows";
+import { type EarlierVersion, keepEarlierVersions, VERSION_CONTENT } from "./earlier-version-rows";
 
-function forget(tx: Transaction, { noteId, body }: EarlierVersion): Promise<void> {
+/** The version is shown once however often it was kept, so every copy goes. */
+function forget(tx: Transaction, { id, noteId }: EarlierVersion): Promise<void> {
   tx.change.noteIds.push(noteId);
-  return tx.sql.run("DELETE FROM earlier_versions WHERE note_id = ? AND body = ?", [noteId, body]);
+  return tx.sql.run(
+    `DELETE FROM earlier_versions AS version WHERE note_id = ? AND ${VERSION_CONTENT} =
+       (SELECT ${VERSION_CONTENT} FROM earlier_versions AS version WHERE id = ?)`,
+    [noteId, id],
+  );
 }
 
 export function dismissEarlierVersion(store: NoteStore, version: EarlierVersion): Promise<void> {
   return store.write((tx) => forget(tx, version));
 }
 
-/** Swaps the two texts, so that restoring can itself be taken back. */
+/**
+ * Puts back the parts that the version lost, and a deleted note with them. What they replace
+ * becomes an earlier version, so that restoring can itself be taken back.
+ */
 export function restoreEarlierVersion(store: NoteStore, version: EarlierVersion): Promise<void> {
   return store.write(async (tx) => {
     const note = await readNote(tx.sql, version.noteId);
-    if (!note || note.deleted) throw new ObstacleError("note-gone");
-    if (note.body === version.body) return;
+    if (!note || isErased(note)) throw new ObstacleError("note-gone");
+    const lost = Object.fromEntries(
+      version.parts.map((part) => [part, part === "deleted" ? false : version[part]]),
+    );
+    const wanted = { ...note, ...lost, deleted: false };
+    const next = edited(tx, note, {
+      ...wanted,
+      typeId:
+        (await selectTypeResolver(tx.sql))(wanted.typeId) ?? (await reviveType(tx, wanted.typeId)),
+      source: await spellingInUse(tx.sql, wanted.source),
+    });
     await forget(tx, version);
-    await keepEarlierVersion(tx, note, version);
-    await writeNotes(tx, [edited(tx, note, { body: version.body })]);
+    const parts = version.parts.filter((part) => part !== "deleted" && next[part] !== note[part]);
+    if (parts.length > 0) await keepEarlierVersions(tx, [{ note, parts, lostConflict: false }]);
+    await writeNotes(tx, [next]);
   });
 }

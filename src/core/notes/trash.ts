@@ -1,13 +1,19 @@
-import { NOTE_COLUMNS, type NoteRow, toNote } from "../library/note-rows";
+import { NOTE_COLUMNS, type NoteRow, toNote } from "../library/note-columns";
+import { WITH_IDS } from "../library/note-rows";
+import { eraseTexts } from "../library/note-texts";
+import type { OnProgress } from "../library/progress";
 import { type Note, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { hashText } from "../merge/versions";
-import type { SqlDriver, SqlValue } from "../storage/sql";
+import { NO_TYPE } from "../query/filters";
+import { inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
 
 export const RETENTION_DAYS = 90;
 
 const DAY = 86_400_000;
-const IN_TRASH = "deleted = 1 AND body <> ''";
+
+/** The condition on `notes` for a deleted note that still has its text. */
+export const IN_TRASH = "deleted_at IS NOT NULL";
 
 export interface DeletedNote extends Note {
   /** When the deletion was made, or arrived, on this device. */
@@ -16,12 +22,12 @@ export interface DeletedNote extends Note {
 
 /** The deleted notes that still have their text, the latest deletion first. */
 export async function selectDeleted(sql: SqlDriver, limit: number): Promise<DeletedNote[]> {
-  const rows = await sql.all<NoteRow & { changed_at: number }>(
-    `SELECT ${NOTE_COLUMNS}, changed_at FROM notes INDEXED BY notes_in_trash
-     WHERE ${IN_TRASH} ORDER BY changed_at DESC, id DESC LIMIT ?`,
+  const rows = await sql.all<NoteRow & { deleted_at: number }>(
+    `SELECT ${NOTE_COLUMNS}, deleted_at FROM notes INDEXED BY notes_in_trash
+     WHERE ${IN_TRASH} ORDER BY deleted_at DESC, id DESC LIMIT ?`,
     [limit],
   );
-  return rows.map((row) => ({ ...toNote(row), deletedAt: toInstant(row.changed_at) }));
+  return rows.map((row) => ({ ...toNote(row), deletedAt: toInstant(row.deleted_at) }));
 }
 
 export async function selectDeletedIds(
@@ -29,35 +35,75 @@ export async function selectDeletedIds(
   condition = "true",
   params: SqlValue[] = [],
 ): Promise<string[]> {
-  const rows = await sql.all<{ id: string }>(
-    `SELECT id FROM notes INDEXED BY notes_in_trash WHERE ${IN_TRASH} AND ${condition}`,
+  const [row] = await sql.all<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids FROM notes INDEXED BY notes_in_trash
+     WHERE ${IN_TRASH} AND ${condition}`,
     params,
   );
-  return rows.map((row) => row.id);
+  return JSON.parse(row?.ids ?? "[]");
 }
 
 /**
- * Erases what deleted notes said. The id and stamp stay, so that a device that was away cannot
- * bring a note back; the version is unchanged, so nothing is sent again.
+ * Erases the text, labels and earlier versions of deleted notes. The id and the deletion's stamp
+ * stay, so that a device that was away cannot bring a note back. Other devices have no more than
+ * that, so nothing is sent again.
  */
-export async function erase(tx: Transaction, ids: string[]): Promise<void> {
-  const chosen = "deleted = 1 AND id IN (SELECT value FROM json_each(?))";
-  const list = JSON.stringify(ids);
-  await tx.sql.run(
-    `DELETE FROM earlier_versions WHERE note_id IN (SELECT id FROM notes WHERE ${chosen})`,
-    [list],
-  );
-  await tx.sql.run(
-    `UPDATE notes SET body = '', source = '', source_key = '', body_hash = ? WHERE ${chosen}`,
-    [hashText(""), list],
-  );
-  tx.change.noteIds = tx.change.noteIds.concat(ids);
+export async function erase(
+  tx: Transaction,
+  ids: readonly string[],
+  onProgress?: OnProgress,
+): Promise<void> {
+  const chosen = `notes WHERE deleted = 1 AND ${WITH_IDS}`;
+  let done = 0;
+  for (const batch of inBatches(ids)) {
+    const list = JSON.stringify(batch);
+    const rows = await tx.sql.all<{ seq: number }>(`SELECT seq FROM ${chosen}`, [list]);
+    await eraseTexts(
+      tx.sql,
+      rows.map((row) => row.seq),
+    );
+    await tx.sql.run(`DELETE FROM earlier_versions WHERE note_id IN (SELECT id FROM ${chosen})`, [
+      list,
+    ]);
+    await tx.sql.run(
+      `UPDATE notes SET type_id = '${NO_TYPE}', source = '', source_key = '', body_hash = ?,
+                        deleted_at = NULL, due_at = NULL
+       WHERE deleted = 1 AND ${WITH_IDS}`,
+      [hashText(""), list],
+    );
+    tx.change.noteIds.push(...batch);
+    done += batch.length;
+    await onProgress?.(done / ids.length);
+  }
 }
 
+/**
+ * Erases what has been kept for `days`. The date may be wrong, so a start that finds something due
+ * only marks it. It goes when another start, a day or more later, finds it due as well, and a start
+ * in between that does not takes the mark away. The losing side of a conflict is never due.
+ */
 export async function purge(tx: Transaction, days: number): Promise<void> {
   const cutoff = tx.now - days * DAY;
-  await erase(tx, await selectDeletedIds(tx.sql, "changed_at <= ?", [cutoff]));
-  await tx.sql.run("DELETE FROM earlier_versions WHERE lost_conflict = 0 AND replaced_at <= ?", [
-    cutoff,
-  ]);
+  const keptSince = [
+    { table: "notes", rows: IN_TRASH, since: "deleted_at" },
+    { table: "earlier_versions", rows: "lost_conflict = 0", since: "replaced_at" },
+  ];
+  for (const { table, rows, since } of keptSince) {
+    await tx.sql.run(
+      `UPDATE ${table} SET due_at = NULL WHERE due_at IS NOT NULL AND (${since} > ? OR due_at > ?)`,
+      [cutoff, tx.now],
+    );
+    await tx.sql.run(
+      `UPDATE ${table} SET due_at = ? WHERE ${rows} AND ${since} <= ? AND due_at IS NULL`,
+      [tx.now, cutoff],
+    );
+  }
+  const ids = await selectDeletedIds(
+    tx.sql,
+    `deleted_at <= ? AND due_at <= ? AND NOT EXISTS (
+       SELECT 1 FROM earlier_versions WHERE note_id = notes.id AND lost_conflict = 1)`,
+    [cutoff, tx.now - DAY],
+  );
+  await erase(tx, ids);
+  await tx.sql.run("DELETE FROM earlier_versions WHERE due_at <= ?", [tx.now - DAY]);
 }

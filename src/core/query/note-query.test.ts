@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { DAY, openLibrary } from "../../../test/support/library";
+import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
 import { moveSource, selectSources } from "../labels/sources";
 import { deleteType, mergeType } from "../labels/type-commands";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
@@ -52,7 +52,8 @@ async function relabel(model, store, notes, field, value) {
   model.undos.push(async () => {
     await undo();
     for (const [note, old] of before) {
-      if (!note.deleted) note[field] = field === "typeId" ? model.resolve(old) : old;
+      if (!note.erased && note[field] === value)
+        note[field] = field === "typeId" ? model.resolve(old) : old;
     }
   });
 }
@@ -104,11 +105,11 @@ const WRITES = {
   async moveSource(model, { store }, { source, at }) {
     const from = pick(SOURCES.slice(1), at[0]);
     await moveSource(store, from, source);
-    for (const note of model.live()) if (note.source === from) note.source = source;
+    for (const note of model.notes) if (note.source === from) note.source = source;
   },
   async purge(model, { store, clock }) {
     clock.time = START + 100 * DAY * ++model.purges;
-    await store.purgeTombstones();
+    await purgeTwice({ store, clock });
     for (const note of model.notes) note.erased = note.deleted;
   },
 };

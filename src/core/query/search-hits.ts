@@ -53,7 +53,7 @@ export async function prepareHits(sql: SqlDriver, search = ""): Promise<boolean>
     await sql.run("DELETE FROM hits");
     await sql.run(
       `INSERT INTO hits SELECT seq, id, type_id, source, created_at
-       FROM note_search CROSS JOIN notes USING (seq) WHERE ${text}`,
+       FROM note_search CROSS JOIN notes USING (seq) WHERE ${text} AND deleted = 0`,
       params,
     );
   }

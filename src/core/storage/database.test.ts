@@ -102,6 +102,8 @@ test.each([
   const deleted = await library.add("low tide", { type: idea.id, source: "Book" });
   await deleteNotes(library.store, [deleted.id]);
   library.clock.time += 100 * DAY;
+  await library.store.purgeTombstones();
+  library.clock.time += DAY;
   const before = await rowsIn(library);
   const listener = jest.fn();
   library.store.subscribe(listener);

@@ -1,6 +1,7 @@
 import { lastSeq } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
-import { selectChanges, selectChecksum } from "../merge/changes";
+import { selectChanges } from "../merge/changes";
+import { updateChecksum } from "../merge/checksum";
 import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
 import type { Hello, HelloReply, SyncReply, SyncRequest } from "./messages";
 import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
@@ -35,7 +36,7 @@ export function answerSync(
       deviceId: tx.deviceId,
       ...changes,
       until,
-      checksum: await selectChecksum(tx.sql),
+      checksum: await updateChecksum(tx),
       accepted: countChanged(merged),
       conflicts: merged.conflicts,
     };

@@ -1,7 +1,8 @@
 import { checkRecords } from "../library/check-records";
 import type { NoteStore } from "../library/note-store";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { EVERYTHING, selectChanges, selectChecksum } from "../merge/changes";
+import { EVERYTHING, selectChanges } from "../merge/changes";
+import { updateChecksum } from "../merge/checksum";
 import { countChanged, mergeRecords } from "../merge/merge";
 import type { Bytes } from "./cryptography";
 import {
@@ -77,7 +78,7 @@ async function round(
       onProgress: progressBetween(onProgress, 0.55, 1),
     });
     await writeMarks(tx.sql, peerId, { receivedUntil: reply.until, sentUntil: until });
-    return { merged, checksum: await selectChecksum(tx.sql) };
+    return { merged, checksum: await updateChecksum(tx) };
   });
   result.received += countChanged(merged);
   result.sent += reply.accepted;

@@ -33,6 +33,7 @@ async function readWidgetNotes(
   const rows = await sql.all<Row>(
     `SELECT notes.id, substr(body, 1, ${READ_LENGTH}) AS start, name, color
      FROM json_each(?) AS wanted CROSS JOIN notes ON notes.id = wanted.value
+     CROSS JOIN note_texts USING (seq)
      LEFT JOIN types ON types.id = type_id AND types.deleted = 0
      WHERE notes.deleted = 0 AND ${labels.text} ORDER BY wanted.key`,
     [JSON.stringify(ids), ...labels.params],

@@ -1,0 +1,73 @@
+import type { NoteType } from "../library/records";
+import type { Transaction } from "../library/transaction";
+import { selectTypes } from "../library/type-rows";
+import type { PassedOver } from "../merge/merge-notes";
+import { NO_TYPE } from "../query/filters";
+import type { SqlDriver } from "../storage/sql";
+import { labelKey } from "../text/fold";
+
+/** What the last import's file had, and the merge did not take. The summary offers it back. */
+export interface Offers {
+  /** Notes of the file that were deleted here since. */
+  deletedHere: number;
+  /** Live notes whose type or source here is not the file's. */
+  otherLabels: number;
+}
+
+/** A temporary table, since a large file's notes would not fit on the JavaScript heap. */
+export async function forgetPassedOver(sql: SqlDriver): Promise<void> {
+  await sql.run(
+    `CREATE TEMP TABLE IF NOT EXISTS passed_over (
+       id TEXT PRIMARY KEY, type_id TEXT, source TEXT, source_key TEXT, created_at TEXT, body TEXT
+     )`,
+  );
+  await sql.run("DELETE FROM passed_over");
+}
+
+/** The file's text is kept only for a deleted note that does not have it. */
+export async function keepPassedOver({ sql }: Transaction, notes: PassedOver[]): Promise<void> {
+  if (notes.length === 0) return;
+  const rows = notes.map(({ arrived, kept }) => [
+    arrived.id,
+    arrived.typeId ?? NO_TYPE,
+    arrived.source,
+    labelKey(arrived.source),
+    arrived.createdAt,
+    kept.deleted && kept.body !== arrived.body ? arrived.body : null,
+  ]);
+  await sql.run(
+    `INSERT OR REPLACE INTO passed_over
+     SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5 FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** `filed` is a note as the file has it, and `notes` as it is here. */
+export const FILED_AND_STORED = "passed_over AS filed CROSS JOIN notes USING (id)";
+
+/** Two types of one name became one, which changes nothing that a person sees. */
+function namesById(types: readonly NoteType[]): Map<string, string> {
+  return new Map(types.map((type) => [type.id, labelKey(type.name)]));
+}
+
+export async function selectOffers(sql: SqlDriver): Promise<Offers> {
+  const names = namesById(await selectTypes(sql));
+  const groups = await sql.all<{
+    deleted: number;
+    filedType: string;
+    storedType: string;
+    otherSource: number;
+    notes: number;
+  }>(
+    `SELECT deleted, filed.type_id AS filedType, notes.type_id AS storedType,
+            filed.source_key <> notes.source_key AS otherSource, count(*) AS notes
+     FROM ${FILED_AND_STORED} GROUP BY 1, 2, 3, 4`,
+  );
+  const offers = { deletedHere: 0, otherLabels: 0 };
+  for (const { deleted, filedType, storedType, otherSource, notes } of groups) {
+    const otherType = names.get(filedType) !== names.get(storedType);
+    if (deleted) offers.deletedHere += notes;
+    else if (otherSource || otherType) offers.otherLabels += notes;
+  }
+  return offers;
+}

@@ -1,0 +1,84 @@
+import { hashText } from "../merge/versions";
+import { NO_TYPE } from "../query/filters";
+import type { SqlValue } from "../storage/sql";
+import { labelKey } from "../text/fold";
+import { type Note, type Part, type Stamp, toInstant } from "./records";
+import { addsNothing, stampOf, withStamps } from "./stamps";
+
+export const STAMP_COLUMNS = {
+  body: "body_stamp",
+  typeId: "type_stamp",
+  source: "source_stamp",
+  deleted: "deleted_stamp",
+} as const satisfies Record<Part, string>;
+
+/** `shared` is the stamp in `stamp_at` and `stamp_by`, which most notes have on every part. */
+type Column = (note: Note, shared: Stamp) => SqlValue;
+
+function ownStamp(part: Part): (note: Note, shared: Stamp) => string | null {
+  return (note, shared) => {
+    if (!note.stamps) return null;
+    const stamp = stampOf(note, part);
+    return addsNothing(stamp, shared) ? null : JSON.stringify(stamp);
+  };
+}
+
+/** Each column that holds a field of a note, and its value. The statements are made from this. */
+const FIELD_COLUMNS = {
+  id: (note) => note.id,
+  type_id: (note) => note.typeId ?? NO_TYPE,
+  source: (note) => note.source,
+  created_at: (note) => Date.parse(note.createdAt),
+  deleted: (note) => Number(note.deleted),
+  stamp_at: (_, shared) => shared.at,
+  stamp_by: (_, shared) => shared.by,
+  [STAMP_COLUMNS.body]: ownStamp("body"),
+  [STAMP_COLUMNS.typeId]: ownStamp("typeId"),
+  [STAMP_COLUMNS.source]: ownStamp("source"),
+  [STAMP_COLUMNS.deleted]: ownStamp("deleted"),
+} satisfies Record<string, Column>;
+
+/** Written to find notes by, and never read back. */
+const LOOKUP_COLUMNS = {
+  source_key: (note) => labelKey(note.source),
+  body_hash: (note) => hashText(note.body),
+} satisfies Record<string, Column>;
+
+const COLUMNS: Record<string, Column> = { ...FIELD_COLUMNS, ...LOOKUP_COLUMNS };
+const COLUMN_VALUES = Object.values(COLUMNS);
+
+export const WRITTEN_COLUMNS: readonly string[] = Object.keys(COLUMNS);
+
+/** In the order of `WRITTEN_COLUMNS`. */
+export function toValues(note: Note): SqlValue[] {
+  const shared = stampOf(note, "typeId");
+  return COLUMN_VALUES.map((column) => column(note, shared));
+}
+
+export type NoteRow = { body: string } & {
+  [Name in keyof typeof FIELD_COLUMNS]: ReturnType<(typeof FIELD_COLUMNS)[Name]>;
+};
+
+export const COLUMNS_BUT_TEXT = Object.keys(FIELD_COLUMNS).join(", ");
+
+/** What to select from `notes` for a `NoteRow`. */
+export const NOTE_COLUMNS = `${COLUMNS_BUT_TEXT},
+  coalesce((SELECT body FROM note_texts WHERE note_texts.seq = notes.seq), '') AS body`;
+
+export function toNote(row: NoteRow): Note {
+  const note = {
+    id: row.id,
+    body: row.body,
+    typeId: row.type_id === NO_TYPE ? null : row.type_id,
+    source: row.source,
+    createdAt: toInstant(row.created_at),
+    updatedAt: toInstant(row.stamp_at),
+    deleted: row.deleted === 1,
+    deviceId: row.stamp_by,
+  };
+  if (!(row.body_stamp ?? row.type_stamp ?? row.source_stamp ?? row.deleted_stamp)) return note;
+  return withStamps(note, (part) => {
+    const own = row[STAMP_COLUMNS[part]];
+    return own === null ? { at: row.stamp_at, by: row.stamp_by } : JSON.parse(own);
+  });
+}

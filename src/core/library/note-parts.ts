@@ -1,0 +1,110 @@
+import { NO_TYPE } from "../query/filters";
+import { type Clause, inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
+import { labelKey } from "../text/fold";
+import { STAMP_COLUMNS } from "./note-columns";
+import type { OnProgress } from "./progress";
+import { type Note, PARTS, type Part } from "./records";
+import { ANY_DEVICE } from "./stamps";
+import { type LabelPair, TallyChanges } from "./tally";
+import type { Transaction } from "./transaction";
+
+export type Label = Pick<Note, "typeId"> | Pick<Note, "source">;
+
+/**
+ * An "act" is a person's choice for these notes, stamped now. "Housekeeping" follows from a change
+ * to the label itself, and adds 1 ms, so that it never beats a choice made on another device.
+ */
+export type Reason = "act" | "housekeeping";
+
+/** Notes that share their labels, and whether they are deleted. */
+export interface NoteGroup extends LabelPair {
+  deleted: number;
+  /** When the labels were last used. */
+  usedAt: number;
+  seqs: number[];
+  ids: string[];
+}
+
+/** Takes the seqs as a JSON array. */
+export const WITH_SEQS = "seq IN (SELECT value FROM json_each(?))";
+
+/** The notes that `which` chooses. It is what follows `FROM notes`. */
+export async function selectGroups(sql: SqlDriver, which: Clause): Promise<NoteGroup[]> {
+  const rows = await sql.all<Omit<NoteGroup, "seqs" | "ids"> & { seqs: string; ids: string }>(
+    `SELECT groups.*, coalesce(tally.used_at, 0) AS usedAt FROM (
+       SELECT source, type_id, deleted, json_group_array(seq) AS seqs, json_group_array(id) AS ids
+       FROM notes ${which.text} GROUP BY source, type_id, deleted
+     ) AS groups LEFT JOIN tally USING (source, type_id)`,
+    which.params,
+  );
+  return rows.map((row) => ({ ...row, seqs: JSON.parse(row.seqs), ids: JSON.parse(row.ids) }));
+}
+
+export function countIn(groups: readonly NoteGroup[]): number {
+  return groups.reduce((sum, group) => sum + group.seqs.length, 0);
+}
+
+/** In the table's own order, in which rows are quickest to change. */
+export function seqsIn(groups: readonly NoteGroup[]): number[] {
+  return Array.from(Uint32Array.from(groups.flatMap((group) => group.seqs)).sort());
+}
+
+export function stampTimeSql(part: Part): string {
+  return `coalesce(${STAMP_COLUMNS[part]}->>'at', stamp_at)`;
+}
+
+/** What `edited` does to one note's stamp, for SQLite to do without handing the notes over. */
+function nextStampSql(tx: Transaction, part: Part, reason: Reason): Clause {
+  const column = STAMP_COLUMNS[part];
+  const [lastAt, lastBy] = [stampTimeSql(part), `coalesce(${column}->>'by', stamp_by)`];
+  const seen = `iif(${column}->'seen' IS NULL, json_object('${ANY_DEVICE}', ${lastAt}),
+                    json_patch(${column}->'seen', json_object(${lastBy}, ${lastAt})))`;
+  const [at, by, params]: [string, string, SqlValue[]] =
+    reason === "act"
+      ? [`max(CAST(? AS INTEGER), max(${PARTS.map(stampTimeSql)}) + 1)`, "?", [tx.now, tx.deviceId]]
+      : [`${lastAt} + 1`, lastBy, []];
+  return { text: `json_object('at', ${at}, 'by', ${by}, 'seen', json(${seen}))`, params };
+}
+
+type PartValue = Label | Pick<Note, "deleted">;
+
+function columnsFor(tx: Transaction, value: PartValue): [Part, Record<string, SqlValue>] {
+  if ("typeId" in value) return ["typeId", { type_id: value.typeId ?? NO_TYPE }];
+  if ("source" in value) return ["source", { ...value, source_key: labelKey(value.source) }];
+  const deletedAt = value.deleted ? tx.now : null;
+  return ["deleted", { deleted: Number(value.deleted), deleted_at: deletedAt, due_at: null }];
+}
+
+/** Sets one part of many notes, and reads none of their text. */
+export async function setPart(
+  tx: Transaction,
+  groups: readonly NoteGroup[],
+  value: PartValue,
+  reason: Reason,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const [part, columns] = columnsFor(tx, value);
+  const stamp = nextStampSql(tx, part, reason);
+  const statement = `
+    UPDATE notes SET ${Object.keys(columns).map((column) => `${column} = ?`)},
+      ${STAMP_COLUMNS[part]} = ${stamp.text}, changed_at = ?, origin = NULL
+    WHERE ${WITH_SEQS}`;
+  const params = [...Object.values(columns), ...stamp.params, tx.changedAt];
+  const seqs = seqsIn(groups);
+  let done = 0;
+  for (const batch of inBatches(seqs)) {
+    await tx.sql.run(statement, [...params, JSON.stringify(batch)]);
+    done += batch.length;
+    await onProgress?.(done / seqs.length);
+  }
+
+  const tally = new TallyChanges();
+  for (const group of groups) {
+    const after = { ...group, ...columns };
+    if (!group.deleted) tally.add(group, -group.seqs.length);
+    if (!after.deleted)
+      tally.add(after, group.seqs.length, reason === "act" ? tx.now : group.usedAt);
+    for (const id of group.ids) tx.change.noteIds.push(id);
+  }
+  await tally.store(tx.sql);
+}

@@ -1,0 +1,40 @@
+import { COLUMNS_BUT_TEXT, type NoteRow, toNote } from "../library/note-columns";
+import { WITH_SEQS } from "../library/note-parts";
+import type { Transaction } from "../library/transaction";
+import { inBatches } from "../storage/sql";
+import { withoutDeletedText } from "./changes";
+import { hashText } from "./versions";
+
+/** Of a deleted note, devices share the id and the deletion's stamp alone. */
+function versionHash(row: NoteRow): number {
+  const note = withoutDeletedText(toNote(row));
+  return hashText(JSON.stringify(Object.values(note.deleted ? { ...note, createdAt: "" } : note)));
+}
+
+/**
+ * Equal on two devices that hold the same version of every record. Notes are hashed here and not
+ * as they are written, so that saving, importing and bulk changes do not pay for it.
+ */
+export async function updateChecksum({ sql }: Transaction): Promise<string> {
+  const [changed] = await sql.all<{ seqs: string }>(
+    `SELECT json_group_array(seq) AS seqs FROM notes
+     WHERE changed_at > (SELECT coalesce(max(changed_at), -1) FROM note_hashes)`,
+  );
+  for (const seqs of inBatches<number>(JSON.parse(changed?.seqs ?? "[]"))) {
+    // The text's hash stands in for the text.
+    const rows = await sql.all<NoteRow & { seq: number; changed_at: number }>(
+      `SELECT ${COLUMNS_BUT_TEXT}, CAST(body_hash AS TEXT) AS body, seq, changed_at
+       FROM notes WHERE ${WITH_SEQS}`,
+      [JSON.stringify(seqs)],
+    );
+    await sql.run(
+      "INSERT OR REPLACE INTO note_hashes SELECT value->>0, value->>1, value->>2 FROM json_each(?)",
+      [JSON.stringify(rows.map((row) => [row.seq, row.changed_at, versionHash(row)]))],
+    );
+  }
+  const [row] = await sql.all<{ checksum: string }>(
+    `SELECT (SELECT coalesce(sum(version_hash), 0) FROM types) || '-' ||
+            (SELECT coalesce(sum(hash), 0) FROM note_hashes) AS checksum`,
+  );
+  return row?.checksum ?? "";
+}

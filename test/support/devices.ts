@@ -1,0 +1,37 @@
+import { selectLiveTypes } from "@/core/library/type-rows";
+import { selectEarlierVersions } from "@/core/notes/earlier-version-rows";
+import { openLibrary } from "./library";
+import { syncDirectly, versionsIn } from "./sync";
+
+/** Three libraries whose clocks agree: whatever is done next, on any of them, is later. */
+export async function openDevices() {
+  const devices = [await openLibrary(), await openLibrary(), await openLibrary()];
+  const { clock } = devices[0];
+  for (const device of devices) {
+    device.clock = clock;
+    device.store.services.now = () => (clock.time += 1000);
+  }
+  return devices;
+}
+
+/** A sync with no sockets, which must leave both sides equal. */
+export async function syncEqual(host, joiner) {
+  const result = await syncDirectly(host, joiner);
+  expect(await versionsIn(joiner)).toEqual(await versionsIn(host));
+  return result;
+}
+
+export async function typeNamesOn({ store }) {
+  return (await store.read(selectLiveTypes)).map((type) => type.name);
+}
+
+/** A note as a person sees it. */
+export async function shown({ store }, { id }) {
+  const { body, source, typeId, deleted } = await store.get(id);
+  const type = (await store.read(selectLiveTypes)).find((each) => each.id === typeId);
+  return deleted ? "deleted" : { body, source, type: type?.name ?? null };
+}
+
+export function versionsOf({ store }, { id }) {
+  return store.read(selectEarlierVersions, id);
+}
