@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Records } from "../merge/changes";
 import { inBatches } from "../storage/sql";
 import type { OnProgress } from "./progress";
-import { noteSchema, noteTypeSchema } from "./records";
+import { type Note, type NoteType, noteSchema, noteTypeSchema } from "./records";
 
 /** The two lists of a file or a message. `checkRecords` looks inside them. */
 export const recordListsSchema = z.object({
@@ -23,33 +23,34 @@ export class InvalidRecordError extends Error {
   }
 }
 
-async function checkList<Item>(
+/** Checks entries of one list, of which the first is at `firstPosition`, counted from 1. */
+type Check<Item> = (entries: readonly unknown[], firstPosition: number) => Item[];
+
+function checkWith<Item>(
   record: InvalidRecordError["record"],
   schema: z.ZodType<Item>,
-  entries: readonly unknown[],
-  onProgress?: OnProgress,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  for (const batch of inBatches(entries)) {
-    for (const entry of batch) {
+): Check<Item> {
+  return (entries, firstPosition) =>
+    entries.map((entry, index) => {
       const parsed = schema.safeParse(entry);
-      if (!parsed.success) {
-        const field = parsed.error.issues[0]?.path[0]?.toString() ?? null;
-        throw new InvalidRecordError(record, items.length + 1, field);
-      }
-      items.push(parsed.data);
-    }
-    await onProgress?.(items.length / entries.length);
-  }
-  return items;
+      if (parsed.success) return parsed.data;
+      const field = parsed.error.issues[0]?.path[0]?.toString() ?? null;
+      throw new InvalidRecordError(record, firstPosition + index, field);
+    });
 }
+
+export const checkTypes: Check<NoteType> = checkWith("type", noteTypeSchema);
+export const checkNotes: Check<Note> = checkWith("note", noteSchema);
 
 export async function checkRecords(
   lists: z.output<typeof recordListsSchema>,
   onProgress?: OnProgress,
 ): Promise<Records> {
-  return {
-    types: await checkList("type", noteTypeSchema, lists.types),
-    notes: await checkList("note", noteSchema, lists.notes, onProgress),
-  };
+  const types = checkTypes(lists.types, 1);
+  const notes: Note[] = [];
+  for (const batch of inBatches(lists.notes)) {
+    notes.push(...checkNotes(batch, notes.length + 1));
+    await onProgress?.(notes.length / lists.notes.length);
+  }
+  return { types, notes };
 }
