@@ -1,5 +1,3 @@
-const { watchPlugins: _, ...androidPreset } = require("jest-expo/android/jest-preset");
-
 /** Packages that ship only ES modules, JSX or Flow, by the start of their name. */
 const untranspiled = [
   "@expo",
@@ -25,16 +23,16 @@ const untranspiled = [
   "yocto-queue",
 ];
 
-/** @param {string[]} presets */
-function transformWith(presets) {
-  const caller = {
-    name: "metro",
-    bundler: "jest",
-    platform: "android",
-    supportsReactCompiler: true,
-  };
+/** The screens that capture, share, filter and sort run on the iOS tree too. */
+const alsoOnIos = ["first-notes", "find"];
+
+/**
+ * @param {"android" | "ios"} platform
+ * @param {string[]} presets
+ */
+function transformFor(platform, presets) {
   return {
-    "\\.m?[jt]sx?$": ["babel-jest", { caller, presets }],
+    "\\.m?[jt]sx?$": ["<rootDir>/test/jest/babel-transformer.js", { platform, presets }],
     "\\.po$": "<rootDir>/test/jest/po-transformer.js",
   };
 }
@@ -47,6 +45,37 @@ const shared = {
   ],
 };
 
+/**
+ * React Native's tree as it is on that platform, with the native modules faked.
+ * @param {"android" | "ios"} platform
+ */
+function phoneTree(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    ...shared,
+    displayName: platform,
+    resolver: "react-native-worklets/jest/resolver.js",
+    transform: {
+      // Metro swaps in the components that take `className`; here Babel has to.
+      ...transformFor(platform, ["nativewind/babel"]),
+      "\\.(png|svg|xml)$": "jest-expo/src/preset/assetFileTransformer.js",
+    },
+    moduleNameMapper: {
+      "/global\\.css$": "<rootDir>/test/jest/styles.ts",
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      ...preset.moduleNameMapper,
+    },
+    globalSetup: "<rootDir>/test/jest/compile-styles.js",
+    setupFiles: [
+      ...preset.setupFiles,
+      "<rootDir>/test/jest/sqlite-errors.ts",
+      "<rootDir>/test/support/like-hermes.js",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/jest/setup-phone.ts"],
+  };
+}
+
 /** @type {import("jest").Config} */
 module.exports = {
   // The first render of the whole app loads React Native, which is slow on a small machine.
@@ -57,29 +86,17 @@ module.exports = {
       displayName: "core",
       testEnvironment: "node",
       testMatch: ["<rootDir>/{src,scripts,plugins,test}/**/*.test.ts"],
-      transform: transformWith([]),
+      transform: transformFor("android", []),
       moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
       setupFiles: ["<rootDir>/test/jest/sqlite-errors.ts"],
     },
     {
-      ...androidPreset,
-      ...shared,
-      displayName: "android",
-      testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
-      resolver: "react-native-worklets/jest/resolver.js",
-      transform: {
-        // Metro swaps in the components that take `className`; here Babel has to.
-        ...transformWith(["nativewind/babel"]),
-        "\\.(png|svg|xml)$": "jest-expo/src/preset/assetFileTransformer.js",
-      },
-      moduleNameMapper: {
-        "/global\\.css$": "<rootDir>/test/jest/styles.ts",
-        "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
-        ...androidPreset.moduleNameMapper,
-      },
-      globalSetup: "<rootDir>/test/jest/compile-styles.js",
-      setupFiles: [...androidPreset.setupFiles, "<rootDir>/test/jest/sqlite-errors.ts"],
-      setupFilesAfterEnv: ["<rootDir>/test/jest/setup-android.ts"],
+      ...phoneTree("android"),
+      testMatch: ["<rootDir>/{src,test}/**/*.test.tsx", "!**/*.ios.test.tsx"],
+    },
+    {
+      ...phoneTree("ios"),
+      testMatch: [...alsoOnIos, "*.ios"].map((name) => `<rootDir>/test/screens/${name}.test.tsx`),
     },
   ],
 };

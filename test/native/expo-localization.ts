@@ -1,5 +1,7 @@
-// Kept aside, since a test takes it off the global object.
-const { Locale } = Intl;
+import { runInNewContext } from "node:vm";
+
+// From another context, since the app's own lacks it, as Hermes does.
+const Locale = runInNewContext("Intl.Locale");
 let languageTags = ["en-US"];
 
 /** Sets the phone's languages, most preferred first. Call it before rendering. */

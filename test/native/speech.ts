@@ -1,5 +1,8 @@
-// The native half of expo-speech, as it works on Android. The library's JavaScript runs as it is.
-const MAX_INPUT_LENGTH = 4000;
+// The native half of expo-speech. The library's JavaScript runs as it is.
+import { Platform } from "react-native";
+
+const isIos = Platform.OS === "ios";
+const MAX_INPUT_LENGTH = isIos ? undefined : 4000;
 
 const VOICE_IDS = [
   "en-us-x-sfg-network",
@@ -14,12 +17,13 @@ const VOICE_IDS = [
 const events = new globalThis.expo.EventEmitter();
 
 let state: "pending" | "ready" | "failed";
+let isInSilentMode: boolean;
 let startsByItself: boolean;
 let voiceIds: string[];
 /** Calls that came before the engine was up. `stop` does not reach them. */
 let delayed: (() => void)[];
 /** The first is being spoken. */
-let queue: { id: string; text: string }[];
+let queue: { id: string; text: string; isMute: boolean }[];
 let heard: { text: string; rate?: number; voice?: string }[];
 
 /** The engine has come up, or has failed to. */
@@ -45,12 +49,15 @@ export const speechModule = Object.assign(events, {
     new Promise((resolve) =>
       onceStarted(() => resolve(state === "ready" ? voiceIds.map(toVoice) : [])),
     ),
-  async speak(id: string, text: string, { rate, voice }) {
+  async speak(id: string, text: string, { rate, voice, useApplicationAudioSession = true }) {
     await Promise.resolve();
+    // iOS knows its voices by other ids than these, and the app's audio session obeys silent mode.
+    if (isIos && voice) throw new Error(`Cannot find voice with identifier: ${voice}!`);
+    const isMute = isIos && isInSilentMode && useApplicationAudioSession;
     if (text.length > MAX_INPUT_LENGTH) throw new Error("Speech input text is too long!");
     onceStarted(() => {
       if (state === "failed") return events.emit("Exponent.speakingError", { id });
-      queue.push({ id, text });
+      queue.push({ id, text, isMute });
       heard.push({ text, rate, voice });
     });
   },
@@ -66,14 +73,15 @@ export function endUtterance(outcome: "Done" | "Error" = "Done") {
 }
 
 /** The text being spoken, and any queued behind it. */
-export const sounding = () => queue.map(({ text }) => text);
+export const sounding = () => queue.flatMap(({ text, isMute }) => (isMute ? [] : text));
 
 /** All that the engine was ever given. */
 export const utterances = () => heard;
 
-/** With `slowStart`, the engine stays down until `startEngine`. */
-export function resetSpeech({ voices = VOICE_IDS, slowStart = false } = {}) {
-  state = "pending";
+/** With `slowStart`, Android's engine stays down until `startEngine`. */
+export function resetSpeech({ voices = VOICE_IDS, slowStart = false, silentMode = false } = {}) {
+  state = isIos ? "ready" : "pending";
+  isInSilentMode = silentMode;
   startsByItself = !slowStart;
   voiceIds = voices;
   delayed = [];

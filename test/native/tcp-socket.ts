@@ -5,6 +5,7 @@ import { DeviceEventEmitter, NativeModules } from "react-native";
 const servers = new Map<number, Server>();
 const sockets = new Map<number, Socket>();
 let nextSocketId = 1000;
+let isPortTaken = false;
 
 /** The addresses that the app asked to listen on. Loopback is bound in their place. */
 export const requestedAddresses: { host: string; port: number }[] = [];
@@ -18,18 +19,28 @@ function accept(serverId: number, socket: Socket) {
   emit("connection", { id: serverId, info: { id, connection } });
   socket.on("data", (packet) => emit("data", { id, data: packet.toString("base64") }));
   socket.on("end", () => emit("end", { id }));
-  socket.on("error", (error) => emit("error", { id, error: error.message }));
-  socket.on("close", () => emit("close", { id }));
+  // Android reports nothing when the other side resets the connection.
+  socket.on("error", () => {});
 }
 
-// Ending is closing there: the socket is not left half open.
-const closeSocket = (id: number) => void sockets.get(id)?.destroy();
+// Ending is closing there: the socket is not left half open. Nothing else brings "close".
+function closeSocket(id: number) {
+  sockets.get(id)?.destroy();
+  if (sockets.delete(id)) setImmediate(emit, "close", { id });
+}
 
 NativeModules.TcpSockets = {
   addListener() {},
   removeListeners() {},
   listen(id: number, { host, port }) {
     requestedAddresses.push({ host, port });
+    if (isPortTaken) {
+      setImmediate(emit, "error", {
+        id,
+        error: "bind failed: EADDRINUSE (Address already in use)",
+      });
+      return;
+    }
     const server = createServer({ allowHalfOpen: true }, (socket) => accept(id, socket));
     servers.set(id, server);
     // Any free port, so that tests can run side by side.
@@ -45,7 +56,12 @@ NativeModules.TcpSockets = {
     server.close();
   },
   write(id: number, base64: string, msgId: number) {
-    sockets.get(id)?.write(Buffer.from(base64, "base64"), () => emit("written", { id, msgId }));
+    const socket = sockets.get(id);
+    if (!socket) return emit("error", { id, error: "Attempted to write to closed socket" });
+    socket.write(Buffer.from(base64, "base64"), (failure) => {
+      emit("written", { id, msgId, err: failure?.message });
+      if (failure) emit("error", { id, error: failure.message });
+    });
   },
   end: closeSocket,
   destroy: closeSocket,
@@ -53,6 +69,12 @@ NativeModules.TcpSockets = {
 
 export const listeningServers = () => servers.size;
 
+/** While another app has the port, listening fails. */
+export function takePort(taken = true) {
+  isPortTaken = taken;
+}
+
 export function resetSockets() {
+  isPortTaken = false;
   requestedAddresses.length = 0;
 }

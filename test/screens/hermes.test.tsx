@@ -1,5 +1,3 @@
-import "../support/like-hermes";
-
 import { screen } from "@testing-library/react-native";
 import { setDeviceLanguages } from "../native/expo-localization";
 import { loopbackFetch } from "../native/fetch";

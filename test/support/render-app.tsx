@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
-import { BackHandler, Linking } from "react-native";
+import { BackHandler } from "react-native";
 import { App } from "@/app/app";
 import { closeDatabases, databasePath } from "../native/expo-sqlite";
+import { sendLink, setInitialLink } from "../native/linking";
+import { unreadShareLink } from "../native/share";
 import { openLibrary } from "./library";
 
 let backHandlers = new Set();
-let linkHandlers = new Set();
 
 /** Stands in for a native event source, and gives the handlers that listen to it. */
 function listenersOf(source) {
@@ -21,10 +22,9 @@ function listenersOf(source) {
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 10)));
 
 /** Starts the whole app, from the launcher or from a `notecapture://` link. */
-export async function renderApp(link = null) {
+export async function renderApp(link = null, { linkDelay = 0 } = {}) {
   backHandlers = listenersOf(BackHandler);
-  linkHandlers = listenersOf(Linking);
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
+  setInitialLink(link ?? unreadShareLink(), linkDelay);
   render(<App />);
   await waitFor(() => expect(screen.queryAllByRole("button")).not.toHaveLength(0), {
     timeout: 20_000,
@@ -68,9 +68,7 @@ export async function pressBack() {
 
 /** A `notecapture://` link that reaches the running app. */
 export async function openLink(url) {
-  act(() => {
-    for (const handler of linkHandlers) handler({ url });
-  });
+  act(() => sendLink(url));
   await settle();
 }
 

@@ -6,6 +6,7 @@ import { resetClipboard } from "../native/expo-clipboard";
 import { setDeviceLanguages } from "../native/expo-localization";
 import { deleteDatabases } from "../native/expo-sqlite";
 import { setWallpaperSchemes } from "../native/expo-ui";
+import { allowLocalNetwork } from "../native/fetch";
 import { resetFiles } from "../native/files";
 import { setWifiAddress } from "../native/netinfo";
 import { resetShares } from "../native/share";
@@ -47,6 +48,7 @@ beforeEach(async () => {
   resetShares();
   resetFiles();
   resetSockets();
+  allowLocalNetwork();
   setWifiAddress(null);
   setWallpaperSchemes(null);
   setDeviceLanguages("en-US");

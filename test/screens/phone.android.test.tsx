@@ -1,0 +1,96 @@
+// What only an Android phone does.
+import { connect, createServer } from "node:net";
+import { act, screen } from "@testing-library/react-native";
+import { loopbackFetch } from "../native/fetch";
+import { setWifiAddress } from "../native/netinfo";
+import { sendShare, timesReturnedToSender } from "../native/share";
+import { listeningServers, takePort } from "../native/tcp-socket";
+import { openLibrary } from "../support/library";
+import { cardTexts, renderApp, settle, tap, type, withLibrary } from "../support/render-app";
+import { hostOn, joinFrom, LOOPBACK, listenOnLoopback, stopServers } from "../support/sync";
+
+const WIFI_ADDRESS = "192.168.1.23";
+const find = (text) => screen.findByText(text, {}, { timeout: 10_000 });
+
+beforeEach(() => {
+  globalThis.fetch = loopbackFetch;
+  setWifiAddress(WIFI_ADDRESS);
+});
+afterEach(stopServers);
+
+async function join({ address, code }) {
+  await renderApp("notecapture://sync");
+  await tap("Join", "radio");
+  await type("IP address", `${address.ip}:${address.port}`);
+  await type("Pairing code", code);
+  await tap("Sync");
+}
+
+test("on Wi-Fi without internet, Join names mobile data, and works once that is off", async () => {
+  setWifiAddress(WIFI_ADDRESS, { internet: false });
+  await join(await hostOn(await openLibrary()));
+  await find("Device not reachable. Check both are on the same Wi-Fi.");
+  await find(/Turn mobile data off/);
+
+  await act(async () => setWifiAddress(WIFI_ADDRESS, { internet: false, mobileData: false }));
+  expect(screen.queryByText(/mobile data/)).toBeNull();
+  await tap("Sync");
+  expect(await find("Received 0, sent 0")).toBeOnTheScreen();
+});
+
+test("a reply that is cut short counts as a lost connection, and not as a wrong host", async () => {
+  const host = await hostOn(await openLibrary());
+  const cutting = createServer((joiner) => {
+    const upstream = connect(host.address.port, host.address.ip);
+    const chunks = [];
+    joiner.pipe(upstream);
+    upstream.on("data", (chunk) => chunks.push(chunk));
+    upstream.on("close", () => {
+      const reply = Buffer.concat(chunks);
+      joiner.end(reply.includes("application/octet-stream") ? reply.subarray(0, -5) : reply);
+    });
+  });
+  await join({ ...host, address: await listenOnLoopback(cutting) });
+  expect(await find(/^The sync was cut off/)).toBeOnTheScreen();
+});
+
+test("a port that is taken stops the host, and it starts again once the port is free", async () => {
+  takePort();
+  await renderApp("notecapture://sync");
+  await find("This device could not listen on the Wi-Fi.");
+  takePort(false);
+  await tap("Start again");
+  await find("Waiting");
+  expect(listeningServers()).toBe(1);
+});
+
+test("connections that are reset, of which Android says nothing, keep no joiner out", async () => {
+  await renderApp("notecapture://sync");
+  const port = Number((await screen.findByTestId("host-address")).props.children.split(":")[1]);
+  const code = screen.getByTestId("pairing-code").props.children;
+  for (let count = 0; count < 40; count++) {
+    const socket = connect(port, LOOPBACK);
+    await new Promise((resolve) => socket.write("POST /pa", resolve));
+    await settle();
+    socket.resetAndDestroy();
+  }
+  const joiner = await openLibrary();
+  const result = await act(() => joinFrom(joiner, { address: { ip: LOOPBACK, port }, code }));
+  expect(result).toMatchObject({ received: 0, sent: 0 });
+});
+
+test("a share of the app's own text has no source, and Save stays in the app", async () => {
+  await renderApp();
+  act(() => sendShare({ text: "low tide", isOwn: true }));
+  await settle();
+  expect(screen.getByLabelText("Source")).toHaveDisplayValue("");
+  await tap("Save");
+  expect(cardTexts()).toEqual(["low tide"]);
+  expect(timesReturnedToSender()).toBe(0);
+});
+
+test("a widget's link opens its note, however long the activity takes to hand it over", async () => {
+  const { id } = await withLibrary(({ add }) => add("low tide"));
+  await renderApp(`notecapture://note/${id}`, { linkDelay: 400 });
+  expect(await screen.findByTestId("note-body")).toHaveTextContent("low tide");
+});

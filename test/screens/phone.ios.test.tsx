@@ -1,0 +1,104 @@
+// What only an iPhone does.
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { allowLocalNetwork, loopbackFetch } from "../native/fetch";
+import { setWifiAddress } from "../native/netinfo";
+import { sendShare } from "../native/share";
+import { resetSpeech, sounding } from "../native/speech";
+import { openLibrary } from "../support/library";
+import { cardTexts, renderApp, restartApp, settle, tap, type } from "../support/render-app";
+import { hostOn, stopServers } from "../support/sync";
+
+jest.mock("expo-speech/build/ExponentSpeech", () => require("../native/speech").speechModule);
+
+const find = (text) => screen.findByText(text, {}, { timeout: 10_000 });
+
+async function capture(text) {
+  await tap("New note");
+  await type("Note", text);
+  await tap("Save");
+}
+
+/** UIKit takes the screen away by itself, unless it was told beforehand not to. */
+async function swipeBack() {
+  const top = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
+  const event = top.props.preventNativeDismiss ? "nativeDismissCancelled" : "dismissed";
+  fireEvent(top, event, { nativeEvent: { dismissCount: 1 } });
+  await settle();
+}
+
+test("a swipe back closes an empty form, and asks before it takes typed text away", async () => {
+  await renderApp();
+  await tap("New note");
+  await swipeBack();
+  expect(screen.queryByLabelText("Note")).toBeNull();
+
+  await tap("New note");
+  await type("Note", "half a thought");
+  await swipeBack();
+  await tap("Keep editing");
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("half a thought");
+});
+
+test("a share that starts the app comes once, though the same link starts it again", async () => {
+  sendShare({ text: "low tide" });
+  await renderApp();
+  await tap("Save");
+  await restartApp("notecapture://dataUrl=notecaptureShareKey?nonce=1#text");
+  expect(screen.queryByLabelText("Note")).toBeNull();
+  expect(cardTexts()).toEqual(["low tide"]);
+});
+
+test("Listen is heard in silent mode", async () => {
+  resetSpeech({ silentMode: true });
+  await renderApp();
+  await capture("low tide");
+  fireEvent.press(screen.getByText("low tide"));
+  await tap("Listen");
+  expect(sounding()).toEqual(["low tide"]);
+});
+
+test("a one-line field has no line height, which would set its text low", async () => {
+  const styleOf = (label) => StyleSheet.flatten(screen.getByLabelText(label).props.style);
+  await renderApp();
+  await tap("New note");
+  expect(styleOf("Note")).toHaveProperty("lineHeight");
+  expect(styleOf("Source")).toMatchObject({ fontSize: 16 });
+  expect(styleOf("Source")).not.toHaveProperty("lineHeight");
+  await tap("Cancel");
+  await capture("low tide");
+  await tap("Search");
+  expect(styleOf("Search notes")).not.toHaveProperty("lineHeight");
+});
+
+describe("the question about the local network", () => {
+  afterEach(stopServers);
+  afterEach(() => jest.mocked(performance.now).mockImplementation(Date.now));
+
+  async function joinWhileAsked() {
+    const { address, code } = await hostOn(await openLibrary());
+    globalThis.fetch = jest.fn(loopbackFetch);
+    setWifiAddress("192.168.1.23");
+    allowLocalNetwork(false);
+    await renderApp("notecapture://sync");
+    await tap("Join", "radio");
+    await type("IP address", `${address.ip}:${address.port}`);
+    await type("Pairing code", code);
+    await tap("Sync");
+    expect(fetch).toHaveBeenCalled();
+    expect(screen.getByRole("progressbar", { name: "Connecting…" })).toBeOnTheScreen();
+  }
+
+  test("the first Join goes through once it is allowed", async () => {
+    await joinWhileAsked();
+    act(allowLocalNetwork);
+    expect(await find("Received 0, sent 0")).toBeOnTheScreen();
+  });
+
+  test("after a refusal, Join gives up at 15 seconds and names the setting", async () => {
+    await joinWhileAsked();
+    jest.mocked(performance.now).mockImplementation(() => Date.now() + 15_000);
+    await find("Device not reachable. Check both are on the same Wi-Fi.");
+    expect(screen.getByText(/Privacy & Security › Local Network/)).toBeOnTheScreen();
+  });
+});
