@@ -24,7 +24,7 @@ const untranspiled = [
 ];
 
 /** The screens that capture, share, filter and sort run on the iOS tree too. */
-const alsoOnIos = ["first-notes", "find"];
+const alsoOnIos = ["editor", "find", "first-notes", "share"];
 
 /**
  * @param {"android" | "ios"} platform

@@ -5,7 +5,7 @@ const LINK = "notecapture://dataUrl=notecaptureShareKey?nonce=1";
 const settle = () => new Promise(setImmediate);
 
 /** Starts the app's process. `appGroup` outlives it, as the extension's storage does. */
-async function launch(appGroup, initialUrl = null) {
+async function launch(appGroup, latestUrl = null) {
   const events = new EventEmitter();
   const addListener = (name, listener) => events.on(name, listener);
   const nativeModule = {
@@ -23,11 +23,11 @@ async function launch(appGroup, initialUrl = null) {
   jest.resetModules();
   jest.doMock("expo", () => core);
   jest.doMock("expo-modules-core", () => core);
-  jest.doMock("expo-linking", () => ({}));
+  jest.doMock("expo-linking", () => ({ getLinkingURL: () => latestUrl }));
   jest.doMock("expo-constants", () => ({ expoConfig: require("../../app.json").expo }));
   jest.doMock("react-native", () => ({
     Platform: { OS: "ios" },
-    Linking: { addEventListener: addListener, getInitialURL: async () => initialUrl },
+    Linking: { addEventListener: addListener },
   }));
   const received = [];
   const { onShare, isShareUrl } = require("./share");

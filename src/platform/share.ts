@@ -1,3 +1,4 @@
+import { getLinkingURL } from "expo-linking";
 import { getShareExtensionKey, ShareIntentModule } from "expo-share-intent";
 import { Linking, Platform } from "react-native";
 import type { SharedText } from "@/core/capture/shared-text";
@@ -65,7 +66,8 @@ function watchIos(): void {
     ShareIntentModule?.clearShareIntent(getShareExtensionKey()),
   );
   Linking.addEventListener("url", ({ url }) => ask(url));
-  void Linking.getInitialURL().then(ask);
+  // The latest link and not the first: a share can come while the library is still opening.
+  ask(getLinkingURL());
 }
 
 /** Never stopped: a share that was asked for must find someone listening when it comes. */

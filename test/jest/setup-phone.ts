@@ -32,6 +32,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
 jest.mock("@expo/ui/jetpack-compose", () => require("../native/expo-ui").composeModule);
 jest.mock("expo-clipboard", () => require("../native/expo-clipboard"));
 jest.mock("expo-crypto", () => require("../native/expo-crypto"));
+jest.mock("expo-linking", () => require("../native/linking").expoLinkingModule);
 jest.mock("expo-localization", () => require("../native/expo-localization"));
 jest.mock("@react-native-community/netinfo", () => require("../native/netinfo"));
 jest.mock("expo-document-picker", () => require("../native/files").pickerModule);

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { DAY } from "../support/library";
 import { cardTexts, pressBack, renderApp, tap, type, withLibrary } from "../support/render-app";
 
@@ -51,7 +51,7 @@ test("punctuation in a search is literal, and matches are highlighted", async ()
   await type("Search notes", "creme");
   expect(screen.getByTestId("match")).toHaveTextContent("Crème");
   expectChips("All 1", "Quote 0", "Idea 0", "No type 1");
-  await pressBack();
+  await (Platform.OS === "ios" ? tap("Close search") : pressBack());
   expect(cardTexts()).toHaveLength(4);
 });
 

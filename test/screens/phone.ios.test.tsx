@@ -6,7 +6,7 @@ import { setWifiAddress } from "../native/netinfo";
 import { sendShare } from "../native/share";
 import { resetSpeech, sounding } from "../native/speech";
 import { openLibrary } from "../support/library";
-import { cardTexts, renderApp, restartApp, settle, tap, type } from "../support/render-app";
+import { cardTexts, pressBack, renderApp, restartApp, tap, type } from "../support/render-app";
 import { hostOn, stopServers } from "../support/sync";
 
 jest.mock("expo-speech/build/ExponentSpeech", () => require("../native/speech").speechModule);
@@ -19,23 +19,17 @@ async function capture(text) {
   await tap("Save");
 }
 
-/** UIKit takes the screen away by itself, unless it was told beforehand not to. */
-async function swipeBack() {
-  const top = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
-  const event = top.props.preventNativeDismiss ? "nativeDismissCancelled" : "dismissed";
-  fireEvent(top, event, { nativeEvent: { dismissCount: 1 } });
-  await settle();
-}
-
 test("a swipe back closes an empty form, and asks before it takes typed text away", async () => {
+  const logged = jest.spyOn(console, "error");
   await renderApp();
   await tap("New note");
-  await swipeBack();
+  await pressBack();
+  expect(logged).not.toHaveBeenCalledWith(expect.stringContaining("removed natively"));
   expect(screen.queryByLabelText("Note")).toBeNull();
 
   await tap("New note");
   await type("Note", "half a thought");
-  await swipeBack();
+  await pressBack();
   await tap("Keep editing");
   expect(screen.getByLabelText("Note")).toHaveDisplayValue("half a thought");
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 import { App } from "@/app/app";
 import { closeDatabases, databasePath } from "../native/expo-sqlite";
 import { sendLink, setInitialLink } from "../native/linking";
@@ -60,9 +60,17 @@ export async function type(label, text) {
   await settle();
 }
 
-/** Android's Back button or gesture. */
+/** UIKit takes the screen away by itself, unless it was told beforehand not to. */
+function swipeBack() {
+  const top = screen.root.findAll(({ type }) => /^RNS(Modal)?Screen$/.test(String(type))).at(-1);
+  const event = top.props.preventNativeDismiss ? "onNativeDismissCancelled" : "onDismissed";
+  top.props[event]({ nativeEvent: { dismissCount: 1 } });
+}
+
+/** Android's Back button or gesture, and on iOS the swipe from the left edge. */
 export async function pressBack() {
-  act(() => void [...backHandlers].reverse().some((handler) => handler()));
+  const press = () => [...backHandlers].reverse().some((handler) => handler());
+  act(() => void (Platform.OS === "ios" ? swipeBack() : press()));
   await settle();
 }
 

@@ -36,7 +36,7 @@ export function NoteForm({ title, draft: first, notice, onExit }: NoteFormProps)
   const { id, kind, fields } = draft;
   const bodyInput = useRef<TextInput>(null);
   const focused = useIsFocused();
-  const { saveAndLeave: save, cancel } = useFormExit(form, draft, onExit);
+  const { saveAndLeave: save, cancel } = useFormExit(form, onExit);
   useDraftInRoute(draft);
   useKeys({ save, cancel }, focused);
   // A message would lie over the fields.

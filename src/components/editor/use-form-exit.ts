@@ -26,7 +26,7 @@ export interface FormExit {
  * Every way out of a form. Only the form in front is ever discarded: one that a link closes from
  * under other screens leaves its draft waiting. `onExit` is called once it is saved or discarded.
  */
-export function useFormExit(form: OpenForm, draft: Draft, onExit?: () => void): FormExit {
+export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
   const { t } = useLingui();
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -85,8 +85,8 @@ export function useFormExit(form: OpenForm, draft: Draft, onExit?: () => void): 
     leave(action);
   });
 
-  // Tells iOS to hold back its swipe, which it cannot undo once begun.
-  usePreventRemove(focused && hasUnsavedWork(draft), () => undefined);
+  // Tells iOS to hold back its swipe, which it cannot undo, until `tryToLeave` has decided.
+  usePreventRemove(focused, () => undefined);
 
   useEffect(
     () =>
