@@ -3,14 +3,16 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { NewNoteButton } from "@/components/list/new-note-button";
 import { NoNotes } from "@/components/list/no-notes";
 import { ReviewCard } from "@/components/review/review-card";
+import { ReviewHint } from "@/components/review/review-hint";
 import { ReviewScope } from "@/components/review/review-scope";
 import { useReview } from "@/components/review/use-review";
 import { ListenAction } from "@/components/speech/listen-action";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import { Header, Screen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
+import { isFiltering } from "@/core/query/filters";
 import type { ScreenProps } from "@/lib/routes";
 import { useFilters } from "@/stores/list-store";
 
@@ -24,14 +26,13 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">): ReactElemen
       <Header title={t`Random review`} />
       {state && <ReviewScope state={state} />}
       {state && !note && <NoNotes filters={state.filters} />}
+      {state && !note && !isFiltering(state.filters) && <NewNoteButton />}
       {note && (
         <>
           <View aria-live="polite" className="flex-1">
             {/* Each turn starts face up, at the top, and silent. */}
             <ReviewCard key={state.turn} note={note} onSwipe={next} />
-            <Text kind="hint" className="px-4 pt-1 pb-3 text-center">
-              {state.repeated ? t`Add more notes` : t`Tap to flip, swipe left for another`}
-            </Text>
+            <ReviewHint state={state} />
           </View>
           <ActionBar>
             <ListenAction key={state.turn} text={note.body} />

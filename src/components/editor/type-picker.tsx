@@ -17,7 +17,7 @@ const NONE = "";
 
 interface TypePickerProps {
   /** The note being written. The next one closes the panel for a new type, and keeps that type. */
-  noteId?: string;
+  noteId: string;
   value: Choice;
   onChange(type: Choice): void;
   /** Called when the picker has no more use for the keyboard's focus. */
@@ -31,7 +31,7 @@ export function TypePicker({ noteId, value, onChange, onDone }: TypePickerProps)
   const unmade = typeof value === "string" ? null : value;
   const unfinished = unmade && typeNameProblem(unmade.name) ? unmade : undefined;
   // While a new type is being named: the choice to go back to.
-  const [naming, setNaming] = useState<{ noteId?: string; before: Choice } | null>(
+  const [naming, setNaming] = useState<{ noteId: string; before: Choice } | null>(
     unfinished ? { noteId, before: null } : null,
   );
   const chosenId = typeof value === "string" ? resolve(value) : null;
@@ -51,7 +51,7 @@ export function TypePicker({ noteId, value, onChange, onDone }: TypePickerProps)
     pick(type ? (type.id ?? { name, color: type.color }) : null);
   }
 
-  if (naming && naming.noteId === noteId) {
+  if (naming?.noteId === noteId) {
     return (
       <NewTypePanel
         initial={unfinished}
