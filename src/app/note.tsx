@@ -8,6 +8,7 @@ import { Byline } from "@/components/notes/byline";
 import { EarlierVersions } from "@/components/notes/earlier-versions";
 import { LinkedText } from "@/components/notes/linked-text";
 import { MissingNote } from "@/components/notes/missing-note";
+import { ShareNoteButton } from "@/components/sharing/send-actions";
 import { ListenAction } from "@/components/speech/listen-action";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import { Header, Page, Screen } from "@/components/ui/screen";
@@ -37,7 +38,7 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
 
   return (
     <Screen>
-      <Header title={t`Note`} />
+      <Header title={t`Note`}>{note && !note.deleted && <ShareNoteButton id={id} />}</Header>
       {(note === null || note?.deleted) && <MissingNote tombstone={note} />}
       {note && !note.deleted && (
         <>

@@ -5,6 +5,7 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
 import { SourceSearch } from "@/components/labels/source-search";
 import { TypeChoice } from "@/components/labels/type-choice";
+import { SendActions } from "@/components/sharing/send-actions";
 import { Action, ActionBar } from "@/components/ui/action-bar";
 import type { Option } from "@/components/ui/option-list";
 import { Sheet } from "@/components/ui/sheet";
@@ -59,6 +60,7 @@ export function SelectionActions(): ReactElement {
         disabled={disabled}
         onPress={() => setSheet("source")}
       />
+      <SendActions ids={ids ?? []} disabled={disabled} />
       <Action
         label={t`Delete`}
         icon={Trash}

@@ -1,0 +1,45 @@
+import { readNotes } from "../library/note-rows";
+import type { OnProgress } from "../library/progress";
+import type { SortOrder } from "../query/filters";
+import { inBatches, type SqlDriver } from "../storage/sql";
+
+export interface TextOptions {
+  sort: SortOrder;
+  /** The heading for notes with no source, which would else seem to be from the source above. */
+  noSource: string;
+  onProgress?: OnProgress;
+}
+
+/**
+ * Notes as plain text that is also Markdown: a heading names each source above its run of notes,
+ * and a rule parts the notes of a run. It comes in pieces, since a whole library is a long string.
+ */
+export async function selectAsText(
+  sql: SqlDriver,
+  ids: readonly string[],
+  { sort, noSource, onProgress }: TextOptions,
+): Promise<string[]> {
+  const direction = sort === "asc" ? "ASC" : "DESC";
+  const rows = await sql.all<{ id: string }>(
+    `SELECT notes.id FROM json_each(?) CROSS JOIN notes ON notes.id = value
+     WHERE deleted = 0 ORDER BY created_at ${direction}, notes.id ${direction}`,
+    [JSON.stringify(ids)],
+  );
+  const pieces: string[] = [];
+  let sourceAbove = "";
+  let written = 0;
+  for (const batch of inBatches(rows.map((row) => row.id))) {
+    const byId = new Map((await readNotes(sql, batch)).map((note) => [note.id, note]));
+    let piece = "";
+    for (const { body, source } of batch.flatMap((id) => byId.get(id) ?? [])) {
+      const heading = source !== sourceAbove && `## ${(source || noSource).replace(/\s+/g, " ")}`;
+      const above = written === 0 ? [heading] : ["", heading || "---"];
+      piece += [...above, body].filter((block) => block !== false).join("\n\n");
+      sourceAbove = source;
+      written++;
+    }
+    pieces.push(piece);
+    await onProgress?.(written / rows.length);
+  }
+  return pieces;
+}
