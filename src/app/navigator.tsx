@@ -16,6 +16,7 @@ import { onShare } from "@/platform/share";
 import { usePalette } from "@/providers/theme-provider";
 import { useDrafts } from "@/stores/drafts-store";
 import { withdrawQuestion } from "@/stores/question-store";
+import { BringInScreen } from "./bring-in";
 import { DeletedScreen } from "./deleted";
 import { EditScreen } from "./edit";
 import { links, navigation } from "./links";
@@ -105,6 +106,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Types" getComponent={() => TypesScreen} />
         <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
         <Stack.Screen name="Deleted" getComponent={() => DeletedScreen} />
+        <Stack.Screen name="BringIn" getComponent={() => BringInScreen} />
         <Stack.Screen name="Problems" getComponent={() => ProblemsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

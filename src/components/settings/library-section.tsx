@@ -4,6 +4,7 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
+import { BringInRow } from "@/components/importers/bring-in-buttons";
 import { Group, Row } from "@/components/ui/group";
 
 export function LibrarySection(): ReactElement {
@@ -22,6 +23,7 @@ export function LibrarySection(): ReactElement {
         label={t`Recently deleted`}
         onPress={() => navigation.navigate("Deleted")}
       />
+      <BringInRow />
     </Group>
   );
 }

@@ -7,6 +7,9 @@ import { type Note, PARTS, type Part, type Stamp, toInstant } from "./records";
  */
 export const ANY_DEVICE = "";
 
+/** The `deviceId` of whatever comes from another app's file. It is the lowest, so it loses a tie. */
+export const FILE_DEVICE_ID = "00000000-0000-0000-0000-000000000000";
+
 export type Stamps = Partial<Record<Part, Stamp>>;
 
 /** A deleted note whose text is gone, or never reached this device. */
@@ -41,7 +44,11 @@ export function withStamps({ stamps: _, ...note }: Note, stampFor: (part: Part) 
   return allAlike ? stamped : { ...stamped, stamps };
 }
 
-/** What a note shows as "Updated": labelling it, or deleting and restoring it, does not count. */
+/**
+ * What a note shows as "Updated": labelling it, or deleting and restoring it, does not count. Nor
+ * does the stamp from another app's file, which only puts that file's versions in order.
+ */
 export function textChangedAt(note: Note): string {
-  return toInstant(stampOf(note, "body").at);
+  const { at, by } = stampOf(note, "body");
+  return by === FILE_DEVICE_ID ? note.createdAt : toInstant(at);
 }

@@ -43,6 +43,7 @@ class MemoCollector implements Partial<Handler> {
   private time = "";
   private lines: string[] = [];
   private line = "";
+  private linkText = "";
   /** A list item's mark, which waits for the item's text. */
   private bullet = "";
 
@@ -55,8 +56,14 @@ class MemoCollector implements Partial<Handler> {
     const isList = name === "ul" || name === "ol";
     const lists = isList ? [...outer.lists, { isNumbered: name === "ol", items: 0 }] : outer.lists;
     this.around.push(outer);
-    this.current = { part, startsMemo, lists: lists.slice(-8), href: attributes.href };
+    this.current = {
+      part,
+      startsMemo,
+      lists: lists.slice(-8),
+      href: name === "a" ? attributes.href : undefined,
+    };
     if (outer.part !== "text") return;
+    if (name === "a") this.linkText = "";
     if (ATTACHMENTS.test(name)) this.reading.leaveOut("attachment");
     if (name === "br" || BLOCKS.test(name)) this.endLine(name === "br");
     const list = lists.at(-1);
@@ -68,14 +75,16 @@ class MemoCollector implements Partial<Handler> {
 
   ontext(text: string): void {
     if (this.current.part === "time") this.time += text;
-    if (this.current.part === "text") this.line += text;
+    if (this.current.part !== "text") return;
+    this.line += text;
+    this.linkText += text;
   }
 
   onclosetag(name: string): void {
     const { part, startsMemo, href, lists } = this.current;
     this.current = this.around.pop() ?? this.current;
     if (part === "text") {
-      if (href?.startsWith("http") && !this.line.includes(href)) this.line += ` (${href})`;
+      if (href?.startsWith("http") && !this.linkText.includes(href)) this.line += ` (${href})`;
       // An empty paragraph is how flomo writes a blank line.
       if (BLOCKS.test(name)) this.endLine(name === "p" && lists.length === 0);
     }

@@ -88,3 +88,9 @@ export function findTableStart(rows: readonly Row[]): TableStart {
   const isShort = first.cells.every((cell) => cell.split(" ").length <= 3);
   return { ...best, hasHeader: isShort && isHeader(first, best.at) };
 }
+
+/** Gives `role` another column, or none. A column has one role, so it loses any other. */
+export function withColumn(columns: Columns, role: Role, column: number | undefined): Columns {
+  const others = Object.entries(columns).filter(([other, at]) => other !== role && at !== column);
+  return Object.fromEntries(column === undefined ? others : [...others, [role, column]]);
+}

@@ -65,7 +65,7 @@ export async function readRows(
     }
     if (broken)
       throw new RefusedFileError({ kind: "bad-quotes", row: before + (broken.row ?? 0) + 1 });
-    rows.push(...toRows(data, before));
+    for (const row of toRows(data, before)) rows.push(row);
     checkEntryCount(rows.length - 1);
     before += data.length;
     start = isLast ? text.length : start + meta.cursor;
