@@ -12,7 +12,8 @@ overrides:
   # Later versions break the compilation of CSS to native styles.
   lightningcss: 1.30.1
 patchedDependencies:
-  # It threw when a row reported its size after the list had become shorter.
+  # It threw when a row reported its size after the list had become shorter. And with
+  # initialScrollIndex it moved only the rows up to that one, so the later ones overlapped them.
   "@shopify/flash-list@2.0.2": patches/@shopify__flash-list@2.0.2.patch
   # Its engine ended with the first activity and was never made again. package.json has Gradle
   # build this module from source, since the prebuilt copy lacks the patch.

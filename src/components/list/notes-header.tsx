@@ -1,9 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "@react-navigation/native";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Shuffle from "lucide-react-native/icons/shuffle";
-import WifiSync from "lucide-react-native/icons/wifi-sync";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
@@ -38,7 +38,11 @@ export function NotesHeader(): ReactElement {
           icon={Shuffle}
           onPress={() => navigation.navigate("Review")}
         />
-        <IconButton label={t`Sync`} icon={WifiSync} onPress={() => navigation.navigate("Sync")} />
+        <IconButton
+          label={t`Sync`}
+          icon={MonitorSmartphone}
+          onPress={() => navigation.navigate("Sync")}
+        />
         <IconButton
           label={t`Settings`}
           icon={Settings}

@@ -5,6 +5,7 @@ import { Dot } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
+import { textChangedAt } from "@/core/library/stamps";
 import { type Filters, NO_TYPE } from "@/core/query/filters";
 import { classes } from "@/lib/class-names";
 import { fullTime } from "@/lib/times";
@@ -50,7 +51,7 @@ export function Byline({ note, onFilter }: BylineProps): ReactElement {
   const typeName = type?.name ?? t`No type`;
   const source = note.source || t`No source`;
   const created = fullTime(note.createdAt);
-  const updated = fullTime(note.updatedAt);
+  const updated = fullTime(textChangedAt(note));
   return (
     <View testID="byline">
       <View className="flex-row flex-wrap items-center gap-x-2">
