@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { Saved } from "@/core/capture/form";
 import { meansNoType } from "@/core/labels/no-type";
 import type { NoteStore } from "@/core/library/note-store";
-import { passes } from "@/core/query/filters";
+import { passes } from "@/core/query/note-query";
 import { tidy } from "@/core/text/characters";
 import { reportFailedRead } from "@/lib/failures";
 import { showSnack } from "@/lib/snackbar";
@@ -32,7 +32,7 @@ export function showSaved(store: NoteStore, saved: Saved, openNote: (id: string)
   if (useSettings.getState().sortOrder === "asc") return;
   // This read follows the Save in the library's queue, so the note is there by then.
   store
-    .get(note.id)
-    .then((stored) => stored && passes(stored, currentFilters()) && requestListTop())
+    .read(passes, note.id, currentFilters())
+    .then((isShown) => isShown && requestListTop())
     .catch(reportFailedRead);
 }

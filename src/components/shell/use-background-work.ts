@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { keepSearchPrepared } from "@/core/query/search/upkeep";
 import { discardExports } from "@/platform/files";
 import { recordProblem } from "@/platform/problem-log";
 import { useNoteStore } from "@/providers/library-provider";
@@ -11,6 +12,10 @@ const DELAY_MS = 1500;
 export function useBackgroundWork(): void {
   const store = useNoteStore();
   useEffect(() => keepWidgetCurrent(store), [store]);
+  useEffect(
+    () => keepSearchPrepared(store, (error) => recordProblem("prepare search", error)),
+    [store],
+  );
   useEffect(() => {
     async function cleanUp(): Promise<void> {
       await store.purgeTombstones();

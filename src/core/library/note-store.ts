@@ -4,6 +4,7 @@ import { type MergeOptions, type MergeResult, mergeRecords } from "../merge/merg
 import { purge, RETENTION_DAYS } from "../notes/trash";
 import type { Filters, SortOrder } from "../query/filters";
 import { type Page, selectPage } from "../query/note-query";
+import { isRefolding, RefoldingError, refoldSome } from "../query/search/refold";
 import { Database } from "../storage/database";
 import { MIGRATIONS } from "../storage/migrations";
 import type { SqlDriver } from "../storage/sql";
@@ -65,7 +66,19 @@ export class NoteStore {
   }
 
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result> {
-    return this.database.read((sql) => query(sql, ...args));
+    return this.database
+      .read((sql) => query(sql, ...args))
+      .catch(async (error) => {
+        if (!(error instanceof RefoldingError)) throw error;
+        // Only a search waits for this, and outside the queue, so notes are saved meanwhile.
+        await this.refold();
+        return this.read(query, ...args);
+      });
+  }
+
+  /** Finishes the migration that folds stored text again, a short transaction at a time. */
+  async refold(): Promise<void> {
+    while (await this.read(isRefolding)) await this.write(refoldSome);
   }
 
   /** Runs `command` as one durable transaction, then announces what it touched. */

@@ -1,4 +1,4 @@
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlReader } from "../storage/sql";
 import type { Note, NoteType, Part } from "./records";
 import { ANY_DEVICE, isErased, stampOf, withStamps } from "./stamps";
 
@@ -22,7 +22,7 @@ export interface Transaction {
 }
 
 /** The highest arrival mark on this device. */
-export async function lastChangedAt(sql: SqlDriver): Promise<number> {
+export async function lastChangedAt(sql: SqlReader): Promise<number> {
   const [row] = await sql.all<{ mark: number }>(
     `SELECT max((SELECT coalesce(max(changed_at), 0) FROM notes),
                 (SELECT coalesce(max(changed_at), 0) FROM types)) AS mark`,

@@ -1,30 +1,28 @@
-import type { Note } from "../library/records";
-import { fold, holdsAll, searchTerms } from "../text/fold";
+import { searchTerms } from "../text/fold";
 
 /** Stands for "No type" among a filter's type ids, and in the database. */
 export const NO_TYPE = "none";
 
 export type SortOrder = "asc" | "desc";
 
+/** What the list is narrowed to. `rule.ts` says which notes pass. */
 export interface Filters {
   /** A note passes with any one of these; empty means every type. */
   typeIds: string[];
   /** Null means every source, and "" means "No source". */
   source: string | null;
-  /** Every word of it must occur in the body. */
+  /** Every word or quoted phrase of it must occur in the body. */
   search?: string;
+  /** A word may be in the source instead. That also holds when the bodies alone give no note. */
+  searchSources?: boolean;
 }
 
 export const NO_FILTERS: Filters = { typeIds: [], source: null };
 
-export function isFiltering({ typeIds, source, search = "" }: Filters): boolean {
-  return typeIds.length > 0 || source !== null || searchTerms(search).length > 0;
+export function isSearching({ search = "" }: Filters): boolean {
+  return searchTerms(search).length > 0;
 }
 
-export function passes(note: Note, { typeIds, source, search = "" }: Filters): boolean {
-  return (
-    (typeIds.length === 0 || typeIds.includes(note.typeId ?? NO_TYPE)) &&
-    (source === null || source === note.source) &&
-    holdsAll(fold(note.body), searchTerms(search))
-  );
+export function isFiltering(filters: Filters): boolean {
+  return filters.typeIds.length > 0 || filters.source !== null || isSearching(filters);
 }

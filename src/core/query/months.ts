@@ -1,7 +1,8 @@
 import { toInstant } from "../library/records";
 import type { SqlDriver } from "../storage/sql";
 import type { Filters, SortOrder } from "./filters";
-import { type Cursor, matching } from "./note-query";
+import type { Cursor } from "./note-query";
+import { matching } from "./rule";
 
 /** A calendar month in the device's time zone. */
 export interface Month {

@@ -66,8 +66,29 @@ test("quick typing builds no backlog, and the last query's results come last", a
     feed.show({ ...NO_FILTERS, search }, "desc");
   }
   await idle();
-  expect(states.map(({ window }) => window.filters.search)).toEqual(["n", "note 199"]);
-  expect(states[1].counts.total).toBe(1);
+  const uncounted = states.slice(0, -1);
+  expect(uncounted.map(({ window }) => window.filters.search)).toEqual(["n", "note 199"]);
+  expect(states.at(-1)).toMatchObject({ window: states[1].window, counts: { total: 1 } });
+});
+
+test("a search's notes come first, and its counts follow unless it has changed", async () => {
+  const { feed, states } = await feedOf(20);
+  feed.show(NO_FILTERS, "desc");
+  await idle();
+  feed.show({ ...NO_FILTERS, search: "1" }, "desc");
+  feed.show({ ...NO_FILTERS, search: "19" }, "desc");
+  await idle();
+  const seen = states.map((state) => [
+    state.window.notes.length,
+    state.counts.total,
+    state.counting,
+  ]);
+  expect(seen).toEqual([
+    [20, 20, false],
+    [11, 20, true],
+    [1, 20, true],
+    [1, 1, false],
+  ]);
 });
 
 test("a note that arrives restarts a list at its top, but not a scrolled one", async () => {

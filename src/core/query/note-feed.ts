@@ -1,7 +1,7 @@
 import { coalesced } from "../coalesced";
 import type { NoteStore } from "../library/note-store";
-import { countByType, type TypeCounts } from "./counts";
-import type { Filters, SortOrder } from "./filters";
+import { countForList, type ListCounts } from "./counts";
+import { type Filters, isSearching, type SortOrder } from "./filters";
 import type { Cursor } from "./note-query";
 import {
   extendAbove,
@@ -11,14 +11,25 @@ import {
   topWindow,
   windowAround,
 } from "./note-window";
+import { isRefolding } from "./search/refold";
 
 export interface FeedState {
   window: NoteWindow;
-  counts: TypeCounts;
+  /** A search's counts follow its notes. Until then these are the ones from before. */
+  counts: ListCounts;
+  counting: boolean;
   /** Goes up whenever the list starts again, from its top or from a month. */
   restarts: number;
   /** The index of the note that it last started from. */
   startIndex: number;
+}
+
+type Position = Omit<FeedState, "counts" | "counting">;
+
+interface View {
+  filters: Filters;
+  sort: SortOrder;
+  place?: Cursor;
 }
 
 type Step = "top" | "refresh" | "above" | "below";
@@ -27,7 +38,9 @@ type Step = "top" | "refresh" | "above" | "below";
 export class NoteFeed {
   private atTop = true;
   private state?: FeedState;
-  private view?: { filters: Filters; sort: SortOrder; place?: Cursor };
+  private view?: View;
+  /** Goes up when the filters or the library change, which outdates a count that is under way. */
+  private changes = 0;
   private steps = new Set<Step>();
   private readonly work = coalesced(() => this.takeSteps().catch(this.onError));
 
@@ -49,6 +62,7 @@ export class NoteFeed {
   }
 
   request(step: Step): void {
+    if (step === "top" || step === "refresh") this.changes++;
     this.steps.add(step);
     this.work();
   }
@@ -59,24 +73,44 @@ export class NoteFeed {
   }
 
   private async takeSteps(): Promise<void> {
-    const { store, view, steps, state } = this;
+    const { store, view, steps, changes } = this;
     if (!view) return;
     this.steps = new Set();
-    const count = (): Promise<TypeCounts> => store.read((sql) => countByType(sql, view.filters));
-
-    if (!state || steps.has("top")) {
-      const { filters, sort, place } = view;
-      const [start, counts] = await Promise.all([
-        place
-          ? windowAround(store, filters, sort, place)
-          : topWindow(store, filters, sort).then((window) => ({ window, startIndex: 0 })),
-        count(),
-      ]);
-      return this.publish({ ...start, counts, restarts: (state?.restarts ?? 0) + 1 });
+    const searching = isSearching(view.filters);
+    if (searching && (await store.read(isRefolding))) {
+      // Not awaited, so that closing the search brings the list back at once.
+      const askAgain = (): void => {
+        if (view === this.view) this.request("top");
+      };
+      return void store.refold().then(askAgain, this.onError);
     }
-    let { window, counts, restarts, startIndex } = state;
+    const position = await this.move(view, steps);
+    const { state } = this;
+    if (state && !steps.has("top") && !steps.has("refresh")) {
+      if (position.window !== state.window) this.publish({ ...state, ...position });
+    } else if (state && searching) {
+      this.publish({ ...state, ...position, counting: true });
+      void this.countLater(view.filters, () => changes === this.changes).catch(this.onError);
+    } else {
+      this.publish({
+        ...position,
+        counts: await countForList(store, view.filters),
+        counting: false,
+      });
+    }
+  }
+
+  private async move({ filters, sort, place }: View, steps: Set<Step>): Promise<Position> {
+    const { store, state } = this;
+    if (!state || steps.has("top")) {
+      const start = place
+        ? await windowAround(store, filters, sort, place)
+        : { window: await topWindow(store, filters, sort), startIndex: 0 };
+      return { ...start, restarts: (state?.restarts ?? 0) + 1 };
+    }
+    let { window, restarts, startIndex } = state;
     if (steps.has("refresh")) {
-      [window, counts] = await Promise.all([refreshWindow(store, window), count()]);
+      window = await refreshWindow(store, window);
       if (this.atTop && !window.above && window.notes[0]?.id !== state.window.notes[0]?.id) {
         restarts++;
         startIndex = 0;
@@ -84,7 +118,13 @@ export class NoteFeed {
     }
     if (steps.has("above")) window = await extendAbove(store, window);
     if (steps.has("below")) window = await extendBelow(store, window);
-    if (window !== state.window) this.publish({ window, counts, restarts, startIndex });
+    return { window, restarts, startIndex };
+  }
+
+  private async countLater(filters: Filters, isWanted: () => boolean): Promise<void> {
+    if (!isWanted()) return;
+    const counts = await countForList(this.store, filters, isWanted);
+    if (isWanted() && this.state) this.publish({ ...this.state, counts, counting: false });
   }
 
   private publish(state: FeedState): void {

@@ -1,16 +1,19 @@
 import fc from "fast-check";
 import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
+import { plainFilter, searchesSources } from "../../../test/support/plain-filter";
 import { moveSource, selectSources } from "../labels/sources";
 import { deleteType, mergeType } from "../labels/type-commands";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
-import { fold } from "../text/fold";
-import { countBySource, countByType } from "./counts";
+import { countBySource, countByType, countForList } from "./counts";
 import { NO_TYPE } from "./filters";
 import { selectIds } from "./note-query";
 
 const START = Date.UTC(2026, 0, 1);
 const SOURCES = ["", "Book", "Café", "播客"];
-const WORDS = 'rye Ryes CRÈME creme 绿茶 маяк 40% a_b axb a*b a?b [ab] "q" \\ 🍞 ｒｙｅ'.split(" ");
+const WORDS =
+  'rye Ryes CRÈME creme cafe book 播 绿茶 маяк 40% a_b axb a*b a?b [ab] "q" \\ 🍞 ｒｙｅ'.split(
+    " ",
+  );
 
 const index = fc.nat(11);
 const indexes = fc.array(index, { minLength: 1, maxLength: 4 });
@@ -33,13 +36,10 @@ class Model {
   liveAt = (ats) => [...new Set(ats.flatMap((at) => pick(this.live(), at) ?? []))];
   resolve = (id) => (this.successors.has(id) ? this.resolve(this.successors.get(id)) : id);
 
-  matching({ typeIds, source, search }) {
-    const terms = fold(search).split(" ");
-    return this.live()
-      .filter((note) => typeIds.length === 0 || typeIds.includes(note.typeId ?? NO_TYPE))
-      .filter((note) => source === null || note.source === source)
-      .filter((note) => terms.every((term) => fold(note.body).includes(term)))
-      .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+  matching(filters, inSources) {
+    return plainFilter(this.notes, filters, inSources).sort((a, b) =>
+      a.createdAt + a.id < b.createdAt + b.id ? -1 : 1,
+    );
   }
 }
 
@@ -134,15 +134,17 @@ const shown = (notes) =>
   notes.map(({ id, body, typeId, source, createdAt }) => ({ id, body, typeId, source, createdAt }));
 
 async function expectAgreement(model, store, filters, limit) {
-  const expected = model.matching(filters);
-  const anyType = model.matching({ ...filters, typeIds: [] });
-  const anySource = model.matching({ ...filters, source: null });
+  const inSources = searchesSources(model.notes, filters);
+  const expected = model.matching(filters, inSources);
+  const anyType = model.matching({ ...filters, typeIds: [] }, inSources);
+  const anySource = model.matching({ ...filters, source: null }, inSources);
   const sources = await store.read(selectSources);
   expect({
     asc: shown(await readAllPages(store, filters, "asc", limit)),
     desc: shown(await readAllPages(store, filters, "desc", limit)),
     ids: (await store.read((sql) => selectIds(sql, filters))).sort(),
     types: await store.read((sql) => countByType(sql, filters)),
+    more: (await countForList(store, filters)).moreInSources,
     bySource: await store.read((sql) => countBySource(sql, filters)),
     sources: new Map(sources.map(({ name, notes }) => [name, notes])),
   }).toEqual({
@@ -154,6 +156,7 @@ async function expectAgreement(model, store, filters, limit) {
       allTypes: anyType.length,
       byType: countPer(anyType, (note) => note.typeId ?? NO_TYPE),
     },
+    more: model.matching(filters, true).length - expected.length,
     bySource: countPer(anySource, (note) => note.source),
     sources: countPer(
       model.live().filter((note) => note.source !== ""),
@@ -175,6 +178,7 @@ const step = fc.record({
   view: fc.record({
     types: fc.array(index, { maxLength: 2 }),
     source: fc.option(source, { freq: 2 }),
+    searchSources: fc.boolean(),
     limit: fc.integer({ min: 1, max: 5 }),
     // How much of the run's query is in the search field: it grows, shrinks, or stays over a write.
     typed: fc.array(fc.nat(8), { minLength: 1, maxLength: 3 }),
@@ -200,7 +204,7 @@ test("pages, counts, sources and search agree with an in-memory library after ra
         await expectAgreement(
           model,
           library.store,
-          { typeIds, source: view.source, search },
+          { typeIds, source: view.source, search, searchSources: view.searchSources },
           view.limit,
         );
       }

@@ -111,7 +111,7 @@ describe.each(SHAPES)("with %s", (_name, shape, index, runs) => {
     expect(reads).toEqual([]);
   });
 
-  test("a search scans the folded text once for its pages and its counts", async () => {
+  test("a search scans neither the notes nor their text", async () => {
     const searching = filters({ search: "note 1" });
     const reads = await noteReadsOf(async () => {
       const page = await library.store.list(searching, "desc");
@@ -119,7 +119,8 @@ describe.each(SHAPES)("with %s", (_name, shape, index, runs) => {
       await library.store.read((sql) => countByType(sql, searching));
       await library.store.read((sql) => countBySource(sql, searching));
     });
-    expect(reads.filter((step) => step.startsWith("SCAN"))).toEqual(["SCAN note_search"]);
+    expect(reads).toContain("SEARCH note_search USING INTEGER PRIMARY KEY (rowid>? AND rowid<?)");
+    expect(reads.filter((step) => step.startsWith("SCAN"))).toEqual([]);
   });
 });
 

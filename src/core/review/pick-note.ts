@@ -1,8 +1,9 @@
-import { readNotes, selectNotes } from "../library/note-rows";
+import { selectNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
 import { countByType } from "../query/counts";
-import { type Filters, passes } from "../query/filters";
-import { matching } from "../query/note-query";
+import type { Filters } from "../query/filters";
+import { keepPassing } from "../query/note-query";
+import { matching } from "../query/rule";
 import type { SqlDriver } from "../storage/sql";
 
 /** How many of the notes last shown sit out, while there are more than that to pick from. */
@@ -13,18 +14,6 @@ export interface Draw {
   note: Note | null;
   /** How many notes pass. */
   total: number;
-}
-
-/** Those of `ids` that are live and pass, in the order given. */
-export async function readPassing(
-  sql: SqlDriver,
-  ids: string[],
-  filters: Filters,
-): Promise<Note[]> {
-  const notes = await readNotes(sql, ids);
-  return ids.flatMap((id) =>
-    notes.filter((note) => note.id === id && !note.deleted && passes(note, filters)),
-  );
 }
 
 /**
@@ -39,8 +28,8 @@ export async function pickNote(
 ): Promise<Draw> {
   const { total } = await countByType(sql, filters);
   if (total === 0) return { note: null, total };
-  const recent = await readPassing(sql, recentIds, filters);
-  const avoided = recent.slice(0, Math.min(NO_REPEAT_WINDOW, total - 1)).map((note) => note.id);
+  const recent = await keepPassing(sql, recentIds, filters);
+  const avoided = recent.slice(0, Math.min(NO_REPEAT_WINDOW, total - 1));
   const position = Math.floor(random() * (total - avoided.length));
   const { text, params } = await matching(sql, filters);
   // Any order is fair, so the offset steps through an index as it lies and reads no other note.

@@ -1,8 +1,10 @@
+import { readNotes } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
 import { countByType } from "../query/counts";
 import type { Filters } from "../query/filters";
+import { keepPassing } from "../query/note-query";
 import type { SqlDriver } from "../storage/sql";
-import { type Draw, NO_REPEAT_WINDOW, pickNote, readPassing } from "./pick-note";
+import { type Draw, NO_REPEAT_WINDOW, pickNote } from "./pick-note";
 
 export interface ReviewState extends Draw {
   filters: Filters;
@@ -30,7 +32,10 @@ export class ReviewSession {
   /** The note on show as it is now, or another if it is gone or no longer passes. */
   current(filters: Filters): Promise<ReviewState> {
     return this.store.read(async (sql) => {
-      const [note] = await readPassing(sql, this.recentIds.slice(0, 1), filters);
+      const [note] = await readNotes(
+        sql,
+        await keepPassing(sql, this.recentIds.slice(0, 1), filters),
+      );
       if (!note) return this.advance(sql, filters);
       const { total } = await countByType(sql, filters);
       return { filters, note, total, turn: this.turn, repeated: false };

@@ -16,12 +16,6 @@ const CONNECTION_SETUP = `
   PRAGMA cache_size = -64000;
   -- Or the log would stay as large as the largest import.
   PRAGMA journal_size_limit = 8000000;
-
-  -- The notes that the last search found, and what it looked for. Both live in memory only.
-  CREATE TEMP TABLE IF NOT EXISTS hits (
-    seq INTEGER PRIMARY KEY, id TEXT, type_id TEXT, source TEXT, created_at INTEGER
-  );
-  CREATE TEMP TABLE IF NOT EXISTS hits_key (terms TEXT, last_change INTEGER);
 `;
 
 /** One connection behind one queue, since a statement would otherwise join another's transaction. */

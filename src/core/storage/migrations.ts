@@ -1,7 +1,14 @@
 import { FIRST_SCHEMA } from "./migrations/first-schema";
 import { NOTE_PARTS } from "./migrations/note-parts";
 import { SAVED_DRAFTS } from "./migrations/saved-drafts";
+import { SEARCH_INDEX } from "./migrations/search-index";
 import { UNDONE_NOTES } from "./migrations/undone-notes";
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [FIRST_SCHEMA, SAVED_DRAFTS, NOTE_PARTS, UNDONE_NOTES];
+export const MIGRATIONS: readonly string[] = [
+  FIRST_SCHEMA,
+  SAVED_DRAFTS,
+  NOTE_PARTS,
+  UNDONE_NOTES,
+  SEARCH_INDEX,
+];

@@ -6,6 +6,14 @@ export interface Clause {
   params: SqlValue[];
 }
 
+/** The condition that all of `conditions` hold. */
+export function allOf(...conditions: Clause[]): Clause {
+  return {
+    text: conditions.map(({ text }) => text).join(" AND ") || "true",
+    params: conditions.flatMap(({ params }) => params),
+  };
+}
+
 /** One SQLite connection. Drivers keep statements prepared, so values go in `params`. */
 export interface SqlDriver {
   /** Runs any number of statements that take no values. */

@@ -1,5 +1,5 @@
 import type { Filters } from "../query/filters";
-import { labelCondition, matching } from "../query/note-query";
+import { matching, passing } from "../query/rule";
 import type { SqlDriver } from "../storage/sql";
 
 /** The most rows that one sample looks at, however large the library is. */
@@ -13,7 +13,7 @@ export const MOST_ROWS_READ = 4000;
 export async function sampleIds(sql: SqlDriver, filters: Filters, size: number): Promise<string[]> {
   const { text, params } = await matching(sql, filters);
   const isMany = await sql.all(`SELECT 1 ${text} LIMIT 1 OFFSET ?`, [...params, MOST_ROWS_READ]);
-  const labels = labelCondition(filters);
+  const rule = await passing(sql, filters);
   const rows = await (isMany.length === 0
     ? sql.all<{ id: string }>(`SELECT id ${text} ORDER BY random() LIMIT ?`, [...params, size])
     : sql.all<{ id: string }>(
@@ -22,8 +22,8 @@ export async function sampleIds(sql: SqlDriver, filters: Filters, size: number):
            UNION ALL SELECT abs(random() % (SELECT max(seq) FROM notes)) + 1 FROM tries LIMIT ?
          )
          SELECT DISTINCT id FROM tries CROSS JOIN notes ON notes.seq = tries.seq
-         WHERE deleted = 0 AND ${labels.text} LIMIT ?`,
-        [MOST_ROWS_READ, ...labels.params, size],
+         WHERE ${rule.text} LIMIT ?`,
+        [MOST_ROWS_READ, ...rule.params, size],
       ));
   return rows.map((row) => row.id);
 }

@@ -1,6 +1,6 @@
 import type { NoteStore } from "../library/note-store";
 import { type Filters, NO_FILTERS } from "../query/filters";
-import { labelCondition, selectPage } from "../query/note-query";
+import { keepPassing, selectPage } from "../query/note-query";
 import type { Settings } from "../settings/settings";
 import type { SqlDriver } from "../storage/sql";
 import { cutTo, fitsIn } from "../text/characters";
@@ -29,14 +29,13 @@ async function readWidgetNotes(
   ids: string[],
   filters: Filters,
 ): Promise<WidgetNote[]> {
-  const labels = labelCondition(filters);
   const rows = await sql.all<Row>(
     `SELECT notes.id, substr(body, 1, ${READ_LENGTH}) AS start, name, color
      FROM json_each(?) AS wanted CROSS JOIN notes ON notes.id = wanted.value
      CROSS JOIN note_texts USING (seq)
      LEFT JOIN types ON types.id = type_id AND types.deleted = 0
-     WHERE notes.deleted = 0 AND ${labels.text} ORDER BY wanted.key`,
-    [JSON.stringify(ids), ...labels.params],
+     ORDER BY wanted.key`,
+    [JSON.stringify(await keepPassing(sql, ids, filters))],
   );
   return rows.map(({ id, start, name, color }) => {
     const shown = atAGlance(start);

@@ -1,0 +1,111 @@
+import type { SqlDriver, SqlReader } from "../../storage/sql";
+import { ALL_SET, FILTERS_PER_BYTE, hashLetters, makeBits, textsWith } from "./letter-bits";
+
+/** A note is in the block `seq / BLOCK_SIZE`. A search reads only the blocks that may have its words. */
+export const BLOCK_SIZE = 16;
+
+/** The blocks that share a row of `search_index`. The triggers on `note_search` have this number too. */
+export const SECTION_SIZE = BLOCK_SIZE * FILTERS_PER_BYTE;
+
+/** How much one step loads or indexes, so that what waits behind it waits a few milliseconds. */
+const SECTIONS_PER_LOAD = 100;
+const BYTES_PER_STEP = 50_000;
+
+/** A section with more text than this is always read, since its bits would take too long to make. */
+const MOST_SECTION_BYTES = 500_000;
+
+/** A copy in memory of the table `search_index`, as far as `version`. */
+export class BlockIndex {
+  private static readonly copies = new WeakMap<SqlReader, BlockIndex>();
+  private version = 0;
+  private readonly bits: (Uint8Array | null)[] = [];
+
+  static of(sql: SqlReader): BlockIndex {
+    const copy = BlockIndex.copies.get(sql) ?? new BlockIndex(sql);
+    BlockIndex.copies.set(sql, copy);
+    return copy;
+  }
+
+  private constructor(private readonly sql: SqlReader) {}
+
+  /** Reads some of the rows that changed since the last call. False when none is left. */
+  async loadSome(): Promise<boolean> {
+    const rows = await this.sql.all<{ version: number; section: number; bits: Uint8Array | null }>(
+      `SELECT version, section, bits FROM search_index WHERE version > ?
+       ORDER BY version LIMIT ${SECTIONS_PER_LOAD}`,
+      [this.version],
+    );
+    for (const { version, section, bits } of rows) {
+      this.bits[section] = bits;
+      this.version = version;
+    }
+    return rows.length === SECTIONS_PER_LOAD;
+  }
+
+  /** The blocks in which a note may hold every term. Blocks without bits are always among them. */
+  async blocksWith(terms: string[]): Promise<number[]> {
+    const words = terms.join(" ");
+    // A first letter is nearly always in the newest notes, so it does not wait for the table.
+    if (words.length > 1 || this.version > 0) while (await this.loadSome());
+    // Reversed, a triple comes early, which rules out the most.
+    const hashes = [...new Set(hashLetters(words).reverse())];
+    const lastSeq = await this.lastSeq();
+    const blocks: number[] = [];
+    for (let section = 0; section * SECTION_SIZE <= lastSeq; section++) {
+      let found = textsWith(this.bits[section] ?? ALL_SET, hashes);
+      for (let block = section * FILTERS_PER_BYTE; found !== 0; block++, found >>= 1) {
+        if (found & 1 && block * BLOCK_SIZE <= lastSeq) blocks.push(block);
+      }
+    }
+    return blocks;
+  }
+
+  /** The sections that need bits. The last gets none, so that saving a new note changes no bits. */
+  async sectionsWithoutBits(): Promise<number[]> {
+    while (await this.loadSome());
+    const length = Math.floor((await this.lastSeq()) / SECTION_SIZE);
+    return Array.from({ length }, (_, section) => section).filter((section) => !this.bits[section]);
+  }
+
+  private async lastSeq(): Promise<number> {
+    const [row] = await this.sql.all<{ seq: number | null }>(
+      "SELECT max(seq) AS seq FROM note_search",
+    );
+    return row?.seq ?? 0;
+  }
+}
+
+async function bitsOf(sql: SqlReader, section: number): Promise<[Uint8Array, bytesRead: number]> {
+  const inSection = `FROM note_search WHERE seq >= ? AND seq < ?`;
+  const range = [section * SECTION_SIZE, (section + 1) * SECTION_SIZE];
+  const [size] = await sql.all<{ bytes: number }>(
+    `SELECT total(octet_length(folded)) AS bytes ${inSection}`,
+    range,
+  );
+  const bytes = size?.bytes ?? 0;
+  if (bytes > MOST_SECTION_BYTES) return [ALL_SET, 0];
+  const rows = await sql.all<{ place: number; text: string }>(
+    `SELECT seq % ${SECTION_SIZE} / ${BLOCK_SIZE} AS place, group_concat(folded, ' ') AS text
+     ${inSection} GROUP BY place`,
+    range,
+  );
+  const texts = Array<string>(FILTERS_PER_BYTE).fill("");
+  for (const { place, text } of rows) texts[place] = text;
+  return [makeBits(texts, bytes), bytes];
+}
+
+/** Makes the bits of some of `sections`, and gives the rest. */
+export async function indexSome(sql: SqlDriver, sections: number[]): Promise<number[]> {
+  let bytesRead = 0;
+  for (const [done, section] of sections.entries()) {
+    if (bytesRead >= BYTES_PER_STEP) return sections.slice(done);
+    const [bits, bytes] = await bitsOf(sql, section);
+    await sql.run("INSERT OR REPLACE INTO search_index (section, bits) VALUES (?, ?)", [
+      section,
+      bits,
+    ]);
+    // The statements of an empty section take time too.
+    bytesRead += Math.max(bytes, 5000);
+  }
+  return [];
+}

@@ -1,0 +1,27 @@
+import type { Note } from "@/core/library/records";
+import { type Filters, NO_TYPE } from "@/core/query/filters";
+import { fold, searchTerms } from "@/core/text/fold";
+
+/** The filter's rule in its slow, obvious form, with sources searched or not. */
+export function plainFilter(notes: Note[], filters: Filters, inSources = false): Note[] {
+  const { typeIds, source, search = "" } = filters;
+  const terms = searchTerms(search);
+  return notes
+    .filter((note) => !note.deleted)
+    .filter((note) => typeIds.length === 0 || typeIds.includes(note.typeId ?? NO_TYPE))
+    .filter((note) => source === null || note.source === source)
+    .filter((note) =>
+      terms.every(
+        (term) => fold(note.body).includes(term) || (inSources && fold(note.source).includes(term)),
+      ),
+    );
+}
+
+export function searchesSources(notes: Note[], filters: Filters): boolean {
+  return filters.searchSources === true || plainFilter(notes, filters).length === 0;
+}
+
+/** The notes that the list shows. */
+export function plainlyShown(notes: Note[], filters: Filters): Note[] {
+  return plainFilter(notes, filters, searchesSources(notes, filters));
+}
