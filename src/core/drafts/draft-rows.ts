@@ -1,3 +1,4 @@
+import { hexToBytes } from "@noble/hashes/utils.js";
 import type { SqlDriver } from "../storage/sql";
 
 /** Entry N takes the drafts' own database from version N to N + 1. */
@@ -18,12 +19,12 @@ export interface DraftRow {
 
 /** In the order they were begun. */
 export async function selectDraftRows(sql: SqlDriver): Promise<DraftRow[]> {
-  // As bytes, since a driver ends text at the first zero, and damage leaves zeros.
-  const rows = await sql.all<{ id: string; bytes: Uint8Array | null }>(
-    "SELECT id, CAST(draft AS BLOB) AS bytes FROM drafts ORDER BY seq",
+  // In hex, since drivers end text at the zeros that damage leaves, and the browser's garbles blobs.
+  const rows = await sql.all<{ id: string; hex: string }>(
+    "SELECT id, hex(draft) AS hex FROM drafts ORDER BY seq",
   );
   const decoder = new TextDecoder();
-  return rows.map(({ id, bytes }) => ({ key: id, text: bytes ? decoder.decode(bytes) : "" }));
+  return rows.map(({ id, hex }) => ({ key: id, text: decoder.decode(hexToBytes(hex)) }));
 }
 
 export function writeDraftRow(sql: SqlDriver, { key, text }: DraftRow): Promise<void> {
