@@ -29,4 +29,11 @@ config.cacheVersion = JSON.stringify([
   ),
 ]);
 
-module.exports = withNativewind(config);
+const styled = withNativewind(config);
+
+if (process.env.SHARED_TRANSFORMS) {
+  styled.transformer.ownTransformerPath = styled.transformerPath;
+  styled.transformerPath = require.resolve("./scripts/checks/shared-transformer");
+}
+
+module.exports = styled;

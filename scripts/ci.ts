@@ -1,5 +1,5 @@
 import { checkCatalogues } from "./checks/catalogues";
-import { exportPhoneBundle } from "./checks/phone-bundle";
+import { checkPhoneBundles } from "./checks/phone-bundle";
 import { runChecks } from "./checks/tally";
 import { checkTarball } from "./checks/tarball";
 import { testSuites } from "./checks/test-runners";
@@ -10,7 +10,6 @@ runChecks({
   TypeScript: () => run("tsc", []),
   Catalogues: checkCatalogues,
   ...testSuites,
-  "Android bundle": () => exportPhoneBundle("android"),
-  "iOS bundle": () => exportPhoneBundle("ios"),
+  "Phone bundles": checkPhoneBundles,
   Tarball: checkTarball,
 });

@@ -4,7 +4,10 @@ import { Linking } from "react-native";
 const listeners = new Set<(event: { url: string }) => void>();
 let latestLink: string | null = null;
 
-export const expoLinkingModule = { getLinkingURL: () => latestLink };
+export const expoLinkingModule = {
+  getLinkingURL: () => latestLink,
+  createURL: () => "notecapture://",
+};
 
 jest.mocked(Linking.addEventListener).mockImplementation((_event, listener) => {
   listeners.add(listener);
