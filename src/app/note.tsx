@@ -6,8 +6,8 @@ import type { ReactElement } from "react";
 import { showForm } from "@/components/editor/draft-routes";
 import { Byline } from "@/components/notes/byline";
 import { EarlierVersions } from "@/components/notes/earlier-versions";
-import { LinkedText } from "@/components/notes/linked-text";
 import { MissingNote } from "@/components/notes/missing-note";
+import { NoteBody } from "@/components/notes/note-body";
 import { ShareNoteButton } from "@/components/sharing/send-actions";
 import { ListenAction } from "@/components/speech/listen-action";
 import { Action, ActionBar } from "@/components/ui/action-bar";
@@ -43,7 +43,7 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
       {note && !note.deleted && (
         <>
           <Page>
-            <LinkedText text={note.body} />
+            <NoteBody note={note} />
             <Byline note={note} onFilter={showInList} />
             <EarlierVersions note={note} />
           </Page>

@@ -17,15 +17,17 @@ const COUNT_FROM = LIMITS.body * 0.9;
 
 interface BodyHintsProps {
   draft: Draft;
+  /** The body as of the last pause in typing. */
+  restingBody: string;
   notice?: string;
   failure: Cause | null;
 }
 
-export function BodyHints({ draft, notice, failure }: BodyHintsProps): ReactElement {
+export function BodyHints({ draft, restingBody, notice, failure }: BodyHintsProps): ReactElement {
   const { t, i18n } = useLingui();
   const navigation = useNavigation();
   const body = tidy(draft.fields.body);
-  const duplicate = useDuplicate(draft.id, body);
+  const duplicate = useDuplicate(draft.id, restingBody);
   const count = countCharacters(body);
   const storeFailure = useDrafts((drafts) => drafts.storeFailure);
   const cause = failure ?? storeFailure;
@@ -33,7 +35,7 @@ export function BodyHints({ draft, notice, failure }: BodyHintsProps): ReactElem
   const tooLong = bodyTooLong(body);
   return (
     <View className="px-4">
-      {duplicate?.body === body && (
+      {duplicate?.of === draft.fields.body && (
         <View className="-mr-3 flex-row items-center">
           <Text kind="hint" aria-live="polite" className="flex-1">
             {t`You already have this note.`}

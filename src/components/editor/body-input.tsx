@@ -9,9 +9,10 @@ interface BodyInputProps {
   ref: RefObject<TextInput | null>;
   value: string;
   onChange(body: string): void;
+  onFocus(): void;
 }
 
-export function BodyInput({ ref, value, onChange }: BodyInputProps): ReactElement {
+export function BodyInput({ ref, value, onChange, onFocus }: BodyInputProps): ReactElement {
   const { t } = useLingui();
   const covered = useScreensCovered();
   const inFront = useIsFocused() && !covered;
@@ -35,6 +36,7 @@ export function BodyInput({ ref, value, onChange }: BodyInputProps): ReactElemen
       className="pt-2 pr-4 pb-2 pl-4 text-lg"
       value={value}
       onChangeText={onChange}
+      onFocus={onFocus}
     />
   );
 }

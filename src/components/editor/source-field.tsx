@@ -6,23 +6,39 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
-import { Text } from "@/components/ui/text";
-import { suggestSources } from "@/core/capture/source-suggestions";
-import { useSources } from "@/hooks/queries/labels";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
+import type { SharedText } from "@/core/capture/shared-text";
+import { sourcesOfOrigin, suggestSources } from "@/core/capture/source-suggestions";
+import { tellApart } from "@/core/text/tell-apart";
+import { useSources, useSourcesOfSite } from "@/hooks/queries/labels";
 import { sourceTooLong } from "@/lib/phrases";
 
 interface SourceFieldProps {
   value: string;
-  /** A link in it is offered as the source. */
-  body: string;
+  /** The value came from the list's filter, and not from the person. */
+  inherited: boolean;
+  /** The site that the note links to. */
+  site: string | null;
+  shared?: SharedText;
+  suggesting: boolean;
   onChange(source: string): void;
+  onFocus(): void;
   onDone(): void;
 }
 
-export function SourceField({ value, body, onChange, onDone }: SourceFieldProps): ReactElement {
+export function SourceField({
+  value,
+  inherited,
+  site,
+  shared,
+  suggesting,
+  onChange,
+  onFocus,
+  onDone,
+}: SourceFieldProps): ReactElement {
   const { t } = useLingui();
-  const suggestions = suggestSources(useSources() ?? [], value, body);
-  const error = sourceTooLong(value);
+  const offered = sourcesOfOrigin(useSourcesOfSite(site) ?? [], site, shared);
+  const suggestions = suggestSources(useSources() ?? [], value, offered);
 
   function pick(source: string): void {
     onChange(source);
@@ -30,43 +46,47 @@ export function SourceField({ value, body, onChange, onDone }: SourceFieldProps)
   }
 
   return (
-    <View className="gap-1">
-      {/* One line for both, which leaves the body its room above a keyboard. */}
-      <View className="flex-row items-center pl-4">
-        <View className={suggestions.length > 0 ? "w-[44%]" : "flex-1 pr-4"}>
-          <Field
-            label={t`Source`}
-            icon={BookOpen}
-            value={value}
-            onChangeText={onChange}
-            returnKeyType="done"
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            onSubmitEditing={onDone}
-            trailing={
-              value !== "" &&
-              suggestions.length === 0 && (
+    <View>
+      <View className="px-4">
+        <Field
+          label={t`Source`}
+          icon={BookOpen}
+          value={value}
+          error={sourceTooLong(value)}
+          onChangeText={onChange}
+          onFocus={onFocus}
+          returnKeyType="done"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onSubmitEditing={onDone}
+          trailing={
+            value !== "" && (
+              <View className="flex-row items-center">
+                {inherited && (
+                  <Text
+                    maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+                    className="rounded-md bg-tonal px-2 py-0.5 text-on-tonal text-xs"
+                  >
+                    {t`From filter`}
+                  </Text>
+                )}
                 <IconButton label={t`Clear`} icon={X} tone="faint" onPress={() => onChange("")} />
-              )
-            }
-          />
-        </View>
-        {suggestions.length > 0 && (
-          <ChipRow
-            className="ml-2 flex-1 web:[scrollbar-width:none]"
-            contentContainerClassName="items-center gap-2 pr-4"
-            key={value}
-          >
-            {suggestions.map((source) => (
-              <Chip key={source} label={source} onPress={() => pick(source)} />
-            ))}
-          </ChipRow>
-        )}
+              </View>
+            )
+          }
+        />
       </View>
-      {error && (
-        <Text kind="error" className="px-4">
-          {error}
-        </Text>
+      {suggesting && suggestions.length > 0 && (
+        <ChipRow key={value} testID="source-suggestions">
+          {suggestions.map((source) => (
+            <Chip
+              key={source}
+              label={tellApart(source, [value, ...suggestions])}
+              aria-label={source}
+              onPress={() => pick(source)}
+            />
+          ))}
+        </ChipRow>
       )}
     </View>
   );

@@ -1,12 +1,19 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement, ReactNode } from "react";
-import { Linking, Text as Span } from "react-native";
+import { Linking, Platform, Text as Span, type TextProps } from "react-native";
 import { Text } from "@/components/ui/text";
+import { shortLink } from "@/core/text/glance";
 import { findWebLinks } from "@/core/text/links";
+import { copyText } from "@/hooks/copy-text";
+import { classes } from "@/lib/class-names";
 import { showSnack } from "@/lib/snackbar";
 
-/** A note's whole text, selectable, with its web links tappable. */
-export function LinkedText({ text }: { text: string }): ReactElement {
+/** Selectable text whose web links are shown short. A tap opens one, and a long press copies it. */
+export function LinkedText({
+  text,
+  className,
+  ...props
+}: TextProps & { text: string }): ReactElement {
   const { t } = useLingui();
   const open = (href: string): void =>
     void Linking.openURL(href).catch(() => showSnack(t`No app could open this link.`));
@@ -21,14 +28,15 @@ export function LinkedText({ text }: { text: string }): ReactElement {
         role="link"
         className="text-accent-ink underline"
         onPress={() => open(href)}
+        onLongPress={Platform.OS === "web" ? undefined : () => copyText(href)}
       >
-        {text.slice(start, end)}
+        {shortLink(href)}
       </Span>,
     );
     done = end;
   }
   return (
-    <Text selectable testID="note-body" className="text-lg">
+    <Text selectable className={classes("text-lg", className)} {...props}>
       {parts}
       {text.slice(done)}
     </Text>

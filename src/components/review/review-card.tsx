@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
 import { fitsIn } from "@/core/text/characters";
+import { atAGlance } from "@/core/text/glance";
 import { useCardMotion } from "./use-card-motion";
 
 /** Up to this many characters, a note is set large. */
@@ -23,6 +24,7 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
   const { t } = useLingui();
   const [flipped, setFlipped] = useState(false);
   const { swipe, style, turnOver } = useCardMotion(onSwipe);
+  const text = atAGlance(note.body);
 
   return (
     <ScrollView testID="review-scroll" contentContainerClassName="grow px-4 py-2">
@@ -39,9 +41,7 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
             {flipped ? (
               <Byline note={note} />
             ) : (
-              <Text className={fitsIn(note.body, SHORT_NOTE) ? "text-xl" : "text-lg"}>
-                {note.body}
-              </Text>
+              <Text className={fitsIn(text, SHORT_NOTE) ? "text-xl" : "text-lg"}>{text}</Text>
             )}
           </Touch>
         </Animated.View>

@@ -19,7 +19,7 @@ export interface Form {
 }
 
 export type FormAction =
-  | { type: "change"; fields: Partial<DraftFields> }
+  | { type: "change"; fields: Partial<DraftFields>; shared?: Draft["shared"] }
   | { type: "save" }
   | { type: "saveAndContinue"; nextId: string }
   | ({ type: "saved" } & Saved)
@@ -30,8 +30,8 @@ export function startForm(draft: Draft): Form {
   return { draft, phase: "open", failure: null, savedCount: 0, lastSaved: null };
 }
 
-function changed(draft: Draft, changes: Partial<DraftFields>): Draft {
-  const next = { ...draft, fields: { ...draft.fields, ...changes } };
+function changed(draft: Draft, changes: Partial<DraftFields>, shared?: Draft["shared"]): Draft {
+  const next = { ...draft, ...(shared && { shared }), fields: { ...draft.fields, ...changes } };
   return changes.source === undefined ? next : { ...next, sourceInherited: false };
 }
 
@@ -63,7 +63,7 @@ export function reduceForm(form: Form, action: FormAction): Form {
   switch (action.type) {
     case "change":
       if (form.phase === "ended") return form;
-      return { ...form, draft: changed(form.draft, action.fields), failure: null };
+      return { ...form, draft: changed(form.draft, action.fields, action.shared), failure: null };
     case "save":
       return maySave() ? { ...form, phase: "saving", failure: null } : form;
     case "saveAndContinue":

@@ -6,7 +6,8 @@ export interface OpenForm {
   /** The form as of the last keystroke, which a render may not have seen yet. */
   current(): Form;
   subscribe(listener: () => void): () => void;
-  change(fields: Partial<DraftFields>): void;
+  /** `shared` is the pasted text that the new fields were read from. */
+  change(fields: Partial<DraftFields>, shared?: Draft["shared"]): void;
   /** True once the note is saved and the form has ended. */
   save(): Promise<boolean>;
   /** Saves, and carries on at once with an empty body under the same labels. */
@@ -56,8 +57,8 @@ export function openForm(drafts: DraftStore, first: Draft): OpenForm {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    change(fields) {
-      if (dispatch({ type: "change", fields })) keep();
+    change(fields, shared) {
+      if (dispatch({ type: "change", fields, shared })) keep();
     },
     save,
     async saveAndContinue() {

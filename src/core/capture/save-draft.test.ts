@@ -5,7 +5,8 @@ import { mergeType } from "../labels/type-commands";
 import { selectLiveTypes } from "../library/type-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { NO_TYPE } from "../query/filters";
-import { saveDraft, selectDuplicate } from "./save-draft";
+import { selectDuplicate } from "./duplicates";
+import { saveDraft } from "./save-draft";
 import { suggestSources } from "./source-suggestions";
 import { startingFields } from "./starting-fields";
 
@@ -101,7 +102,7 @@ test("a duplicate is another live note with the very same text", async () => {
   const { store, add } = await openLibrary();
   const note = await add("low tide");
   const duplicate = (id, text) => store.read((sql) => selectDuplicate(sql, id, text));
-  expect(await duplicate("other", " low tide\n")).toEqual(note);
+  expect(await duplicate("other", " low tide\n")).toEqual({ id: note.id, of: " low tide\n" });
   expect([await duplicate(note.id, "low tide"), await duplicate("other", "Low tide")]).toEqual([
     null,
     null,
@@ -115,10 +116,10 @@ test("sources are offered by recent use, matched anywhere whatever the case or a
   for (const source of ["Café Réunion", "Book", "Boston Review", "Book"])
     await add("x", { source });
   const sources = await store.read(selectSources);
-  expect(suggestSources(sources, "", "")).toEqual(["Book", "Boston Review", "Café Réunion"]);
-  expect(suggestSources(sources, "RE", "")).toEqual(["Boston Review", "Café Réunion"]);
-  expect(suggestSources(sources, "Book", "")).toEqual([]);
-  expect(suggestSources(sources, "", "https://www.example.org/rye")[0]).toBe("example.org");
+  expect(suggestSources(sources, "", [])).toEqual(["Book", "Boston Review", "Café Réunion"]);
+  expect(suggestSources(sources, "RE", [])).toEqual(["Boston Review", "Café Réunion"]);
+  expect(suggestSources(sources, "Book", [])).toEqual([]);
+  expect(suggestSources(sources, "", ["example.org"])[0]).toBe("example.org");
 });
 
 test("a new note starts from a single filtered type and source, or else the last type", () => {

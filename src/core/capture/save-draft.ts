@@ -2,14 +2,11 @@ import { meansNoType } from "../labels/no-type";
 import { selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { ensureType } from "../labels/type-commands";
-import { readNotes, selectNotes, writeNotes } from "../library/note-rows";
+import { readNotes, writeNotes } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
 import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
 import { edited, type Transaction } from "../library/transaction";
-import { hashText } from "../merge/versions";
 import { keepEarlierVersion } from "../notes/earlier-version-rows";
-import type { SqlDriver } from "../storage/sql";
-import { tidy } from "../text/characters";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 
 async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
@@ -68,19 +65,4 @@ export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
 /** For a draft that is stored nowhere. A form saves through `DraftStore`. */
 export function saveDraft(store: NoteStore, draft: Draft): Promise<Note> {
   return store.write((tx) => applyDraft(tx, draft));
-}
-
-/** Another live note that says exactly this. */
-export async function selectDuplicate(
-  sql: SqlDriver,
-  id: string,
-  typed: string,
-): Promise<Note | null> {
-  const body = tidy(typed);
-  const [duplicate] = await selectNotes(
-    sql,
-    "INDEXED BY notes_by_body WHERE deleted = 0 AND body_hash = ? AND body = ? AND id <> ? LIMIT 1",
-    [hashText(body), body, id],
-  );
-  return duplicate ?? null;
 }

@@ -3,7 +3,7 @@ import BetterSqlite3 from "better-sqlite3";
 import { openLibrary } from "../../../test/support/library";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { watchedDriver } from "../../../test/support/watched-driver";
-import { selectDuplicate } from "../capture/save-draft";
+import { selectDuplicate } from "../capture/duplicates";
 import { moveSource, selectSources } from "../labels/sources";
 import { mergeType } from "../labels/type-commands";
 import { type Note, toInstant } from "../library/records";

@@ -1,4 +1,5 @@
 import { FIRST_SCHEMA } from "./migrations/first-schema";
+import { LINK_INDEX } from "./migrations/link-index";
 import { NOTE_PARTS } from "./migrations/note-parts";
 import { SAVED_DRAFTS } from "./migrations/saved-drafts";
 import { SEARCH_INDEX } from "./migrations/search-index";
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   NOTE_PARTS,
   UNDONE_NOTES,
   SEARCH_INDEX,
+  LINK_INDEX,
 ];

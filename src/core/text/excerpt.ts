@@ -1,4 +1,5 @@
 import type { Piece, Span } from "./highlight";
+import { widthOf } from "./width";
 
 export interface MatchedText {
   /** One piece for each letter. */
@@ -10,23 +11,8 @@ export interface MatchedText {
 /** A match must end within these lines, which leaves a card's fourth to the words after it. */
 const SAFE_LINES = 3;
 
-/** The most that a character takes of a line, in Latin letters. The first row that fits counts. */
-const WIDTHS: [RegExp, number][] = [
-  [/[\p{Mn}\p{Cf}]/u, 0],
-  [/[\t\u2e3a\u2e3b\ufdf0-\ufdfd\u{12000}-\u{1254f}]/u, 6],
-  // Indic, Southeast Asian and East Asian scripts, symbols and emoji.
-  [/[^\0-\u08ff\u1e00-\u1fff]/u, 2],
-  [/[\p{Lu}mwжмфшщыюω@%\u0633-\u0636]/u, 1.5],
-];
-
 /** Lines break after a space, and anywhere in Chinese and Japanese. */
 const ENDS_WORD = /[\s\u2e80-\u9fff]/;
-
-function widthOf(letter: string): number {
-  let width = 0;
-  for (const character of letter) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? 1;
-  return width;
-}
 
 /** Whether `letters` surely take no more than `SAFE_LINES` lines. */
 function fits(letters: Piece[], columns: number): boolean {

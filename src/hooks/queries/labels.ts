@@ -1,3 +1,4 @@
+import { selectSourcesOfSite } from "@/core/capture/site-sources";
 import { type Source, selectSources } from "@/core/labels/sources";
 import { countBySource, countByType, type TypeCounts } from "@/core/query/counts";
 import type { Filters } from "@/core/query/filters";
@@ -6,6 +7,10 @@ import { useLiveQuery } from "./use-live-query";
 /** The most recently used first. */
 export function useSources(): Source[] | undefined {
   return useLiveQuery(selectSources);
+}
+
+export function useSourcesOfSite(site: string | null): string[] | undefined {
+  return useLiveQuery(selectSourcesOfSite, site);
 }
 
 export function useSourceCounts(filters: Filters): Map<string, number> | undefined {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { selectDuplicate } from "@/core/capture/save-draft";
+import { type Duplicate, selectDuplicate } from "@/core/capture/duplicates";
 import { expectedNote } from "@/core/drafts/outbox";
 import { readNote, readNotes } from "@/core/library/note-rows";
 import type { Note } from "@/core/library/records";
@@ -34,7 +34,7 @@ export function useNotes(ids: string[]): Note[] | undefined {
 }
 
 /** A note other than `id` that says the same. */
-export function useDuplicate(id: string, body: string): Note | null | undefined {
+export function useDuplicate(id: string, body: string): Duplicate | null | undefined {
   return useLiveQuery(selectDuplicate, id, body);
 }
 

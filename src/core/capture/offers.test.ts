@@ -1,0 +1,102 @@
+import { openLibrary } from "../../../test/support/library";
+import { selectSources } from "../labels/sources";
+import { deleteNotes } from "../notes/note-commands";
+import { tellApart } from "../text/tell-apart";
+import { selectDuplicate } from "./duplicates";
+import { pastedForm, readingsOf, swapReading } from "./readings";
+import { selectSourcesOfSite } from "./site-sources";
+import { sourcesOfOrigin, suggestSources } from "./source-suggestions";
+
+const QUOTE = "“Tides keep no diary.”\n\nExcerpt From: Ann Reed. “Salt Roads.” Apple Books.";
+
+test.each([
+  [true, "Rye\nhttps://youtu.be/Ab12?si=one", "Rye\nhttps://youtu.be/Ab12?si=two"],
+  [true, "Rye https://youtu.be/Ab12 again", "Rye https://youtu.be/Ab12?si=two again"],
+  [true, "https://youtu.be/Ab12?si=one&t=30", "https://youtu.be/Ab12?t=30&feature=shared"],
+  [true, "https://a.example/p?utm_source=a&id=7#end", "https://a.example/p?id=7&fbclid=b#end"],
+  [true, "https://x.com/ann/status/1?s=20&t=one", "https://x.com/ann/status/1"],
+  [
+    true,
+    "🌊 好 https://a.example/1?spm=1，https://b.example?gclid=1",
+    "🌊 好 https://a.example/1，https://b.example",
+  ],
+  [
+    true,
+    `${"long ".repeat(40)}https://b23.tv/A?unique_k=1`,
+    `${"long ".repeat(40)}https://b23.tv/A`,
+  ],
+  [false, "https://youtu.be/Ab12?t=30", "https://youtu.be/Ab12?t=31"],
+  [false, "https://www.youtube.com/watch?v=Ab12&si=a", "https://www.youtube.com/watch?v=Ab1&si=a"],
+  [false, "https://a.example/find?s=rye", "https://a.example/find"],
+  [false, "https://a.example/12?si=a", "https://a.example/1?si=a"],
+  [false, "https://a.example/1?si=a good", "https://a.example/1?si=b bad"],
+])("is it a duplicate (%s) to save %j and then %j", async (expected, first, second) => {
+  const { store, add } = await openLibrary();
+  const note = await add(first);
+  const found = await store.read(selectDuplicate, "new", second);
+  expect(found?.id).toBe(expected ? note.id : undefined);
+  expect(await store.read(selectDuplicate, note.id, second)).toBeNull();
+  await deleteNotes(store, [note.id]);
+  expect(await store.read(selectDuplicate, "new", second)).toBeNull();
+});
+
+test("what a site was called before comes first, then the site, the title and the app", async () => {
+  const { store, add } = await openLibrary();
+  await add("Rye https://youtu.be/crumb，好", { source: "crumb" });
+  await add("Oats https://m.youtube.com/watch?v=1", { source: "Crumb Talk" });
+  await add("Salt https://youtu.be/2", { source: "youtube.com" });
+  await add("Malt https://youtu.be/3", { source: "youtu.be" });
+  await add("Tide https://example.org/4", { source: "Essays" });
+  const given = await store.read(selectSourcesOfSite, "youtube.com");
+  const shared = { title: "Spelt", text: "https://youtu.be/5", sender: "YouTube" };
+  expect(sourcesOfOrigin(given, "youtube.com", shared)).toEqual([
+    "Crumb Talk",
+    "crumb",
+    "youtube.com",
+    "Spelt",
+    "YouTube",
+  ]);
+});
+
+test("a book ranks above sites that were shared once since, and typing leads with its matches", async () => {
+  const { store, add } = await openLibrary();
+  await add("quote", { source: "Walden" });
+  for (let site = 0; site < 9; site++) await add("link", { source: `site${site}.example` });
+  const sources = await store.read(selectSources);
+  expect(suggestSources(sources, "", []).slice(0, 2)).toEqual(["Walden", "site8.example"]);
+  expect(suggestSources(sources, "a.org", ["a.org", "App"]).slice(0, 2)).toEqual(["App", "Walden"]);
+  expect(suggestSources(sources, "wal", ["a.org"])).toEqual(["Walden", "a.org"]);
+});
+
+test.each([
+  [
+    ["Walden", "Walden Two"],
+    ["Walden", "Walden Two"],
+  ],
+  [
+    ["The Long Road to the Sea: Rivers", "The Long Road to the Sea: Tides"],
+    ["The Long…Sea: Rivers", "The Long…Sea: Tides"],
+  ],
+  [
+    ["中国古代面食文化史研究（第一卷）", "中国古代面食文化史研究（第二卷）"],
+    ["中国古代…研究（第一卷）", "中国古代…研究（第二卷）"],
+  ],
+])("%j are shown as %j", (names, shown) => {
+  expect(names.map((name) => tellApart(name, names))).toEqual(shown);
+});
+
+test("the original comes back in the passage's place, or below one that was changed", () => {
+  const { passage, original } = readingsOf({ text: QUOTE });
+  expect(swapReading(`${passage}\nTrue?`, passage, original)).toBe(`${QUOTE}\nTrue?`);
+  expect(swapReading("Tides keep a diary.", passage, original)).toBe(
+    `Tides keep a diary.\n\n${QUOTE}`,
+  );
+  expect(readingsOf({ text: "low tide", url: "https://example.org" })).toBeNull();
+});
+
+test("a form is noticed when it is pasted, also among other words, and not when typed", () => {
+  expect(pastedForm("", QUOTE)).toBe(QUOTE);
+  expect(pastedForm("Before\n\nAfter", `Before\n${QUOTE}\nAfter`)).toBe(QUOTE);
+  expect(pastedForm(QUOTE.slice(0, -1), QUOTE)).toBeNull();
+  expect(pastedForm("", "Some other text that was pasted")).toBeNull();
+});
