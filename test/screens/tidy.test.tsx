@@ -60,7 +60,7 @@ describe("note detail", () => {
     for (const shown of ["Blog", "No type", /^Created .*\d{4}/, /^Updated .*\d{4}/])
       expect(screen.getByText(shown)).toBeOnTheScreen();
     jest.mocked(Linking.openURL).mockResolvedValue(true);
-    await tap("https://example.org/rye", "link");
+    await tap("example.org/rye", "link");
     expect(Linking.openURL).toHaveBeenCalledWith("https://example.org/rye");
     await tap("Copy");
     expect(await getStringAsync()).toBe(text);
