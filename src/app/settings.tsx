@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { BackupSection } from "@/components/backup/backup-section";
+import { SetAsideSection } from "@/components/rescue/set-aside-section";
 import { AboutSection } from "@/components/settings/about-section";
 import { AppearanceSection } from "@/components/settings/appearance-section";
 import { LibrarySection } from "@/components/settings/library-section";
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <Page>
         <LibrarySection />
         <BackupSection />
+        <SetAsideSection />
         <AppearanceSection />
         <SpeechSection />
         <WidgetSection />

@@ -2,6 +2,9 @@ import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import { Platform } from "react-native";
 import type { SqlDriver, SqlValue } from "@/core/storage/sql";
 
+/** A browser pays per read and write of a page, in a private window a trip to another process. */
+export const PAGE_BYTES = Platform.OS === "web" ? 32768 : 4096;
+
 /** Finalizing repeats a statement's last error, which its caller has had already. */
 function finalize(statement: SQLiteStatement): Promise<void> {
   return statement.finalizeAsync().catch(() => undefined);
@@ -9,8 +12,7 @@ function finalize(statement: SQLiteStatement): Promise<void> {
 
 export async function openSqlite(fileName: string): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(fileName);
-  // A browser pays per read and write of a page, in a private window a trip to another process.
-  if (Platform.OS === "web") await connection.execAsync("PRAGMA page_size = 32768");
+  await connection.execAsync(`PRAGMA page_size = ${PAGE_BYTES}`);
   const statements = new Map<string, SQLiteStatement>();
 
   async function withStatement<Result>(

@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { NoteStore } from "@/core/library/note-store";
+import { useRescue } from "@/stores/rescue-store";
 import { closeLibrary, type OpenFailure, openLibrary } from "./open-library";
 
 const StoreContext = createContext<NoteStore | null>(null);
@@ -20,13 +21,17 @@ interface LibraryProviderProps {
 
 export function LibraryProvider({ renderFailure, children }: LibraryProviderProps): ReactNode {
   const [opened, setOpened] = useState<NoteStore | OpenFailure>();
+  const request = useRescue((state) => state.opening);
   useEffect(() => {
-    const opening = lastClosed.then(openLibrary);
+    const opening = lastClosed.then<NoteStore | OpenFailure>(() =>
+      request.forRescue ? { reason: "damaged" } : openLibrary(),
+    );
     void opening.then(setOpened);
     return () => {
+      setOpened(undefined);
       lastClosed = opening.then(closeLibrary);
     };
-  }, []);
+  }, [request]);
 
   if (!opened) return null;
   if (!(opened instanceof NoteStore)) return renderFailure(opened);

@@ -7,26 +7,35 @@ import { openSqlite } from "@/platform/sqlite";
 import { claimStorage } from "@/platform/storage-claim";
 import { closeDraftStore, openDraftStore } from "@/stores/drafts-store";
 import { withdrawQuestion } from "@/stores/question-store";
+import { setRescueNews } from "@/stores/rescue-store";
 import { restoreSettings } from "@/stores/settings-store";
+import { finishRescue, LIBRARY_FILE } from "./damaged-library";
 import { followLabels } from "./follow-labels";
 
-export type OpenFailure = { reason: "elsewhere" | "newer" } | { reason: "failed"; cause: Cause };
+export type OpenFailure =
+  { reason: "elsewhere" | "newer" } | { reason: "damaged" } | { reason: "failed"; cause: Cause };
 
-/** Everything that the first screen needs. Nothing here resets or repairs a database. */
+/** Everything that the first screen needs. A database that will not open is left as it is. */
 export async function openLibrary(): Promise<NoteStore | OpenFailure> {
+  let store: NoteStore | undefined;
+  setRescueNews(null);
   try {
     const [claimed] = await Promise.all([claimStorage(), restoreSettings()]);
     if (!claimed) return { reason: "elsewhere" };
-    const store = await NoteStore.open(await openSqlite("notes.db"), {
+    store = await NoteStore.open(await openSqlite(LIBRARY_FILE), {
       now: Date.now,
       newId: randomUUID,
+      onDamage: () => setRescueNews("damaged"),
     });
+    setRescueNews(await finishRescue(store));
     await followLabels(store);
     await openDraftStore(store);
     return store;
   } catch (error) {
+    await store?.close().catch(() => undefined);
     if (error instanceof NewerDatabaseError) return { reason: "newer" };
-    return { reason: "failed", cause: recordProblem("open the library", error) };
+    const cause = recordProblem("open the library", error);
+    return cause === "damaged" ? { reason: cause } : { reason: "failed", cause };
   }
 }
 

@@ -1,5 +1,13 @@
-// expo-file-system, expo-sharing and expo-document-picker, over files in memory.
+// expo-file-system, expo-sharing and expo-document-picker, over files in memory and SQLite's folder.
+import { existsSync, readdirSync, readFileSync, renameSync, rmSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { defaultDatabaseDirectory } from "./expo-sqlite";
+
 const contents = new Map<string, Buffer>();
+const isDatabase = (uri: string) => uri.startsWith(`file://${defaultDatabaseDirectory}`);
+const contentOf = (uri: string) =>
+  isDatabase(uri) ? readFileSync(fileURLToPath(uri)) : contents.get(uri);
 let picked: string | null = null;
 let diskIsFull = false;
 
@@ -32,17 +40,25 @@ class Entry {
     return [...contents.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
   }
   get exists() {
-    return this.members.length > 0;
+    return isDatabase(this.uri) ? existsSync(fileURLToPath(this.uri)) : this.members.length > 0;
   }
   delete() {
     if (!this.exists) throw new Error(`${this.uri} does not exist.`);
+    if (isDatabase(this.uri)) rmSync(fileURLToPath(this.uri));
     for (const uri of this.members) contents.delete(uri);
+  }
+  list() {
+    return readdirSync(fileURLToPath(this.uri)).map((name) => ({ name }));
+  }
+  rename(name: string) {
+    const path = fileURLToPath(this.uri);
+    renameSync(path, join(dirname(path), name));
   }
 }
 
 class File extends Entry {
   get size() {
-    return contents.get(this.uri).length;
+    return contentOf(this.uri).length;
   }
   create() {
     if (this.exists) throw new Error(`${this.uri} exists.`);
@@ -54,7 +70,7 @@ class File extends Entry {
     contents.set(this.uri, Buffer.concat([...kept, Buffer.from(text)]));
   }
   open() {
-    const content = contents.get(this.uri);
+    const content = contentOf(this.uri);
     let closed = false;
     return {
       offset: 0,
@@ -80,7 +96,7 @@ export const fileSystemModule = {
 
 export const sharingModule = {
   async shareAsync(uri: string) {
-    sharedFiles.push({ name: uri.split("/").at(-1), text: contents.get(uri).toString() });
+    sharedFiles.push({ name: uri.split("/").at(-1), text: contentOf(uri).toString() });
   },
 };
 

@@ -20,7 +20,7 @@ test("a database from a newer version is left alone, and a screen says why", asy
 test("a database that will not open is left alone, and a screen says why", async () => {
   writeFileSync(databasePath("notes.db"), "not a database ".repeat(500));
   await renderApp();
-  expect(screen.getByText("Your notes could not be opened")).toBeOnTheScreen();
+  expect(await screen.findByText("0 notes can be rescued.")).toBeOnTheScreen();
   expect(screen.getByText(/The file that holds your notes is damaged/)).toBeOnTheScreen();
   expect(String(file())).toBe("not a database ".repeat(500));
 });

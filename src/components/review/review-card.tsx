@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
@@ -25,9 +25,30 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
   const [flipped, setFlipped] = useState(false);
   const { swipe, style, turnOver } = useCardMotion(onSwipe);
   const text = atAGlance(note.body);
+  const scroll = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  // The back is short, so turning to it scrolls a long card to its top.
+  const placeInText = useRef(0);
+
+  function flip(): void {
+    if (!turnOver()) return;
+    if (!flipped) placeInText.current = offset.current;
+    setFlipped(!flipped);
+  }
 
   return (
-    <ScrollView testID="review-scroll" contentContainerClassName="grow px-4 py-2">
+    <ScrollView
+      ref={scroll}
+      testID="review-scroll"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+      }}
+      onContentSizeChange={() =>
+        scroll.current?.scrollTo({ y: flipped ? 0 : placeInText.current, animated: false })
+      }
+      contentContainerClassName="grow px-4 py-2"
+    >
       {/* Inside the scroll view: a browser ignores a touch action that is set outside one. */}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[{ flexGrow: 1 }, style]}>
@@ -36,7 +57,7 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
             aria-expanded={flipped}
             accessibilityHint={flipped ? t`Shows the text` : t`Shows the type, source and date`}
             className="grow justify-center rounded-3xl border border-hairline bg-card p-5"
-            onPress={() => turnOver() && setFlipped(!flipped)}
+            onPress={flip}
           >
             {flipped ? (
               <Byline note={note} />

@@ -3,6 +3,7 @@ import { reloadAppAsync } from "expo";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { CopyProblemsButton } from "@/components/problems/copy-problems-button";
+import { RescueScreen } from "@/components/rescue/rescue-screen";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -11,6 +12,7 @@ import type { OpenFailure } from "@/providers/open-library";
 
 export function OpenFailureScreen(failure: OpenFailure): ReactElement {
   const { t } = useLingui();
+  if (failure.reason === "damaged") return <RescueScreen />;
   const reason = failure.reason === "failed" ? describeCause(failure.cause) : "";
   const { title, hint } = {
     elsewhere: {

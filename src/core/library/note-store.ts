@@ -15,6 +15,8 @@ import { type Change, lastChangedAt, type Transaction } from "./transaction";
 export interface StoreServices {
   now(): number;
   newId(): string;
+  /** Called whenever a read or a write finds the file damaged. */
+  onDamage?(): void;
 }
 
 export type Query<Args extends unknown[], Result> = (
@@ -40,7 +42,7 @@ export class NoteStore {
   ) {}
 
   static async open(driver: SqlDriver, services: StoreServices): Promise<NoteStore> {
-    const database = await Database.open(driver, MIGRATIONS);
+    const database = await Database.open(driver, MIGRATIONS, services.onDamage);
     const deviceId = await database.read(readDeviceId);
     const store = new NoteStore(database, services, deviceId ?? "");
     if (deviceId === undefined) await store.renewDeviceId();
@@ -94,6 +96,8 @@ export class NoteStore {
       // Each on its own, so that a listener's failure cannot pass for a failed save.
       for (const listener of this.listeners) void Promise.resolve(change).then(listener);
     }
+    // The write stands even if this fails, as it does on a disk with no room for a second copy.
+    if (change.erasedText) await this.database.scrub().catch(() => undefined);
     return result;
   }
 
@@ -130,8 +134,10 @@ export class NoteStore {
     return this.read(selectChanges, { since: iso, peerId: null });
   }
 
-  purgeTombstones(days: number = RETENTION_DAYS): Promise<void> {
-    return this.write((tx) => purge(tx, days));
+  async purgeTombstones(days: number = RETENTION_DAYS): Promise<void> {
+    await this.write((tx) => purge(tx, days));
+    // Also for an erasure that the end of the app cut short.
+    await this.database.emptyLog().catch(() => undefined);
   }
 
   close(): Promise<void> {

@@ -6,6 +6,8 @@ import { ANY_DEVICE, isErased, stampOf, withStamps } from "./stamps";
 export interface Change {
   noteIds: string[];
   typeIds: string[];
+  /** Text went for good, so no file may keep a copy of it. */
+  erasedText?: boolean;
   /** A source that was renamed, or removed from its notes (`to` is then ""). */
   movedSource?: { from: string; to: string };
 }

@@ -3,7 +3,7 @@ import type { SqlDriver, SqlValue } from "../storage/sql";
 import { type NoteType, toInstant } from "./records";
 import type { Transaction } from "./transaction";
 
-interface TypeRow {
+export interface TypeRow {
   id: string;
   name: string;
   color: string;
@@ -24,7 +24,11 @@ export async function selectTypes(
      FROM types ${clause} ORDER BY created_at, name, id`,
     params,
   );
-  return rows.map((row) => ({
+  return rows.map(toType);
+}
+
+export function toType(row: TypeRow): NoteType {
+  return {
     id: row.id,
     name: row.name,
     color: row.color,
@@ -32,7 +36,7 @@ export async function selectTypes(
     updatedAt: toInstant(row.updated_at),
     deleted: row.deleted === 1,
     ...(row.merged_into === null ? {} : { mergedInto: row.merged_into }),
-  }));
+  };
 }
 
 export function selectLiveTypes(sql: SqlDriver): Promise<NoteType[]> {

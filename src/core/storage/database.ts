@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
-import { wordsOf } from "../problems/cause";
+import { causeOf, wordsOf } from "../problems/cause";
+import { checkForDamage } from "./damage";
 import type { SqlDriver } from "./sql";
 
 export class NewerDatabaseError extends Error {
@@ -23,11 +24,18 @@ export class Database {
   private readonly inTurn = pLimit(1);
   private rollbackOwed = false;
 
-  private constructor(private readonly sql: SqlDriver) {}
+  private constructor(
+    private readonly sql: SqlDriver,
+    private readonly onDamage?: () => void,
+  ) {}
 
   /** Brings the file up to date. One that cannot be read is closed as it was found. */
-  static async open(sql: SqlDriver, migrations: readonly string[]): Promise<Database> {
-    const database = new Database(sql);
+  static async open(
+    sql: SqlDriver,
+    migrations: readonly string[],
+    onDamage?: () => void,
+  ): Promise<Database> {
+    const database = new Database(sql, onDamage);
     try {
       const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
       const version = row?.user_version ?? 0;
@@ -35,9 +43,7 @@ export class Database {
       await sql.exec(CONNECTION_SETUP);
       for (const [index, migration] of migrations.entries()) {
         if (index < version) continue;
-        await database.transaction(() =>
-          sql.exec(`${migration}; PRAGMA user_version = ${index + 1}`),
-        );
+        await database.migrate(migration, index + 1);
       }
       return database;
     } catch (error) {
@@ -56,7 +62,10 @@ export class Database {
     return this.inTurn(async () => {
       // Or the job would join the failed transaction, and be lost with it.
       if (this.rollbackOwed) await this.rollBack();
-      return job(this.sql);
+      return job(this.sql).catch((error: unknown) => {
+        if (causeOf(error) === "damaged") this.onDamage?.();
+        throw error;
+      });
     });
   }
 
@@ -80,8 +89,28 @@ export class Database {
     return this.read((sql) => sql.exec("PRAGMA wal_checkpoint(TRUNCATE)"));
   }
 
+  /**
+   * Writes the file anew. `secure_delete` zeroes a deleted row, but not the copy that SQLite can
+   * leave behind when it moves rows between pages.
+   */
+  async scrub(): Promise<void> {
+    await this.emptyLog();
+    await this.read((sql) => sql.exec("VACUUM"));
+    await this.emptyLog();
+  }
+
   close(): Promise<void> {
     return this.inTurn(() => this.sql.close());
+  }
+
+  private async migrate(script: string, version: number): Promise<void> {
+    try {
+      await this.transaction((sql) => sql.exec(`${script}; PRAGMA user_version = ${version}`));
+    } catch (error) {
+      // A damaged row reads as empty, and then shows only as a broken constraint.
+      if (causeOf(error) === "unexpected") await checkForDamage(this.sql);
+      throw error;
+    }
   }
 
   private async rollBack(): Promise<void> {

@@ -1,0 +1,60 @@
+import { type Cell, type Pages, readCell, readUnsigned } from "./cells";
+
+export type StoredRow = Pick<Cell, "rowid" | "values">;
+
+/** By a page's first byte: where its list of cells starts, and what comes before each row. */
+const PAGE_KINDS: Record<number, { listAt: number; skip: number; hasRowid: boolean }> = {
+  2: { listAt: 12, skip: 4, hasRowid: false },
+  10: { listAt: 8, skip: 0, hasRowid: false },
+  13: { listAt: 8, skip: 0, hasRowid: true },
+};
+
+/** A page that only points to others. */
+const TABLE_INTERIOR = 5;
+
+/** The cells that a page lists, with a null for each that cannot be read. */
+function listedCells(pages: Pages, page: Uint8Array): (Cell | null)[] {
+  const kind = PAGE_KINDS[page[0] ?? 0];
+  if (!kind) return page[0] === TABLE_INTERIOR ? [] : [null];
+  return Array.from({ length: readUnsigned(page, 3, 2) }, (_, index) => {
+    const offset = readUnsigned(page, kind.listAt + 2 * index, 2);
+    return readCell(pages, page, offset + kind.skip, kind.hasRowid);
+  });
+}
+
+/** For a page whose list is gone: tries every offset. */
+function* unlistedCells(pages: Pages, page: Uint8Array): Generator<Cell> {
+  for (let offset = 0; offset < page.length; offset++) {
+    const cell =
+      page[offset] && (readCell(pages, page, offset, true) ?? readCell(pages, page, offset, false));
+    if (!cell) continue;
+    yield cell;
+    // Stray bytes can pass for a short row, which must not hide a real one that starts inside it.
+    if (cell.end - offset > 40) offset = cell.end - 1;
+  }
+}
+
+/**
+ * Every row that can be read in a SQLite file, with no help from its header or its schema, so which
+ * table a row is from shows only in its shape. Rows that may be outdated copies come last.
+ */
+export function* storedRows(file: Uint8Array, pageSize: number): Generator<StoredRow> {
+  const pages: Pages = {
+    size: pageSize,
+    at: (number) => file.subarray((number - 1) * pageSize, number * pageSize),
+  };
+  const doubtful: number[] = [];
+  const overflow = new Set<number>();
+  // The first page holds only the header and the schema.
+  for (let number = 2; pages.at(number).length > 0; number++) {
+    const cells = listedCells(pages, pages.at(number));
+    if (cells.includes(null)) doubtful.push(number);
+    for (const cell of cells) {
+      for (const page of cell?.overflowPages ?? []) overflow.add(page);
+      if (cell) yield cell;
+    }
+  }
+  for (const number of doubtful) {
+    if (!overflow.has(number)) yield* unlistedCells(pages, pages.at(number));
+  }
+}

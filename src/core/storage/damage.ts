@@ -1,0 +1,15 @@
+import type { SqlReader } from "./sql";
+
+/** For damage that SQLite reads past with no error of its own, such as a row that is all zeros. */
+export class DamageError extends Error {
+  constructor() {
+    // In SQLite's own words, which are what `causeOf` knows damage by.
+    super("The database disk image is malformed.");
+  }
+}
+
+/** Reads the whole file, so it is only for explaining a failure. */
+export async function checkForDamage(sql: SqlReader): Promise<void> {
+  const [row] = await sql.all<{ quick_check: string }>("PRAGMA quick_check(1)");
+  if (row?.quick_check !== "ok") throw new DamageError();
+}

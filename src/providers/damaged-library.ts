@@ -1,0 +1,47 @@
+import { t } from "@lingui/core/macro";
+import { randomUUID } from "expo-crypto";
+import { lastSeq } from "@/core/library/note-rows";
+import type { NoteStore } from "@/core/library/note-store";
+import type { Records } from "@/core/merge/changes";
+import { findRecords } from "@/core/rescue/find-records";
+import { readLayouts } from "@/core/rescue/layouts";
+import { countLiveNotes, storeRescued } from "@/core/rescue/rescue";
+import { storedRows } from "@/core/rescue/stored-rows";
+import { listDatabaseFiles, readDatabaseFile, setDatabaseAside } from "@/platform/database-files";
+import { openSqlite, PAGE_BYTES } from "@/platform/sqlite";
+
+export const LIBRARY_FILE = "notes.db";
+
+const SET_ASIDE = /^damaged-notes-\d+\.db$/;
+
+/** The damaged libraries that are kept on this device, the latest first. */
+export async function listSetAside(): Promise<string[]> {
+  return (await listDatabaseFiles())
+    .filter((name) => SET_ASIDE.test(name))
+    .sort()
+    .reverse();
+}
+
+/** The file must be closed, which also moves what its log holds into it. */
+export async function readRescuable(name: string): Promise<Records> {
+  const layouts = await readLayouts(await openSqlite(":memory:"));
+  const rows = storedRows(await readDatabaseFile(name), PAGE_BYTES);
+  return findRecords(rows, layouts, { now: Date.now, newId: randomUUID });
+}
+
+/** The first half of a rescue. The next opening finds no library, makes one, and does the rest. */
+export function setLibraryAside(): Promise<void> {
+  return setDatabaseAside(LIBRARY_FILE, `damaged-notes-${Date.now()}.db`);
+}
+
+/**
+ * Fills a library that has never had a note from the file set aside, and gives how many notes, or
+ * null if there was nothing to do. Ending the app part-way only leaves it for the next start.
+ */
+export async function finishRescue(store: NoteStore): Promise<number | null> {
+  const [name] = (await store.read(lastSeq)) === 0 ? await listSetAside() : [];
+  if (!name) return null;
+  const records = await readRescuable(name);
+  await storeRescued(store, records, (number) => t`Rescued type ${number}`);
+  return countLiveNotes(records);
+}
