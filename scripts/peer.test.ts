@@ -1,6 +1,7 @@
+import { readFileSync, writeFileSync } from "node:fs";
 import { openLibrary } from "../test/support/library";
 import { newPeer } from "../test/support/peer";
-import { exportText } from "../test/support/sync";
+import { exportText, post } from "../test/support/sync";
 
 const [a, b] = [newPeer(), newPeer()];
 afterAll(() => Promise.all([a.remove(), b.remove()]));
@@ -24,9 +25,40 @@ test("two peers sync from the command line", async () => {
   expect((await b.export()).notes.map((note) => note.body).sort()).toEqual(["X", "Y", "Z"]);
 });
 
+test("a host prints each sync's own counts, and what lost there can be read", async () => {
+  const [x] = (await b.export()).notes;
+  const editedAt = (time, body) => ({ ...x, body, updatedAt: new Date(time).toISOString() });
+  const fileOf = async (note) => JSON.stringify({ ...JSON.parse(await fileWith()), notes: [note] });
+  await a.import(await fileOf(editedAt(Date.now(), "blue door")));
+  const host = await a.host();
+  const [ip, port] = host.address.split(":");
+  const request = { code: host.code, deviceId: "script", since: null, types: [] };
+  for (const notes of [
+    [{ ...editedAt(Date.now() + 1000, "green door"), deviceId: "script" }],
+    [],
+  ]) {
+    await post({ address: { ip, port } }, "/sync", { ...request, notes });
+  }
+  expect(await host.stop()).toMatch(/Received 1, conflicts resolved 1\n.*conflicts.*Received 0\n/s);
+  expect((await a.run("conflicts")).output).toMatch(/Now\s+green door\s+Lost\s+blue door/);
+});
+
+test("an export from a folder with no library is refused, and the backup stays", async () => {
+  const mistyped = newPeer();
+  writeFileSync(mistyped.file, "a good backup");
+  expect(await mistyped.run("export", mistyped.file)).toEqual({
+    status: 1,
+    output: expect.stringMatching(/^There is no library in /),
+  });
+  expect(readFileSync(mistyped.file, "utf8")).toBe("a good backup");
+  await mistyped.remove();
+});
+
 test.each([
   [["join", "127.0.0.1:99999", "123456"], "A port is a number"],
   [["join"], "Usage: pnpm peer"],
+  [["import", "no-such.echonotes"], "no-such.echonotes was not found"],
+  [["import", "package.json"], 'not a valid notes export. It has no "format"'],
 ])("%j fails and says why", async (args, message) => {
   expect(await b.run(...args)).toEqual({ status: 1, output: expect.stringContaining(message) });
 });

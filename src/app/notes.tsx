@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { BackupReminder } from "@/components/backup/backup-reminder";
 import { WaitingDrafts } from "@/components/editor/waiting-drafts";
 import { FilterBar } from "@/components/filters/filter-bar";
 import { DateBar } from "@/components/list/date-bar";
@@ -37,6 +38,7 @@ export function NotesScreen(): ReactElement {
         <SearchBar label={t`Search notes`} search={search} onChange={searchFor} />
       )}
       <WaitingDrafts />
+      {search === undefined && <BackupReminder />}
       {(hasCards || allFilteredOut) && <FilterBar filters={filters} counts={state.counts} />}
       {/* The search stays in view, so a selection made in it takes the date's row. */}
       {(search !== undefined && selectionHeader) ||

@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import type { WriteText } from "@/core/backup/export-notes";
+import type { WriteText } from "@/core/backup/write-records";
 import type { PickedFile } from "@/core/files/picked-file";
 
 const EXPORTS = "exports";
@@ -42,15 +42,22 @@ export function discardExports(): void {
   if (folder.exists) folder.delete();
 }
 
-/** Has `fill` write a new file, then opens the share sheet on it. */
-export async function shareNewFile(
+/** Has `fill` write a new file, then opens the share sheet on it. Gives what `fill` gave. */
+export async function shareNewFile<Result>(
   name: string,
-  fill: (write: WriteText) => Promise<unknown>,
-): Promise<void> {
+  fill: (write: WriteText) => Promise<Result>,
+): Promise<Result> {
   discardExports();
   const file = new File(Paths.cache, EXPORTS, name);
   file.create({ intermediates: true });
-  await fill((text) => file.write(text, { append: true }));
+  const result = await fill((text) => file.write(text, { append: true })).catch(
+    (error: unknown) => {
+      // Half a file would keep the disk full.
+      discardExports();
+      throw error;
+    },
+  );
   // As JSON, some apps would save it under another extension.
   await shareAsync(file.uri, { mimeType: "application/octet-stream", UTI: "public.data" });
+  return result;
 }

@@ -21,8 +21,9 @@ export const discardExports: typeof Files.discardExports = () => undefined;
 export const shareNewFile: typeof Files.shareNewFile = async (name, fill) => {
   // A blob's bytes are kept outside the page's own memory.
   const pieces: Blob[] = [];
-  await fill((text) => void pieces.push(new Blob([text])));
+  const result = await fill((text) => void pieces.push(new Blob([text])));
   const href = URL.createObjectURL(new Blob(pieces, { type: "application/octet-stream" }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LIFETIME);
+  return result;
 };

@@ -21,20 +21,19 @@ function setJobs(change: (jobs: Work[]) => Work[]): void {
 
 /**
  * Shows a job's progress and a Cancel, on whichever screen is open, once it has taken a moment.
- * After Cancel, the job's next report of progress throws a `CancelledError`.
+ * After Cancel, the job's next report of progress throws a `CancelledError`. `signal` is for a job
+ * that waits without reporting.
  */
 export async function withProgress<Result>(
   label: string,
-  job: (onProgress: OnProgress) => Promise<Result>,
+  job: (onProgress: OnProgress, signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
-  let cancelled = false;
+  const cancelling = new AbortController();
   let work: Work = {
     id: Symbol(label),
     label,
     done: 0,
-    cancel() {
-      cancelled = true;
-    },
+    cancel: () => cancelling.abort(),
   };
   const paint = paintProgress((done) => {
     work = { ...work, done };
@@ -44,8 +43,8 @@ export async function withProgress<Result>(
   try {
     return await job(async (done) => {
       await paint(done);
-      if (cancelled) throw new CancelledError();
-    });
+      if (cancelling.signal.aborted) throw new CancelledError();
+    }, cancelling.signal);
   } finally {
     clearTimeout(timer);
     setJobs((jobs) => jobs.filter(({ id }) => id !== work.id));

@@ -212,7 +212,8 @@ describe("the Join tab", () => {
   test("while it waits it shows progress, and Cancel frees the form", async () => {
     await renderApp("notecapture://sync");
     await joinWith({ address: await listenOnLoopback(createServer()), code: "123456" });
-    expect(screen.getByRole("progressbar", { name: "Connecting…" })).toBeOnTheScreen();
+    expect(screen.getByText("Connecting…")).toBeOnTheScreen();
+    await screen.findByRole("progressbar", { name: "Syncing…" }, { timeout: 10_000 });
     expect(screen.getByRole("button", { name: "Sync" })).toBeDisabled();
     await tap("Cancel");
     await screen.findByRole("button", { name: "Sync", disabled: false });

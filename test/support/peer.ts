@@ -24,6 +24,7 @@ export function newPeer() {
 
   return {
     run,
+    file,
     import(content: string) {
       writeFileSync(file, content);
       return run("import", file);

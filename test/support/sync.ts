@@ -1,12 +1,13 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { exportNotes } from "@/core/backup/export-notes";
+import { readRecords } from "@/core/backup/read-records";
 import { fileInMemory } from "@/core/files/picked-file";
 import { answerHello, answerSync } from "@/core/sync/answers";
 import { exchange } from "@/core/sync/exchange";
 import { startHost, WAITING } from "@/core/sync/host";
 import { joinHost } from "@/core/sync/join";
-import { encodeMessage } from "@/core/sync/messages";
+import { encodeMessage, syncSchema } from "@/core/sync/messages";
 import { nodeCryptography as cryptography } from "@/platform/node/cryptography";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 
@@ -20,7 +21,7 @@ export function stopServers() {
 }
 
 /** A real host on a free port of loopback. */
-export async function hostOn({ store }, port = 0) {
+export async function hostOn({ store }, port = 0, options = {}) {
   const seen = { state: WAITING, statuses: [] as string[] };
   const host = await startHost({
     store,
@@ -31,6 +32,7 @@ export async function hostOn({ store }, port = 0) {
       seen.state = state;
       seen.statuses.push(state.status);
     },
+    ...options,
   });
   cleanUps.push(host.stop);
   return Object.assign(seen, host, { wrongCode: host.code === "000000" ? "000001" : "000000" });
@@ -78,6 +80,11 @@ export async function sendRaw({ address }, ...packets) {
 }
 
 export const bodyOf = (message: Buffer) => message.subarray(message.indexOf("\r\n\r\n") + 4);
+
+export function withBody(message: Buffer, body: Buffer) {
+  const head = message.subarray(0, message.length - bodyOf(message).length).toString();
+  return Buffer.concat([Buffer.from(head.replace(/(length: )\d+/i, `$1${body.length}`)), body]);
+}
 
 /**
  * Stands between a joiner and `host` and records every byte. `onRequest` and `onReply` get each
@@ -175,8 +182,9 @@ export function syncDirectly(hostLibrary, { store }, onSync = async (_request, r
   async function call(path, bytes) {
     const message = JSON.parse(Buffer.from(bytes).toString());
     if (path === "/hello") return encodeMessage(await answerHello(hostLibrary.store, message));
-    const { reply } = await answerSync(hostLibrary.store, message);
-    return encodeMessage(await onSync(message, reply));
+    const request = await readRecords(fileInMemory(bytes), syncSchema);
+    const { reply } = await answerSync(hostLibrary.store, request);
+    return encodeMessage(await onSync(message, JSON.parse(Buffer.from(reply).toString())));
   }
   return exchange({ store, code: "", call });
 }

@@ -6,7 +6,7 @@ import type { Cause } from "@/core/problems/cause";
 export type BackupState =
   | { status: "idle" }
   | { status: "export-failed" | "import-failed"; cause: Cause }
-  | { status: "exporting" | "importing"; done: number }
+  | { status: "exporting" | "importing" }
   | { status: "imported"; summary: ImportSummary; restored: number }
   | { status: "refused"; problem: FileProblem };
 
@@ -17,7 +17,11 @@ export function setBackupState(state: BackupState): void {
   useBackupState.setState(state, true);
 }
 
+export function isBusy({ status }: BackupState): boolean {
+  return status === "exporting" || status === "importing";
+}
+
 /** Clears a finished job's result, and leaves a running job alone. */
 export function forgetBackupResult(): void {
-  if (!("done" in useBackupState.getState())) setBackupState({ status: "idle" });
+  if (!isBusy(useBackupState.getState())) setBackupState({ status: "idle" });
 }

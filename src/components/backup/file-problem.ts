@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { type FileProblem, MAX_FILE_MEGABYTES } from "@/core/backup/export-file";
+import type { FileProblem } from "@/core/backup/export-file";
 
 function badRecord({ record, position, field }: FileProblem & { kind: "bad-record" }): string {
   const entry = record === "note" ? t`Note ${position}` : t`Type ${position}`;
@@ -11,14 +11,16 @@ function badRecord({ record, position, field }: FileProblem & { kind: "bad-recor
 /** The line under "This file is not a valid notes export". */
 export function describeFileProblem(problem: FileProblem): string {
   switch (problem.kind) {
-    case "too-large":
-      return t`It is larger than ${MAX_FILE_MEGABYTES} MB.`;
+    case "cut-short":
+      return t`It was cut short. Copy or download it again, or make a new export.`;
+    case "oversized":
+      return t`Part of it is far larger than a note can be.`;
     case "not-utf8":
       return t`It is not UTF-8 text. If an editor saved it, save it again as UTF-8.`;
     case "not-json":
       return t`It is not JSON, or it was cut short.`;
     case "not-an-export":
-      return t`It is JSON, but its “format” is not “notes-export”.`;
+      return t`It has no “format” of “notes-export”. Choose a file that Export made.`;
     case "newer-version": {
       const { version } = problem;
       return t`It has a newer version (${version}). Update the app to import it.`;

@@ -1,14 +1,20 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
 import { InvalidExportError } from "@/core/backup/export-file";
 import { exportFileName, exportNotes } from "@/core/backup/export-notes";
 import { type ImportSummary, importNotes } from "@/core/backup/import-notes";
+import { recordExport } from "@/core/backup/last-copy";
 import { restoreFromFile } from "@/core/backup/take-offers";
-import type { OnProgress } from "@/core/library/progress";
+import type { NoteStore } from "@/core/library/note-store";
+import { CancelledError } from "@/core/library/progress";
 import { attempt } from "@/hooks/attempt";
-import { paintProgress } from "@/lib/paint-progress";
+import { showSnack } from "@/lib/snackbar";
 import { shareNewFile, withPickedFile } from "@/platform/files";
 import { recordProblem } from "@/platform/problem-log";
 import { useNoteStore } from "@/providers/library-provider";
-import { setBackupState } from "./backup-store";
+import { withProgress } from "@/stores/work-store";
+import { type BackupState, setBackupState } from "./backup-store";
+import { describeOutcome } from "./describe-outcome";
 
 interface BackupActions {
   exportFile(): Promise<void>;
@@ -16,37 +22,57 @@ interface BackupActions {
   restoreDeleted(summary: ImportSummary): Promise<void>;
 }
 
-function begin(status: "exporting" | "importing"): OnProgress {
-  setBackupState({ status, done: 0 });
-  return paintProgress((done) => setBackupState({ status, done }));
+async function runExport(store: NoteStore): Promise<BackupState> {
+  setBackupState({ status: "exporting" });
+  try {
+    const { mark } = await shareNewFile(exportFileName(new Date()), (write) =>
+      withProgress(t`Exporting…`, (onProgress) => exportNotes(store, write, onProgress)),
+    );
+    // The file is out, so this cannot make the export a failure.
+    await recordExport(store, mark).catch((error: unknown) =>
+      recordProblem("note an export", error),
+    );
+  } catch (error) {
+    if (!(error instanceof CancelledError)) {
+      return { status: "export-failed", cause: recordProblem("export", error) };
+    }
+    showSnack(t`Cancelled. No file was made.`);
+  }
+  return { status: "idle" };
+}
+
+/** Null when no file was chosen. */
+async function runImport(store: NoteStore): Promise<BackupState | null> {
+  try {
+    const summary = await withPickedFile((file) => {
+      setBackupState({ status: "importing" });
+      return withProgress(t`Importing…`, (onProgress) => importNotes(store, file, onProgress));
+    });
+    return summary && { status: "imported", summary, restored: 0 };
+  } catch (error) {
+    if (error instanceof InvalidExportError) return { status: "refused", problem: error.problem };
+    if (!(error instanceof CancelledError)) {
+      return { status: "import-failed", cause: recordProblem("import", error) };
+    }
+    showSnack(t`Cancelled. Nothing was changed.`);
+    return { status: "idle" };
+  }
 }
 
 export function useBackupActions(): BackupActions {
   const store = useNoteStore();
-  return {
-    exportFile() {
-      const onProgress = begin("exporting");
-      return shareNewFile(exportFileName(new Date()), (write) =>
-        exportNotes(store, write, onProgress),
-      ).then(
-        () => setBackupState({ status: "idle" }),
-        (error: unknown) =>
-          setBackupState({ status: "export-failed", cause: recordProblem("export", error) }),
-      );
-    },
+  const navigation = useNavigation();
 
-    importFile: () =>
-      withPickedFile((file) => importNotes(store, file, begin("importing"))).then(
-        (summary) => {
-          if (summary) setBackupState({ status: "imported", summary, restored: 0 });
-        },
-        (error: unknown) =>
-          setBackupState(
-            error instanceof InvalidExportError
-              ? { status: "refused", problem: error.problem }
-              : { status: "import-failed", cause: recordProblem("import", error) },
-          ),
-      ),
+  function finish(outcome: BackupState | null): void {
+    if (!outcome) return;
+    setBackupState(outcome);
+    const message = describeOutcome(outcome);
+    if (message && !navigation.isFocused()) showSnack(message);
+  }
+
+  return {
+    exportFile: () => runExport(store).then(finish),
+    importFile: () => runImport(store).then(finish),
 
     async restoreDeleted(summary) {
       const restored = await attempt("restore from a file", (onProgress) =>

@@ -31,7 +31,11 @@ export function ConflictLinks({ conflicts, lostHere }: HostResult): ReactElement
             <Row
               key={note.id}
               label={titleOf(note.body) || t`This note was deleted`}
-              detail={note.deleted ? t`Deleted on the other device` : undefined}
+              detail={
+                note.deleted
+                  ? t`Deleted on the other device. Your version is in Recently deleted.`
+                  : undefined
+              }
               onPress={() => navigation.navigate("Note", { id: note.id })}
             />
           ))}
@@ -41,7 +45,7 @@ export function ConflictLinks({ conflicts, lostHere }: HostResult): ReactElement
         <Button look="text" label={t`Show more`} onPress={() => setShown(shown + PAGE_SIZE)} />
       )}
       {conflicts > lostHere.length && (
-        <Text kind="hint">{t`Where this device’s text won, the other device keeps its own as an earlier version.`}</Text>
+        <Text kind="hint">{t`Where this device won, the other device keeps its own version: in the note, or in Recently deleted if a deletion won.`}</Text>
       )}
     </>
   );

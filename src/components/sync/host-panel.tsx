@@ -8,13 +8,19 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { Page } from "@/components/ui/screen";
 import type { CreateServer } from "@/core/sync/sockets";
 import { createServer } from "@/platform/sockets";
 import { ConflictLinks } from "./conflict-links";
 import { PairingCard } from "./pairing-card";
 import { StatusCard } from "./status-card";
-import { describeHostResult, describeHostStatus, describeStop } from "./sync-phrases";
+import {
+  describeFailure,
+  describeHostResult,
+  describeHostStatus,
+  describeStop,
+} from "./sync-phrases";
 import { useHost } from "./use-host";
 
 const STATUS_ICONS = {
@@ -32,26 +38,32 @@ interface HostingProps {
 
 function Hosting({ createServer, ip, onRestart }: HostingProps): ReactElement {
   const { t } = useLingui();
-  const { host, status, stopped, result } = useHost(createServer, ip);
+  const { host, status, stopped, receiving, result, failure } = useHost(createServer, ip);
   const running = stopped ? undefined : host;
+  // A result from before would make a stop that something forced look like a success.
+  const shownResult = stopped === "wrong-codes" || stopped === "network" ? null : result;
+  const detail = failure
+    ? describeFailure(failure)
+    : shownResult && describeHostResult(shownResult);
   return (
     <Page>
       {running && <PairingCard {...running} />}
-      {(running || status === "done") && (
+      {(running || detail) && (
         <StatusCard
           icon={STATUS_ICONS[status]}
           label={describeHostStatus(status)}
-          detail={result && status === "done" ? describeHostResult(result) : undefined}
+          detail={detail ?? undefined}
         />
       )}
-      {running && <Button look="tonal" label={t`Stop`} onPress={running.stop} />}
+      {running && receiving !== null && <ProgressBar label={t`Receiving…`} done={receiving} />}
+      {running && <Button look="tonal" label={t`Stop`} onPress={running.cancel} />}
       {stopped && (
         <>
           <StatusCard icon={CircleStop} label={t`Stopped`} detail={describeStop(stopped)} />
           <Button label={t`Start again`} onPress={onRestart} />
         </>
       )}
-      {result && <ConflictLinks {...result} />}
+      {shownResult && <ConflictLinks {...shownResult} />}
     </Page>
   );
 }

@@ -48,9 +48,11 @@ function Labelled({ label, className, children }: LabelledProps): ReactElement {
 interface JoinFormProps {
   busy: boolean;
   onJoin(address: Address, code: string): void;
+  /** Sync was tapped, and the form shows what is wrong with it. */
+  onInvalid(): void;
 }
 
-export function JoinForm({ busy, onJoin }: JoinFormProps): ReactElement {
+export function JoinForm({ busy, onJoin, onInvalid }: JoinFormProps): ReactElement {
   const { t } = useLingui();
   const lastAddress = useSettings((settings) => settings.lastHostAddress);
   const [typed, setTyped] = useState(() => spread({ ip: lastAddress, port: `${DEFAULT_PORT}` }));
@@ -75,7 +77,10 @@ export function JoinForm({ busy, onJoin }: JoinFormProps): ReactElement {
   function submit(): void {
     setTyped(spread(typed));
     setShowErrors(!address.success || !code.success);
-    if (!address.success || !code.success) return;
+    if (!address.success || !code.success) {
+      onInvalid();
+      return;
+    }
     Keyboard.dismiss();
     onJoin(address.data, code.data);
   }

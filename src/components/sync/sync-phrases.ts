@@ -2,7 +2,8 @@ import { t } from "@lingui/core/macro";
 import type { AddressProblem } from "@/core/sync/address";
 import type { SyncResult } from "@/core/sync/exchange";
 import type { HostResult, HostState, StopReason } from "@/core/sync/host";
-import type { JoinProblem } from "./use-join";
+import { MAX_SYNC_MEGABYTES, type SyncFailure } from "@/core/sync/sync-error";
+import { describeCause } from "@/lib/failures";
 
 export function describeJoinResult({ received, sent, conflicts }: SyncResult): string {
   return conflicts > 0
@@ -21,7 +22,7 @@ export function describeHostStatus(status: HostState["status"]): string {
     waiting: t`Waiting`,
     connected: t`Connected`,
     done: t`Done`,
-    failed: describeJoinProblem("save-failed"),
+    failed: t`Not synced`,
   }[status];
 }
 
@@ -34,15 +35,22 @@ export function describeStop(reason: StopReason): string {
   }[reason];
 }
 
-export function describeJoinProblem(problem: JoinProblem): string {
+export function describeFailure({ problem, cause = "unexpected" }: SyncFailure): string {
+  const reason = describeCause(cause);
   return {
     unreachable: t`Device not reachable. Check both are on the same Wi-Fi.`,
     "wrong-code": t`Pairing code incorrect`,
-    "bad-reply": t`The answer did not come from a host with this code. Check the address, and that both apps are up to date.`,
+    "last-wrong-code": t`Pairing code incorrect. That was the third try, so the host has stopped. Start it again for a new code.`,
+    "update-this": t`The other device has a newer version of the app. Update it on this device, then sync again.`,
+    "update-other": t`The other device has an older version of the app. Update it there, then sync again.`,
+    "too-many-pairings": t`The host has had too many attempts to pair. Stop it, and start it again for a new code.`,
+    "bad-reply": t`The answer was damaged, or did not come from a host with this code. Check the address, then sync again.`,
+    damaged: t`A message was damaged on its way. Nothing is lost: sync again to finish.`,
     interrupted: t`The sync was cut off. Nothing is lost: sync again to finish.`,
-    "too-large": t`There is more to send than the other device accepts.`,
-    "host-failed": t`The other device could not save. Check that it has free space, then sync again.`,
-    "save-failed": t`This device could not save. Check that it has free space, then sync again.`,
+    cancelled: t`The sync was cancelled. Nothing is lost: sync again to finish.`,
+    "too-large": t`There is more than ${MAX_SYNC_MEGABYTES} MB to send, which is too much for a sync. In Settings, use Export on one device and Import on the other.`,
+    "host-failed": t`The other device could not save. It says: ${reason}`,
+    "save-failed": t`This device could not save. ${reason}`,
     "still-different": t`Notes changed during the sync. Sync again to finish.`,
   }[problem];
 }

@@ -1,13 +1,20 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { DEFAULT_PORT } from "@/core/sync/address";
 import { type Host, type HostState, startHost, WAITING } from "@/core/sync/host";
 import type { CreateServer } from "@/core/sync/sockets";
+import { failureOf } from "@/core/sync/sync-error";
+import { showSnack } from "@/lib/snackbar";
 import { cryptography } from "@/platform/cryptography";
+import { recordProblem } from "@/platform/problem-log";
 import { useNoteStore } from "@/providers/library-provider";
+import { withProgress } from "@/stores/work-store";
+import { describeFailure } from "./sync-phrases";
+import { recordSyncProblem } from "./sync-problems";
 
-/** Hosts on `ip` from the mount until the user leaves the screen or the app. */
+/** Hosts on `ip` from the mount until the user leaves the screen or the app. A merge then goes on. */
 export function useHost(createServer: CreateServer, ip: string): HostState & { host?: Host } {
   const store = useNoteStore();
   const navigation = useNavigation();
@@ -15,9 +22,22 @@ export function useHost(createServer: CreateServer, ip: string): HostState & { h
   const [state, setState] = useState(WAITING);
 
   useEffect(() => {
-    const address = { ip, port: DEFAULT_PORT };
-    const starting = startHost({ store, cryptography, createServer, address, onChange: setState });
-    starting.then(setHost, () => setState({ ...WAITING, stopped: "network" }));
+    const starting = startHost({
+      store,
+      cryptography,
+      createServer,
+      address: { ip, port: DEFAULT_PORT },
+      work: (job) => withProgress(t`Syncing…`, job),
+      onChange: setState,
+      onError(error) {
+        recordSyncProblem("host", error);
+        if (!navigation.isFocused()) showSnack(describeFailure(failureOf(error)));
+      },
+    });
+    starting.then(setHost, (error: unknown) => {
+      recordProblem("start hosting", error);
+      setState({ ...WAITING, stopped: "network" });
+    });
     function stop(): void {
       starting.then((started) => started.stop()).catch(() => undefined);
     }

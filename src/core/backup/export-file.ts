@@ -1,16 +1,15 @@
 import { z } from "zod";
 import type { PickedFile } from "../files/picked-file";
-import { checkRecords, InvalidRecordError, recordListsSchema } from "../library/check-records";
+import { InvalidRecordError } from "../library/check-records";
 import type { OnProgress } from "../library/progress";
 import { deviceIdSchema, instantSchema } from "../library/records";
-import type { Records } from "../merge/changes";
-import { decodeText } from "../text/utf8";
+import { JsonError, type JsonProblem } from "./json-reader";
+import { type ArrivingRecords, InvalidFieldError, readRecords } from "./read-records";
 
 export const EXPORT_FORMAT = { format: "notes-export", version: 1 } as const;
-export const MAX_FILE_MEGABYTES = 256;
 
 export type FileProblem =
-  | { kind: "too-large" | "not-utf8" | "not-json" | "not-an-export" }
+  | { kind: Exclude<JsonProblem, "not-an-object"> | "not-an-export" }
   | { kind: "newer-version"; version: number }
   | { kind: "bad-field"; field: string }
   | ({ kind: "bad-record" } & Pick<InvalidRecordError, "record" | "position" | "field">);
@@ -21,55 +20,48 @@ export class InvalidExportError extends Error {
   }
 }
 
-const formatSchema = z.object({
+const exportSchema = z.object({
   format: z.literal(EXPORT_FORMAT.format),
-  version: z.unknown().optional(),
-});
-
-const exportSchema = recordListsSchema.extend({
   version: z.literal(EXPORT_FORMAT.version),
   exportedAt: instantSchema,
   deviceId: deviceIdSchema,
 });
 
-function orRefuse<Result>(kind: "not-utf8" | "not-json", read: () => Result): Result {
-  try {
-    return read();
-  } catch {
-    // The parser's own message quotes the file.
-    throw new InvalidExportError({ kind });
-  }
-}
-
-async function readJson(file: PickedFile): Promise<unknown> {
-  if (file.size > MAX_FILE_MEGABYTES * 2 ** 20) throw new InvalidExportError({ kind: "too-large" });
-  const bytes = await file.read(0, file.size);
-  const text = orRefuse("not-utf8", () => decodeText(bytes));
-  return orRefuse("not-json", () => JSON.parse(text));
-}
-
-function checkEnvelope(json: unknown): z.output<typeof exportSchema> {
-  const format = formatSchema.safeParse(json);
-  if (!format.success) throw new InvalidExportError({ kind: "not-an-export" });
-  const { version } = format.data;
+/** Comes before any other complaint, since another format or version has other rules. */
+function checkFormat({ format, version }: Record<string, unknown>): void {
+  if (format === undefined) return;
+  if (format !== EXPORT_FORMAT.format) throw new InvalidExportError({ kind: "not-an-export" });
   if (typeof version === "number" && version > EXPORT_FORMAT.version) {
     throw new InvalidExportError({ kind: "newer-version", version });
   }
-  const envelope = exportSchema.safeParse(json);
-  if (envelope.success) return envelope.data;
-  throw new InvalidExportError({
-    kind: "bad-field",
-    field: String(envelope.error.issues[0]?.path[0]),
-  });
 }
 
-/** Gives every record of a valid export, or throws an `InvalidExportError` with the cause. */
-export async function readExport(file: PickedFile, onProgress?: OnProgress): Promise<Records> {
+function problemOf(error: unknown): FileProblem | null {
+  if (error instanceof JsonError) {
+    return { kind: error.kind === "not-an-object" ? "not-an-export" : error.kind };
+  }
+  if (error instanceof InvalidFieldError) {
+    const { field } = error;
+    return field === "format" ? { kind: "not-an-export" } : { kind: "bad-field", field };
+  }
+  if (!(error instanceof InvalidRecordError)) return null;
+  const { record, position, field } = error;
+  return { kind: "bad-record", record, position, field };
+}
+
+/**
+ * Gives an export's records to `take`, which has to be all or nothing: a fault late in the file
+ * shows only while it reads the notes. Any fault is thrown as an `InvalidExportError`.
+ */
+export async function readExport<Result>(
+  file: PickedFile,
+  take: (records: ArrivingRecords) => Promise<Result>,
+  onProgress?: OnProgress,
+): Promise<Result> {
   try {
-    return await checkRecords(checkEnvelope(await readJson(file)), onProgress);
+    return await take(await readRecords(file, exportSchema, { onProgress, onField: checkFormat }));
   } catch (error) {
-    if (!(error instanceof InvalidRecordError)) throw error;
-    const { record, position, field } = error;
-    throw new InvalidExportError({ kind: "bad-record", record, position, field });
+    const problem = problemOf(error);
+    throw problem ? new InvalidExportError(problem) : error;
   }
 }

@@ -1,9 +1,11 @@
 import type { PickedFile } from "../files/picked-file";
 import type { NoteStore } from "../library/note-store";
-import { type OnProgress, progressBetween } from "../library/progress";
+import type { OnProgress } from "../library/progress";
+import type { Note } from "../library/records";
 import { mergeRecords } from "../merge/merge";
 import { readExport } from "./export-file";
 import { forgetPassedOver, keepPassedOver, type Offers, selectOffers } from "./passed-over";
+import type { ArrivingRecords } from "./read-records";
 
 export interface ImportSummary extends Offers {
   added: number;
@@ -11,22 +13,29 @@ export interface ImportSummary extends Offers {
   skipped: number;
 }
 
-/** Roughly the share of an import's time that goes to checking the file. */
-const CHECKING = 0.25;
+function mergeFile(store: NoteStore, { types, notes }: ArrivingRecords): Promise<ImportSummary> {
+  let inFile = 0;
+  async function* counted(): AsyncIterable<Note[]> {
+    for await (const batch of notes) {
+      inFile += batch.length;
+      yield batch;
+    }
+  }
+  return store.write(async (tx) => {
+    await forgetPassedOver(tx.sql);
+    const { added, updated } = await mergeRecords(
+      tx,
+      { types, notes: counted() },
+      { onPassedOver: (passedOver) => keepPassedOver(tx, passedOver) },
+    );
+    return { added, updated, skipped: inFile - added - updated, ...(await selectOffers(tx.sql)) };
+  });
+}
 
-export async function importNotes(
+export function importNotes(
   store: NoteStore,
   file: PickedFile,
   onProgress?: OnProgress,
 ): Promise<ImportSummary> {
-  const records = await readExport(file, progressBetween(onProgress, 0, CHECKING));
-  return store.write(async (tx) => {
-    await forgetPassedOver(tx.sql);
-    const { added, updated } = await mergeRecords(tx, records, {
-      onProgress: progressBetween(onProgress, CHECKING, 1),
-      onPassedOver: (notes) => keepPassedOver(tx, notes),
-    });
-    const skipped = records.notes.length - added - updated;
-    return { added, updated, skipped, ...(await selectOffers(tx.sql)) };
-  });
+  return readExport(file, (records) => mergeFile(store, records), onProgress);
 }

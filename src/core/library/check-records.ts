@@ -1,14 +1,5 @@
-import { z } from "zod";
-import type { Records } from "../merge/changes";
-import { inBatches } from "../storage/sql";
-import type { OnProgress } from "./progress";
+import type { z } from "zod";
 import { type Note, type NoteType, noteSchema, noteTypeSchema } from "./records";
-
-/** The two lists of a file or a message. `checkRecords` looks inside them. */
-export const recordListsSchema = z.object({
-  types: z.array(z.unknown()),
-  notes: z.array(z.unknown()),
-});
 
 /** Says where a record breaks its schema, and never what it holds. */
 export class InvalidRecordError extends Error {
@@ -41,16 +32,3 @@ function checkWith<Item>(
 
 export const checkTypes: Check<NoteType> = checkWith("type", noteTypeSchema);
 export const checkNotes: Check<Note> = checkWith("note", noteSchema);
-
-export async function checkRecords(
-  lists: z.output<typeof recordListsSchema>,
-  onProgress?: OnProgress,
-): Promise<Records> {
-  const types = checkTypes(lists.types, 1);
-  const notes: Note[] = [];
-  for (const batch of inBatches(lists.notes)) {
-    notes.push(...checkNotes(batch, notes.length + 1));
-    await onProgress?.(notes.length / lists.notes.length);
-  }
-  return { types, notes };
-}

@@ -10,7 +10,7 @@ import { inConflict } from "./conflicts";
 import type { MergeCounter, TypeNames } from "./merge-counts";
 
 /** The origin of a version that came by import. No device has this id. */
-const FROM_FILE = "";
+export const FROM_FILE = "";
 
 /** A live note that arrived, and what this device keeps in its place. */
 export interface PassedOver {

@@ -3,7 +3,7 @@ import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
 import { exportText, rowsIn, stopServers, sync } from "../../../test/support/sync";
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType } from "../labels/type-commands";
-import { checkRecords } from "../library/check-records";
+import { checkNotes, checkTypes } from "../library/check-records";
 import { selectEarlierVersions } from "../notes/earlier-version-rows";
 import { dismissEarlierVersion, restoreEarlierVersion } from "../notes/earlier-versions";
 import { deleteNotes, restoreNotes } from "../notes/note-commands";
@@ -17,7 +17,7 @@ const trash = async ({ store }) =>
   (await store.read((sql) => selectDeleted(sql, 10))).map((note) => note.body);
 
 async function merge({ store }, notes, types = []) {
-  const records = await checkRecords({ types, notes });
+  const records = { types: checkTypes(types, 1), notes: checkNotes(notes, 1) };
   return store.applyMerge(records.types, records.notes);
 }
 

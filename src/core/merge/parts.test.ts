@@ -2,7 +2,7 @@ import { openDevices, shown, syncEqual, versionsOf } from "../../../test/support
 import { DAY, purgeTwice } from "../../../test/support/library";
 import { exportText, fileOf } from "../../../test/support/sync";
 import { importNotes } from "../backup/import-notes";
-import { checkRecords } from "../library/check-records";
+import { checkNotes } from "../library/check-records";
 import { textChangedAt } from "../library/stamps";
 import { restoreEarlierVersion } from "../notes/earlier-versions";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
@@ -22,7 +22,7 @@ const edit = async (device, note, fields) => device.edit(await device.store.get(
 const later = (note) => new Date(Date.parse(note.updatedAt) + DAY).toISOString();
 
 async function merge({ store }, ...notes) {
-  return store.applyMerge([], (await checkRecords({ types: [], notes })).notes);
+  return store.applyMerge([], checkNotes(notes, 1));
 }
 
 describe.each(["A", "B"])("when %s hosts", (host) => {

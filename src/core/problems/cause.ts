@@ -27,6 +27,8 @@ const SIGNS = {
 
 export type Cause = Obstacle | keyof typeof SIGNS | "unexpected";
 
+export const CAUSES = [...Object.keys({ ...OBSTACLES, ...SIGNS }), "unexpected"] as Cause[];
+
 /** An error's name and message, and those of the errors that it wraps. */
 export function wordsOf(error: unknown): string {
   const { name = "", message = error, cause } = Object(error);

@@ -26,6 +26,8 @@ const settingsSchema = z.object({
   widgetTypeId: z.string().nullable().catch(null),
   widgetRefreshMin: z.literal(WIDGET_REFRESH_MINUTES).catch(60),
   lastHostAddress: z.string().catch(""),
+  /** When the reminder to export was last dismissed, in milliseconds. */
+  reminderDismissedAt: z.number().nullable().catch(null),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,4 +1,5 @@
 import { FIRST_SCHEMA } from "./migrations/first-schema";
+import { LAST_COPY } from "./migrations/last-copy";
 import { LINK_INDEX } from "./migrations/link-index";
 import { NOTE_PARTS } from "./migrations/note-parts";
 import { SAVED_DRAFTS } from "./migrations/saved-drafts";
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   UNDONE_NOTES,
   SEARCH_INDEX,
   LINK_INDEX,
+  LAST_COPY,
 ];

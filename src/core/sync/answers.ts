@@ -1,45 +1,49 @@
-import { lastSeq } from "../library/note-rows";
+import { writeLastCopy } from "../backup/last-copy";
 import type { NoteStore } from "../library/note-store";
-import { selectChanges } from "../merge/changes";
+import type { OnProgress } from "../library/progress";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
-import type { Hello, HelloReply, SyncReply, SyncRequest } from "./messages";
+import type { Bytes } from "./cryptography";
+import type { Hello, HelloReply, SyncRequest } from "./messages";
 import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
+import { checkFits, encodeChanges } from "./record-messages";
 
 export function answerHello(store: NoteStore, { deviceId }: Hello): Promise<HelloReply> {
   return store.read(async (sql) => {
     const marks = await selectMarks(sql, deviceId);
     const since = marks?.receivedUntil ?? null;
-    return { deviceId: store.deviceId, since, records: await lastSeq(sql) };
+    const [file] = await sql.all<{ size: number }>(
+      "SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size",
+    );
+    return { deviceId: store.deviceId, since, size: file?.size ?? 0 };
   });
 }
 
-/** The host's half of an exchange, in one transaction. */
+/** The host's half of an exchange, in one transaction. `onWriting` follows the reply. */
 export function answerSync(
   store: NoteStore,
   request: SyncRequest,
-): Promise<{ reply: SyncReply; merged: MergeResult }> {
+  onWriting?: OnProgress,
+): Promise<{ reply: Bytes; merged: MergeResult }> {
   const peerId = request.deviceId;
   return store.write(async (tx) => {
     const marks = await selectMarks(tx.sql, peerId);
     const from = unseenBy(peerId, request.since, marks?.sentUntil ?? request.since);
+    const whole = request.everything || request.since === null;
+    const toSend = whole ? { since: null, peerId, lostBefore: tx.changedAt } : from;
+    await checkFits(tx.sql, toSend);
     const merged = await mergeRecords(tx, request, { from });
 
-    const whole = request.everything || request.since === null;
-    const changes = await selectChanges(
-      tx.sql,
-      whole ? { since: null, peerId, lostBefore: tx.changedAt } : from,
-    );
     const until = await selectOwnMark(tx.sql);
     await writeMarks(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
-    const reply = {
+    await writeLastCopy(tx, "sync", Date.parse(until));
+    const fields = {
       deviceId: tx.deviceId,
-      ...changes,
       until,
       checksum: await updateChecksum(tx),
       accepted: countChanged(merged),
       conflicts: merged.conflicts,
     };
-    return { reply, merged };
+    return { reply: await encodeChanges(tx.sql, fields, toSend, onWriting), merged };
   });
 }

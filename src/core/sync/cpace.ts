@@ -1,4 +1,5 @@
-// CPace over ristretto255 with SHA-512, in its initiator and responder form (draft-irtf-cfrg-cpace).
+// CPace over ristretto255 with SHA-512, in its initiator and responder form, as in
+// draft-irtf-cfrg-cpace-21.
 import { ristretto255, ristretto255_hasher } from "@noble/curves/ed25519.js";
 import { bytesToNumberLE } from "@noble/curves/utils.js";
 import { sha512 } from "@noble/hashes/sha2.js";

@@ -1,7 +1,10 @@
-import { checkRecords } from "../library/check-records";
+import { writeLastCopy } from "../backup/last-copy";
+import { isUnreadable, readRecords } from "../backup/read-records";
+import { fileInMemory } from "../files/picked-file";
 import type { NoteStore } from "../library/note-store";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { EVERYTHING, selectChanges } from "../merge/changes";
+import { lastChangedAt } from "../library/transaction";
+import { EVERYTHING } from "../merge/changes";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, mergeRecords } from "../merge/merge";
 import type { Bytes } from "./cryptography";
@@ -11,14 +14,14 @@ import {
   type HelloReply,
   helloReplySchema,
   type MessagePath,
-  type SyncReply,
   syncReplySchema,
 } from "./messages";
 import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
+import { checkFits, encodeChanges, MAX_SYNC_BYTES } from "./record-messages";
 import { orBadReply, SyncError } from "./sync-error";
 
-/** Carries one message to the host. `records` is how many may travel, in both directions. */
-export type Call = (path: MessagePath, message: Bytes, records: number) => Promise<Bytes>;
+/** Carries one message to the host. `mostBytes` may travel, in both directions together. */
+export type Call = (path: MessagePath, message: Bytes, mostBytes: number) => Promise<Bytes>;
 
 export interface SyncResult {
   received: number;
@@ -40,12 +43,10 @@ async function greet({ store, code, call }: Joiner): Promise<HelloReply> {
   return orBadReply(() => decodeMessage(helloReplySchema, reply));
 }
 
-async function readSyncReply(bytes: Bytes, onProgress: OnProgress): Promise<SyncReply> {
-  const reply = decodeMessage(syncReplySchema, bytes);
-  return { ...reply, ...(await checkRecords(reply, onProgress)) };
-}
+/** Where, in a round's progress, the request has been written and the reply has come. */
+const [WRITTEN, ANSWERED] = [0.15, 0.4];
 
-/** One request and its reply, added to `result`. Tells whether both libraries are now equal. */
+/** One request and its reply, which update `host` and `result`. Tells if both libraries are now equal. */
 async function round(
   { store, code, call, onProgress }: Joiner,
   host: HelloReply,
@@ -53,39 +54,37 @@ async function round(
   everything: boolean,
 ): Promise<boolean> {
   const peerId = host.deviceId;
-  const { marks, changes, until } = await store.read(async (sql) => ({
-    marks: await selectMarks(sql, peerId),
-    changes: await selectChanges(
-      sql,
-      everything || host.since === null ? EVERYTHING : { since: host.since, peerId },
-    ),
-    until: await selectOwnMark(sql),
-  }));
-  const since = marks?.receivedUntil ?? null;
-  const request = { code, deviceId: store.deviceId, since, until, everything, ...changes };
-  await onProgress?.(0.1);
+  const toSend = everything || host.since === null ? EVERYTHING : { since: host.since, peerId };
+  const { marks, until, request } = await store.read(async (sql) => {
+    await checkFits(sql, toSend);
+    const marks = await selectMarks(sql, peerId);
+    const [since, until] = [marks?.receivedUntil ?? null, await selectOwnMark(sql)];
+    const fields = { code, deviceId: store.deviceId, since, until, everything };
+    const onWriting = progressBetween(onProgress, 0, WRITTEN);
+    return { marks, until, request: await encodeChanges(sql, fields, toSend, onWriting) };
+  });
 
-  const bytes = await call("/sync", encodeMessage(request), changes.notes.length + host.records);
-  const reply = await orBadReply(() =>
-    readSyncReply(bytes, progressBetween(onProgress, 0.4, 0.55)),
-  );
+  const bytes = await call("/sync", request, request.length + Math.min(host.size, MAX_SYNC_BYTES));
+  const reply = await readRecords(fileInMemory(bytes), syncReplySchema, {
+    onProgress: progressBetween(onProgress, ANSWERED, 1),
+  });
 
   const sentUntil = marks?.sentUntil ?? null;
   const from = unseenBy(peerId, everything ? sentUntil : host.since, sentUntil);
-  const { merged, checksum } = await store.write(async (tx) => {
-    const merged = await mergeRecords(tx, reply, {
-      from,
-      onProgress: progressBetween(onProgress, 0.55, 1),
-    });
+  const { merged, isEqual } = await store.write(async (tx) => {
+    const merged = await mergeRecords(tx, reply, { from });
     await writeMarks(tx.sql, peerId, { receivedUntil: reply.until, sentUntil: until });
-    return { merged, checksum: await updateChecksum(tx) };
+    const isEqual = (await updateChecksum(tx)) === reply.checksum;
+    await writeLastCopy(tx, "sync", isEqual ? await lastChangedAt(tx.sql) : Date.parse(until));
+    return { merged, isEqual };
   });
+  host.since = until;
   result.received += countChanged(merged);
   result.sent += reply.accepted;
   // After a lost reply, the host has counted its conflicts already and only this side sees them.
   result.conflicts += Math.max(reply.conflicts, merged.lostHere.length);
   result.lostHere = result.lostHere.concat(merged.lostHere);
-  return checksum === reply.checksum;
+  return isEqual;
 }
 
 /** The joiner's half of a sync, over any carrier. It resolves only once both sides are equal. */
@@ -96,8 +95,15 @@ export async function exchange(joiner: Joiner): Promise<SyncResult> {
     host = await greet(joiner);
   }
   const result: SyncResult = { received: 0, sent: 0, conflicts: 0, lostHere: [] };
-  const equal =
-    (await round(joiner, host, result, false)) || (await round(joiner, host, result, true));
-  if (!equal) throw new SyncError("still-different");
-  return result;
+  await joiner.onProgress?.(0);
+  try {
+    // The second round takes what was written during the first. The third is for a device that
+    // has lost records, as when it was put back from a backup.
+    for (const everything of [false, false, true]) {
+      if (await round(joiner, host, result, everything)) return result;
+    }
+  } catch (error) {
+    throw isUnreadable(error) ? new SyncError("bad-reply") : error;
+  }
+  throw new SyncError("still-different");
 }

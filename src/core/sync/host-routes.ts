@@ -1,64 +1,66 @@
 import pLimit from "p-limit";
-import { z } from "zod";
-import { checkRecords, InvalidRecordError } from "../library/check-records";
+import { isUnreadable, readRecords } from "../backup/read-records";
+import { fileInMemory } from "../files/picked-file";
 import type { NoteStore } from "../library/note-store";
+import { type OnProgress, progressBetween } from "../library/progress";
 import type { MergeResult } from "../merge/merge";
 import { answerHello, answerSync } from "./answers";
-import type { Bytes, Cryptography } from "./cryptography";
+import type { Bytes } from "./cryptography";
+import type { HostPairings } from "./host-pairings";
+import type { Admission, RequestHandler } from "./http-connection";
 import { type HttpRequest, Refusal, type RequestHead } from "./http-parser";
-import { type HttpReply, jsonReply } from "./http-server";
+import { type HttpReply, jsonReply } from "./http-reply";
 import {
   decodeMessage,
   encodeMessage,
   helloSchema,
+  MAX_SMALL_MESSAGE,
   type MessagePath,
   syncSchema,
 } from "./messages";
-import { pairSchema, type Seal, startPairing } from "./sealing";
+import { MAX_SYNC_BYTES } from "./record-messages";
+import { orMalformed, toRefusal } from "./refusals";
+import { sealedSize } from "./sealing";
+import { SyncError } from "./sync-error";
 
-const MEGABYTE = 2 ** 20;
-const STRANGER_LIMIT = 8 * MEGABYTE;
-const GREETED_LIMIT = 256 * MEGABYTE;
-const MAX_PAIRINGS = 64;
+const STRANGER_LIMIT = 8 * 2 ** 20;
+/** The share of the progress that goes to the request. The rest goes to writing the reply. */
+const MERGING = 0.6;
 
 /** What the routes ask of, and tell, the hosting session. */
 export interface HostSession {
   store: NoteStore;
-  cryptography: Cryptography;
+  pairings: HostPairings;
   code: string;
   isStopped(): boolean;
+  work<Result>(job: (onProgress: OnProgress) => Promise<Result>): Promise<Result>;
   onWrongCode(): void;
   onConnected(): void;
-  onMerged(merged: MergeResult): void;
-  onSaveFailed(): void;
+  onReceiving(done: number): void;
+  /** The rounds of one sync have the same `pairing`. A plain request is a sync by itself. */
+  onMerged(merged: MergeResult, pairing: string | null): void;
+  onFailed(error: unknown): void;
 }
 
-function routeOf({ method, target }: RequestHead): {
-  path: MessagePath | "/pair";
-  pairingId: string | undefined;
-} {
+interface Route<Path = MessagePath> {
+  path: Path;
+  /** Null for a plain request. */
+  pairing: string | null;
+  proof: string | null;
+}
+
+function routeOf({ method, target }: RequestHead): Route<MessagePath | "/pair"> {
   const [path, query] = target.split("?");
   const known = path === "/pair" || path === "/hello" || path === "/sync";
   if (!known || (method !== "POST" && method !== "OPTIONS")) {
     throw new Refusal(404, "No such path.");
   }
-  return { path, pairingId: /^pairing=(.*)$/.exec(query ?? "")?.[1] };
-}
-
-/** Reads a request, and names at most the field that is wrong: a parser's words quote the input. */
-async function orMalformed<Result>(read: () => Result | Promise<Result>): Promise<Result> {
-  try {
-    return await read();
-  } catch (error) {
-    if (error instanceof InvalidRecordError) throw new Refusal(400, error.message);
-    const field = error instanceof z.ZodError ? error.issues[0]?.path[0] : undefined;
-    throw new Refusal(400, `Invalid ${String(field ?? "request")}.`);
-  }
+  const params = new URLSearchParams(query);
+  return { path, pairing: params.get("pairing"), proof: params.get("proof") };
 }
 
 /** The host's three paths. A sealed message is opened, then handled as a plain one. */
-export class HostRoutes {
-  private readonly seals = new Map<string, Seal>();
+export class HostRoutes implements RequestHandler {
   private readonly greeted = new Set<string>();
   private readonly inTurn = pLimit(1);
 
@@ -68,71 +70,77 @@ export class HostRoutes {
     return this.greeted.has(sender);
   }
 
-  admit(head: RequestHead, sender: string): number {
-    routeOf(head);
-    return this.hasGreeted(sender) ? GREETED_LIMIT : STRANGER_LIMIT;
+  admit(head: RequestHead, sender: string): Admission {
+    const isTrusted = this.hasGreeted(sender);
+    if (routeOf(head).path !== "/sync") return { limit: MAX_SMALL_MESSAGE, isTrusted };
+    if (!isTrusted) return { limit: STRANGER_LIMIT, isTrusted };
+    const size = Number(head.headers.get("content-length") ?? MAX_SYNC_BYTES);
+    return {
+      limit: sealedSize(MAX_SYNC_BYTES),
+      isTrusted,
+      onArriving: (bytes) => this.session.onReceiving(bytes / size),
+      onCutOff: () => this.session.onFailed(new SyncError("interrupted")),
+    };
   }
 
-  answer(request: HttpRequest, sender: string): Promise<HttpReply> {
-    const { path, pairingId } = routeOf(request);
-    if (path === "/pair") return this.pair(request.body);
-    // One at a time, or guesses sent together would all be tried before the third was counted.
-    return this.inTurn(async () => {
-      if (this.session.isStopped()) throw new Refusal(503, "The host has stopped.");
-      return pairingId === undefined
-        ? jsonReply(await this.handle(path, request.body, sender))
-        : this.handleSealed(path, pairingId, request.body, sender);
-    });
+  async answer(request: HttpRequest, sender: string): Promise<HttpReply> {
+    const { path, ...sealing } = routeOf(request);
+    const { body } = request;
+    try {
+      if (path === "/pair") return jsonReply(orMalformed(() => this.session.pairings.begin(body)));
+      // One at a time, or guesses sent together would all be tried before the third was counted.
+      return await this.inTurn(() => this.answerInTurn({ path, ...sealing }, body, sender));
+    } catch (error) {
+      if (error instanceof Refusal) throw error;
+      if (isUnreadable(error)) throw new Refusal(400, error.message);
+      this.session.onFailed(error);
+      throw toRefusal(error);
+    }
   }
 
-  private pair(body: Bytes): Promise<HttpReply> {
-    const { cryptography, code } = this.session;
-    return orMalformed(() => {
-      const { pairing: id, share } = decodeMessage(pairSchema, body);
-      if (this.seals.has(id)) throw new Error("The pairing exists.");
-      const pairing = startPairing(cryptography, "host", code, id);
-      this.seals.set(id, pairing.finish(share));
-      const [oldest] = this.seals.keys();
-      if (oldest && this.seals.size > MAX_PAIRINGS) this.seals.delete(oldest);
-      return jsonReply({ share: pairing.share });
+  private async answerInTurn(route: Route, body: Bytes, sender: string): Promise<HttpReply> {
+    const { path, pairing, proof } = route;
+    const { pairings } = this.session;
+    if (this.session.isStopped()) throw new Refusal(503, "The host has stopped.");
+    if (pairing === null) {
+      return {
+        status: 200,
+        type: "application/json",
+        body: await this.handle(route, body, sender),
+      };
+    }
+    const seal = pairings.sealOf(pairing);
+    if (proof !== seal.proof) {
+      pairings.end(pairing);
+      if (!seal.hasOpened()) this.refuseCode();
+      throw new SyncError("damaged");
+    }
+    const message = await seal.decrypt(path, body).catch(() => {
+      pairings.end(pairing);
+      throw new SyncError("damaged");
     });
-  }
-
-  private async handleSealed(
-    path: MessagePath,
-    pairingId: string,
-    sealed: Bytes,
-    sender: string,
-  ): Promise<HttpReply> {
-    const seal = this.seals.get(pairingId);
-    if (!seal) throw new Refusal(400, "No such pairing.");
-    const message = await seal.decrypt(path, sealed).catch(() => {
-      this.seals.delete(pairingId);
-      return this.refuseCode();
-    });
-    const reply = encodeMessage(await this.handle(path, message, sender));
+    const reply = await this.handle(route, message, sender);
     return { status: 200, type: "application/octet-stream", body: await seal.encrypt(path, reply) };
   }
 
-  private async handle(path: MessagePath, body: Bytes, sender: string): Promise<object> {
+  private async handle({ path, pairing }: Route, body: Bytes, sender: string): Promise<Bytes> {
     const { session } = this;
     if (path === "/hello") {
-      const hello = await orMalformed(() => decodeMessage(helloSchema, body));
+      const hello = orMalformed(() => decodeMessage(helloSchema, body));
       this.checkCode(hello.code);
       this.greeted.add(sender);
-      return answerHello(session.store, hello);
+      return encodeMessage(await answerHello(session.store, hello));
     }
-    const request = await orMalformed(async () => {
-      const message = decodeMessage(syncSchema, body);
-      return { ...message, ...(await checkRecords(message)) };
+    return session.work(async (onProgress) => {
+      const request = await readRecords(fileInMemory(body), syncSchema, {
+        onProgress: progressBetween(onProgress, 0, MERGING),
+      });
+      this.checkCode(request.code);
+      const onWriting = progressBetween(onProgress, MERGING, 1);
+      const { reply, merged } = await answerSync(session.store, request, onWriting);
+      session.onMerged(merged, pairing);
+      return reply;
     });
-    this.checkCode(request.code);
-    const { reply, merged } = await answerSync(session.store, request).catch((error: unknown) => {
-      session.onSaveFailed();
-      throw error;
-    });
-    session.onMerged(merged);
-    return reply;
   }
 
   private checkCode(code: string): void {
@@ -142,6 +150,7 @@ export class HostRoutes {
 
   private refuseCode(): never {
     this.session.onWrongCode();
-    throw new Refusal(403, "Pairing code incorrect");
+    const details = this.session.isStopped() ? { stopped: true } : {};
+    throw new Refusal(403, "Pairing code incorrect", details);
   }
 }

@@ -14,7 +14,7 @@ import {
   stopServers,
 } from "../../../test/support/sync";
 import { IDLE_TIMEOUT } from "./host";
-import { SILENCE_TIMEOUT } from "./http-server";
+import { SILENCE_TIMEOUT } from "./http-connection";
 
 afterEach(() => {
   stopServers();
@@ -85,7 +85,7 @@ describe("wrong codes", () => {
     expect((await post(host, "/hello", wrong)).status).toBe(403);
     expect(host.state.stopped).toBeNull();
     await expect(joinFrom(joiner, { ...host, code: host.wrongCode })).rejects.toMatchObject({
-      problem: "wrong-code",
+      problem: "last-wrong-code",
     });
     expect(host.state.stopped).toBe("wrong-codes");
     await expect(joinFrom(joiner, host)).rejects.toMatchObject({ problem: "unreachable" });
@@ -109,7 +109,7 @@ test("malformed, unknown and oversized requests change nothing and are not attem
   const oversized = `POST /sync HTTP/1.1\r\nContent-Length: ${8 * MEGABYTE + 1}\r\n\r\n`;
   for (let round = 0; round < 3; round++) {
     expect((await post(host, "/sync", Buffer.from("{secret"))).json()).toEqual({
-      error: "Invalid request.",
+      error: "Invalid JSON.",
     });
     expect((await post(host, "/sync", badNote)).json()).toEqual({ error: "Invalid id in note 2." });
     expect((await post(host, "/sync", { ...wrong, notes: 1 })).status).toBe(400);
@@ -122,12 +122,12 @@ test("malformed, unknown and oversized requests change nothing and are not attem
   expect((await post(host, "/sync", message)).status).toBe(200);
 });
 
-test("an address that has passed /hello may send up to 256 MB", async () => {
+test("an address that has passed /hello may send up to 128 MB", async () => {
   const { host, message } = await hosting();
   await post(host, "/hello", message);
   const large = { ...message, padding: "x".repeat(9 * MEGABYTE) };
   expect((await post(host, "/sync", large)).status).toBe(200);
-  const tooLarge = `POST /sync HTTP/1.1\r\nContent-Length: ${256 * MEGABYTE + 1}\r\n\r\n`;
+  const tooLarge = `POST /sync HTTP/1.1\r\nContent-Length: ${129 * MEGABYTE}\r\n\r\n`;
   expect(statusOf(await sendRaw(host, tooLarge))).toBe(413);
 });
 

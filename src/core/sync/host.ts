@@ -1,12 +1,15 @@
 import type { NoteStore } from "../library/note-store";
+import { CancelledError } from "../library/progress";
 import { countChanged } from "../merge/merge";
 import type { Address } from "./address";
 import type { Cryptography } from "./cryptography";
 import type { SyncResult } from "./exchange";
-import { HostRoutes } from "./host-routes";
+import { HostPairings } from "./host-pairings";
+import { HostRoutes, type HostSession } from "./host-routes";
 import { type HttpHandler, type HttpServer, listen } from "./http-server";
 import { newPairingCode } from "./pairing-code";
 import type { CreateServer } from "./sockets";
+import { failureOf, SyncError, type SyncFailure } from "./sync-error";
 
 export const IDLE_TIMEOUT = 10 * 60_000;
 const MAX_ATTEMPTS = 3;
@@ -19,8 +22,12 @@ export type HostResult = Omit<SyncResult, "sent">;
 export interface HostState {
   status: "waiting" | "connected" | "done" | "failed";
   stopped: StopReason | null;
-  /** Of all the syncs that this host has served. */
+  /** The share of a large request that has come, while it is coming. */
+  receiving: number | null;
+  /** Of the latest sync, while the status is "done". */
   result: HostResult | null;
+  /** While the status is "failed". */
+  failure: SyncFailure | null;
 }
 
 export interface HostOptions {
@@ -30,27 +37,42 @@ export interface HostOptions {
   /** The one address to listen on. When its port is taken, a free one is used. */
   address: Address;
   onChange?(state: HostState): void;
+  /** Gets the error behind each failure. */
+  onError?(error: unknown): void;
+  /** Runs each merge, to show its progress and let it be cancelled. */
+  work?: HostSession["work"];
 }
 
 export interface Host {
   address: Address;
   code: string;
+  /** Takes no more requests. A sync that has arrived whole is finished. */
   stop(): void;
+  /** Stops, and takes back a merge that is under way. */
+  cancel(): void;
 }
 
-export const WAITING: HostState = { status: "waiting", stopped: null, result: null };
+const NOTHING_TO_SHOW = { receiving: null, result: null, failure: null };
+export const WAITING: HostState = { status: "waiting", stopped: null, ...NOTHING_TO_SHOW };
 
 /** Serves any number of syncs under one new code, until it is stopped or stops itself. */
 export async function startHost(options: HostOptions): Promise<Host> {
-  const { store, cryptography, createServer, address, onChange } = options;
+  const { store, cryptography, createServer, address, onChange, onError } = options;
+  const work: HostSession["work"] = options.work ?? ((job) => job(() => undefined));
   const code = newPairingCode(cryptography);
   let state = WAITING;
   let attempts = 0;
+  let isCancelled = false;
+  const resultsByPairing = new Map<string | null, HostResult>();
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function update(changes: Partial<HostState>): void {
     state = { ...state, ...changes };
     onChange?.(state);
+  }
+
+  function show(status: HostState["status"], details: Partial<HostState> = {}): void {
+    update({ status, ...NOTHING_TO_SHOW, ...details });
   }
 
   function stop(reason: StopReason): void {
@@ -72,39 +94,63 @@ export async function startHost(options: HostOptions): Promise<Host> {
 
   const routes = new HostRoutes({
     store,
-    cryptography,
+    pairings: new HostPairings(cryptography, code),
     code,
     isStopped: () => state.stopped !== null,
+    work: (job) =>
+      work((onProgress) =>
+        job(async (done) => {
+          await onProgress(done);
+          if (isCancelled) throw new CancelledError();
+        }),
+      ),
     onWrongCode() {
       if (++attempts === MAX_ATTEMPTS) stop("wrong-codes");
     },
     onConnected() {
       stayAwake();
-      update({ status: "connected" });
+      show("connected");
     },
-    onMerged(merged) {
-      const { received = 0, conflicts = 0, lostHere = [] } = state.result ?? {};
+    onReceiving(done) {
+      const receiving = Math.floor(done * 100) / 100;
+      if (receiving !== state.receiving) show("connected", { receiving });
+    },
+    onMerged(merged, pairing) {
+      const earlier = resultsByPairing.get(pairing);
+      const result = {
+        received: (earlier?.received ?? 0) + countChanged(merged),
+        conflicts: (earlier?.conflicts ?? 0) + merged.conflicts,
+        lostHere: [...new Set(merged.lostHere.concat(earlier?.lostHere ?? []))],
+      };
+      if (pairing !== null) resultsByPairing.set(pairing, result);
       stayAwake();
-      update({
-        status: "done",
-        result: {
-          received: received + countChanged(merged),
-          conflicts: conflicts + merged.conflicts,
-          lostHere: [...new Set(lostHere.concat(merged.lostHere))],
-        },
-      });
+      show("done", { result });
     },
-    onSaveFailed: () => update({ status: "failed" }),
+    onFailed(error) {
+      onError?.(error);
+      show("failed", { failure: failureOf(error) });
+    },
   });
 
   const handler: HttpHandler = {
     admit: (head, sender) => routes.admit(head, sender),
     answer: (request, sender) => routes.answer(request, sender),
-    onFailure: () => stop("network"),
+    onFailure(error) {
+      onError?.(new SyncError("interrupted", { cause: error }));
+      stop("network");
+    },
   };
   const server: HttpServer = await listen(createServer, address, handler).catch(() =>
     listen(createServer, { ...address, port: 0 }, handler),
   );
   stayAwake();
-  return { address: server.address, code, stop: () => stop("asked") };
+  return {
+    address: server.address,
+    code,
+    stop: () => stop("asked"),
+    cancel() {
+      isCancelled = true;
+      stop("asked");
+    },
+  };
 }

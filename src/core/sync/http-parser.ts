@@ -5,8 +5,10 @@ export const MAX_HEADER_BYTES = 16 * 1024;
 /** A request that is answered with `status` and goes no further. */
 export class Refusal extends Error {
   constructor(
-    readonly status: 400 | 403 | 404 | 413 | 503,
+    readonly status: 400 | 403 | 404 | 409 | 413 | 429 | 500 | 503,
     reason: string,
+    /** Sent beside the reason. */
+    readonly details: object = {},
   ) {
     super(reason);
   }
@@ -46,6 +48,15 @@ export class RequestParser {
 
   constructor(private readonly admit: Admit) {}
 
+  /** The memory that the body takes, which is at most twice what has come of it. */
+  get bytesHeld(): number {
+    return this.body.length;
+  }
+
+  get bytesArrived(): number {
+    return this.bodyLength;
+  }
+
   /** Gives the request once it is whole, and throws a `Refusal` as soon as it cannot be. */
   push(packet: Uint8Array): HttpRequest | null {
     this.packet = packet;
@@ -63,7 +74,8 @@ export class RequestParser {
     const encoding = head.headers.get("transfer-encoding")?.toLowerCase();
     if (encoding === "chunked" && length === undefined) yield* this.readChunks(limit);
     else if (encoding === undefined && /^\d+$/.test(length ?? "0")) {
-      yield* this.readBody(Number(length ?? 0), limit);
+      const size = Number(length ?? 0);
+      yield* this.readBody(size, Math.min(size, limit));
     } else throw new Refusal(400, "The body's length is unclear.");
     return { ...head, body: this.body.subarray(0, this.bodyLength) };
   }
@@ -106,17 +118,20 @@ export class RequestParser {
   private *readBody(count: number, limit: number): Reading<void> {
     const end = this.bodyLength + count;
     if (end > limit) throw new Refusal(413, "The request is too large.");
-    if (end > this.body.length) {
-      const larger = new Uint8Array(Math.min(limit, Math.max(end, this.body.length * 2)));
-      larger.set(this.body);
-      this.body = larger;
-    }
     while (this.bodyLength < end) {
       while (this.position === this.packet.length) yield;
       const piece = this.packet.subarray(this.position, this.position + end - this.bodyLength);
+      this.makeRoom(this.bodyLength + piece.length, limit);
       this.body.set(piece, this.bodyLength);
       this.position += piece.length;
       this.bodyLength += piece.length;
     }
+  }
+
+  private makeRoom(size: number, limit: number): void {
+    if (size <= this.body.length) return;
+    const larger = new Uint8Array(Math.min(limit, Math.max(size, this.body.length * 2)));
+    larger.set(this.body);
+    this.body = larger;
   }
 }

@@ -1,15 +1,23 @@
 import type { NoteStore } from "../library/note-store";
-import type { OnProgress } from "../library/progress";
+import { CancelledError, type OnProgress } from "../library/progress";
 import { type Address, addressSchema, formatAddress } from "./address";
 import type { Bytes, Cryptography } from "./cryptography";
 import { type Call, exchange, type SyncResult } from "./exchange";
-import { decodeMessage, encodeMessage } from "./messages";
-import { newPairingId, pairReplySchema, startPairing } from "./sealing";
-import { orBadReply, SyncError, type SyncProblem } from "./sync-error";
+import {
+  decodeMessage,
+  encodeMessage,
+  PROTOCOL_VERSION,
+  pairReplySchema,
+  updateNeeded,
+  versionSchema,
+} from "./messages";
+import { fromRefusal } from "./refusals";
+import { newPairingId, startPairing } from "./sealing";
+import { orBadReply, SyncError } from "./sync-error";
 
 export const REACH_TIMEOUT = 15_000;
-/** A slow phone on weak Wi-Fi, with room to spare: 100,000 notes get about 17 minutes. */
-const TIME_PER_RECORD = 10;
+/** A slow phone on weak Wi-Fi, with room to spare: 100,000 notes get about 15 minutes. */
+const SLOWEST_BYTES_PER_MS = 50;
 const RETRY_PAUSE = 500;
 
 export interface JoinOptions {
@@ -19,17 +27,11 @@ export interface JoinOptions {
   code: string;
   /** First called once the host has accepted the code. */
   onProgress?: OnProgress;
+  /** Ends the wait for the host with a `CancelledError`. */
   signal?: AbortSignal;
   /** For a system that fails every request while it asks whether the app may use the network. */
   keepTrying?: boolean;
 }
-
-const REFUSALS: Record<number, SyncProblem> = {
-  403: "wrong-code",
-  413: "too-large",
-  500: "host-failed",
-  503: "interrupted",
-};
 
 async function post(
   { address, signal }: JoinOptions,
@@ -52,14 +54,15 @@ async function post(
       credentials: "omit",
       signal: controller.signal,
     });
-    if (!response.ok) throw new SyncError(REFUSALS[response.status] ?? "bad-reply");
     const reply = new Uint8Array(await response.arrayBuffer());
     // When the connection is lost, Android gives the part that has come as if it were the whole.
     if (reply.length < Number(response.headers.get("Content-Length"))) throw new Error("Cut off.");
+    if (!response.ok) throw fromRefusal(response.status, reply, !pairing);
     return reply;
   } catch (error) {
     if (error instanceof SyncError) throw error;
-    throw new SyncError(pairing ? "unreachable" : "interrupted");
+    if (signal?.aborted) throw new CancelledError();
+    throw new SyncError(pairing ? "unreachable" : "interrupted", { cause: error });
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener("abort", abort);
@@ -75,7 +78,7 @@ async function reach(options: JoinOptions, body: Bytes): Promise<Bytes> {
       return await post(options, "/pair", body, timeLeft());
     } catch (error) {
       const unreachable = error instanceof SyncError && error.problem === "unreachable";
-      const mayRetry = options.keepTrying && !options.signal?.aborted && timeLeft() > RETRY_PAUSE;
+      const mayRetry = options.keepTrying && timeLeft() > RETRY_PAUSE;
       if (!unreachable || !mayRetry) throw error;
     }
     await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE));
@@ -86,14 +89,22 @@ async function reach(options: JoinOptions, body: Bytes): Promise<Bytes> {
 async function pair(options: JoinOptions): Promise<Call> {
   const id = newPairingId(options.cryptography);
   const { share, finish } = startPairing(options.cryptography, "joiner", options.code, id);
-  const reply = await reach(options, encodeMessage({ pairing: id, share }));
+  const reply = await reach(
+    options,
+    encodeMessage({ version: PROTOCOL_VERSION, pairing: id, share }),
+  );
+  const { version } = await orBadReply(() => decodeMessage(versionSchema, reply));
+  if (version !== PROTOCOL_VERSION) throw new SyncError(updateNeeded(version));
   const seal = await orBadReply(() => finish(decodeMessage(pairReplySchema, reply).share));
 
-  return async (path, message, records) => {
-    const timeout = REACH_TIMEOUT + records * TIME_PER_RECORD;
-    const sealed = await seal.encrypt(path, message);
-    const answer = await post(options, `${path}?pairing=${id}`, sealed, timeout);
-    return orBadReply(() => seal.decrypt(path, answer));
+  return async (path, message, expectedBytes) => {
+    const timeout = REACH_TIMEOUT + expectedBytes / SLOWEST_BYTES_PER_MS;
+    const target = `${path}?pairing=${id}&proof=${seal.proof}`;
+    const answer = await post(options, target, await seal.encrypt(path, message), timeout);
+    const isProved = seal.hasOpened();
+    return seal.decrypt(path, answer).catch(() => {
+      throw new SyncError(isProved ? "damaged" : "bad-reply");
+    });
   };
 }
 

@@ -4,6 +4,7 @@ export interface Socket {
   readonly remoteAddress?: string | undefined;
   on(event: "data", listener: (packet: Uint8Array) => void): unknown;
   on(event: "end" | "error" | "close", listener: () => void): unknown;
+  write(bytes: Uint8Array, encoding: undefined, onWritten: (error?: unknown) => void): unknown;
   end(bytes: Uint8Array): unknown;
   destroy(): unknown;
 }

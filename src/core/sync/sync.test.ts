@@ -138,7 +138,7 @@ describe("done is checked", () => {
     await expectBothHold(a, b, ["X", "Y", "Z", "late"]);
   });
 
-  test("libraries that differ after two rounds are not reported as done", async () => {
+  test("libraries that differ after the last round are not reported as done", async () => {
     const { a, b } = await twoDevices();
     await expect(traffic(a, b, () => b.add("more"))).rejects.toMatchObject({
       problem: "still-different",
@@ -241,7 +241,7 @@ describe("the joiner", () => {
     );
   });
 
-  test("waits longer for the exchange when there are more records", async () => {
+  test("waits longer for the exchange when the host has more to send", async () => {
     const { a, b } = await twoDevices();
     fakeTimersOnly();
     const relay = await relayTo(await hostOn(a), {

@@ -1,0 +1,41 @@
+import { selectNotes } from "../library/note-rows";
+import type { OnProgress } from "../library/progress";
+import { withoutDeletedText } from "../merge/changes";
+import type { Clause, SqlDriver } from "../storage/sql";
+
+/** Takes the next piece of the text. */
+export type WriteText = (text: string) => void | Promise<void>;
+
+/** Few enough that a piece of the longest notes fits in a phone's memory several times. */
+const NOTES_PER_PIECE = 250;
+
+/**
+ * Writes an export or a sync message a piece at a time: the fields of `head`, then the notes that
+ * meet `condition`. Gives their number.
+ */
+export async function writeRecords(
+  sql: SqlDriver,
+  { head, condition }: { head: object; condition: Clause },
+  write: WriteText,
+  onProgress?: OnProgress,
+): Promise<number> {
+  const [row] = await sql.all<{ seqs: string }>(
+    `SELECT json_group_array(seq) AS seqs FROM notes WHERE ${condition.text}`,
+    condition.params,
+  );
+  const seqs: number[] = JSON.parse(row?.seqs ?? "[]").sort((a: number, b: number) => a - b);
+
+  await write(`${JSON.stringify(head).slice(0, -1)},"notes":[`);
+  for (let start = 0; start < seqs.length; start += NOTES_PER_PIECE) {
+    const piece = seqs.slice(start, start + NOTES_PER_PIECE);
+    const notes = await selectNotes(sql, "WHERE seq IN (SELECT value FROM json_each(?))", [
+      JSON.stringify(piece),
+    ]);
+    // One note per line, so that an editor can open the file.
+    const lines = notes.map((note) => JSON.stringify(withoutDeletedText(note)));
+    await write(`${start === 0 ? "" : ","}\n${lines.join(",\n")}`);
+    await onProgress?.((start + piece.length) / seqs.length);
+  }
+  await write("\n]}\n");
+  return seqs.length;
+}

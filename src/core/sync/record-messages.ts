@@ -1,0 +1,44 @@
+import { concatBytes } from "@noble/hashes/utils.js";
+import { writeRecords } from "../backup/write-records";
+import type { OnProgress } from "../library/progress";
+import { selectTypes } from "../library/type-rows";
+import { UNSEEN_CONDITION, type Unseen, unseenParams } from "../merge/changes";
+import type { SqlDriver } from "../storage/sql";
+import { encodeText } from "../text/utf8";
+import type { Bytes } from "./cryptography";
+import { MAX_SYNC_MEGABYTES, SyncError } from "./sync-error";
+
+export const MAX_SYNC_BYTES = MAX_SYNC_MEGABYTES * 2 ** 20;
+/** What a note's JSON takes beside its text, for one with no type and no source. */
+const BYTES_PER_NOTE = 220;
+
+/** Refuses what is plainly too much for one message, without reading any text. */
+export async function checkFits(sql: SqlDriver, unseen: Unseen): Promise<void> {
+  const [row] = await sql.all<{ bytes: number }>(
+    `SELECT count(*) * ${BYTES_PER_NOTE} + total(iif(deleted, 0, octet_length(body))) AS bytes
+     FROM notes LEFT JOIN note_texts USING (seq) WHERE ${UNSEEN_CONDITION}`,
+    unseenParams(unseen),
+  );
+  if (row && row.bytes > MAX_SYNC_BYTES) throw new SyncError("too-large");
+}
+
+/** A message with `fields` and the unseen records. Only its bytes are ever held all at once. */
+export async function encodeChanges(
+  sql: SqlDriver,
+  fields: object,
+  unseen: Unseen,
+  onProgress?: OnProgress,
+): Promise<Bytes> {
+  const condition = { text: UNSEEN_CONDITION, params: unseenParams(unseen) };
+  const types = await selectTypes(sql, `WHERE ${condition.text}`, condition.params);
+  const pieces: Bytes[] = [];
+  let size = 0;
+  function collect(text: string): void {
+    const piece = encodeText(text);
+    size += piece.length;
+    if (size > MAX_SYNC_BYTES) throw new SyncError("too-large");
+    pieces.push(piece);
+  }
+  await writeRecords(sql, { head: { ...fields, types }, condition }, collect, onProgress);
+  return concatBytes(...pieces) as Bytes;
+}
