@@ -30,7 +30,7 @@ test("check 3: the share link opens the sheet, and one tap saves with the last-u
   await expect(field(page, "Source")).toHaveValue("example.org");
   await countTaps(page);
   await button(page, "Save").tap();
-  await expectList(page, ["Rye loaves\nhttps://www.example.org/rye", "first"]);
+  await expectList(page, ["Rye loaves\nexample.org/rye", "first"]);
   await expect(chip(page, "Quote")).toHaveText("Quote 2");
   expect(await page.evaluate("taps")).toBe(1);
 
@@ -79,7 +79,7 @@ test("reloading the editor's page gives one editor, with the draft", async ({ pa
   await page.reload();
   await expect(field(page, "Note")).toHaveValue("see https://example.org");
   await button(page, "Save").click();
-  await expectList(page, ["see https://example.org"]);
+  await expectList(page, ["see example.org"]);
 });
 
 test("reloading an edit or a share gives its one form back, and asks nothing", async ({ page }) => {

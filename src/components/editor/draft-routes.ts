@@ -14,6 +14,10 @@ function draftIdOf({ name, params }: FormRoute): string | undefined {
   return name === "Edit" ? params?.id : params?.draftId;
 }
 
+export function draftsWithForms({ routes }: NavigationState): string[] {
+  return (routes as FormRoute[]).flatMap((route) => draftIdOf(route) ?? []);
+}
+
 function resetTo(state: NavigationState, routes: FormRoute[]): CommonActions.Action {
   return CommonActions.reset({ ...state, index: routes.length - 1, routes } as NavigationState);
 }

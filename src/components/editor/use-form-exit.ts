@@ -17,6 +17,9 @@ import { showSaved } from "./show-saved";
 /** A Cancel this soon after the form came back to the front may be half of a double tap. */
 const DOUBLE_TAP_MS = 700;
 
+/** Cancel, Back or a swipe, as opposed to a link or a jump in a browser's history. */
+const isBack = ({ type }: NavigationAction): boolean => type === "GO_BACK" || type === "POP";
+
 export interface FormExit {
   saveAndLeave(): Promise<void>;
   cancel(): void;
@@ -43,7 +46,8 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
   function leave(action: NavigationAction): void {
     const { lastSaved } = form.current();
     if (lastSaved) showSaved(store, lastSaved, (id) => navigation.navigate("Note", { id }));
-    onExit?.();
+    // A link wants this app in front.
+    if (isBack(action)) onExit?.();
     navigation.dispatch(navigation.isFocused() ? action : closeThis());
   }
 
@@ -51,10 +55,8 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
     if (await form.save()) leave(action);
   }
 
-  function mustAsk(latest: Draft, { type }: NavigationAction): boolean {
-    const meantForThis =
-      (type === "GO_BACK" || type === "POP") &&
-      performance.now() - uncoveredAt.current > DOUBLE_TAP_MS;
+  function mustAsk(latest: Draft, action: NavigationAction): boolean {
+    const meantForThis = isBack(action) && performance.now() - uncoveredAt.current > DOUBLE_TAP_MS;
     // Cancel on a share that was not touched discards it at once.
     return meantForThis ? hasUnsavedWork(latest) : holdsWords(latest);
   }

@@ -1,6 +1,6 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useNavigationState } from "@react-navigation/native";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -12,21 +12,21 @@ import type { Draft } from "@/core/capture/drafts";
 import { cutTo } from "@/core/text/characters";
 import { describeCause } from "@/lib/failures";
 import { draftStore, useDrafts } from "@/stores/drafts-store";
-import { showForm } from "./draft-routes";
+import { draftsWithForms, showForm } from "./draft-routes";
 
 /** More than two lines of a row can hold. */
 const LABEL_LENGTH = 200;
 
 interface DraftsSheetProps {
-  except?: string;
+  leftOut: string[];
   onPick(draft: Draft): void;
   onClose(): void;
 }
 
-function DraftsSheet({ except, onPick, onClose }: DraftsSheetProps): ReactElement {
+function DraftsSheet({ leftOut, onPick, onClose }: DraftsSheetProps): ReactElement {
   const { t } = useLingui();
   const options = useDrafts(({ unsaved }) => unsaved)
-    .filter(({ id }) => id !== except)
+    .filter(({ id }) => !leftOut.includes(id))
     .map((draft) => {
       const words = draft.fields.body.trim() || draft.fields.source.trim() || t`New note`;
       return { value: draft, label: cutTo(words, LABEL_LENGTH).replace(/\s+/g, " ") };
@@ -39,11 +39,18 @@ function DraftsSheet({ except, onPick, onClose }: DraftsSheetProps): ReactElemen
   );
 }
 
-/** Says how many drafts are waiting, and opens one. `except` is the draft of the form it is in. */
-export function DraftsButton({ except }: { except?: string }): ReactElement | null {
+interface DraftsLineProps {
+  leftOut: string[];
+  label(count: number): string;
+}
+
+/** Says how many drafts are waiting, and opens one. */
+function DraftsLine({ leftOut, label }: DraftsLineProps): ReactElement | null {
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
-  const count = useDrafts(({ unsaved }) => unsaved.filter(({ id }) => id !== except).length);
+  const count = useDrafts(
+    ({ unsaved }) => unsaved.filter(({ id }) => !leftOut.includes(id)).length,
+  );
   if (count === 0) return null;
 
   function open(draft: Draft): void {
@@ -51,14 +58,25 @@ export function DraftsButton({ except }: { except?: string }): ReactElement | nu
     navigation.dispatch(showForm(draft));
   }
 
-  const label = except
-    ? plural(count, { one: "# more draft", other: "# more drafts" })
-    : plural(count, { one: "# unsaved draft", other: "# unsaved drafts" });
   return (
     <View className="items-start pl-1">
-      <Button look="text" icon={PenLine} label={label} onPress={() => setChoosing(true)} />
-      {choosing && <DraftsSheet except={except} onPick={open} onClose={() => setChoosing(false)} />}
+      <Button look="text" icon={PenLine} label={label(count)} onPress={() => setChoosing(true)} />
+      {choosing && (
+        <DraftsSheet leftOut={leftOut} onPick={open} onClose={() => setChoosing(false)} />
+      )}
     </View>
+  );
+}
+
+/** For the form of the draft `except`. One that was opened empty stays calm, and shows nothing. */
+export function DraftsButton({ except }: { except: string }): ReactElement | null {
+  const [wasWaiting] = useState(() => draftStore().find(except) !== undefined);
+  if (!wasWaiting) return null;
+  return (
+    <DraftsLine
+      leftOut={[except]}
+      label={(count) => plural(count, { one: "# more draft", other: "# more drafts" })}
+    />
   );
 }
 
@@ -83,9 +101,14 @@ function OutboxLine(): ReactElement | null {
 
 /** For the list: the words that it does not show yet. Draws nothing when there are none. */
 export function WaitingDrafts(): ReactElement {
+  // Or the list would shift under each form at its first keystroke.
+  const open = draftsWithForms(useNavigationState((state) => state));
   return (
     <>
-      <DraftsButton />
+      <DraftsLine
+        leftOut={open}
+        label={(count) => plural(count, { one: "# unsaved draft", other: "# unsaved drafts" })}
+      />
       <OutboxLine />
     </>
   );

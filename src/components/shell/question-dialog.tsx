@@ -37,7 +37,7 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
                     <Text className="text-faint">{question.detail}</Text>
                   </AlertDialog.Description>
                 </ScrollView>
-                <View className="-mr-3 flex-row flex-wrap justify-end">
+                <View className="-mx-3 flex-row flex-wrap justify-end">
                   <AlertDialog.Cancel asChild>
                     <Button look="plain" label={question.refusal ?? t`Cancel`} />
                   </AlertDialog.Cancel>

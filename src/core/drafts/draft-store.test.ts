@@ -186,12 +186,14 @@ test("discarded, saved and erased text is in neither the file nor its log", asyn
   expect(new Set(held()).size).toBe(4);
 
   await drafts.discard(all[1].id);
-  await drafts.save(all[2]);
   await deleteNotes(store, [note.id]);
   await idle();
   expect(drafts.find(note.id)).toBeDefined();
   await deleteForever(store, [note.id]);
   await idle();
+  expect(new Set(held())).toEqual(new Set(["stays", "sealed"]));
+  await drafts.save(all[2]);
+  await new Promise((resolve) => setTimeout(resolve, 150));
   expect(new Set(held())).toEqual(new Set(["stays"]));
   await drafts.close();
 });

@@ -31,7 +31,9 @@ export class DraftStore {
   private readonly entries: StoredEntries;
   /** The keys of the entries that are in the library's queue. */
   private readonly underWay = new Set<string>();
-  private deliveryFailure: Cause | null = null;
+  /** The keys of the Saves that go straight to the library, and so are never shown as waiting. */
+  private readonly direct = new Set<string>();
+  private lastFailure: Cause | null = null;
   private stopFollowing?: () => void;
 
   private constructor(
@@ -58,11 +60,12 @@ export class DraftStore {
 
   state(): DraftsState {
     const entries = this.entries.all();
+    const outbox = entries.filter(isSaved).filter(({ key }) => !this.direct.has(key));
     return {
       unsaved: entries.filter((entry) => !isSaved(entry)).map((entry) => entry.draft),
-      outbox: entries.filter(isSaved),
+      outbox,
       storeFailure: this.entries.failure,
-      deliveryFailure: this.deliveryFailure,
+      deliveryFailure: outbox.some(({ key }) => !this.underWay.has(key)) ? this.lastFailure : null,
     };
   }
 
@@ -93,11 +96,13 @@ export class DraftStore {
     const entry = { key: this.keyFor(draft), draft, savedAt: this.library.services.now() };
     const mustWait = this.library.isBusy;
     void this.deliverLeftOver();
+    if (!mustWait) this.direct.add(entry.key);
     this.entries.remember(entry);
     const delivery = this.follow(entry, deliver(this.library, entry));
     const inOutbox = async (): Promise<SaveOutcome> =>
       (await this.entries.set(entry)) ? { note: expectedNote(entry, null) } : delivery;
     const outcome = await (mustWait ? Promise.race([delivery, inOutbox()]) : delivery);
+    this.direct.delete(entry.key);
     if ("cause" in outcome) this.takeBack(entry);
     return outcome;
   }
@@ -127,7 +132,6 @@ export class DraftStore {
 
   /** Makes a Save a draft again, unless later typing in that note has replaced it. */
   private takeBack({ key, draft }: SavedEntry): void {
-    if (this.entries.all().filter(isSaved).length <= 1) this.deliveryFailure = null;
     void (this.find(draft.id) ? this.entries.delete(key) : this.entries.set({ key, draft }));
   }
 
@@ -140,23 +144,20 @@ export class DraftStore {
         this.takeBack(entry);
         return { cause: "note-gone" };
       }
-      void this.entries.delete(entry.key);
+      this.entries.deleteSoon(entry.key);
       this.services.onDelivered(entry.draft, note);
       return { note };
     } catch (error) {
-      const cause = this.services.record("save a note", error);
-      this.deliveryFailure = cause;
-      this.announce();
-      return { cause };
+      this.lastFailure = this.services.record("save a note", error);
+      return { cause: this.lastFailure };
     } finally {
       this.underWay.delete(entry.key);
+      this.announce();
     }
   }
 
   private async deliverLeftOver(): Promise<void> {
     const left = this.state().outbox.filter(({ key }) => !this.underWay.has(key));
-    if (left.length === 0) return;
-    this.deliveryFailure = null;
     left.sort((a, b) => a.savedAt - b.savedAt);
     await Promise.all(left.map((entry) => this.follow(entry, deliverLate(this.library, entry))));
   }

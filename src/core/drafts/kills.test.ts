@@ -67,6 +67,9 @@ test.each(["free", "busy"])(
           if (await form.save()) told.add(`saved ${body}`);
         }
         if (work) void work.cancel();
+        await store.get(prepared.id);
+        // In place of the timer that removes the rows of saved drafts.
+        await drafts.retry();
         told.add("the end");
       },
       async check({ store, start, bodies, prepared, told }) {

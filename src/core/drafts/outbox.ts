@@ -2,6 +2,7 @@ import { applyDraft, changesOnto } from "../capture/save-draft";
 import { readNote, readNotes } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
 import { type Note, toInstant } from "../library/records";
+import { isErased, stampOf } from "../library/stamps";
 import type { Transaction } from "../library/transaction";
 import { keepEarlierVersion } from "../notes/earlier-version-rows";
 import type { SqlDriver } from "../storage/sql";
@@ -62,7 +63,7 @@ export function deliverLate(library: NoteStore, entry: SavedEntry): Promise<Note
     if (stored && (await selectReceipts(tx.sql)).includes(key)) return stored;
     if (stored?.deleted) return null;
     const overtaken =
-      stored && stored.body !== draft.initial.body && Date.parse(stored.updatedAt) > savedAt;
+      stored && stored.body !== draft.initial.body && stampOf(stored, "body").at > savedAt;
     if (!overtaken || draft.fields.body === draft.initial.body) return enter(tx, entry);
     await writeReceipt(tx, key);
     const lost = { id: draft.id, body: tidy(draft.fields.body) };
@@ -88,5 +89,5 @@ export function expectedNote({ draft, savedAt }: SavedEntry, stored: Note | null
 
 export async function selectErased(sql: SqlDriver, ids: string[]): Promise<string[]> {
   const notes = await readNotes(sql, ids);
-  return notes.filter((note) => note.deleted && note.body === "").map((note) => note.id);
+  return notes.filter(isErased).map((note) => note.id);
 }

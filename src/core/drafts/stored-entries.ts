@@ -5,6 +5,8 @@ import { deleteDraftRow, writeDraftRow } from "./draft-rows";
 import { type Entry, entryText } from "./entries";
 import type { DraftServices, OpenedDrafts } from "./open-drafts";
 
+const SOON_MS = 100;
+
 /**
  * The entries in memory, and the database that follows them. A change that cannot be written stays
  * owed, and goes with the next write.
@@ -45,10 +47,14 @@ export class StoredEntries {
   }
 
   delete(key: string): Promise<boolean> {
-    this.unwritten.add(key);
-    this.entries.delete(key);
-    this.onChange();
+    this.forget(key);
     return this.write();
+  }
+
+  /** For an entry that is in the library now. Its row waits, so that the list is read first. */
+  deleteSoon(key: string): void {
+    this.forget(key);
+    setTimeout(() => this.write(), SOON_MS);
   }
 
   /** True once every change so far is on disk. Keystrokes that wait together share one write. */
@@ -69,10 +75,17 @@ export class StoredEntries {
   }
 
   close(): Promise<void> {
+    if (this.unwritten.size > 0) void this.write();
     return this.inTurn(async () => {
       this.closed = true;
       await this.file?.close();
     });
+  }
+
+  private forget(key: string): void {
+    this.unwritten.add(key);
+    this.entries.delete(key);
+    this.onChange();
   }
 
   private async load(): Promise<Database> {

@@ -1,4 +1,5 @@
 import { bookSource } from "../labels/book-source";
+import { meansNoType } from "../labels/no-type";
 import { LIMITS } from "../library/records";
 import { cutTo, fitsIn, isBlank, tidy } from "../text/characters";
 import type { PlainNote, PlainType } from "./plain-note";
@@ -74,7 +75,11 @@ export function noteFitter(): (note: PlainNote) => FittedNote {
     );
     return {
       bodies: fitsIn(body, LIMITS.body) ? [body] : splitText(body),
-      type: named ? (isBlank(named.name) ? null : { name: named.name }) : type,
+      type: named
+        ? isBlank(named.name) || meansNoType(named.name)
+          ? null
+          : { name: named.name }
+        : type,
       source: source.name,
       hasCutLabel: Boolean(named?.whole ?? source.whole),
     };

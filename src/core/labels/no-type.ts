@@ -1,3 +1,4 @@
+import { typeNameSchema } from "../library/records";
 import { labelKey } from "../text/fold";
 
 /** "No type" in each of the app's languages, since a type's name outlives a change of language. */
@@ -9,3 +10,6 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 export function meansNoType(name: string): boolean {
   return NAMES.includes(labelKey(name.replace(INVISIBLE, "")));
 }
+
+/** For a name that is given on this device. */
+export const givenTypeNameSchema = typeNameSchema.refine((name) => !meansNoType(name), "reserved");

@@ -1,7 +1,7 @@
 import { stampTimeSql } from "../library/note-parts";
 import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
-import { type NoteType, noteTypeSchema, toInstant, typeNameSchema } from "../library/records";
+import { type NoteType, noteTypeSchema, toInstant } from "../library/records";
 import { actTime, type Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
 import type { Undoable } from "../library/undo";
@@ -9,6 +9,7 @@ import { IN_TRASH } from "../notes/trash";
 import { ObstacleError } from "../problems/cause";
 import { labelKey } from "../text/fold";
 import { countMoved, makeMoves, undoMoves } from "./moves";
+import { givenTypeNameSchema } from "./no-type";
 import { planLiveTypes, repairLabels, revived } from "./repair";
 
 export const TYPE_COLORS = [
@@ -37,7 +38,7 @@ export function nextTypeColor(types: readonly NoteType[]): string {
 
 /** The type of that name, as it is already spelled, or a new one. */
 export async function ensureType(tx: Transaction, style: TypeStyle): Promise<NoteType> {
-  const name = typeNameSchema.parse(style.name);
+  const name = givenTypeNameSchema.parse(style.name);
   const existing = typeNamed(await selectLiveTypes(tx.sql), name);
   if (existing) return existing;
   const now = toInstant(tx.now);
@@ -74,6 +75,7 @@ export function restyleType(
 ): Promise<void> {
   return store.write(async (tx) => {
     const type = await readLiveType(tx, id);
+    if (name !== type.name) givenTypeNameSchema.parse(name);
     const others = (await selectLiveTypes(tx.sql)).filter((other) => other.id !== id);
     if (typeNamed(others, name)) throw new ObstacleError("name-taken");
     const updatedAt = toInstant(actTime(tx, type));
