@@ -1,44 +1,71 @@
 import { useLingui } from "@lingui/react/macro";
 import { FlashList } from "@shopify/flash-list";
+import Search from "lucide-react-native/icons/search";
+import SearchX from "lucide-react-native/icons/search-x";
 import Trash from "lucide-react-native/icons/trash-2";
 import Undo from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useState } from "react";
+import { SearchBar } from "@/components/list/search-bar";
+import { useHighlights } from "@/components/list/use-highlights";
 import { DeletedCard } from "@/components/notes/deleted-card";
 import { useTrashActions } from "@/components/notes/use-trash-actions";
 import { Action, ActionBar } from "@/components/ui/action-bar";
+import { IconButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { RETENTION_DAYS, selectDeletedIds } from "@/core/notes/trash";
-import { PAGE_SIZE } from "@/core/query/note-query";
-import { useDeletedNotes } from "@/hooks/queries/deleted";
+import { selectDeletedIdsFound } from "@/core/notes/deleted-pages";
+import { RETENTION_DAYS } from "@/core/notes/trash";
+import { useDeletedPages } from "@/hooks/queries/deleted";
 import { useNow } from "@/hooks/use-now";
 import { reportFailedRead } from "@/lib/failures";
+import type { ScreenProps } from "@/lib/routes";
 import { useNoteStore } from "@/providers/library-provider";
 
-export function DeletedScreen(): ReactElement {
+export function DeletedScreen({ navigation }: ScreenProps<"Deleted">): ReactElement {
   const { t } = useLingui();
   const store = useNoteStore();
   const now = useNow();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const notes = useDeletedNotes(limit);
+  const [search, setSearch] = useState<string>();
+  const [pages, showMore] = useDeletedPages(search?.trim() ?? "");
+  const highlights = useHighlights(pages?.search, true);
   const { restore, erase } = useTrashActions();
-  const withAll = (action: (ids: string[]) => Promise<void>): void =>
-    void store.read(selectDeletedIds).then(action, reportFailedRead);
   const days = RETENTION_DAYS;
   const hint = t`Deleted notes stay here for ${days} days.`;
+  const hasCards = pages !== undefined && pages.notes.length > 0;
+
+  /** During a search, "all" means all that it found. */
+  function withAll(action: (ids: string[]) => Promise<unknown>): void {
+    store.read(selectDeletedIdsFound, pages?.search ?? "").then(action, reportFailedRead);
+  }
 
   return (
     <Screen>
-      <Header title={t`Recently deleted`} />
-      {notes?.length === 0 && <EmptyState icon={Trash} title={t`Nothing deleted`} hint={hint} />}
-      {notes && notes.length > 0 && (
+      {search === undefined ? (
+        <Header title={t`Recently deleted`}>
+          {hasCards && <IconButton label={t`Search`} icon={Search} onPress={() => setSearch("")} />}
+        </Header>
+      ) : (
+        <SearchBar label={t`Search deleted notes`} search={search} onChange={setSearch} />
+      )}
+      {pages &&
+        !hasCards &&
+        (pages.search ? (
+          <EmptyState icon={SearchX} title={t`No notes match`} />
+        ) : (
+          <EmptyState icon={Trash} title={t`Nothing deleted`} hint={hint} />
+        ))}
+      {hasCards && (
         <>
           <FlashList
-            data={notes}
+            key={pages.search}
+            data={pages.notes}
             keyExtractor={({ id }) => id}
+            keyboardShouldPersistTaps="handled"
+            // Undo puts a note back at the top, where it should be seen.
+            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
-              <Text kind="hint" className="px-5 pb-3">
+              <Text kind="hint" className="px-4 pb-3">
                 {hint}
               </Text>
             }
@@ -46,11 +73,14 @@ export function DeletedScreen(): ReactElement {
               <DeletedCard
                 note={item}
                 now={now}
+                highlights={highlights}
+                onOpen={() => navigation.navigate("Note", { id: item.id })}
                 onRestore={() => restore([item.id])}
                 onErase={() => erase([item.id])}
               />
             )}
-            onEndReached={() => setLimit(notes.length + PAGE_SIZE)}
+            onEndReached={showMore}
+            onEndReachedThreshold={2}
           />
           <ActionBar>
             <Action label={t`Restore all`} icon={Undo} onPress={() => withAll(restore)} />

@@ -28,6 +28,14 @@ export function fullTime(instant: string): string {
   });
 }
 
+export function fullDate(instant: string): string {
+  return new Date(instant).toLocaleDateString(i18n.locale, {
+    year: "numeric",
+    month: "short",
+    day: "numeric",
+  });
+}
+
 /** Today, Yesterday or the month, in the time zone that the device is in now. */
 export function dateHeading(instant: string, now: number): string {
   const date = new Date(instant);

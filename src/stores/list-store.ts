@@ -37,9 +37,9 @@ export function filterBy(changes: Partial<Filters>): void {
   setFilters({ ...currentFilters(), ...changes });
 }
 
-/** Undefined closes the search. */
+/** Undefined closes the search. "Search sources too" lasts until the field is emptied. */
 export function searchFor(search: string | undefined): void {
-  filterBy({ search });
+  filterBy(search ? { search } : { search, searchSources: undefined });
 }
 
 export function toggleTypeFilter(typeId: string): void {

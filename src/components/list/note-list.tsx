@@ -23,7 +23,7 @@ export function NoteList({ state, feed }: { state: FeedState; feed: NoteFeed }):
   const place = useListPlace(list, state, feed);
   const now = useNow();
   const { height } = useWindowDimensions();
-  const highlights = useHighlights(window.filters.search, false);
+  const highlights = useHighlights(window.filters.search, state.counts.inSources);
   const [expanded, setExpanded] = useState<Record<string, boolean>>({});
   const open = useCallback((id: string) => navigation.navigate("Note", { id }), [navigation]);
   const expand = useCallback((note: Note, whole: boolean) => {

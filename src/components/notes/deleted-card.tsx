@@ -1,36 +1,67 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { TypeTag } from "@/components/labels/type-tag";
+import { Highlighted } from "@/components/list/highlighted";
+import type { Highlights } from "@/components/list/use-highlights";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import type { DeletedNote } from "@/core/notes/trash";
-import { previewText } from "@/core/text/preview";
-import { relativeTime } from "@/lib/times";
+import { Touch } from "@/components/ui/touch";
+import type { DeletedNote } from "@/core/notes/deleted-pages";
+import { highlight } from "@/core/text/highlight";
+import { cardPreview } from "@/core/text/preview";
+import { fullDate, relativeTime } from "@/lib/times";
+import { useType } from "@/stores/types-store";
 
 interface DeletedCardProps {
   note: DeletedNote;
   now: number;
+  highlights: Highlights;
+  onOpen(): void;
   onRestore(): void;
   onErase(): void;
 }
 
-export function DeletedCard({ note, now, onRestore, onErase }: DeletedCardProps): ReactElement {
+export function DeletedCard(props: DeletedCardProps): ReactElement {
+  const { note, now, highlights, onOpen, onRestore, onErase } = props;
   const { t } = useLingui();
+  const type = useType(note.typeId);
   const when = relativeTime(note.deletedAt, now);
   return (
     <View
       testID="deleted-card"
-      className="mx-4 mb-2.5 rounded-2xl border border-hairline bg-card pt-3.5"
+      className="mx-3 mb-1.5 overflow-hidden rounded-xl border border-hairline bg-card"
     >
-      <Text numberOfLines={4} className="px-4">
-        {previewText(note.body)}
-      </Text>
-      <Text kind="hint" className="px-4 pt-1 text-xs">
-        {t`Deleted ${when}`}
-      </Text>
-      <View className="flex-row flex-wrap justify-end px-1">
-        <Button look="danger" label={t`Delete forever`} onPress={onErase} />
-        <Button look="text" label={t`Restore`} onPress={onRestore} />
+      <Touch className="gap-1 px-3.5 py-2.5" onPress={onOpen}>
+        <Text numberOfLines={4}>
+          <Highlighted
+            pieces={cardPreview(note.body, highlights.terms, highlights.columns).pieces}
+          />
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          {type && <TypeTag name={type.name} color={type.color} />}
+          {note.source !== "" && (
+            <Text kind="hint" className="shrink text-xs">
+              <Highlighted pieces={highlight(note.source, highlights.sourceTerms)} />
+            </Text>
+          )}
+          <Text kind="hint" className="ml-auto text-xs">
+            {fullDate(note.createdAt)}
+          </Text>
+        </View>
+      </Touch>
+      {/* The key tells a second tap that this reused row now belongs to another note. */}
+      <View
+        key={note.id}
+        className="flex-row flex-wrap items-center justify-end border-hairline border-t pl-3.5"
+      >
+        <Text kind="hint" className="grow py-1 text-xs">
+          {t`Deleted ${when}`}
+        </Text>
+        <View className="shrink flex-row flex-wrap justify-end">
+          <Button look="danger" label={t`Delete forever`} className="min-h-11" onPress={onErase} />
+          <Button look="text" label={t`Restore`} className="min-h-11" onPress={onRestore} />
+        </View>
       </View>
     </View>
   );

@@ -6,7 +6,8 @@ import { ask } from "@/stores/question-store";
 
 interface TrashActions {
   restore(ids: string[]): Promise<void>;
-  erase(ids: string[]): Promise<void>;
+  /** Gives whether it was done. */
+  erase(ids: string[]): Promise<boolean>;
 }
 
 function confirmErase(count: number): Promise<boolean> {
@@ -32,8 +33,11 @@ export function useTrashActions(): TrashActions {
       if (done?.count) offerUndo(restoredMessage(done.count), done.undo);
     },
     async erase(ids) {
-      if (await confirmErase(ids.length))
-        await attempt("erase notes", (onProgress) => deleteForever(store, ids, onProgress));
+      if (!(await confirmErase(ids.length))) return false;
+      const done = await attempt("erase notes", (onProgress) =>
+        deleteForever(store, ids, onProgress).then(() => true),
+      );
+      return done !== undefined;
     },
   };
 }

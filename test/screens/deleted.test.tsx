@@ -1,0 +1,54 @@
+import { screen } from "@testing-library/react-native";
+import { deleteNotes } from "@/core/notes/note-commands";
+import {
+  answer,
+  cardTexts,
+  pressBack,
+  renderApp,
+  tap,
+  type,
+  withLibrary,
+} from "../support/render-app";
+
+const deletedCards = () => screen.queryAllByTestId("deleted-card");
+
+async function renderTrash() {
+  await withLibrary(async ({ store, add, addType }) => {
+    const quote = await addType("Quote");
+    const notes = [
+      await add("Tides keep no diary.", { type: quote.id, source: "Walden" }),
+      await add("Buy rye"),
+    ];
+    for (const { id } of notes) await deleteNotes(store, [id]);
+  });
+  await renderApp("notecapture://settings/deleted");
+}
+
+test("a deleted note shows its labels and date, and opens to be read or erased", async () => {
+  await renderTrash();
+  expect(deletedCards()[1]).toHaveTextContent(/diary\.QuoteWalden\w+ \d+, \d{4}Deleted /);
+  await tap(/^Tides/);
+  expect(screen.getByTestId("note-body")).toHaveTextContent("Tides keep no diary.");
+  expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+  await tap("Delete forever");
+  await answer("Delete forever");
+  expect(deletedCards()).toHaveLength(1);
+});
+
+test("Restore all can be undone, and during a search takes only what was found", async () => {
+  await renderTrash();
+  await tap("Restore all");
+  expect(screen.getByText("Nothing deleted")).toBeOnTheScreen();
+  await tap("Undo");
+  expect(deletedCards()).toHaveLength(2);
+
+  await tap("Search");
+  await type("Search deleted notes", "walden");
+  expect(screen.getByTestId("match")).toHaveTextContent("Walden");
+  await tap("Restore all");
+  expect(screen.getByText("No notes match")).toBeOnTheScreen();
+  await tap("Close search");
+  expect(deletedCards()).toHaveLength(1);
+  await pressBack();
+  expect(cardTexts()).toEqual(["Tides keep no diary."]);
+});
