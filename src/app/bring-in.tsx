@@ -14,6 +14,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Header, Page, Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { openQuestion } from "@/core/importers/preview";
 import { describeCause } from "@/lib/failures";
 import type { ScreenProps } from "@/lib/routes";
@@ -65,13 +66,21 @@ function Step({ navigation }: Pick<ScreenProps<"BringIn">, "navigation">): React
       );
     }
     case "preview": {
-      const isReady = state.preview.notes.length > 0 && !openQuestion(state.preview);
+      const question = openQuestion(state.preview);
+      const isReady = state.preview.notes.length > 0 && !question;
       return (
         <>
           <Page>
             <FilePreview {...state} />
           </Page>
-          <View className="border-hairline border-t px-4 py-2">
+          <View className="gap-2 border-hairline border-t px-4 py-2">
+            {question && (
+              <Text kind="label" className="text-center">
+                {question === "text-column"
+                  ? t`Which column holds the notes? Choose it under “Text”.`
+                  : t`Does the day or the month come first? Choose under “Dates”.`}
+              </Text>
+            )}
             <Button label={t`Add notes`} disabled={busy || !isReady} onPress={() => add(state)} />
           </View>
         </>

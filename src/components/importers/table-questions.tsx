@@ -9,7 +9,6 @@ import type { ReactElement } from "react";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { Group, Row } from "@/components/ui/group";
 import { Segmented } from "@/components/ui/segmented";
-import { Text } from "@/components/ui/text";
 import type { DateOrder } from "@/core/importers/dates";
 import { type Role, withColumn } from "@/core/importers/table/columns";
 import type { Layout, Table } from "@/core/importers/table/table";
@@ -50,27 +49,22 @@ export function ColumnQuestions(props: QuestionProps & { table: Table }): ReactE
   });
   const typeRole = layout.columns.type === undefined && "tags" in layout.columns ? "tags" : "type";
   return (
-    <>
-      {layout.columns.text === undefined && (
-        <Text kind="label">{t`Which column holds the notes? Choose it under “Text”.`}</Text>
-      )}
-      <Group label={t`Columns`}>
-        <ChoiceRow icon={TextIcon} label={t`Text`} {...choice("text")} />
-        <ChoiceRow icon={Tag} label={t`Type`} {...choice(typeRole)} />
-        <ChoiceRow icon={BookOpen} label={t`Source`} {...choice("source")} />
-        <ChoiceRow icon={Calendar} label={t`Date`} {...choice("date")} />
-        <ChoiceRow
-          icon={PanelTop}
-          label={t`First row`}
-          options={[
-            { value: true, label: t`Names the columns` },
-            { value: false, label: t`Is a note` },
-          ]}
-          value={layout.hasHeader}
-          onChange={(hasHeader) => onChange({ ...layout, hasHeader })}
-        />
-      </Group>
-    </>
+    <Group label={t`Columns`}>
+      <ChoiceRow icon={TextIcon} label={t`Text`} {...choice("text")} />
+      <ChoiceRow icon={Tag} label={t`Type`} {...choice(typeRole)} />
+      <ChoiceRow icon={BookOpen} label={t`Source`} {...choice("source")} />
+      <ChoiceRow icon={Calendar} label={t`Date`} {...choice("date")} />
+      <ChoiceRow
+        icon={PanelTop}
+        label={t`First row`}
+        options={[
+          { value: true, label: t`Names the columns` },
+          { value: false, label: t`Is a note` },
+        ]}
+        value={layout.hasHeader}
+        onChange={(hasHeader) => onChange({ ...layout, hasHeader })}
+      />
+    </Group>
   );
 }
 

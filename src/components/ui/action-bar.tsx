@@ -18,7 +18,7 @@ interface ActionProps extends TouchProps {
 
 export function Action({ label, icon, destructive, ...props }: ActionProps): ReactElement {
   return (
-    <Touch className="min-h-15 grow items-center justify-center gap-1 rounded-xl px-2" {...props}>
+    <Touch className="min-h-15 grow items-center justify-center gap-1 rounded-xl px-1" {...props}>
       <Icon glyph={icon} tone={destructive ? "danger" : "ink"} />
       <Text
         kind="label"

@@ -10,7 +10,7 @@ import { inBatches } from "../storage/sql";
 import { isFromFile, nudged, stampedAsFile } from "./file-stamps";
 import { IncomingTypes, type OwnTypes } from "./incoming-types";
 import { EARLY_DATE, type IncomingNote, type Preview } from "./preview";
-import { type Additions, takeUndone, undoAdditions } from "./undo";
+import { type Additions, selectUndone, undoAdditions } from "./undo";
 
 export interface AddedSummary {
   added: number;
@@ -81,7 +81,7 @@ export function addNotes(
     for (const batch of inBatches(preview.notes)) {
       const ids = batch.map((note) => note.id);
       const stored = new Map((await readNotes(tx.sql, ids)).map((note) => [note.id, note]));
-      const undone = await takeUndone(tx, stored);
+      const undone = await selectUndone(tx, [...stored.keys()]);
       for (const incoming of batch) {
         const { id, body, revision } = incoming;
         const mine = stored.get(id);

@@ -1,14 +1,15 @@
+import { STAMP_COLUMNS } from "../library/note-columns";
+import { stampTimeSql } from "../library/note-parts";
 import { readNotes, WITH_IDS } from "../library/note-rows";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { type Note, type NoteType, toInstant } from "../library/records";
-import { stampOf } from "../library/stamps";
+import { type NoteType, toInstant } from "../library/records";
+import { FILE_DEVICE_ID } from "../library/stamps";
 import type { Transaction } from "../library/transaction";
 import { selectLiveTypes, writeTypes } from "../library/type-rows";
 import { mergeRecords } from "../merge/merge";
 import { setDeleted } from "../notes/note-commands";
 import { erase } from "../notes/trash";
-import { inBatches } from "../storage/sql";
-import { isFromFile, nudged } from "./file-stamps";
+import { nudged } from "./file-stamps";
 
 /** What adding one file changed. */
 export interface Additions {
@@ -20,43 +21,25 @@ export interface Additions {
 }
 
 /** The stamp that an Undo left on a note. If it is no longer there, something has happened since. */
-const markOf = (note: Note): number => stampOf(note, note.deleted ? "deleted" : "body").at;
+const MARK = `iif(deleted, ${stampTimeSql("deleted")}, ${stampTimeSql("body")})`;
 
-async function rememberUndone(tx: Transaction, ids: readonly string[]): Promise<void> {
-  for (const batch of inBatches(ids)) {
-    const marks = (await readNotes(tx.sql, batch)).map((note) => [note.id, markOf(note)]);
-    await tx.sql.run(
-      "INSERT OR REPLACE INTO undone_notes SELECT value->>0, value->>1 FROM json_each(?)",
-      [JSON.stringify(marks)],
-    );
-  }
-}
-
-/** Those of `stored` that are as an Undo on this device left them, and so may come in again. */
-export async function takeUndone(
-  tx: Transaction,
-  stored: ReadonlyMap<string, Note>,
-): Promise<Set<string>> {
-  if (stored.size === 0) return new Set();
-  const rows = await tx.sql.all<{ id: string; stamp_at: number }>(
-    `DELETE FROM undone_notes WHERE ${WITH_IDS} RETURNING id, stamp_at`,
-    [JSON.stringify([...stored.keys()])],
+/** Those of `ids` that are as an Undo on this device left them, and so may come in again. */
+export async function selectUndone(tx: Transaction, ids: readonly string[]): Promise<Set<string>> {
+  const rows = await tx.sql.all<{ id: string }>(
+    `SELECT id FROM undone_notes CROSS JOIN notes USING (id) WHERE ${WITH_IDS} AND mark = ${MARK}`,
+    [JSON.stringify(ids)],
   );
-  const isAsLeft = ({ id, stamp_at }: (typeof rows)[number]): boolean => {
-    const note = stored.get(id);
-    return note !== undefined && markOf(note) === stamp_at;
-  };
-  return new Set(rows.filter(isAsLeft).map((row) => row.id));
+  return new Set(rows.map((row) => row.id));
 }
 
-/** Those of `ids` that are live, with the text that the file gave. */
-async function selectUnedited(tx: Transaction, ids: readonly string[]): Promise<Note[]> {
-  const unedited: Note[] = [];
-  for (const batch of inBatches(ids)) {
-    const notes = await readNotes(tx.sql, batch);
-    unedited.push(...notes.filter((note) => !note.deleted && isFromFile(note, "body")));
-  }
-  return unedited;
+/** Those of `ids` that are live with the file's text, in the table's order, which is the quickest. */
+async function selectUnedited(tx: Transaction, ids: readonly string[]): Promise<string[]> {
+  const rows = await tx.sql.all<{ id: string }>(
+    `SELECT id FROM notes WHERE ${WITH_IDS} AND deleted = 0
+       AND coalesce(${STAMP_COLUMNS.body}->>'by', stamp_by) = ? ORDER BY seq`,
+    [JSON.stringify(ids), FILE_DEVICE_ID],
+  );
+  return rows.map((row) => row.id);
 }
 
 async function removeUnusedTypes(tx: Transaction, made: readonly NoteType[]): Promise<void> {
@@ -68,9 +51,11 @@ async function removeUnusedTypes(tx: Transaction, made: readonly NoteType[]): Pr
   );
   await writeTypes(
     tx,
-    unused.map((type) => {
-      return { ...type, deleted: true, updatedAt: toInstant(Date.parse(type.updatedAt) + 1) };
-    }),
+    unused.map((type) => ({
+      ...type,
+      deleted: true,
+      updatedAt: toInstant(Date.parse(type.updatedAt) + 1),
+    })),
   );
 }
 
@@ -83,17 +68,20 @@ export async function undoAdditions(
   { addedIds, earlierTexts, absorbedIds, types }: Additions,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const added = (await selectUnedited(tx, addedIds)).map((note) => note.id);
+  const added = await selectUnedited(tx, addedIds);
   await setDeleted(tx, added, true, progressBetween(onProgress, 0.1, 0.5));
   await erase(tx, added, progressBetween(onProgress, 0.5, 0.9));
 
-  const updated = await selectUnedited(tx, [...earlierTexts.keys()]);
+  const updated = await readNotes(tx.sql, await selectUnedited(tx, [...earlierTexts.keys()]));
   const absorbed = (await readNotes(tx.sql, absorbedIds)).filter((note) => note.body !== "");
   const notes = [
     ...updated.map((note) => nudged(note, { body: earlierTexts.get(note.id) ?? note.body })),
     ...absorbed.map((note) => nudged(note, { deleted: false })),
   ];
   await mergeRecords(tx, { types: [], notes });
-  await rememberUndone(tx, [...added, ...updated.map((note) => note.id)]);
+  await tx.sql.run(
+    `INSERT OR REPLACE INTO undone_notes SELECT id, ${MARK} FROM notes WHERE ${WITH_IDS}`,
+    [JSON.stringify([...added, ...updated.map((note) => note.id)])],
+  );
   await removeUnusedTypes(tx, types);
 }
