@@ -3,6 +3,7 @@ import type { Transaction } from "../library/transaction";
 import { selectTypes } from "../library/type-rows";
 import type { PassedOver } from "../merge/merge-notes";
 import { NO_TYPE } from "../query/filters";
+import { JSON_ROWS } from "../storage/bulk";
 import type { SqlDriver } from "../storage/sql";
 import { labelKey } from "../text/fold";
 
@@ -18,7 +19,7 @@ export interface Offers {
 export async function forgetPassedOver(sql: SqlDriver): Promise<void> {
   await sql.run(
     `CREATE TEMP TABLE IF NOT EXISTS passed_over (
-       id TEXT PRIMARY KEY, type_id TEXT, source TEXT, source_key TEXT, created_at TEXT, body TEXT
+       id TEXT PRIMARY KEY, type_id TEXT, source TEXT, created_at TEXT, body TEXT
      )`,
   );
   await sql.run("DELETE FROM passed_over");
@@ -31,13 +32,12 @@ export async function keepPassedOver({ sql }: Transaction, notes: PassedOver[]):
     arrived.id,
     arrived.typeId ?? NO_TYPE,
     arrived.source,
-    labelKey(arrived.source),
     arrived.createdAt,
     kept.deleted && kept.body !== arrived.body ? arrived.body : null,
   ]);
   await sql.run(
     `INSERT OR REPLACE INTO passed_over
-     SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5 FROM json_each(?)`,
+     SELECT value->>0, value->>1, value->>2, value->>3, value->>4 FROM ${JSON_ROWS}`,
     [JSON.stringify(rows)],
   );
 }
@@ -52,22 +52,21 @@ function namesById(types: readonly NoteType[]): Map<string, string> {
 
 export async function selectOffers(sql: SqlDriver): Promise<Offers> {
   const names = namesById(await selectTypes(sql));
-  const groups = await sql.all<{
-    deleted: number;
-    filedType: string;
-    storedType: string;
-    otherSource: number;
-    notes: number;
-  }>(
+  const groups = await sql.all<
+    Record<"filedType" | "storedType" | "filedSource" | "storedSource", string> &
+      Record<"deleted" | "notes", number>
+  >(
     `SELECT deleted, filed.type_id AS filedType, notes.type_id AS storedType,
-            filed.source_key <> notes.source_key AS otherSource, count(*) AS notes
-     FROM ${FILED_AND_STORED} GROUP BY 1, 2, 3, 4`,
+            filed.source AS filedSource, notes.source AS storedSource, count(*) AS notes
+     FROM ${FILED_AND_STORED} GROUP BY 1, 2, 3, 4, 5`,
   );
   const offers = { deletedHere: 0, otherLabels: 0 };
-  for (const { deleted, filedType, storedType, otherSource, notes } of groups) {
-    const otherType = names.get(filedType) !== names.get(storedType);
-    if (deleted) offers.deletedHere += notes;
-    else if (otherSource || otherType) offers.otherLabels += notes;
+  for (const group of groups) {
+    const sameLabels =
+      names.get(group.filedType) === names.get(group.storedType) &&
+      labelKey(group.filedSource) === labelKey(group.storedSource);
+    if (group.deleted) offers.deletedHere += group.notes;
+    else if (!sameLabels) offers.otherLabels += group.notes;
   }
   return offers;
 }

@@ -1,5 +1,6 @@
 import { type Move, makeMoves, planMoves, undoMoves } from "../labels/moves";
 import { repairLabels } from "../labels/repair";
+import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
 import { reviveType } from "../labels/type-commands";
 import { type Label, selectGroups, WITH_SEQS } from "../library/note-parts";
@@ -75,15 +76,15 @@ export function restoreFromFile(store: NoteStore, onProgress?: OnProgress): Prom
   });
 }
 
-/** The moves that give live notes the file's label in `column`, where `differs` tells them apart. */
+/** The moves that give live notes the file's label in `column`. */
 async function planFiledLabels(
   tx: Transaction,
-  [column, differs]: [column: string, differs: string],
+  column: "type_id" | "source",
   labelFor: (filed: string) => Promise<Label>,
 ): Promise<Move[]> {
   const rows = await tx.sql.all<{ filed: string; seqs: string }>(
     `SELECT filed.${column} AS filed, json_group_array(seq) AS seqs FROM ${FILED_AND_STORED}
-     WHERE deleted = 0 AND filed.${differs} <> notes.${differs} GROUP BY 1`,
+     WHERE deleted = 0 AND filed.${column} <> notes.${column} GROUP BY 1`,
   );
   const moves: Move[] = [];
   for (const { filed, seqs } of rows) {
@@ -113,18 +114,19 @@ export function takeFileLabels(store: NoteStore, onProgress?: OnProgress): Promi
     const { otherLabels } = await selectOffers(tx.sql);
     const tombstones = await selectTypes(tx.sql, "WHERE deleted = 1");
     const spellings = await selectSpellings(tx.sql);
-    const types = await planFiledLabels(tx, ["type_id", "type_id"], async (filed) => ({
+    const types = await planFiledLabels(tx, "type_id", async (filed) => ({
       typeId: await reviveType(tx, filed),
     }));
     await makeMoves(tx, types, "act", progressBetween(onProgress, 0, 0.5));
-    const sources = await planFiledLabels(tx, ["source", "source_key"], async (source) => ({
-      source,
+    const sources = await planFiledLabels(tx, "source", async (source) => ({
+      source: await spellingInUse(tx.sql, source),
     }));
     await makeMoves(tx, sources, "act", progressBetween(onProgress, 0.5, 1));
     await repairLabels(tx, { spellings });
 
     async function undo(later: Transaction, onUndoProgress?: OnProgress): Promise<void> {
-      await undoMoves(later, [...types, ...sources], "act", onUndoProgress);
+      await undoMoves(later, types, "act", progressBetween(onUndoProgress, 0, 0.5));
+      await undoMoves(later, sources, "act", progressBetween(onUndoProgress, 0.5, 1));
       await removeUnusedAgain(later, tombstones);
       await repairLabels(later);
     }

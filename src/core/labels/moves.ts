@@ -1,5 +1,6 @@
 import {
   countIn,
+  inBulk,
   type Label,
   type NoteGroup,
   type Reason,
@@ -69,13 +70,22 @@ async function eachMove(
   }
 }
 
+/** `eachMove`, for moves that all set the same one of the two labels. */
+const eachInBulk = async (
+  tx: Transaction,
+  ...[moves, ...rest]: Parameters<typeof eachMove>
+): Promise<void> => {
+  const [first] = moves;
+  if (first) await inBulk(tx, first.to, countMoved(moves), () => eachMove(moves, ...rest));
+};
+
 export function makeMoves(
   tx: Transaction,
   moves: readonly Move[],
   reason: Reason,
   onProgress?: OnProgress,
 ): Promise<void> {
-  return eachMove(moves, onProgress, ({ groups, to }, onMoveProgress) =>
+  return eachInBulk(tx, moves, onProgress, ({ groups, to }, onMoveProgress) =>
     setPart(tx, groups, to, reason, onMoveProgress),
   );
 }
@@ -87,7 +97,7 @@ export function undoMoves(
   reason: Reason,
   onProgress?: OnProgress,
 ): Promise<void> {
-  return eachMove(moves, onProgress, ({ groups, to }, onMoveProgress) => {
+  return eachInBulk(tx, moves, onProgress, ({ groups, to }, onMoveProgress) => {
     const movesBack = byDestination(groups, (group) => labelOf(group, to));
     return eachMove(movesBack, onMoveProgress, async (back, onBackProgress) => {
       const now = await selectGroups(tx.sql, {

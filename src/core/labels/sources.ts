@@ -52,10 +52,12 @@ export async function spellingInUse(
 /** Notes in Recently deleted may spell the source in a way that the live ones no longer do. */
 async function selectNotesOf(sql: SqlDriver, source: string): Promise<NoteGroup[]> {
   const deleted = await selectGroups(sql, {
-    text: `INDEXED BY notes_in_trash WHERE ${IN_TRASH} AND source_key = ?`,
-    params: [labelKey(source)],
+    text: `INDEXED BY notes_in_trash WHERE ${IN_TRASH}`,
+    params: [],
   });
-  return [...(await selectLiveWithSources(sql, [source])), ...deleted];
+  const key = labelKey(source);
+  const live = await selectLiveWithSources(sql, [source]);
+  return [...live, ...deleted.filter((group) => labelKey(group.source) === key)];
 }
 
 /**

@@ -1,7 +1,6 @@
 import { hashText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
 import type { SqlValue } from "../storage/sql";
-import { labelKey } from "../text/fold";
 import { type Note, type Part, type Stamp, toInstant } from "./records";
 import { addsNothing, stampOf, withStamps } from "./stamps";
 
@@ -40,7 +39,6 @@ const FIELD_COLUMNS = {
 
 /** Written to find notes by, and never read back. */
 const LOOKUP_COLUMNS = {
-  source_key: (note) => labelKey(note.source),
   body_hash: (note) => hashText(note.body),
 } satisfies Record<string, Column>;
 

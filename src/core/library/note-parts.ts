@@ -1,7 +1,8 @@
 import { NO_TYPE } from "../query/filters";
+import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { type Clause, inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
-import { labelKey } from "../text/fold";
 import { STAMP_COLUMNS } from "./note-columns";
+import { lastSeq } from "./note-rows";
 import type { OnProgress } from "./progress";
 import { type Note, PARTS, type Part } from "./records";
 import { ANY_DEVICE } from "./stamps";
@@ -70,9 +71,23 @@ type PartValue = Label | Pick<Note, "deleted">;
 
 function columnsFor(tx: Transaction, value: PartValue): [Part, Record<string, SqlValue>] {
   if ("typeId" in value) return ["typeId", { type_id: value.typeId ?? NO_TYPE }];
-  if ("source" in value) return ["source", { ...value, source_key: labelKey(value.source) }];
+  if ("source" in value) return ["source", { source: value.source }];
   const deletedAt = value.deleted ? tx.now : null;
   return ["deleted", { deleted: Number(value.deleted), deleted_at: deletedAt, due_at: null }];
+}
+
+/** Runs a job that sets the same part as `value` on `count` notes, and does not look notes up by it. */
+export async function inBulk(
+  tx: Transaction,
+  value: PartValue,
+  count: number,
+  job: () => Promise<void>,
+): Promise<void> {
+  if (!isWorthRebuilding(count, await lastSeq(tx.sql))) return job();
+  const [, columns] = columnsFor(tx, value);
+  const rebuild = await dropNoteIndexes(tx.sql, [...Object.keys(columns), "changed_at"]);
+  await job();
+  await rebuild();
 }
 
 /** Sets one part of many notes, and reads none of their text. */

@@ -1,4 +1,5 @@
 import { NO_TYPE } from "../query/filters";
+import { JSON_ROWS } from "../storage/bulk";
 import { inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
 import { NOTE_COLUMNS, type NoteRow, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
 import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
@@ -70,7 +71,7 @@ export interface NoteWrite {
 const UPSERT_COLUMNS = [...WRITTEN_COLUMNS, "seq", "deleted_at", "origin"];
 const UPSERT_NOTES = `
   INSERT OR REPLACE INTO notes (changed_at, ${UPSERT_COLUMNS})
-  SELECT ?, ${UPSERT_COLUMNS.map((_, position) => `value->>${position}`)} FROM json_each(?)`;
+  SELECT ?, ${UPSERT_COLUMNS.map((_, position) => `value->>${position}`)} FROM ${JSON_ROWS}`;
 
 function labelsOf(note: Note): LabelPair {
   return { source: note.source, type_id: note.typeId ?? NO_TYPE };

@@ -9,15 +9,15 @@ export interface NoteText {
 /** The one way that a note's text, and all that is derived from it, reaches the database. */
 export async function writeTexts(sql: SqlDriver, texts: readonly NoteText[]): Promise<void> {
   if (texts.length === 0) return;
-  const asJson = (change: (body: string) => string): string =>
-    JSON.stringify(texts.map(({ seq, body }) => [seq, change(body)]));
-  await sql.run("INSERT OR REPLACE INTO note_texts SELECT value->>0, value->>1 FROM json_each(?)", [
-    asJson((body) => body),
-  ]);
-  await sql.run(
-    "INSERT OR REPLACE INTO note_search SELECT value->>0, value->>1 FROM json_each(?)",
-    [asJson(fold)],
-  );
+  const bodies: Record<number, string> = {};
+  const folded: Record<number, string> = {};
+  for (const { seq, body } of texts) {
+    bodies[seq] = body;
+    folded[seq] = fold(body);
+  }
+  const bySeq = "SELECT key, value FROM json_each(?)";
+  await sql.run(`INSERT OR REPLACE INTO note_texts ${bySeq}`, [JSON.stringify(bodies)]);
+  await sql.run(`INSERT OR REPLACE INTO note_search ${bySeq}`, [JSON.stringify(folded)]);
 }
 
 /** The one way that they leave it. */

@@ -31,13 +31,16 @@ const overflowedInstant = z
   .regex(/^(\+010000|-000001)-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/)
   .refine((text) => !Number.isNaN(Date.parse(text)));
 
+/** As long as the app's own form, which is the only one of this length that ends in Z. */
+const isAsWritten = (text: string): boolean => text.length === 24 && text.endsWith("Z");
+
 /** Accepts any offset and gives UTC, so that equal instants are equal strings. */
 export const instantSchema = z
   .string()
   // Databases and scripts write a space for the T, or an offset with no colon.
   .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
   .pipe(z.iso.datetime({ offset: true }).or(overflowedInstant))
-  .transform((text) => toInstant(Date.parse(text)));
+  .transform((text) => (isAsWritten(text) ? text : toInstant(Date.parse(text))));
 
 export const deviceIdSchema = z.string().overwrite(tidy).min(1).max(100);
 
@@ -54,7 +57,7 @@ const stampSchema = z.object({
 });
 export type Stamp = z.output<typeof stampSchema>;
 
-export const noteSchema = z
+const noteFields = z
   .object({
     id: z.guid(),
     body: textUpTo(LIMITS.body),
@@ -69,6 +72,9 @@ export const noteSchema = z
   })
   // Only a tombstone may be without text.
   .refine((note) => note.deleted || hasText(note.body), { path: ["body"], error: "blank" });
+
+/** Compiled, since an import checks every note and a phone's engine does not optimize. */
+export const noteSchema = z.compile(noteFields);
 
 export const noteTypeSchema = z.object({
   id: z.guid(),

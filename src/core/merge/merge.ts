@@ -6,6 +6,7 @@ import type { Note, NoteType } from "../library/records";
 import { TallyChanges } from "../library/tally";
 import type { Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
+import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { inBatches } from "../storage/sql";
 import { compareText } from "../text/compare";
 import type { Unseen } from "./changes";
@@ -60,13 +61,13 @@ async function* oldestFirst(
   notes: readonly Note[],
   onProgress?: OnProgress,
 ): AsyncIterable<Note[]> {
-  // The indexes by date then grow at their ends and not all over.
+  // Notes that are listed together then lie together in the file.
   const sorted = [...notes].sort((a, b) => compareText(a.createdAt, b.createdAt));
   let merged = 0;
   for (const batch of inBatches(sorted)) {
     yield batch;
     merged += batch.length;
-    await onProgress?.(merged / sorted.length);
+    await onProgress?.(merged / notes.length);
   }
 }
 
@@ -89,10 +90,16 @@ export async function mergeRecords(
     conflicts: 0,
     lostHere: [],
   };
+  let rebuildIndexes: (() => Promise<void>) | undefined;
   for await (const batch of "length" in notes ? oldestFirst(notes, onProgress) : notes) {
     const passedOver = await mergeNotes(merge, batch);
     await onPassedOver?.(passedOver);
+    // How many notes are still to come is not known, so those written so far are the guess.
+    if (isWorthRebuilding(tx.change.noteIds.length, merge.lastSeqBefore)) {
+      rebuildIndexes ??= await dropNoteIndexes(tx.sql);
+    }
   }
+  await rebuildIndexes?.();
   await merge.tally.store(tx.sql);
   await repairLabels(tx, { spellings });
   const { conflicts, lostHere } = merge;

@@ -2,7 +2,14 @@ import { countMoved, makeMoves, planMoves, undoMoves } from "../labels/moves";
 import { repairLabels, selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
-import { type Label, type NoteGroup, selectGroups, setPart } from "../library/note-parts";
+import {
+  countIn,
+  inBulk,
+  type Label,
+  type NoteGroup,
+  selectGroups,
+  setPart,
+} from "../library/note-parts";
 import { WITH_IDS } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
@@ -31,7 +38,9 @@ export async function setDeleted(
 ): Promise<string[]> {
   const groups = await selectChosen(tx, ids, deleted ? "deleted = 0" : IN_TRASH);
   const spellings = deleted ? undefined : await selectSpellings(tx.sql);
-  await setPart(tx, groups, { deleted }, "act", onProgress);
+  await inBulk(tx, { deleted }, countIn(groups), () =>
+    setPart(tx, groups, { deleted }, "act", onProgress),
+  );
   if (!deleted) {
     await repairLabels(tx, { spellings });
     await forgetMootVersions(tx);

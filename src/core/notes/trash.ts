@@ -66,7 +66,7 @@ export async function erase(
       list,
     ]);
     await tx.sql.run(
-      `UPDATE notes SET type_id = '${NO_TYPE}', source = '', source_key = '', body_hash = ?,
+      `UPDATE notes SET type_id = '${NO_TYPE}', source = '', body_hash = ?,
                         deleted_at = NULL, due_at = NULL
        WHERE deleted = 1 AND ${WITH_IDS}`,
       [hashText(""), list],

@@ -13,7 +13,6 @@ export const NOTE_PARTS = `
     id TEXT NOT NULL UNIQUE,
     type_id TEXT NOT NULL,
     source TEXT NOT NULL,
-    source_key TEXT NOT NULL,
     created_at INTEGER NOT NULL,
     deleted INTEGER NOT NULL,
     deleted_at INTEGER,
@@ -29,9 +28,9 @@ export const NOTE_PARTS = `
     deleted_stamp TEXT
   );
 
-  INSERT INTO notes (seq, id, type_id, source, source_key, created_at, deleted, deleted_at,
+  INSERT INTO notes (seq, id, type_id, source, created_at, deleted, deleted_at,
                      changed_at, origin, body_hash, stamp_at, stamp_by)
-  SELECT seq, id, iif(body = '', 'none', type_id), source, source_key, created_at, deleted,
+  SELECT seq, id, iif(body = '', 'none', type_id), source, created_at, deleted,
          iif(deleted = 1 AND body <> '', changed_at, NULL),
          changed_at, origin, body_hash, updated_at, device_id
   FROM old_notes;
