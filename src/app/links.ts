@@ -41,6 +41,7 @@ export const links: LinkingOptions<Routes> = {
       Types: "settings/types",
       Sources: "settings/sources",
       Deleted: "settings/deleted",
+      Conflicts: "settings/conflicts",
       BringIn: "settings/bring-in",
       Problems: "settings/problems",
     },

@@ -17,6 +17,7 @@ import { usePalette } from "@/providers/theme-provider";
 import { useDrafts } from "@/stores/drafts-store";
 import { withdrawQuestion } from "@/stores/question-store";
 import { BringInScreen } from "./bring-in";
+import { ConflictsScreen } from "./conflicts";
 import { DeletedScreen } from "./deleted";
 import { EditScreen } from "./edit";
 import { links, navigation } from "./links";
@@ -106,6 +107,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Types" getComponent={() => TypesScreen} />
         <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
         <Stack.Screen name="Deleted" getComponent={() => DeletedScreen} />
+        <Stack.Screen name="Conflicts" getComponent={() => ConflictsScreen} />
         <Stack.Screen name="BringIn" getComponent={() => BringInScreen} />
         <Stack.Screen name="Problems" getComponent={() => ProblemsScreen} />
       </Stack.Navigator>

@@ -15,6 +15,7 @@ export type Routes = {
   Types: undefined;
   Sources: undefined;
   Deleted: undefined;
+  Conflicts: undefined;
   BringIn: undefined;
   Problems: undefined;
 };

@@ -10,12 +10,34 @@ import { RETENTION_DAYS } from "@/core/notes/trash";
 import { previewText } from "@/core/text/preview";
 import { copyText } from "@/hooks/copy-text";
 import { fullTime } from "@/lib/times";
+import { useType, useTypes } from "@/stores/types-store";
 import { useEarlierVersions } from "./use-earlier-versions";
 
 interface VersionProps {
   version: EarlierVersion;
   onRestore(): void;
   onDismiss(): void;
+}
+
+/** The labels that restoring the version puts back. */
+function LostLabels({ version }: { version: EarlierVersion }): ReactElement {
+  const { t } = useLingui();
+  const { parts, typeId } = version;
+  const liveType = useType(typeId);
+  // Restoring brings a deleted type back too.
+  const ownType = useTypes(({ stored }) => stored.find(({ id }) => id === typeId));
+  const type = (liveType ?? ownType)?.name ?? t`No type`;
+  const source = version.source || t`No source`;
+  return (
+    <>
+      {parts.includes("typeId") && (
+        <Text kind="label" className="px-4 pt-1">{t`Type: ${type}`}</Text>
+      )}
+      {parts.includes("source") && (
+        <Text kind="label" className="px-4 pt-1">{t`Source: ${source}`}</Text>
+      )}
+    </>
+  );
 }
 
 function Version({ version, onRestore, onDismiss }: VersionProps): ReactElement {
@@ -27,6 +49,7 @@ function Version({ version, onRestore, onDismiss }: VersionProps): ReactElement 
       <Text selectable={open} numberOfLines={open ? undefined : 4} className="px-4">
         {open ? version.body : previewText(version.body)}
       </Text>
+      <LostLabels version={version} />
       <Text kind="hint" className="px-4 pt-1 text-xs">
         {version.lostConflict
           ? t`Replaced ${when}. Kept until you dismiss it.`
@@ -52,7 +75,7 @@ function Version({ version, onRestore, onDismiss }: VersionProps): ReactElement 
   );
 }
 
-/** Text that a sync or an import replaced. */
+/** The text or labels that a sync or an import replaced. */
 export function EarlierVersions({ note }: { note: Note }): ReactElement | null {
   const { t } = useLingui();
   const { versions, restore, dismiss } = useEarlierVersions(note.id);

@@ -1,8 +1,13 @@
 import { t } from "@lingui/core/macro";
 import type { EarlierVersion } from "@/core/notes/earlier-version-rows";
-import { dismissEarlierVersion, restoreEarlierVersion } from "@/core/notes/earlier-versions";
+import {
+  dismissConflicts,
+  dismissEarlierVersion,
+  restoreEarlierVersion,
+} from "@/core/notes/earlier-versions";
 import { attempt } from "@/hooks/attempt";
 import { useEarlierVersionsOf } from "@/hooks/queries/notes";
+import { showSnack } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
 
@@ -26,10 +31,28 @@ export function useEarlierVersions(noteId: string): EarlierVersions {
   const versions = useEarlierVersionsOf(noteId);
   return {
     versions: versions ?? [],
-    restore: (version) => attempt("restore a version", () => restoreEarlierVersion(store, version)),
+    async restore(version) {
+      await attempt("restore a version", async () => {
+        await restoreEarlierVersion(store, version);
+        showSnack(t`Version restored`);
+      });
+    },
     async dismiss(version) {
       if (await confirmDismissal())
         await attempt("dismiss a version", () => dismissEarlierVersion(store, version));
     },
+  };
+}
+
+export function useDismissConflicts(): () => Promise<void> {
+  const store = useNoteStore();
+  return async () => {
+    const confirmed = await ask({
+      title: t`Dismiss every version that lost?`,
+      detail: t`The notes stay as they are now. This cannot be undone.`,
+      action: t`Dismiss all`,
+      destructive: true,
+    });
+    if (confirmed) await attempt("dismiss conflicts", () => dismissConflicts(store));
   };
 }

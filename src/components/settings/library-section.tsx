@@ -1,15 +1,19 @@
+import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "@react-navigation/native";
 import BookOpen from "lucide-react-native/icons/book-open";
+import GitCompare from "lucide-react-native/icons/git-compare";
 import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { BringInRow } from "@/components/importers/bring-in-buttons";
 import { Group, Row } from "@/components/ui/group";
+import { useConflictCount } from "@/hooks/queries/conflicts";
 
 export function LibrarySection(): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
+  const conflicts = useConflictCount();
   return (
     <Group label={t`Library`}>
       <Row icon={Tag} label={t`Manage types`} onPress={() => navigation.navigate("Types")} />
@@ -22,6 +26,19 @@ export function LibrarySection(): ReactElement {
         icon={Trash}
         label={t`Recently deleted`}
         onPress={() => navigation.navigate("Deleted")}
+      />
+      <Row
+        icon={GitCompare}
+        label={t`Conflicts`}
+        detail={
+          conflicts
+            ? plural(conflicts, {
+                one: "# note keeps a version that lost",
+                other: "# notes keep a version that lost",
+              })
+            : undefined
+        }
+        onPress={() => navigation.navigate("Conflicts")}
       />
       <BringInRow />
     </Group>

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from "react";
+import { type ComponentType, type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -33,6 +33,8 @@ function Bar({ message: { message, action } }: { message: Snack }): ReactElement
 /** Shows what `showSnack` says. */
 export function Snackbar(): ReactElement {
   const bottom = useSafeAreaInsets().bottom + LIFT;
+  // An Undo must not outlive the library that it belongs to.
+  useEffect(() => hideSnack, []);
   return (
     <FlashMessage
       position={{ bottom }}

@@ -8,7 +8,7 @@ import { Keyboard, Pressable, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDismiss } from "@/hooks/use-keys";
-import { hideSnack } from "@/lib/snackbar";
+import { makeRoomForSheet } from "@/lib/snackbar";
 import { useCoverScreens } from "@/stores/cover-store";
 import { useQuestion } from "@/stores/question-store";
 import { IconButton } from "./button";
@@ -44,10 +44,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   useDismiss(onClose);
   useCoverScreens();
   // A message, or the keyboard of a field on the screen, would lie over the sheet's rows.
-  useEffect(() => {
-    hideSnack();
-    Keyboard.dismiss();
-  }, []);
+  useEffect(() => makeRoomForSheet(top + 8), [top]);
+  useEffect(() => Keyboard.dismiss(), []);
   // A share or a link can open another screen under the sheet.
   useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   return (

@@ -22,6 +22,16 @@ export function dismissEarlierVersion(store: NoteStore, version: EarlierVersion)
   return store.write((tx) => forget(tx, version));
 }
 
+/** Dismisses the losing side of every conflict. */
+export function dismissConflicts(store: NoteStore): Promise<void> {
+  return store.write(async (tx) => {
+    const rows = await tx.sql.all<{ note_id: string }>(
+      "DELETE FROM earlier_versions WHERE lost_conflict = 1 RETURNING note_id",
+    );
+    for (const row of rows) tx.change.noteIds.push(row.note_id);
+  });
+}
+
 /**
  * Puts back the parts that the version lost, and a deleted note with them. What they replace
  * becomes an earlier version, so that restoring can itself be taken back.
