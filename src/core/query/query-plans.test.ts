@@ -51,6 +51,8 @@ async function statementsOf(job) {
 async function noteReadsOf(job) {
   const steps = [];
   for (const { text, params } of await statementsOf(job)) {
+    // A change to much of the library builds indexes anew, which has no plan.
+    if (/^(DROP|CREATE) INDEX/.test(text)) continue;
     steps.push(...(await driver.real.all(`EXPLAIN QUERY PLAN ${text}`, params)));
   }
   return steps.map((step) => step.detail).filter((step) => /^\w+ (notes|note_search)\b/.test(step));
