@@ -5,6 +5,7 @@ import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { showForm } from "@/components/editor/draft-routes";
 import { Byline } from "@/components/notes/byline";
+import { ConflictNotice } from "@/components/notes/conflict-notice";
 import { EarlierVersions } from "@/components/notes/earlier-versions";
 import { MissingNote } from "@/components/notes/missing-note";
 import { NoteBody } from "@/components/notes/note-body";
@@ -39,6 +40,7 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
   return (
     <Screen>
       <Header title={t`Note`}>{note && !note.deleted && <ShareNoteButton id={id} />}</Header>
+      {note && <ConflictNotice note={note} />}
       {(note === null || note?.deleted) && <MissingNote tombstone={note} />}
       {note && !note.deleted && (
         <>

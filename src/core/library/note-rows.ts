@@ -1,6 +1,6 @@
 import { NO_TYPE } from "../query/filters";
 import { JSON_ROWS } from "../storage/bulk";
-import { inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
+import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 import { NOTE_COLUMNS, type NoteRow, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
 import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
 import type { Note } from "./records";
@@ -10,7 +10,7 @@ import type { Transaction } from "./transaction";
 
 /** `clause` is what follows `FROM notes`. */
 export async function selectNotes(
-  sql: SqlDriver,
+  sql: SqlReader,
   clause: string,
   params: SqlValue[] = [],
 ): Promise<Note[]> {
@@ -21,16 +21,16 @@ export async function selectNotes(
 /** Takes the ids as a JSON array. */
 export const WITH_IDS = "id IN (SELECT value FROM json_each(?))";
 
-export function readNotes(sql: SqlDriver, ids: string[]): Promise<Note[]> {
+export function readNotes(sql: SqlReader, ids: string[]): Promise<Note[]> {
   return selectNotes(sql, `WHERE ${WITH_IDS}`, [JSON.stringify(ids)]);
 }
 
-export async function readNote(sql: SqlDriver, id: string): Promise<Note | null> {
+export async function readNote(sql: SqlReader, id: string): Promise<Note | null> {
   return (await readNotes(sql, [id]))[0] ?? null;
 }
 
 /** Rows are never removed, so this is also how many there are, tombstones included. */
-export async function lastSeq(sql: SqlDriver): Promise<number> {
+export async function lastSeq(sql: SqlReader): Promise<number> {
   const [row] = await sql.all<{ seq: number | null }>("SELECT max(seq) AS seq FROM notes");
   return row?.seq ?? 0;
 }
@@ -44,7 +44,7 @@ export interface StoredNote {
 }
 
 export async function readStored(
-  sql: SqlDriver,
+  sql: SqlReader,
   ids: readonly string[],
 ): Promise<Map<string, StoredNote>> {
   const rows = await sql.all<NoteRow & Omit<StoredNote, "note">>(

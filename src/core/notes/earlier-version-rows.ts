@@ -1,7 +1,7 @@
 import { type Note, type Part, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { NO_TYPE } from "../query/filters";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 
 type Content = Pick<Note, "body" | "typeId" | "source">;
 
@@ -82,7 +82,7 @@ interface VersionRow extends Content {
 
 /** Each version once, the most recently replaced first, but none that the note is now. */
 export async function selectEarlierVersions(
-  sql: SqlDriver,
+  sql: SqlReader,
   noteId: string,
 ): Promise<EarlierVersion[]> {
   const rows = await sql.all<VersionRow>(

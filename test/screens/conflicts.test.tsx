@@ -1,0 +1,81 @@
+import { act, screen } from "@testing-library/react-native";
+import { deleteNotes } from "@/core/notes/note-commands";
+import { openLibrary } from "../support/library";
+import { answer, renderApp, tap, type, withLibrary } from "../support/render-app";
+import { syncDirectly } from "../support/sync";
+
+afterEach(() => jest.useRealTimers());
+
+/** This device set one note's source and edited another; the other device did better, later. */
+function loseTwoConflicts() {
+  return withLibrary(async (here) => {
+    const other = await openLibrary({ start: Date.now() });
+    const [door, gate] = [await here.add("door"), await here.add("gate")];
+    await here.add("untouched");
+    await syncDirectly(other, here);
+    await here.edit(door, { source: "Atlas" });
+    await here.edit(gate, { body: "my gate" });
+    await other.edit(door, { source: "Radio" });
+    await deleteNotes(other.store, [gate.id]);
+    await syncDirectly(other, here);
+  });
+}
+
+test("conflicts are listed after their sync, say so, and give a lost source back", async () => {
+  await loseTwoConflicts();
+  await renderApp("notecapture://settings");
+  expect(await screen.findByText("2 notes keep a version that lost")).toBeOnTheScreen();
+  await tap("Conflicts");
+  await tap("door");
+  expect(await screen.findByTestId("conflict-notice")).toHaveTextContent(/changed in two places/);
+  expect(screen.getByText("Source: Atlas")).toBeOnTheScreen();
+
+  await tap("Restore");
+  expect(await screen.findByText("Version restored")).toBeOnTheScreen();
+  expect(screen.getByTestId("byline")).toHaveTextContent(/Atlas/);
+  expect(screen.queryByTestId("conflict-notice")).toBeNull();
+
+  await tap("Back");
+  expect(screen.getByTestId("conflict-card")).toHaveTextContent("my gateRecently deleted");
+  await tap("Dismiss all");
+  await answer("Dismiss all");
+  expect(await screen.findByText("No conflicts")).toBeOnTheScreen();
+});
+
+async function startWithLabels(link) {
+  await withLibrary(async ({ add, addType }) => {
+    await add("one", { type: (await addType("Idea")).id, source: "Bok" });
+    await add("two", { type: (await addType("Quote")).id, source: "Radio" });
+  });
+  await renderApp(link);
+}
+
+test("renaming a source can be undone", async () => {
+  await startWithLabels("notecapture://settings/sources");
+  await tap(/^Bok/);
+  await type("Source name", "Atlas");
+  await tap("Save");
+  await answer("Rename");
+  expect(await screen.findByText("Source renamed")).toBeOnTheScreen();
+  await tap("Undo");
+  expect(await screen.findByRole("button", { name: /^Bok/ })).toBeOnTheScreen();
+});
+
+test("the Undo of deleting a type waits while a sheet is open, and still works after it", async () => {
+  await startWithLabels("notecapture://settings/types");
+  await tap(/^Idea/);
+  await tap("Delete");
+  jest.useFakeTimers({ advanceTimers: true });
+  await answer("Delete");
+  await screen.findByText("Type deleted");
+  await tap(/^Quote/);
+  act(() => jest.advanceTimersByTime(60_000));
+  expect(screen.getByText("Undo", { includeHiddenElements: true })).toBeTruthy();
+  await tap("Close");
+  await tap("Undo");
+  expect(await screen.findByRole("button", { name: /^Idea/ })).toBeOnTheScreen();
+  const [idea] = await withLibrary(({ store }) =>
+    store.list({ typeIds: [], source: "Bok" }, "asc"),
+  );
+  expect(idea.typeId).not.toBeNull();
+});
