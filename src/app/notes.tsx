@@ -12,6 +12,7 @@ import { NotesHeader } from "@/components/list/notes-header";
 import { SearchBar } from "@/components/list/search-bar";
 import { SelectionActions } from "@/components/list/selection-actions";
 import { SelectionHeader } from "@/components/list/selection-header";
+import { SourcesOffer } from "@/components/list/sources-offer";
 import { useNoteFeed } from "@/components/list/use-note-feed";
 import { Screen } from "@/components/ui/screen";
 import { isFiltering, NO_FILTERS } from "@/core/query/filters";
@@ -40,6 +41,9 @@ export function NotesScreen(): ReactElement {
       <WaitingDrafts />
       {search === undefined && <BackupReminder />}
       {(hasCards || allFilteredOut) && <FilterBar filters={filters} counts={state.counts} />}
+      {hasCards && state.counts.moreInSources > 0 && (
+        <SourcesOffer more={state.counts.moreInSources} />
+      )}
       {/* The search stays in view, so a selection made in it takes the date's row. */}
       {(search !== undefined && selectionHeader) ||
         (hasCards && <DateBar state={state} feed={feed} />)}

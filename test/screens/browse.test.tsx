@@ -132,3 +132,22 @@ test("a card offers More once its text is found to go past four lines", async ()
   await tap("Less");
   expect(screen.getByText(text).props.numberOfLines).toBe(4);
 });
+
+test("sources are searched when asked for, or at once when no text matches", async () => {
+  const matches = () => screen.getAllByTestId("match").map((match) => match.props.children);
+  await renderShelf();
+  await tap("Search");
+  await type("Search notes", "walden");
+  expect(cardTexts()).toEqual(["Read Walden again."]);
+  expect(screen.getByRole("button", { name: "Search sources too" })).toHaveTextContent(/ 2 more$/);
+  await tap("Search sources too");
+  expect(cardTexts()).toHaveLength(3);
+  expect(matches()).toEqual(["Walden", "Walden", "Walden"]);
+
+  await tap("Clear");
+  await type("Search notes", "walden");
+  expect(cardTexts()).toHaveLength(1);
+  await type("Search notes", "walden woods");
+  expect(matches()).toEqual(["woods", "Walden"]);
+  expect(screen.queryByRole("button", { name: "Search sources too" })).toBeNull();
+});

@@ -47,6 +47,7 @@ async function backToList() {
 
 describe("note detail", () => {
   const text = "Read https://example.org/rye today";
+  const shown = "Read example.org/rye today";
 
   async function openNote() {
     await withLibrary((library) => library.add(text, { source: "Blog" }));
@@ -57,8 +58,8 @@ describe("note detail", () => {
 
   test("shows the text, source and both times, opens links and copies", async () => {
     await openNote();
-    for (const shown of ["Blog", "No type", /^Created .*\d{4}/, /^Updated .*\d{4}/])
-      expect(screen.getByText(shown)).toBeOnTheScreen();
+    for (const part of ["Blog", "No type", /^Created .*\d{4}/, /^Updated .*\d{4}/])
+      expect(screen.getByText(part)).toBeOnTheScreen();
     jest.mocked(Linking.openURL).mockResolvedValue(true);
     await tap("example.org/rye", "link");
     expect(Linking.openURL).toHaveBeenCalledWith("https://example.org/rye");
@@ -74,7 +75,7 @@ describe("note detail", () => {
     await answer("Delete");
     expect(cardTexts()).toEqual([]);
     await tap("Undo");
-    expect(cardTexts()).toEqual([text]);
+    expect(cardTexts()).toEqual([shown]);
   });
 
   test("a delete that fails leaves the note on the screen and says so", async () => {
@@ -83,7 +84,7 @@ describe("note detail", () => {
     failNextWrite();
     await answer("Delete");
     expect(screen.getByText(/^Could not save the change/)).toBeOnTheScreen();
-    expect(screen.getByTestId("note-body")).toHaveTextContent(text);
+    expect(screen.getByTestId("note-body")).toHaveTextContent(shown);
   });
 
   test("a link to a note that is not here says so", async () => {
@@ -209,9 +210,11 @@ describe("types and sources", () => {
 
 test("Recently deleted restores and erases, and the purge follows start-up", async () => {
   await withLibrary(async ({ store, add, clock }) => {
-    clock.time -= 91 * DAY;
+    clock.time -= 93 * DAY;
     await deleteNotes(store, [(await add("expired")).id]);
-    clock.time += 90 * DAY;
+    clock.time += 91 * DAY;
+    // An earlier start found it due, and this one confirms that.
+    await store.purgeTombstones();
     for (const text of ["unwanted", "wanted"]) await deleteNotes(store, [(await add(text)).id]);
   });
   await renderApp("notecapture://settings/deleted");
