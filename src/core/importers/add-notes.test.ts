@@ -110,6 +110,16 @@ test("a file cut at any entry, and then read whole, gives what the whole file gi
   }
 });
 
+test("a highlight stays when the one that grew over it was edited here", async () => {
+  const a = await device();
+  const [first, second] = ["Tides keep no diary.", "The salt remembers for them."];
+  const file = highlight("1-2", first, on("1 July 2024")) + highlight("3-4", second);
+  await a.bringIn(file);
+  await a.edit((await a.notes())[1], { body: "Mine" });
+  await a.bringIn(file + highlight("1-4", `${first} ${second}`));
+  expect(await a.firstLines()).toEqual(["Mine", first]);
+});
+
 test.each([
   ["Kindle", highlight("1-2", "Tides keep", on("1 July 2024")), (file) => file + CHANGED],
   ["a clock in the future", highlight("1-2", "Tides", on("1 July 2099")), (file) => file + CHANGED],

@@ -53,8 +53,53 @@ function withNewerText(mine: Note, body: string, at: number, wasUndone: boolean)
   return wasUndone ? nudged(mine, { body }) : null;
 }
 
-/** Those of `ids` that are here just as a file gave them. */
-async function selectUntouched(tx: Transaction, ids: string[]): Promise<Note[]> {
+/** What a file changes in the library, and what it leaves. */
+interface Plan {
+  added: Note[];
+  updated: Note[];
+  earlierTexts: Map<string, string>;
+  alreadyHere: number;
+  deletedHere: number;
+}
+
+async function planBatch(
+  tx: Transaction,
+  plan: Plan,
+  batch: IncomingNote[],
+  types: IncomingTypes,
+): Promise<void> {
+  const ids = batch.map((note) => note.id);
+  const stored = new Map((await readNotes(tx.sql, ids)).map((note) => [note.id, note]));
+  const undone = await selectUndone(tx, [...stored.keys()]);
+  for (const incoming of batch) {
+    const { id, body, revision } = incoming;
+    const mine = stored.get(id);
+    if (!mine) {
+      plan.added.push(toRecord(tx, incoming, types));
+    } else if (mine.deleted && undone.has(id)) {
+      const afterUndo = stampOf(mine, "deleted").at + 1;
+      plan.added.push(stampedAsFile(toRecord(tx, incoming, types), "deleted", afterUndo));
+    } else if (mine.deleted) {
+      plan[isFromFile(mine, "deleted") ? "alreadyHere" : "deletedHere"]++;
+    } else {
+      const textStamp = stampFor(tx, incoming) + revision;
+      const newer = withNewerText(mine, body, textStamp, undone.has(id));
+      if (newer) {
+        plan.updated.push(newer);
+        plan.earlierTexts.set(id, mine.body);
+      } else plan.alreadyHere++;
+    }
+  }
+}
+
+/** Notes that no person has touched, and whose words now arrive as part of another note. */
+async function selectAbsorbed(
+  tx: Transaction,
+  { absorbed }: Preview,
+  arriving: Note[],
+): Promise<Note[]> {
+  const arrivingIds = new Set(arriving.map((note) => note.id));
+  const ids = absorbed.filter(({ intoId }) => arrivingIds.has(intoId)).map(({ id }) => id);
   const notes = await readNotes(tx.sql, ids);
   return notes.filter((note) => !note.deleted && PARTS.every((part) => isFromFile(note, part)));
 }
@@ -68,50 +113,35 @@ export function addNotes(
 ): Promise<AddedSummary> {
   return store.write(async (tx) => {
     const types = new IncomingTypes(await selectTypes(tx.sql), ownTypes);
-    const absorbed = await selectUntouched(tx, preview.absorbedIds);
-    const notes = absorbed.map((note) => nudged(note, { deleted: true }));
-    const additions: Additions = {
-      addedIds: [],
+    const plan: Plan = {
+      added: [],
+      updated: [],
       earlierTexts: new Map(),
-      absorbedIds: absorbed.map((note) => note.id),
-      types: types.made,
+      alreadyHere: 0,
+      deletedHere: 0,
     };
-    const counts = { alreadyHere: 0, deletedHere: 0 };
     let compared = 0;
     for (const batch of inBatches(preview.notes)) {
-      const ids = batch.map((note) => note.id);
-      const stored = new Map((await readNotes(tx.sql, ids)).map((note) => [note.id, note]));
-      const undone = await selectUndone(tx, [...stored.keys()]);
-      for (const incoming of batch) {
-        const { id, body, revision } = incoming;
-        const mine = stored.get(id);
-        if (!mine || (mine.deleted && undone.has(id))) {
-          const note = toRecord(tx, incoming, types);
-          notes.push(mine ? stampedAsFile(note, "deleted", stampOf(mine, "deleted").at + 1) : note);
-          additions.addedIds.push(id);
-        } else if (mine.deleted)
-          counts[isFromFile(mine, "deleted") ? "alreadyHere" : "deletedHere"]++;
-        else {
-          const newer = withNewerText(
-            mine,
-            body,
-            stampFor(tx, incoming) + revision,
-            undone.has(id),
-          );
-          if (newer) {
-            notes.push(newer);
-            additions.earlierTexts.set(id, mine.body);
-          } else counts.alreadyHere++;
-        }
-      }
+      await planBatch(tx, plan, batch, types);
       compared += batch.length;
       await onProgress?.((COMPARING * compared) / preview.notes.length);
     }
+    const { added, updated, earlierTexts, ...counts } = plan;
+    const arriving = [...added, ...updated];
+    const absorbed = await selectAbsorbed(tx, preview, arriving);
+    const notes = [...arriving, ...absorbed.map((note) => nudged(note, { deleted: true }))];
     const merging = progressBetween(onProgress, COMPARING, 1);
     await mergeRecords(tx, { types: types.made, notes }, { onProgress: merging });
+
+    const additions: Additions = {
+      addedIds: added.map((note) => note.id),
+      earlierTexts,
+      absorbedIds: absorbed.map((note) => note.id),
+      types: types.made,
+    };
     return {
-      added: additions.addedIds.length,
-      updated: additions.earlierTexts.size + absorbed.length,
+      added: added.length,
+      updated: updated.length + absorbed.length,
       ...counts,
       undo: (onUndoProgress) =>
         store.write((next) => undoAdditions(next, additions, onUndoProgress)),

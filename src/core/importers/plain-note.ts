@@ -41,7 +41,7 @@ export type Omission =
 export class Reading {
   readonly notes: PlainNote[] = [];
   /** Notes that an earlier copy of the file gave, and that have since become part of another. */
-  readonly absorbed: PlainNote[] = [];
+  readonly absorbed: { identity: string[]; into: string[] }[] = [];
   readonly leftOut = new Map<Omission, number>();
 
   leaveOut(reason: Omission, count = 1): void {

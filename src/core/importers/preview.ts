@@ -25,7 +25,7 @@ export interface IncomingNote {
 export interface Preview {
   notes: IncomingNote[];
   /** Notes from an earlier copy of the file that are now part of another. */
-  absorbedIds: string[];
+  absorbed: { id: string; intoId: string }[];
   sources: number;
   leftOut: Map<Omission, number>;
   /** Entries that are kept, but not quite as the file has them. */
@@ -84,9 +84,9 @@ async function previewReading(reading: Reading, onProgress?: OnProgress): Promis
   const sources = [...new Set(notes.map((note) => note.source))].filter(Boolean);
   return {
     notes,
-    absorbedIds: reading.absorbed
-      .map((entry) => idFor(entry.identity))
-      .filter((id) => !contents.has(id)),
+    absorbed: reading.absorbed
+      .map(({ identity, into }) => ({ id: idFor(identity), intoId: idFor(into) }))
+      .filter(({ id }) => !contents.has(id)),
     sources: new Set(sources.map(labelKey)).size,
     leftOut: new Map(repeated > 0 ? [...reading.leftOut, ["repeated", repeated]] : reading.leftOut),
     adjusted,

@@ -8,7 +8,7 @@ export interface Passage {
   latest: Clipping;
   comments: Clipping[];
   changes: number;
-  isAbsorbed: boolean;
+  absorbedBy?: Passage;
 }
 
 export const isNote = (clipping: Clipping): boolean => clipping.kind === "note";
@@ -65,19 +65,12 @@ export class Passages {
   }
 
   private near(clipping: Clipping): Passage[] {
-    return this.places.at(clipping).filter((passage) => !passage.isAbsorbed);
+    return this.places.at(clipping).filter((passage) => !passage.absorbedBy);
   }
 
   /** Makes `clipping` the latest version of `earlier`, or a new passage. */
   private place(clipping: Clipping, earlier: Passage | undefined): Passage {
-    const fresh = {
-      first: clipping,
-      latest: clipping,
-      comments: [],
-      changes: 0,
-      isAbsorbed: false,
-    };
-    const passage = earlier ?? fresh;
+    const passage = earlier ?? { first: clipping, latest: clipping, comments: [], changes: 0 };
     if (earlier) {
       this.reading.leaveOut("replaced");
       earlier.latest = clipping;
@@ -98,7 +91,7 @@ export class Passages {
   }
 
   private absorb(passage: Passage, other: Passage, comments: readonly Clipping[]): void {
-    other.isAbsorbed = true;
+    other.absorbedBy = passage;
     for (const note of comments) this.comment(passage, note);
   }
 }

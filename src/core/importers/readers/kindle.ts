@@ -44,9 +44,14 @@ function withText(clipping: Clipping | null, reading: Reading): Clipping | null 
   return null;
 }
 
-function toPlainNote({ first, latest, comments, changes }: Passage): PlainNote {
+function identityOf({ first }: Passage): string[] {
+  return ["kindle", first.book, first.detail, first.text];
+}
+
+function toPlainNote(passage: Passage): PlainNote {
+  const { first, latest, comments, changes } = passage;
   return {
-    identity: ["kindle", first.book, first.detail, first.text],
+    identity: identityOf(passage),
     text: latest.text,
     comment: comments.map((note) => note.text).join("\n"),
     place: latest.place,
@@ -72,7 +77,10 @@ export async function readKindle(text: string, onProgress?: OnProgress): Promise
     else passages.addHighlight(clipping, clippings[index - 1]);
   });
   await visitEach(passages.all, progressBetween(onProgress, 0.7, 1), (passage) => {
-    (passage.isAbsorbed ? reading.absorbed : reading.notes).push(toPlainNote(passage));
+    let holder = passage;
+    while (holder.absorbedBy) holder = holder.absorbedBy;
+    if (holder === passage) reading.notes.push(toPlainNote(passage));
+    else reading.absorbed.push({ identity: identityOf(passage), into: identityOf(holder) });
   });
   return reading;
 }
