@@ -70,3 +70,12 @@ test("a refused file gets its cause, and the app's own export is sent to Import"
   await tap("Choose a file");
   await expectText("It is an export from this app. Open it with Import, in Settings.");
 });
+
+test("Import refuses another app's file, and says where it belongs", async () => {
+  await renderApp(SETTINGS);
+  chooseFile(CLIPPINGS);
+  await tap("Import");
+  await expectText("This file is not a valid notes export");
+  await expectText(/Open it with “Bring in notes”/);
+  expect(await storedBodies()).toEqual([]);
+});

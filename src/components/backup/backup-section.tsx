@@ -13,6 +13,7 @@ import { ImportResult } from "./import-result";
 import { useBackupActions } from "./use-backup-actions";
 
 function Outcome(): ReactElement {
+  const { t } = useLingui();
   const state = useBackupState();
   const { restoreDeleted } = useBackupActions();
   if (state.status === "imported") {
@@ -21,7 +22,13 @@ function Outcome(): ReactElement {
   return (
     <>
       <Text kind="error">{describeOutcome(state)}</Text>
-      {state.status === "refused" && <Text kind="hint">{describeFileProblem(state.problem)}</Text>}
+      {state.status === "refused" && (
+        <Text kind="hint">
+          {state.fromOtherApp
+            ? t`It looks like another app’s file. Open it with “Bring in notes”.`
+            : describeFileProblem(state.problem)}
+        </Text>
+      )}
     </>
   );
 }

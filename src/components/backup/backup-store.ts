@@ -8,7 +8,7 @@ export type BackupState =
   | { status: "export-failed" | "import-failed"; cause: Cause }
   | { status: "exporting" | "importing" }
   | { status: "imported"; summary: ImportSummary; restored: number }
-  | { status: "refused"; problem: FileProblem };
+  | { status: "refused"; problem: FileProblem; fromOtherApp: boolean };
 
 /** Outlives Settings, since an import goes on when the screen is left. */
 export const useBackupState = create<BackupState>(() => ({ status: "idle" }));

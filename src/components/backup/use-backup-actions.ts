@@ -5,6 +5,8 @@ import { exportFileName, exportNotes } from "@/core/backup/export-notes";
 import { type ImportSummary, importNotes } from "@/core/backup/import-notes";
 import { recordExport } from "@/core/backup/last-copy";
 import { restoreFromFile } from "@/core/backup/take-offers";
+import type { PickedFile } from "@/core/files/picked-file";
+import { isFromAnotherApp } from "@/core/importers/open-file";
 import type { NoteStore } from "@/core/library/note-store";
 import { CancelledError } from "@/core/library/progress";
 import { attempt } from "@/hooks/attempt";
@@ -41,16 +43,28 @@ async function runExport(store: NoteStore): Promise<BackupState> {
   return { status: "idle" };
 }
 
+async function importPicked(store: NoteStore, file: PickedFile): Promise<BackupState> {
+  setBackupState({ status: "importing" });
+  try {
+    const summary = await withProgress(t`Importing…`, (onProgress) =>
+      importNotes(store, file, onProgress),
+    );
+    return { status: "imported", summary, restored: 0 };
+  } catch (error) {
+    if (!(error instanceof InvalidExportError)) throw error;
+    return {
+      status: "refused",
+      problem: error.problem,
+      fromOtherApp: await isFromAnotherApp(file),
+    };
+  }
+}
+
 /** Null when no file was chosen. */
 async function runImport(store: NoteStore): Promise<BackupState | null> {
   try {
-    const summary = await withPickedFile((file) => {
-      setBackupState({ status: "importing" });
-      return withProgress(t`Importing…`, (onProgress) => importNotes(store, file, onProgress));
-    });
-    return summary && { status: "imported", summary, restored: 0 };
+    return await withPickedFile((file) => importPicked(store, file));
   } catch (error) {
-    if (error instanceof InvalidExportError) return { status: "refused", problem: error.problem };
     if (!(error instanceof CancelledError)) {
       return { status: "import-failed", cause: recordProblem("import", error) };
     }
