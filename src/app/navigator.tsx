@@ -6,10 +6,10 @@ import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { reopenLatest } from "@/components/editor/draft-routes";
 import { receiveShare } from "@/components/editor/receive-share";
+import { Notices } from "@/components/shell/notices";
 import { ScreenBoundary } from "@/components/shell/screen-boundary";
 import { ScreenGate } from "@/components/shell/screen-gate";
 import { useBackgroundWork } from "@/components/shell/use-background-work";
-import { WorkBar } from "@/components/shell/work-bar";
 import type { Routes } from "@/lib/routes";
 import { showSnack } from "@/lib/snackbar";
 import { onShare } from "@/platform/share";
@@ -78,7 +78,7 @@ export function Navigator(): ReactElement {
         screenLayout={({ children, route }) => (
           <ScreenGate>
             <ScreenBoundary name={route.name}>{children}</ScreenBoundary>
-            {!FORMS.includes(route.name) && <WorkBar />}
+            {!FORMS.includes(route.name) && <Notices />}
           </ScreenGate>
         )}
         screenOptions={{

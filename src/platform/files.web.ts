@@ -1,8 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { download } from "./download";
 import type * as Files from "./files";
-
-/** Long enough for a browser that first asks where to save. */
-const DOWNLOAD_LIFETIME = 10 * 60_000;
 
 export const withPickedFile: typeof Files.withPickedFile = async (read) => {
   const { assets } = await getDocumentAsync({ type: "*/*", base64: false });
@@ -22,8 +20,6 @@ export const shareNewFile: typeof Files.shareNewFile = async (name, fill) => {
   // A blob's bytes are kept outside the page's own memory.
   const pieces: Blob[] = [];
   const result = await fill((text) => void pieces.push(new Blob([text])));
-  const href = URL.createObjectURL(new Blob(pieces, { type: "application/octet-stream" }));
-  Object.assign(document.createElement("a"), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LIFETIME);
+  download(new Blob(pieces, { type: "application/octet-stream" }), name);
   return result;
 };

@@ -3,6 +3,9 @@ import type { OnProgress } from "../library/progress";
 import { toInstant } from "../library/records";
 import { lastChangedAt } from "../library/transaction";
 import { selectLiveTypes } from "../library/type-rows";
+import { countByType } from "../query/counts";
+import { NO_FILTERS } from "../query/filters";
+import { checkForDamage } from "../storage/damage";
 import { EXPORT_FORMAT } from "./export-file";
 import { type WriteText, writeRecords } from "./write-records";
 
@@ -35,6 +38,8 @@ export function exportNotes(
     };
     const condition = { text: "deleted = 0", params: [] };
     const count = await writeRecords(sql, { head, condition }, write, onProgress);
+    // A damaged row can be passed over with no error, and a backup must not lack it in silence.
+    if (count !== (await countByType(sql, NO_FILTERS)).total) await checkForDamage(sql);
     return { count, mark: await lastChangedAt(sql) };
   });
 }

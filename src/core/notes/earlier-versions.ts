@@ -19,12 +19,16 @@ function forget(tx: Transaction, { id, noteId }: EarlierVersion): Promise<void> 
 }
 
 export function dismissEarlierVersion(store: NoteStore, version: EarlierVersion): Promise<void> {
-  return store.write((tx) => forget(tx, version));
+  return store.write((tx) => {
+    tx.change.erasedText = true;
+    return forget(tx, version);
+  });
 }
 
 /** Dismisses the losing side of every conflict. */
 export function dismissConflicts(store: NoteStore): Promise<void> {
   return store.write(async (tx) => {
+    tx.change.erasedText = true;
     const rows = await tx.sql.all<{ note_id: string }>(
       "DELETE FROM earlier_versions WHERE lost_conflict = 1 RETURNING note_id",
     );

@@ -72,6 +72,7 @@ export async function erase(
       [hashText(""), list],
     );
     tx.change.noteIds.push(...batch);
+    tx.change.erasedText = true;
     done += batch.length;
     await onProgress?.(done / ids.length);
   }

@@ -1,0 +1,71 @@
+import { expect, test } from "./fixtures";
+import { addNote, button, cards, entries, expectList, field, load } from "./steps";
+
+/** Leaves the app for a page of its origin that does not hold SQLite's files. */
+async function leaveApp(page) {
+  await page.goto("/metadata.json");
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.locks.query()).held))
+    .toEqual([]);
+}
+
+test("on a full disk Save says so, and works again once there is room", async ({
+  profile,
+  baseURL,
+}) => {
+  const page = await profile.open();
+  await addNote(page, "first");
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Storage.overrideQuotaForOrigin", { origin: baseURL, quotaSize: 1 });
+  // A file that is open keeps the room that it was given.
+  await page.goto("/new");
+  const body = "黑麦".repeat(9000);
+  await field(page, "Note").fill(body);
+  await button(page, "Save").click();
+  await expect(page.getByText(/^Could not save.*out of space/)).toBeVisible();
+
+  await browser.send("Storage.overrideQuotaForOrigin", { origin: baseURL });
+  await field(page, "Note").fill("second");
+  await expect(page.getByText(/^Could not save/)).toBeHidden();
+  await button(page, "Save").click();
+  await expectList(page, ["second", "first"]);
+  await expectList(await profile.open(), ["second", "first"]);
+});
+
+test("a first start that was cut off after one file of the pool still gives a working app", async ({
+  page,
+}) => {
+  await leaveApp(page);
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
+    await pool.getFileHandle("only", { create: true });
+  });
+  await page.goto("/");
+  await addNote(page, "rye");
+  await expectList(page, ["rye"]);
+});
+
+test("a library whose header is gone is rescued, and its file can be saved", async ({ page }) => {
+  await load(page, entries(300));
+  await leaveApp(page);
+  await page.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+    for await (const handle of pool.values()) {
+      if ((await (await handle.getFile()).slice(0, 10).text()) !== "/notes.db\0") continue;
+      const file = await handle.createWritable({ keepExistingData: true });
+      await file.write({ type: "write", position: 4096, data: new Uint8Array(512) });
+      await file.close();
+    }
+  });
+  await page.goto("/");
+  await expect(page.getByText("300 notes can be rescued.")).toBeVisible();
+  await button(page, "Rescue notes").click();
+  await expect(page.getByText(/^300 notes were rescued/)).toBeVisible();
+  await expect(cards(page).first()).toContainText("Entry 0.");
+
+  await page.goto("/settings");
+  const download = page.waitForEvent("download");
+  await button(page, "Save the damaged file").click();
+  expect((await download).suggestedFilename()).toMatch(/^damaged-notes-\d+\.db$/);
+});
