@@ -1,24 +1,14 @@
-import { Directory, File, FileMode } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { defaultDatabaseDirectory } from "expo-sqlite";
+import { readRange } from "./files";
 
 const folder = (): Directory => new Directory(`file://${defaultDatabaseDirectory}`);
-
-/** Android would read a whole file onto its small Java heap. */
-const PIECE = 4_000_000;
 
 /** The bytes of a database that is closed, or of one that was set aside. */
 export async function readDatabaseFile(name: string): Promise<Uint8Array> {
   const file = new File(folder(), name);
-  const bytes = new Uint8Array(file.size);
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    for (let start = 0; start < bytes.length; start += PIECE)
-      bytes.set(handle.readBytes(PIECE), start);
-  } finally {
-    handle.close();
-  }
-  return bytes;
+  return readRange(file, 0, file.size);
 }
 
 /** Renames a closed database, so that the next opening makes a fresh one. */

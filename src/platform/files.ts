@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, type FileHandle, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import type { WriteText } from "@/core/backup/write-records";
@@ -7,15 +7,42 @@ import type { PickedFile } from "@/core/files/picked-file";
 
 const EXPORTS = "exports";
 
+/** Android reads through its small Java heap, so a long range comes in pieces. */
+const PIECE = 4_000_000;
+
 /** Android may close a handle that stays open while garbage is collected, so none is kept. */
-function readRange(file: File, start: number, end: number): Uint8Array {
+function withHandle<Result>(file: File, use: (handle: FileHandle) => Result): Result {
   const handle = file.open(FileMode.ReadOnly);
   try {
-    handle.offset = start;
-    return handle.readBytes(end - start);
+    return use(handle);
   } finally {
     handle.close();
   }
+}
+
+/** The bytes from `start` up to `end`, which must lie within the file. */
+export function readRange(file: File, start: number, end: number): Uint8Array {
+  const bytes = new Uint8Array(Math.max(0, end - start));
+  withHandle(file, (handle) => {
+    handle.offset = start;
+    for (let done = 0; done < bytes.length; done += PIECE) {
+      bytes.set(handle.readBytes(Math.min(PIECE, bytes.length - done)), done);
+    }
+  });
+  return bytes;
+}
+
+async function openPicked(file: File, listedSize: number | undefined): Promise<PickedFile> {
+  const size = withHandle(file, (handle) => handle.size);
+  if (size)
+    return { size, read: async (start, end) => readRange(file, start, Math.min(end, size)) };
+  // Some of Android's providers give only a stream. It has no size, and can be read only whole.
+  let reading: Promise<Uint8Array> | undefined;
+  const whole = (): Promise<Uint8Array> => (reading ??= file.bytes());
+  return {
+    size: listedSize ?? (await whole()).length,
+    read: async (start, end) => (await whole()).subarray(start, end),
+  };
 }
 
 /** Lets the user choose a file, and gives what `read` makes of it, or null for no choice. */
@@ -29,8 +56,7 @@ export async function withPickedFile<Result>(
   if (!assets?.[0]) return null;
   const file = new File(assets[0].uri);
   try {
-    const size = assets[0].size ?? file.size;
-    return await read({ size, read: async (start, end) => readRange(file, start, end) });
+    return await read(await openPicked(file, assets[0].size));
   } finally {
     if (copied) file.delete();
   }

@@ -8,15 +8,26 @@ const contents = new Map<string, Buffer>();
 const isDatabase = (uri: string) => uri.startsWith(`file://${defaultDatabaseDirectory}`);
 const contentOf = (uri: string) =>
   isDatabase(uri) ? readFileSync(fileURLToPath(uri)) : contents.get(uri);
+const STREAM = "content://server/1";
+/** What one call can take of Android's Java heap, through which every read and write goes. */
+const FREE_HEAP = 8 * 2 ** 20;
 let picked: string | null = null;
 let diskIsFull = false;
 
 /** What reached the share sheet. */
 export const sharedFiles: { name: string; text: string }[] = [];
 
-/** The next time the picker opens, the user chooses a file with this content. */
-export function chooseFile(content: string | Buffer) {
-  picked = "content://downloads/1";
+function throughHeap(bytes: Buffer) {
+  if (bytes.length > FREE_HEAP) throw new Error("java.lang.OutOfMemoryError: Failed to allocate");
+  return bytes;
+}
+
+/**
+ * The next time the picker opens, the user chooses a file with this content. One that comes as a
+ * stream, as from a file server, has no size and no positions.
+ */
+export function chooseFile(content: string | Buffer, { asStream = false } = {}) {
+  picked = asStream ? STREAM : "content://downloads/1";
   contents.set(picked, Buffer.from(content));
 }
 
@@ -58,7 +69,10 @@ class Entry {
 
 class File extends Entry {
   get size() {
-    return contentOf(this.uri).length;
+    return this.uri === STREAM ? 0 : contentOf(this.uri).length;
+  }
+  async bytes() {
+    return Uint8Array.from(throughHeap(contentOf(this.uri)));
   }
   create() {
     if (this.exists) throw new Error(`${this.uri} exists.`);
@@ -67,16 +81,20 @@ class File extends Entry {
   write(text: string, { append = false } = {}) {
     if (diskIsFull) throw new Error("No space left on device");
     const kept = append ? [contents.get(this.uri)] : [];
-    contents.set(this.uri, Buffer.concat([...kept, Buffer.from(text)]));
+    contents.set(this.uri, Buffer.concat([...kept, throughHeap(Buffer.from(text))]));
   }
   open() {
     const content = contentOf(this.uri);
+    const isStream = this.uri === STREAM;
     let closed = false;
     return {
       offset: 0,
+      size: this.size,
       readBytes(length: number) {
         if (closed) throw new Error("file handle is closed");
-        const bytes = Uint8Array.from(content.subarray(this.offset, this.offset + length));
+        if (isStream) throw new Error("Illegal seek");
+        const range = content.subarray(this.offset, this.offset + length);
+        const bytes = new Uint8Array(throughHeap(range));
         this.offset += bytes.length;
         return bytes;
       },
@@ -105,7 +123,7 @@ export const pickerModule = {
     const uri = picked;
     picked = null;
     return uri
-      ? { canceled: false, assets: [{ uri, size: contents.get(uri).length }] }
+      ? { canceled: false, assets: [{ uri, size: new File(uri).size || undefined }] }
       : { canceled: true, assets: null };
   },
 };

@@ -1,13 +1,22 @@
 // What only an Android phone does.
 import { connect, createServer } from "node:net";
 import { act, screen } from "@testing-library/react-native";
+import { withPickedFile } from "@/platform/files";
 import { loopbackFetch } from "../native/fetch";
+import { chooseFile } from "../native/files";
 import { setWifiAddress } from "../native/netinfo";
 import { pressFormKey, sendShare, timesReturnedToSender } from "../native/share";
 import { listeningServers, takePort } from "../native/tcp-socket";
 import { openLibrary } from "../support/library";
 import { cardTexts, renderApp, settle, tap, type, withLibrary } from "../support/render-app";
-import { hostOn, joinFrom, LOOPBACK, listenOnLoopback, stopServers } from "../support/sync";
+import {
+  exportText,
+  hostOn,
+  joinFrom,
+  LOOPBACK,
+  listenOnLoopback,
+  stopServers,
+} from "../support/sync";
 
 const WIFI_ADDRESS = "192.168.1.23";
 const find = (text) => screen.findByText(text, {}, { timeout: 10_000 });
@@ -68,7 +77,7 @@ test("connections that are reset, of which Android says nothing, keep no joiner 
   await renderApp("notecapture://sync");
   const port = Number((await screen.findByTestId("host-address")).props.children.split(":")[1]);
   const code = screen.getByTestId("pairing-code").props.children;
-  for (let count = 0; count < 3; count++) {
+  for (let count = 0; count < 40; count++) {
     const socket = connect(port, LOOPBACK);
     await new Promise((resolve) => socket.write("POST /pa", resolve));
     await settle();
@@ -106,4 +115,20 @@ test("a hardware keyboard saves and cancels", async () => {
   act(() => pressFormKey("save"));
   await screen.findByTestId("note-card");
   expect(cardTexts()).toEqual(["by keys"]);
+});
+
+test("a file that its provider gives only as a stream is imported", async () => {
+  const other = await openLibrary();
+  await other.add("low tide");
+  chooseFile(await exportText(other), { asStream: true });
+  await renderApp("notecapture://settings");
+  await tap("Import");
+  expect(await find(/added 1/)).toBeOnTheScreen();
+});
+
+test("a range that is larger than the Java heap has room for is read whole", async () => {
+  const content = Buffer.alloc(9_000_001, "0123456");
+  chooseFile(content);
+  const range = await withPickedFile((file) => file.read(3, 2 * file.size));
+  expect(content.subarray(3).equals(range)).toBe(true);
 });

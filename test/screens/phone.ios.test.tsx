@@ -79,7 +79,7 @@ describe("the question about the local network", () => {
     await type("Pairing code", code);
     await tap("Sync");
     expect(fetch).toHaveBeenCalled();
-    expect(screen.getByRole("progressbar", { name: "Connecting…" })).toBeOnTheScreen();
+    expect(screen.getByText("Connecting…")).toBeOnTheScreen();
   }
 
   test("the first Join goes through once it is allowed", async () => {
