@@ -10,10 +10,14 @@ config.resolver.assetExts.push("wasm");
 config.resolver.sourceExts.push("po");
 config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
 
-// SQLite's worker gets the app's own version of its file pool, which survives a full disk.
+// SQLite's worker gets the app's own versions of two files: they survive a full disk, and copy blobs.
+const REPLACED = new Map([
+  ["./wa-sqlite/AccessHandlePoolVFS", "./src/platform/browser-file-pool.ts"],
+  ["./wa-sqlite/sqlite-api", "./src/platform/browser-sqlite-api.ts"],
+]);
 config.resolver.resolveRequest = (context, name, platform) =>
-  name === "./wa-sqlite/AccessHandlePoolVFS"
-    ? { type: "sourceFile", filePath: require.resolve("./src/platform/browser-file-pool.ts") }
+  REPLACED.has(name)
+    ? { type: "sourceFile", filePath: require.resolve(REPLACED.get(name)) }
     : context.resolveRequest(context, name, platform);
 
 // A module runs when it is first used, so start-up does not pay for sync's curves or the sheets.

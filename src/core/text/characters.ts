@@ -37,12 +37,15 @@ export function cutTo(text: string, limit: number): string {
 // biome-ignore lint/suspicious/noMisleadingCharacterClass: each mark or joiner counts alone
 const MARK_PILE = /([\p{M}\u200c\u200d\uff9e\uff9f]{8})[\p{M}\u200c\u200d\uff9e\uff9f]+/gu;
 
+/** A far quicker test: nine characters in a row that are not Latin, Cyrillic or Chinese letters. */
+const MAY_HAVE_PILE = /[^\0-\u02ff\u0400-\u0482\u3400-\u9fff]{9}/;
+
 /**
  * Keeps eight marks on a letter, more than any script needs. Normalizing thousands takes time that
  * grows with their square, and drawing them covers the screen.
  */
 export function withoutMarkPiles(text: string): string {
-  return text.replace(MARK_PILE, "$1");
+  return MAY_HAVE_PILE.test(text) ? text.replace(MARK_PILE, "$1") : text;
 }
 
 export function isBlank(text: string): boolean {

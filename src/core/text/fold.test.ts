@@ -137,3 +137,11 @@ test.each(["\u0301\u0323", "\u0e48\u0e38", "\u0301\uff9e", "\u20d0\u200d"])(
     normalize.mockRestore();
   },
 );
+
+test("the digits of every script fold to their values", () => {
+  for (const numberingSystem of Intl.supportedValuesOf("numberingSystem")) {
+    const digits = new Intl.NumberFormat("en", { numberingSystem, useGrouping: false });
+    const written = digits.format(1234567890);
+    if (/^\p{Nd}+$/u.test(written)) expect(fold(written)).toBe("1234567890");
+  }
+});

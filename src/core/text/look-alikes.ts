@@ -38,6 +38,9 @@ const KATAKANA = /[ァ-ヶヽヾ]/g;
 const OTHER_DIGIT = /[^\P{Nd}0-9]/gu;
 const DIGIT = /\p{Nd}/u;
 
+/** A quick test that spares most text two slower passes. */
+const MAY_HAVE_KANA_OR_DIGITS = /[\u0660-\u1cff\u30a1-\u30fe\ua620-\uabff\ud800-\udbff]/;
+
 /** The two kana alphabets are in the same order. */
 function toHiragana(katakana: string): string {
   return String.fromCharCode(katakana.charCodeAt(0) - 0x60);
@@ -53,8 +56,7 @@ function toAsciiDigit(digit: string): string {
 
 /** Decomposed, lower-case `text` with one form for characters that people type for each other. */
 export function withPlainForms(text: string): string {
-  return text
-    .replace(LOOK_ALIKE, (form) => PLAIN_FORMS[form] ?? form)
-    .replace(KATAKANA, toHiragana)
-    .replace(OTHER_DIGIT, toAsciiDigit);
+  const plain = text.replace(LOOK_ALIKE, (form) => PLAIN_FORMS[form] ?? form);
+  if (!MAY_HAVE_KANA_OR_DIGITS.test(plain)) return plain;
+  return plain.replace(KATAKANA, toHiragana).replace(OTHER_DIGIT, toAsciiDigit);
 }

@@ -9,3 +9,10 @@ declare module "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS" {
     jSync(file: number, flags: number): number;
   }
 }
+
+declare module "expo-sqlite/web/wa-sqlite/sqlite-api" {
+  export interface SqliteApi {
+    column_blob(statement: number, column: number): Uint8Array;
+  }
+  export function Factory(module: unknown): SqliteApi;
+}
