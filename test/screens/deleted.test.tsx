@@ -32,7 +32,7 @@ test("a deleted note shows its labels and date, and opens to be read or erased",
   expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
   await tap("Delete forever");
   await answer("Delete forever");
-  expect(deletedCards()).toHaveLength(1);
+  expect(await screen.findAllByTestId("deleted-card")).toHaveLength(1);
 });
 
 test("Restore all can be undone, and during a search takes only what was found", async () => {

@@ -4,10 +4,10 @@ import { exportText, rowsIn, stopServers, sync } from "../../../test/support/syn
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType } from "../labels/type-commands";
 import { checkNotes, checkTypes } from "../library/check-records";
+import { selectDeleted } from "../notes/deleted-pages";
 import { selectEarlierVersions } from "../notes/earlier-version-rows";
 import { dismissEarlierVersion, restoreEarlierVersion } from "../notes/earlier-versions";
 import { deleteNotes, restoreNotes } from "../notes/note-commands";
-import { selectDeleted } from "../notes/trash";
 
 afterEach(stopServers);
 

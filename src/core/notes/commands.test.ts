@@ -3,8 +3,8 @@ import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType } from "../labels/type-commands";
 import { selectLiveTypes } from "../library/type-rows";
 import { NO_TYPE } from "../query/filters";
+import { selectDeleted } from "./deleted-pages";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "./note-commands";
-import { selectDeleted } from "./trash";
 
 const justAfter = (note) => new Date(Date.parse(note.updatedAt) + 1).toISOString();
 
