@@ -2,6 +2,8 @@ import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import { Platform } from "react-native";
 import type { SqlDriver, SqlValue } from "@/core/storage/sql";
 
+export const LIBRARY_FILE = "notes.db";
+
 /** A browser pays per read and write of a page, in a private window a trip to another process. */
 export const PAGE_BYTES = Platform.OS === "web" ? 32768 : 4096;
 

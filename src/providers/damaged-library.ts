@@ -1,5 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { randomUUID } from "expo-crypto";
+import { writeDraftRow } from "@/core/drafts/draft-rows";
+import { salvageRows } from "@/core/drafts/salvage";
 import { lastSeq } from "@/core/library/note-rows";
 import type { NoteStore } from "@/core/library/note-store";
 import type { Records } from "@/core/merge/changes";
@@ -8,9 +10,7 @@ import { readLayouts } from "@/core/rescue/layouts";
 import { countLiveNotes, storeRescued } from "@/core/rescue/rescue";
 import { storedRows } from "@/core/rescue/stored-rows";
 import { listDatabaseFiles, readDatabaseFile, setDatabaseAside } from "@/platform/database-files";
-import { openSqlite, PAGE_BYTES } from "@/platform/sqlite";
-
-export const LIBRARY_FILE = "notes.db";
+import { LIBRARY_FILE, openSqlite, PAGE_BYTES } from "@/platform/sqlite";
 
 const SET_ASIDE = /^damaged-notes-\d+\.db$/;
 
@@ -42,6 +42,11 @@ export async function finishRescue(store: NoteStore): Promise<number | null> {
   const [name] = (await store.read(lastSeq)) === 0 ? await listSetAside() : [];
   if (!name) return null;
   const records = await readRescuable(name);
+  // Version 0.1.0 kept its drafts there. The draft store takes them from the fresh library.
+  const drafts = salvageRows(await readDatabaseFile(name), PAGE_BYTES);
+  await store.write(async ({ sql }) => {
+    for (const row of drafts) await writeDraftRow(sql, row);
+  });
   await storeRescued(store, records, (number) => t`Rescued type ${number}`);
   return countLiveNotes(records);
 }

@@ -3,13 +3,13 @@ import { NoteStore } from "@/core/library/note-store";
 import type { Cause } from "@/core/problems/cause";
 import { NewerDatabaseError } from "@/core/storage/database";
 import { recordProblem } from "@/platform/problem-log";
-import { openSqlite } from "@/platform/sqlite";
+import { LIBRARY_FILE, openSqlite } from "@/platform/sqlite";
 import { claimStorage } from "@/platform/storage-claim";
 import { closeDraftStore, openDraftStore } from "@/stores/drafts-store";
 import { withdrawQuestion } from "@/stores/question-store";
 import { setRescueNews } from "@/stores/rescue-store";
 import { restoreSettings } from "@/stores/settings-store";
-import { finishRescue, LIBRARY_FILE } from "./damaged-library";
+import { finishRescue } from "./damaged-library";
 import { followLabels } from "./follow-labels";
 
 export type OpenFailure =

@@ -2,8 +2,8 @@ import { create } from "zustand";
 import type { DraftFields } from "@/core/capture/drafts";
 import { DraftStore, type DraftsState } from "@/core/drafts/draft-store";
 import type { NoteStore } from "@/core/library/note-store";
+import { draftFiles } from "@/platform/draft-files";
 import { recordProblem } from "@/platform/problem-log";
-import { openSqlite } from "@/platform/sqlite";
 import { updateSettings, useSettings } from "./settings-store";
 
 /** Changes at every keystroke, so select no more from it than is drawn. */
@@ -23,7 +23,7 @@ export function draftStore(): DraftStore {
 
 export async function openDraftStore(library: NoteStore): Promise<void> {
   opened = await DraftStore.open(library, {
-    openFile: () => openSqlite("drafts.db"),
+    files: draftFiles,
     record: recordProblem,
     onChange: useDrafts.setState,
     onDelivered({ kind }, { typeId }) {

@@ -13,10 +13,13 @@ export const draftOf = (fields, kind = "new") => ({
   fields: { ...EMPTY_FIELDS, ...fields },
 });
 
-/** A real draft store for a library. `services` replace those of a file in memory. */
-export function openDraftStore(store, services = {}) {
+/** A real draft store for a library, on a database in memory unless `openFile` gives another. */
+export function openDraftStore(
+  store,
+  { openFile = async () => openNodeSqlite(":memory:"), ...services } = {},
+) {
   return DraftStore.open(store, {
-    openFile: async () => openNodeSqlite(":memory:"),
+    files: { open: openFile, listSetAside: async () => [] },
     record: (_place, error) => causeOf(error),
     onChange() {},
     onDelivered() {},

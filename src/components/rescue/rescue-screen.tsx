@@ -11,7 +11,8 @@ import { countLiveNotes } from "@/core/rescue/rescue";
 import { describeCause } from "@/lib/failures";
 import { saveDatabaseFile } from "@/platform/database-files";
 import { recordProblem } from "@/platform/problem-log";
-import { LIBRARY_FILE, readRescuable, setLibraryAside } from "@/providers/damaged-library";
+import { LIBRARY_FILE } from "@/platform/sqlite";
+import { readRescuable, setLibraryAside } from "@/providers/damaged-library";
 import { reopenLibrary } from "@/stores/rescue-store";
 
 /** Shown in place of the app while a damaged library is closed. */

@@ -28,6 +28,14 @@ test("a body is trimmed, and refused when blank or past 20,000 code points", asy
   expect(await bodies()).toEqual(["padded", "😀".repeat(20_000)]);
 });
 
+test("a source of only invisible characters is none", async () => {
+  const { add } = await openLibrary();
+  for (const source of ["\u200b", " \u2060\u00ad ", "\u3164\u200e"]) {
+    expect((await add("x", { source })).source).toBe("");
+  }
+  expect((await add("x", { source: "👨‍👩‍👧" })).source).toBe("👨‍👩‍👧");
+});
+
 test("saving one draft twice makes one note", async () => {
   const { store, bodies } = await openLibrary();
   const draft = newDraft({ body: "once" });

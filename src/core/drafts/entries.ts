@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { type Draft, draftSchema } from "../capture/drafts";
-import { isBlank } from "../text/characters";
+import { salvageWords } from "./salvage";
 
 /** A draft as it is stored. */
 export interface Entry {
@@ -31,30 +31,6 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** The value of every string called `name` in broken JSON. The last may lack its end. */
-function stringsCalled(name: string, text: string): string[] {
-  const strings = text.matchAll(new RegExp(`"${name}"\\s*:\\s*"((?:[^"\\\\]|\\\\.)*)`, "gs"));
-  return Array.from(strings, ([, escaped = ""]) =>
-    escaped.replace(/\\(u[0-9a-f]{4}|.)/gis, (code, rest) => `${parseJson(`"${code}"`) ?? rest}`),
-  );
-}
-
-/**
- * The words of a draft that cannot be parsed, as a new note. It gets an id of its own, so that
- * saving what is left of an edit cannot replace the whole note.
- */
-function salvage(broken: string, id: string): Draft | null {
-  const text = broken.replaceAll("\0", "");
-  // What was typed comes after what the form started with.
-  const last = (name: string): string | undefined =>
-    stringsCalled(name, text).findLast((value) => value !== "");
-  const typed = /"fields"\s*:\s*\{\s*"body"/.test(text) ? (last("body") ?? "") : last("body");
-  const body = typed ?? text;
-  if (isBlank(body)) return null;
-  const initial = { body: "", source: "", type: null };
-  return { id, kind: "new", initial, fields: { body, source: last("source") ?? "", type: null } };
-}
-
 /** Null when not a word of it is left. */
 export function parseEntry(key: string, text: string, newId: () => string): Entry | null {
   const stored = storedSchema.safeParse(parseJson(text)).data;
@@ -62,6 +38,9 @@ export function parseEntry(key: string, text: string, newId: () => string): Entr
     const { savedAt, ...draft } = stored;
     return { key, draft, savedAt };
   }
-  const draft = salvage(text, newId());
-  return draft && { key, draft };
+  const words = salvageWords(text);
+  if (!words) return null;
+  // A new note, so that saving what is left of an edit cannot replace the whole one.
+  const initial = { body: "", source: "", type: null };
+  return { key, draft: { id: newId(), kind: "new", initial, fields: { ...initial, ...words } } };
 }

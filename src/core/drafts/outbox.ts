@@ -1,7 +1,7 @@
 import { applyDraft, changesOnto } from "../capture/save-draft";
 import { readNote, readNotes } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
-import { type Note, toInstant } from "../library/records";
+import { type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased, stampOf } from "../library/stamps";
 import type { Transaction } from "../library/transaction";
 import { keepEarlierVersion } from "../notes/earlier-version-rows";
@@ -80,7 +80,7 @@ export function expectedNote({ draft, savedAt }: SavedEntry, stored: Note | null
   return {
     ...(stored ?? { id: draft.id, createdAt: updatedAt, deviceId: "" }),
     body: tidy(body),
-    source: tidy(source),
+    source: sourceSchema.parse(source),
     typeId: typeof type === "string" ? type : null,
     updatedAt,
     deleted: false,

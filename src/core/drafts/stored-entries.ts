@@ -19,8 +19,7 @@ export class StoredEntries {
   private readonly unwritten = new Set<string>();
   private readonly inTurn = pLimit(1);
   private file: Database | null = null;
-  // A kill may have come between a removal and the emptying of the log.
-  private logHoldsRemovedText = true;
+  private removedSinceScrub = false;
   private closed = false;
 
   constructor(
@@ -65,9 +64,12 @@ export class StoredEntries {
       try {
         await this.writeTo(this.file ?? (await this.load()));
         this.failure = null;
+        // In a turn of its own, so that a Save that waits for this write is answered first.
+        if (this.removedSinceScrub) void this.inTurn(() => this.scrub());
       } catch (error) {
         // Once, or a full disk would fill the list of problems with keystrokes.
         if (causeOf(error) !== before) this.failure = this.record("store a draft", error);
+        if (this.failure === "damaged") await this.leaveDamagedFile();
       }
       if (this.failure !== before) this.onChange();
       return this.failure === null;
@@ -77,6 +79,7 @@ export class StoredEntries {
   close(): Promise<void> {
     if (this.unwritten.size > 0) void this.write();
     return this.inTurn(async () => {
+      await this.scrub();
       this.closed = true;
       await this.file?.close();
     });
@@ -97,6 +100,8 @@ export class StoredEntries {
     for (const key of spent) this.unwritten.add(key);
     this.file = file;
     this.onChange();
+    // A kill may have come between a removal and its scrub.
+    await file.emptyLog();
     return file;
   }
 
@@ -107,7 +112,6 @@ export class StoredEntries {
     for (const key of [...changed, ...removed]) {
       const entry = this.entries.get(key);
       this.unwritten.delete(key);
-      this.logHoldsRemovedText ||= !entry;
       try {
         // A lone statement is a durable transaction, at a third of the trips to SQLite's thread.
         await file.read((sql) =>
@@ -117,8 +121,25 @@ export class StoredEntries {
         this.unwritten.add(key);
         throw error;
       }
+      this.removedSinceScrub ||= !entry;
     }
-    if (this.logHoldsRemovedText) await file.emptyLog();
-    this.logHoldsRemovedText = false;
+  }
+
+  /** Leaves no trace of removed drafts. It can fail on a full disk, and is then done next time. */
+  private async scrub(): Promise<void> {
+    if (this.closed || !this.removedSinceScrub) return;
+    try {
+      await this.file?.scrub();
+      this.removedSinceScrub = false;
+    } catch (error) {
+      this.record("erase a draft", error);
+    }
+  }
+
+  /** The next write opens the file again, which replaces it, and writes every entry. */
+  private async leaveDamagedFile(): Promise<void> {
+    for (const key of this.entries.keys()) this.unwritten.add(key);
+    await this.file?.close().catch(() => undefined);
+    this.file = null;
   }
 }

@@ -16,7 +16,10 @@ function textUpTo(limit: number): z.ZodString {
 const hasText = (text: string): boolean => !isBlank(text);
 
 export const bodySchema = textUpTo(LIMITS.body).refine(hasText, "blank");
-export const sourceSchema = textUpTo(LIMITS.source);
+/** A source of only invisible characters is none. */
+export const sourceSchema = textUpTo(LIMITS.source).overwrite((text) =>
+  hasText(text) ? text : "",
+);
 export const typeNameSchema = textUpTo(LIMITS.typeName).refine(hasText, "blank");
 
 export function problemWith(schema: z.ZodString, text: string): TextProblem | null {

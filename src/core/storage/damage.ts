@@ -8,8 +8,8 @@ export class DamageError extends Error {
   }
 }
 
-/** Reads the whole file, so it is only for explaining a failure. */
+/** Reads the whole file, so in a library it is only for explaining a failure. */
 export async function checkForDamage(sql: SqlReader): Promise<void> {
-  const [row] = await sql.all<{ quick_check: string }>("PRAGMA quick_check(1)");
-  if (row?.quick_check !== "ok") throw new DamageError();
+  const [row] = await sql.all<{ integrity_check: string }>("PRAGMA integrity_check(1)");
+  if (row?.integrity_check !== "ok") throw new DamageError();
 }
