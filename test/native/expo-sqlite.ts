@@ -96,7 +96,7 @@ function prepare({ sql, stuck }, source: string) {
 
 export async function openDatabaseAsync(name: string) {
   if (!connections.has(name)) {
-    const sql = new Database(databasePath(name));
+    const sql = new Database(name === ":memory:" ? name : databasePath(name));
     // better-sqlite3 turns these on by default, and expo-sqlite does not.
     sql.pragma("foreign_keys = OFF");
     connections.set(name, { sql, users: 0, stuck: new Set() });
