@@ -34,7 +34,7 @@ export function ShareScreen({ route }: ScreenProps<"Share">): ReactElement | nul
       {/* Carries the sheet on under the system's bottom bar. */}
       <View className="absolute bottom-0 w-full bg-paper" style={{ height: bottom }} />
       <Screen>
-        <View className="flex-1 justify-end pt-6">
+        <View className="flex-1 justify-end pt-1">
           <View className="h-120 max-h-full rounded-t-3xl bg-paper pt-2">
             <NoteForm
               title={t`Save as note`}

@@ -90,6 +90,9 @@ test("with little room, suggestions wait until the source field is tapped", asyn
     expect(screen.queryByTestId("source-suggestions")).toBeNull();
     fireEvent(source(), "focus");
     expect(suggestions()).toEqual(["Rye"]);
+    expect(screen.queryByRole("radio", { name: "No type" })).toBeNull();
+    fireEvent(body(), "focus");
+    expect(screen.getByRole("radio", { name: "No type" })).toBeOnTheScreen();
   } finally {
     act(() => Dimensions.set({ window }));
   }

@@ -33,7 +33,7 @@ export function BodyInput({ ref, value, onChange, onFocus }: BodyInputProps): Re
       selection={Platform.OS === "web" ? end : undefined}
       textAlignVertical="top"
       // Side by side, since Android lets its own padding beat the `px` and `py` shorthands.
-      className="pt-2 pr-4 pb-2 pl-4 text-lg"
+      className="min-h-9 pt-2 pr-4 pb-2 pl-4 text-lg"
       value={value}
       onChangeText={onChange}
       onFocus={onFocus}

@@ -7,20 +7,14 @@ import { IconButton } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
-import type { SharedText } from "@/core/capture/shared-text";
-import { sourcesOfOrigin, suggestSources } from "@/core/capture/source-suggestions";
 import { tellApart } from "@/core/text/tell-apart";
-import { useSources, useSourcesOfSite } from "@/hooks/queries/labels";
 import { sourceTooLong } from "@/lib/phrases";
 
 interface SourceFieldProps {
   value: string;
   /** The value came from the list's filter, and not from the person. */
   inherited: boolean;
-  /** The site that the note links to. */
-  site: string | null;
-  shared?: SharedText;
-  suggesting: boolean;
+  suggestions: string[];
   onChange(source: string): void;
   onFocus(): void;
   onDone(): void;
@@ -29,16 +23,12 @@ interface SourceFieldProps {
 export function SourceField({
   value,
   inherited,
-  site,
-  shared,
-  suggesting,
+  suggestions,
   onChange,
   onFocus,
   onDone,
 }: SourceFieldProps): ReactElement {
   const { t } = useLingui();
-  const offered = sourcesOfOrigin(useSourcesOfSite(site) ?? [], site, shared);
-  const suggestions = suggestSources(useSources() ?? [], value, offered);
 
   function pick(source: string): void {
     onChange(source);
@@ -76,7 +66,7 @@ export function SourceField({
           }
         />
       </View>
-      {suggesting && suggestions.length > 0 && (
+      {suggestions.length > 0 && (
         <ChipRow key={value} testID="source-suggestions">
           {suggestions.map((source) => (
             <Chip

@@ -69,10 +69,12 @@ function allMatchers(): Matcher[] {
 type Slots = Partial<Record<string, string>>;
 
 const NAME_PARTICLE = /^(?:and|al|bin|da|de|del|der|di|du|el|et|la|le|van|von|y)\.?$/;
+const ROLE = / \((?:author|editor|foreword|illustrator|introduction|translator)\)/gi;
 const SENTENCE_BREAK = /[!?:;()"“”！？，。]|\p{Ll}{3}\. |https?\b/u;
 
 /** True of "Ann Reed, Bo de Wit", and false of "Ann Reed, which I read last summer". */
-function looksLikeNames(text: string): boolean {
+function looksLikeNames(credit: string): boolean {
+  const text = credit.replace(ROLE, "");
   const words = text.split(/\s+/).filter((word) => !NAME_PARTICLE.test(word));
   const lowerCase = words.filter((word) => /^\p{Ll}/u.test(word)).length;
   const isLowerCaseName = lowerCase === words.length && lowerCase <= 2;

@@ -19,6 +19,7 @@ test.each([
   [`この本を1%読みました。あなたも気に入るかもしれません - "塩の道" (山田花子 著)\n\nこちらから無料で読み始められます: ${SHORT}`, `塩の道, 山田花子\n${SHORT}`, "塩の道, 山田花子"],
   [`あなたもこの本が気に入るかもしれません。"塩の道"（山田花子; 林安 著）\nこちらから無料で読み始められます: ${SHORT}`, `塩の道, 山田花子, 林安\n${SHORT}`, "塩の道, 山田花子, 林安"],
   [`"${WORDS}" - "Salt Roads" by Ann Reed ${SHORT}`, `${WORDS}\n${SHORT}`, BOOK],
+  [`"${WORDS}" - "Salt Roads" by Ann Reed, Bo Lin (translator) ${SHORT}`, `${WORDS}\n${SHORT}`, `${BOOK}, Bo Lin (translator)`],
   [`"Say "no" - "never" twice." - "Salt Roads" by Ann Reed ${SHORT}`, `Say "no" - "never" twice.\n${SHORT}`, BOOK],
   [`"${WORDS}" (from "Salt Roads" by Ann Reed)\n\nStart reading it for free: ${SHORT}`, `${WORDS}\n${SHORT}`, BOOK],
   [`${WORDS}\n\nReed, Ann. Salt Roads (pp. 3-4). Low Tide Press. Kindle Edition. `, `${WORDS}\npp. 3-4`, BOOK],
