@@ -76,6 +76,7 @@ function shareModule(phone, app) {
 class Path {
   exists = false;
   validatePath() {}
+  listAsRecords = () => [];
 }
 
 export function expoGlobal(phone, app, link) {

@@ -79,6 +79,8 @@ export function nativeModules({ platform, settings, logError }, app, link) {
         ),
       multiSet(pairs, done) {
         for (const [key, value] of pairs) settings.set(key, value);
+        // What the app catches, it records for its About screen and does not log.
+        if (settings.has("problems")) logError(settings.get("problems"));
         answer(done);
       },
       multiRemove(keys, done) {
