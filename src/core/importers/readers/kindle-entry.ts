@@ -52,7 +52,7 @@ export function readClipping(lines: readonly string[]): Clipping | null {
   // A document can have no title, and a title can look like a detail line.
   const detailAt = [1, 0].find((index) => isDetailLine(lines[index] ?? ""));
   if (detailAt === undefined) return null;
-  const detail = (lines[detailAt] ?? "").replace(/\s+/g, " ").trim();
+  const detail = (lines[detailAt] ?? "").normalize().replace(/\s+/g, " ").trim();
   const dateAt = detail.lastIndexOf("|");
   const where = dateAt < 0 ? detail : detail.slice(0, dateAt);
   const location = LOCATION.exec(where);

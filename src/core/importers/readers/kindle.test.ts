@@ -130,3 +130,9 @@ test("line ends and byte order marks change no id", async () => {
   const plain = file.replaceAll("\r\n", "\n").replaceAll("\ufeff", "");
   expect((await previewOf(plain)).notes).toEqual((await previewOf(file)).notes);
 });
+
+test("a detail line is read with its accents as separate characters too", async () => {
+  const detail = "- La subrayado en la posición 130 | Ajouté le jeudi 22 août 2024 18:10:53";
+  const composed = await previewOf(clipping(detail, TIDES));
+  expect((await previewOf(clipping(detail.normalize("NFD"), TIDES))).notes).toEqual(composed.notes);
+});
