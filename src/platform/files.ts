@@ -6,6 +6,9 @@ import type { WriteText } from "@/core/backup/write-records";
 import type { PickedFile } from "@/core/files/picked-file";
 
 const EXPORTS = "exports";
+const MARKDOWN = { mimeType: "text/markdown", UTI: "public.plain-text" };
+/** As JSON, some apps would save an export under another extension. */
+const ANY_DATA = { mimeType: "application/octet-stream", UTI: "public.data" };
 
 /** Android reads through its small Java heap, so a long range comes in pieces. */
 const PIECE = 4_000_000;
@@ -83,7 +86,6 @@ export async function shareNewFile<Result>(
       throw error;
     },
   );
-  // As JSON, some apps would save it under another extension.
-  await shareAsync(file.uri, { mimeType: "application/octet-stream", UTI: "public.data" });
+  await shareAsync(file.uri, name.endsWith(".md") ? MARKDOWN : ANY_DATA);
   return result;
 }
