@@ -76,7 +76,9 @@ function shareModule(phone, app) {
 class Path {
   exists = false;
   validatePath() {}
-  listAsRecords = () => [];
+  listAsRecords() {
+    return [];
+  }
 }
 
 export function expoGlobal(phone, app, link) {
