@@ -27,17 +27,20 @@ test("two peers sync from the command line", async () => {
 
 test("a host prints each sync's own counts, and what lost there can be read", async () => {
   const [x] = (await b.export()).notes;
-  const editedAt = (time, body) => ({ ...x, body, updatedAt: new Date(time).toISOString() });
-  const fileOf = async (note) => JSON.stringify({ ...JSON.parse(await fileWith()), notes: [note] });
-  await a.import(await fileOf(editedAt(Date.now(), "blue door")));
+  const editedTo = (body, later) => ({
+    ...x,
+    body,
+    updatedAt: new Date(Date.now() + later).toISOString(),
+  });
   const host = await a.host();
   const [ip, port] = host.address.split(":");
-  const request = { code: host.code, deviceId: "script", since: null, types: [] };
-  for (const notes of [
-    [{ ...editedAt(Date.now() + 1000, "green door"), deviceId: "script" }],
-    [],
+  for (const [deviceId, notes] of [
+    ["laptop", [{ ...editedTo("blue door", 0), deviceId: "laptop" }]],
+    ["tablet", [{ ...editedTo("green door", 1000), deviceId: "tablet" }]],
+    ["tablet", []],
   ]) {
-    await post({ address: { ip, port } }, "/sync", { ...request, notes });
+    const request = { code: host.code, deviceId, since: null, types: [], notes };
+    await post({ address: { ip, port } }, "/sync", request);
   }
   expect(await host.stop()).toMatch(/Received 1, conflicts resolved 1\n.*conflicts.*Received 0\n/s);
   expect((await a.run("conflicts")).output).toMatch(/Now\s+green door\s+Lost\s+blue door/);

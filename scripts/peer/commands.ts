@@ -2,11 +2,10 @@ import { open, rename, rm, stat } from "node:fs/promises";
 import { createServer } from "node:net";
 import { exportNotes } from "@/core/backup/export-notes";
 import { importNotes } from "@/core/backup/import-notes";
-import { readNote } from "@/core/library/note-rows";
 import type { NoteStore } from "@/core/library/note-store";
 import { selectTypes } from "@/core/library/type-rows";
+import { countConflicts, selectConflicts } from "@/core/notes/conflict-list";
 import { selectEarlierVersions } from "@/core/notes/earlier-version-rows";
-import type { SqlReader } from "@/core/storage/sql";
 import { addressSchema, formatAddress, splitAddress } from "@/core/sync/address";
 import { startHost } from "@/core/sync/host";
 import { joinHost } from "@/core/sync/join";
@@ -70,22 +69,15 @@ export async function exportFile(store: NoteStore, path: string): Promise<void> 
   }
 }
 
-async function selectConflictIds(sql: SqlReader): Promise<string[]> {
-  const rows = await sql.all<{ id: string }>(
-    "SELECT DISTINCT note_id AS id FROM earlier_versions WHERE lost_conflict = 1",
-  );
-  return rows.map((row) => row.id);
-}
-
 export async function printConflicts(store: NoteStore): Promise<void> {
   const types = await store.read((sql) => selectTypes(sql));
-  const ids = await store.read(selectConflictIds);
-  if (ids.length === 0) console.log("No version has lost a conflict here.");
-  for (const id of ids) {
-    const note = await store.read(readNote, id);
-    const lost = (await store.read(selectEarlierVersions, id)).filter((each) => each.lostConflict);
-    console.log(`Note ${id}`);
-    if (note) console.log(describeVersion(note.deleted ? "Now deleted" : "Now", note, types));
+  const notes = await store.read(selectConflicts, await store.read(countConflicts));
+  if (notes.length === 0) console.log("No version has lost a conflict here.");
+  for (const note of notes) {
+    const versions = await store.read(selectEarlierVersions, note.id);
+    const lost = versions.filter((version) => version.lostConflict);
+    console.log(`Note ${note.id}`);
+    console.log(describeVersion(note.deleted ? "Now deleted" : "Now", note, types));
     for (const version of lost) console.log(describeVersion("Lost", version, types));
   }
 }

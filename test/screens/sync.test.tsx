@@ -112,7 +112,11 @@ describe("the Host tab", () => {
 
   test("it links to a conflict that it lost, and following the link stops the server", async () => {
     const other = await otherDevice("door");
-    await withLibrary(({ store }) => store.put({ ...other.notes[0], body: "blue door" }));
+    await withLibrary(async ({ store, edit }) => {
+      await store.put(other.notes[0]);
+      await edit(other.notes[0], { body: "blue door" });
+    });
+    other.clock.time += DAY;
     await other.edit(other.notes[0], { body: "green door" });
     await renderApp("notecapture://sync");
     const host = await shownHost();

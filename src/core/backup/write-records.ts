@@ -31,9 +31,9 @@ export async function writeRecords(
     const notes = await selectNotes(sql, "WHERE seq IN (SELECT value FROM json_each(?))", [
       JSON.stringify(piece),
     ]);
-    // One note per line, so that an editor can open the file.
-    const lines = notes.map((note) => JSON.stringify(withoutDeletedText(note)));
-    await write(`${start === 0 ? "" : ","}\n${lines.join(",\n")}`);
+    const list = JSON.stringify(notes.map(withoutDeletedText)).slice(1, -1);
+    // One note per line, so that an editor can open the file. Text has its quotes escaped.
+    await write(`${start === 0 ? "" : ","}\n${list.replaceAll('},{"id":', '},\n{"id":')}`);
     await onProgress?.((start + piece.length) / seqs.length);
   }
   await write("\n]}\n");

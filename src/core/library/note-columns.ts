@@ -64,13 +64,14 @@ export const NOTE_COLUMNS = `${COLUMNS_BUT_TEXT},
   coalesce((SELECT body FROM note_texts WHERE note_texts.seq = notes.seq), '') AS body`;
 
 export function toNote(row: NoteRow): Note {
+  const createdAt = toInstant(row.created_at);
   const note = {
     id: row.id,
     body: row.body,
     typeId: row.type_id === NO_TYPE ? null : row.type_id,
     source: row.source,
-    createdAt: toInstant(row.created_at),
-    updatedAt: toInstant(row.stamp_at),
+    createdAt,
+    updatedAt: row.stamp_at === row.created_at ? createdAt : toInstant(row.stamp_at),
     deleted: row.deleted === 1,
     deviceId: row.stamp_by,
   };

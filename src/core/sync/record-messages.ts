@@ -9,13 +9,14 @@ import type { Bytes } from "./cryptography";
 import { MAX_SYNC_MEGABYTES, SyncError } from "./sync-error";
 
 export const MAX_SYNC_BYTES = MAX_SYNC_MEGABYTES * 2 ** 20;
-/** What a note's JSON takes beside its text, for one with no type and no source. */
-const BYTES_PER_NOTE = 220;
+/** The least that a note's JSON takes beside its text, its labels and its device. */
+const BYTES_PER_NOTE = 186;
 
 /** Refuses what is plainly too much for one message, without reading any text. */
 export async function checkFits(sql: SqlDriver, unseen: Unseen): Promise<void> {
   const [row] = await sql.all<{ bytes: number }>(
-    `SELECT count(*) * ${BYTES_PER_NOTE} + total(iif(deleted, 0, octet_length(body))) AS bytes
+    `SELECT total(${BYTES_PER_NOTE} + octet_length(stamp_by) +
+                  iif(deleted, 0, octet_length(body) + octet_length(source) + octet_length(type_id))) AS bytes
      FROM notes LEFT JOIN note_texts USING (seq) WHERE ${UNSEEN_CONDITION}`,
     unseenParams(unseen),
   );

@@ -1,7 +1,7 @@
 import { CancelledError } from "../library/progress";
 import { type Cause, causeOf } from "../problems/cause";
 
-/** Of a message in either direction: about 300,000 ordinary notes. */
+/** Of a message in either direction: about 290,000 ordinary notes. */
 export const MAX_SYNC_MEGABYTES = 128;
 
 /** For the command line. The screens have translated messages of their own. */
