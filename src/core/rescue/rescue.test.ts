@@ -1,9 +1,10 @@
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import fc from "fast-check";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 import { openLibrary } from "../../../test/support/library";
+import { tempDatabase } from "../../../test/support/temp-database";
 import { readNotes } from "../library/note-rows";
 import { deleteForever, deleteNotes, relabelNotes } from "../notes/note-commands";
 import { findRecords } from "./find-records";
@@ -100,4 +101,17 @@ test("the first release's database is read too", () => {
   const exported = JSON.parse(readFileSync("test/fixtures/0.1.0/export.echonotes", "utf8"));
   const found = find(readFileSync("test/fixtures/0.1.0/notes.db").fill(0, 0, 512));
   expect(byId(found.notes.filter((note) => !note.deleted))).toEqual(byId(exported.notes));
+});
+
+test("a note that was only in the log when the header went is in the file after a failed opening", async () => {
+  const [running, killed] = [tempDatabase("running"), tempDatabase("killed")];
+  writeFileSync(running, file);
+  const { add, store } = await openLibrary({ path: running });
+  const { id } = await add("the last word");
+  copyFileSync(`${running}-wal`, `${killed}-wal`);
+  writeFileSync(killed, zeroed(0));
+  await store.close();
+
+  await expect(openLibrary({ path: killed })).rejects.toThrow("not a database");
+  expect(byId(find(readFileSync(killed)).notes)[id].body).toBe("the last word");
 });
