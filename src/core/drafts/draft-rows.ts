@@ -1,6 +1,6 @@
 import { hexToBytes } from "@noble/hashes/utils.js";
 import { DamageError } from "../storage/damage";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlReader } from "../storage/sql";
 
 /** Entry N takes the drafts' own database from version N to N + 1. */
 export const DRAFT_MIGRATIONS: readonly string[] = [
@@ -19,7 +19,7 @@ export interface DraftRow {
 }
 
 /** In the order they were begun. */
-export async function selectDraftRows(sql: SqlDriver): Promise<DraftRow[]> {
+export async function selectDraftRows(sql: SqlReader): Promise<DraftRow[]> {
   // In hex, since drivers end text at the zeros that damage leaves, and the browser's garbles blobs.
   const rows = await sql.all<{ id: string | null; hex: string }>(
     "SELECT id, hex(draft) AS hex FROM drafts ORDER BY seq",

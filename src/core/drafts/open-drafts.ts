@@ -2,7 +2,7 @@ import type { NoteStore } from "../library/note-store";
 import { type Cause, causeOf } from "../problems/cause";
 import { checkForDamage } from "../storage/damage";
 import { Database } from "../storage/database";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlReader } from "../storage/sql";
 import { DRAFT_MIGRATIONS, type DraftRow, selectDraftRows, writeDraftRow } from "./draft-rows";
 import { type Entry, isSaved, parseEntry } from "./entries";
 import { savedAmong } from "./outbox";
@@ -37,7 +37,7 @@ export interface OpenedDrafts {
 /** Listed among the moved drafts once a damaged library was searched, which is slow. */
 const LIBRARY_SEARCHED = "damaged library";
 
-async function selectMoved(sql: SqlDriver): Promise<string[]> {
+async function selectMoved(sql: SqlReader): Promise<string[]> {
   return (await sql.all<{ id: string }>("SELECT id FROM moved")).map(({ id }) => id);
 }
 

@@ -5,7 +5,7 @@ import { type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased, stampOf } from "../library/stamps";
 import type { Transaction } from "../library/transaction";
 import { keepEarlierVersion } from "../notes/earlier-version-rows";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { tidy } from "../text/characters";
 import type { SavedEntry } from "./entries";
 
@@ -20,7 +20,7 @@ function writeReceipt({ sql }: Transaction, key: string): Promise<void> {
   return sql.run("INSERT INTO saved_drafts VALUES (?)", [key]);
 }
 
-async function selectReceipts(sql: SqlDriver): Promise<string[]> {
+async function selectReceipts(sql: SqlReader): Promise<string[]> {
   const rows = await sql.all<{ key: string }>("SELECT key FROM saved_drafts");
   return rows.map((row) => row.key);
 }
@@ -87,7 +87,7 @@ export function expectedNote({ draft, savedAt }: SavedEntry, stored: Note | null
   };
 }
 
-export async function selectErased(sql: SqlDriver, ids: string[]): Promise<string[]> {
+export async function selectErased(sql: SqlReader, ids: string[]): Promise<string[]> {
   const notes = await readNotes(sql, ids);
   return notes.filter(isErased).map((note) => note.id);
 }

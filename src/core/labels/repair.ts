@@ -4,7 +4,7 @@ import { type NoteType, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
 import { NO_TYPE } from "../query/filters";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { compareText } from "../text/compare";
 import { labelKey } from "../text/fold";
 import { type Move, makeMoves, planMoves } from "./moves";
@@ -39,7 +39,7 @@ export function typeResolver(types: readonly NoteType[]): TypeResolver {
   };
 }
 
-export async function selectTypeResolver(sql: SqlDriver): Promise<TypeResolver> {
+export async function selectTypeResolver(sql: SqlReader): Promise<TypeResolver> {
   return typeResolver(await selectTypes(sql));
 }
 
@@ -51,7 +51,7 @@ export function revived({ mergedInto: _, ...type }: NoteType, at: number): NoteT
 }
 
 /** The types that live notes have, but that are not live themselves. */
-async function selectStrays(sql: SqlDriver): Promise<string[]> {
+async function selectStrays(sql: SqlReader): Promise<string[]> {
   const rows = await sql.all<{ type_id: string }>(
     `SELECT type_id FROM type_tally
      WHERE type_id <> '${NO_TYPE}' AND type_id NOT IN (SELECT id FROM types WHERE deleted = 0)`,
@@ -59,7 +59,7 @@ async function selectStrays(sql: SqlDriver): Promise<string[]> {
   return rows.map((row) => row.type_id);
 }
 
-async function wasFiledUnderSince(sql: SqlDriver, typeId: string, since: string): Promise<boolean> {
+async function wasFiledUnderSince(sql: SqlReader, typeId: string, since: string): Promise<boolean> {
   const rows = await sql.all(
     `SELECT 1 FROM notes INDEXED BY notes_by_type
      WHERE deleted = 0 AND type_id = ? AND ${stampTimeSql("typeId")} > ? LIMIT 1`,
@@ -100,7 +100,7 @@ async function mergeTypesOfOneName(tx: Transaction): Promise<void> {
 }
 
 /** The moves that put every live note on a live type, or on none. */
-export async function planLiveTypes(sql: SqlDriver): Promise<Move[]> {
+export async function planLiveTypes(sql: SqlReader): Promise<Move[]> {
   const strays = await selectStrays(sql);
   if (strays.length === 0) return [];
   const resolve = await selectTypeResolver(sql);

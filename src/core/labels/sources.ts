@@ -5,7 +5,7 @@ import { sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import type { Undoable } from "../library/undo";
 import { IN_TRASH } from "../notes/trash";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { fold, holdsAll, labelKey, searchTerms } from "../text/fold";
 import { makeMoves, planMoves, undoMoves } from "./moves";
 import { repairLabels } from "./repair";
@@ -18,7 +18,7 @@ export interface Source {
 }
 
 /** Every source of a live note, the most recently used first. */
-export async function selectSources(sql: SqlDriver): Promise<Source[]> {
+export async function selectSources(sql: SqlReader): Promise<Source[]> {
   const rows = await sql.all<{ name: string; notes: number }>(
     `SELECT source AS name, sum(notes) AS notes FROM tally WHERE source <> ''
      GROUP BY source ORDER BY max(used_at) DESC, source`,
@@ -36,7 +36,7 @@ export function sourcesMatching(sources: readonly Source[], typed: string): Sour
  * `leaving` is a spelling that the caller is giving up, with how many of its notes go.
  */
 export async function spellingInUse(
-  sql: SqlDriver,
+  sql: SqlReader,
   source: string,
   leaving: { source: string; notes: number } = { source: "", notes: 0 },
 ): Promise<string> {
@@ -50,7 +50,7 @@ export async function spellingInUse(
 }
 
 /** Notes in Recently deleted may spell the source in a way that the live ones no longer do. */
-async function selectNotesOf(sql: SqlDriver, source: string): Promise<NoteGroup[]> {
+async function selectNotesOf(sql: SqlReader, source: string): Promise<NoteGroup[]> {
   const deleted = await selectGroups(sql, {
     text: `INDEXED BY notes_in_trash WHERE ${IN_TRASH}`,
     params: [],

@@ -1,17 +1,17 @@
 import { type NoteGroup, selectGroups } from "../library/note-parts";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { labelKey } from "../text/fold";
 import { type Move, planMoves } from "./moves";
 
 /** Every source of a live note. */
-export async function selectSpellings(sql: SqlDriver): Promise<Set<string>> {
+export async function selectSpellings(sql: SqlReader): Promise<Set<string>> {
   const [row] = await sql.all<{ sources: string }>(
     "SELECT json_group_array(DISTINCT source) AS sources FROM tally",
   );
   return new Set(JSON.parse(row?.sources ?? "[]"));
 }
 
-export function selectLiveWithSources(sql: SqlDriver, sources: string[]): Promise<NoteGroup[]> {
+export function selectLiveWithSources(sql: SqlReader, sources: string[]): Promise<NoteGroup[]> {
   return selectGroups(sql, {
     text: `INDEXED BY notes_by_labels
            WHERE deleted = 0 AND source IN (SELECT value FROM json_each(?))`,
@@ -24,7 +24,7 @@ export function selectLiveWithSources(sql: SqlDriver, sources: string[]): Promis
  * among `preferred` stays, and else the one with the most notes.
  */
 export async function planOneSpelling(
-  sql: SqlDriver,
+  sql: SqlReader,
   preferred: ReadonlySet<string> = new Set(),
 ): Promise<Move[]> {
   const rows = await sql.all<{ source: string }>(

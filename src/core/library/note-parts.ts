@@ -1,6 +1,6 @@
 import { NO_TYPE } from "../query/filters";
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
-import { type Clause, inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
+import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 import { STAMP_COLUMNS } from "./note-columns";
 import { lastSeq } from "./note-rows";
 import type { OnProgress } from "./progress";
@@ -30,7 +30,7 @@ export interface NoteGroup extends LabelPair {
 export const WITH_SEQS = "seq IN (SELECT value FROM json_each(?))";
 
 /** The notes that `which` chooses. It is what follows `FROM notes`. */
-export async function selectGroups(sql: SqlDriver, which: Clause): Promise<NoteGroup[]> {
+export async function selectGroups(sql: SqlReader, which: Clause): Promise<NoteGroup[]> {
   const rows = await sql.all<Omit<NoteGroup, "seqs" | "ids"> & { seqs: string; ids: string }>(
     `SELECT groups.*, coalesce(tally.used_at, 0) AS usedAt FROM (
        SELECT source, type_id, deleted, json_group_array(seq) AS seqs, json_group_array(id) AS ids

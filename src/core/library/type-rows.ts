@@ -1,5 +1,5 @@
 import { typeVersionHash } from "../merge/versions";
-import type { SqlDriver, SqlValue } from "../storage/sql";
+import type { SqlReader, SqlValue } from "../storage/sql";
 import { type NoteType, toInstant } from "./records";
 import type { Transaction } from "./transaction";
 
@@ -15,7 +15,7 @@ export interface TypeRow {
 
 /** Types in the order they were made, tombstones too unless `clause` leaves them out. */
 export async function selectTypes(
-  sql: SqlDriver,
+  sql: SqlReader,
   clause = "",
   params: SqlValue[] = [],
 ): Promise<NoteType[]> {
@@ -39,7 +39,7 @@ export function toType(row: TypeRow): NoteType {
   };
 }
 
-export function selectLiveTypes(sql: SqlDriver): Promise<NoteType[]> {
+export function selectLiveTypes(sql: SqlReader): Promise<NoteType[]> {
   return selectTypes(sql, "WHERE deleted = 0");
 }
 

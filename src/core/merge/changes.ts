@@ -2,7 +2,7 @@ import { selectNotes } from "../library/note-rows";
 import type { Note, NoteType } from "../library/records";
 import { stampOf, withStamps } from "../library/stamps";
 import { selectTypes } from "../library/type-rows";
-import type { SqlDriver, SqlValue } from "../storage/sql";
+import type { SqlReader, SqlValue } from "../storage/sql";
 
 export interface Records {
   types: NoteType[];
@@ -32,7 +32,7 @@ export function withoutDeletedText(note: Note): Note {
   return withStamps({ ...note, body: "", source: "", typeId: null }, (part) => stampOf(note, part));
 }
 
-export async function selectChanges(sql: SqlDriver, unseen: Unseen): Promise<Records> {
+export async function selectChanges(sql: SqlReader, unseen: Unseen): Promise<Records> {
   const clause = `WHERE ${UNSEEN_CONDITION}`;
   const types = await selectTypes(sql, clause, unseenParams(unseen));
   const notes = await selectNotes(sql, clause, unseenParams(unseen));

@@ -1,6 +1,6 @@
 import { typeResolver } from "../labels/repair";
 import type { Note, NoteType } from "../library/records";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { labelKey } from "../text/fold";
 
 /** Gives the name that a type id shows as, in a form that ignores case. */
@@ -39,7 +39,7 @@ export class MergeCounter {
     private readonly absent: Map<TypeId, number>,
   ) {}
 
-  static async start(sql: SqlDriver, types: readonly NoteType[]): Promise<MergeCounter> {
+  static async start(sql: SqlReader, types: readonly NoteType[]): Promise<MergeCounter> {
     const rows = await sql.all<{ type_id: string; notes: number }>("SELECT * FROM type_tally");
     return new MergeCounter(typeNames(types), new Map(rows.map((row) => [row.type_id, row.notes])));
   }

@@ -3,7 +3,7 @@ import type { NoteStore } from "../library/note-store";
 import { type Note, toInstant } from "../library/records";
 import { PAGE_SIZE } from "../query/note-query";
 import { deletedNoteHolds } from "../query/search/search";
-import type { SqlDriver, SqlReader } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { IN_TRASH, selectDeletedIds } from "./trash";
 
 export interface DeletedNote extends Note {
@@ -29,7 +29,7 @@ export async function selectDeleted(
 }
 
 /** Every note in Recently deleted that a search finds, which for no words is all of them. */
-export async function selectDeletedIdsFound(sql: SqlDriver, search: string): Promise<string[]> {
+export async function selectDeletedIdsFound(sql: SqlReader, search: string): Promise<string[]> {
   const { text, params } = await deletedNoteHolds(sql, search);
   return selectDeletedIds(sql, text, params);
 }

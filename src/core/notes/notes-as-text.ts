@@ -1,7 +1,7 @@
 import { readNotes } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
 import type { SortOrder } from "../query/filters";
-import { inBatches, type SqlDriver } from "../storage/sql";
+import { inBatches, type SqlReader } from "../storage/sql";
 
 export interface TextOptions {
   sort: SortOrder;
@@ -15,7 +15,7 @@ export interface TextOptions {
  * and a rule parts the notes of a run. It comes in pieces, since a whole library is a long string.
  */
 export async function selectAsText(
-  sql: SqlDriver,
+  sql: SqlReader,
   ids: readonly string[],
   { sort, noSource, onProgress }: TextOptions,
 ): Promise<string[]> {

@@ -6,7 +6,7 @@ import { type Note, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { hashText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
-import { inBatches, type SqlDriver, type SqlValue } from "../storage/sql";
+import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 
 export const RETENTION_DAYS = 90;
 
@@ -21,7 +21,7 @@ export interface DeletedNote extends Note {
 }
 
 /** The deleted notes that still have their text, the latest deletion first. */
-export async function selectDeleted(sql: SqlDriver, limit: number): Promise<DeletedNote[]> {
+export async function selectDeleted(sql: SqlReader, limit: number): Promise<DeletedNote[]> {
   const rows = await sql.all<NoteRow & { deleted_at: number }>(
     `SELECT ${NOTE_COLUMNS}, deleted_at FROM notes INDEXED BY notes_in_trash
      WHERE ${IN_TRASH} ORDER BY deleted_at DESC, id DESC LIMIT ?`,
@@ -31,7 +31,7 @@ export async function selectDeleted(sql: SqlDriver, limit: number): Promise<Dele
 }
 
 export async function selectDeletedIds(
-  sql: SqlDriver,
+  sql: SqlReader,
   condition = "true",
   params: SqlValue[] = [],
 ): Promise<string[]> {

@@ -1,5 +1,5 @@
 import { toInstant } from "../library/records";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import type { Filters, SortOrder } from "./filters";
 import type { Cursor } from "./note-query";
 import { matching } from "./rule";
@@ -22,7 +22,7 @@ function firstOfMonth(time: number, monthsLater: number): number {
 
 /** The months that have notes which pass, in the list's order. */
 export async function selectMonths(
-  sql: SqlDriver,
+  sql: SqlReader,
   filters: Filters,
   sort: SortOrder,
 ): Promise<Month[]> {

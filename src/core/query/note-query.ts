@@ -1,6 +1,6 @@
 import { selectNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import type { Filters, SortOrder } from "./filters";
 import { matching, matchingByDate, passing } from "./rule";
 
@@ -15,7 +15,7 @@ export interface Page {
 }
 
 export async function selectPage(
-  sql: SqlDriver,
+  sql: SqlReader,
   filters: Filters,
   sort: SortOrder,
   { after, limit = PAGE_SIZE }: Page,
@@ -32,7 +32,7 @@ export async function selectPage(
 }
 
 /** The id of every live note that passes. */
-export async function selectIds(sql: SqlDriver, filters: Filters): Promise<string[]> {
+export async function selectIds(sql: SqlReader, filters: Filters): Promise<string[]> {
   const { text, params } = await matching(sql, filters);
   // One row crosses to JavaScript far faster than one per note.
   const [row] = await sql.all<{ ids: string }>(
@@ -44,7 +44,7 @@ export async function selectIds(sql: SqlDriver, filters: Filters): Promise<strin
 
 /** Those of `ids` that are live and pass, in the order given. */
 export async function keepPassing(
-  sql: SqlDriver,
+  sql: SqlReader,
   ids: string[],
   filters: Filters,
 ): Promise<string[]> {
@@ -57,6 +57,6 @@ export async function keepPassing(
   return rows.map((row) => row.id);
 }
 
-export async function passes(sql: SqlDriver, noteId: string, filters: Filters): Promise<boolean> {
+export async function passes(sql: SqlReader, noteId: string, filters: Filters): Promise<boolean> {
   return (await keepPassing(sql, [noteId], filters)).length > 0;
 }

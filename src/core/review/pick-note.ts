@@ -4,7 +4,7 @@ import { countByType } from "../query/counts";
 import type { Filters } from "../query/filters";
 import { keepPassing } from "../query/note-query";
 import { matching } from "../query/rule";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 
 /** How many of the notes last shown sit out, while there are more than that to pick from. */
 export const NO_REPEAT_WINDOW = 10;
@@ -21,7 +21,7 @@ export interface Draw {
  * the first min(10, n − 1) are left out, and the rest are equally likely.
  */
 export async function pickNote(
-  sql: SqlDriver,
+  sql: SqlReader,
   filters: Filters,
   recentIds: string[],
   random: () => number = Math.random,

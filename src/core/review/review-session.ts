@@ -3,7 +3,7 @@ import type { NoteStore } from "../library/note-store";
 import { countByType } from "../query/counts";
 import type { Filters } from "../query/filters";
 import { keepPassing } from "../query/note-query";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { type Draw, NO_REPEAT_WINDOW, pickNote } from "./pick-note";
 
 export interface ReviewState extends Draw {
@@ -42,7 +42,7 @@ export class ReviewSession {
     });
   }
 
-  private async advance(sql: SqlDriver, filters: Filters): Promise<ReviewState> {
+  private async advance(sql: SqlReader, filters: Filters): Promise<ReviewState> {
     const { note, total } = await pickNote(sql, filters, this.recentIds, this.random);
     const repeated = note !== null && note.id === this.recentIds[0];
     if (note) {

@@ -1,7 +1,7 @@
 import { toInstant } from "../library/records";
 import { lastChangedAt } from "../library/transaction";
 import type { Unseen } from "../merge/changes";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlReader } from "../storage/sql";
 
 /** Where the last exchange with a peer ended. A mark is on the clock of the device that made it. */
 export interface Marks {
@@ -11,7 +11,7 @@ export interface Marks {
   sentUntil: string;
 }
 
-export async function selectMarks(sql: SqlDriver, peerId: string): Promise<Marks | undefined> {
+export async function selectMarks(sql: SqlReader, peerId: string): Promise<Marks | undefined> {
   const [marks] = await sql.all<Marks>(
     "SELECT received_until AS receivedUntil, sent_until AS sentUntil FROM peers WHERE device_id = ?",
     [peerId],
@@ -26,7 +26,7 @@ export function writeMarks(sql: SqlDriver, peerId: string, marks: Marks): Promis
   );
 }
 
-export async function selectOwnMark(sql: SqlDriver): Promise<string> {
+export async function selectOwnMark(sql: SqlReader): Promise<string> {
   return toInstant(await lastChangedAt(sql));
 }
 

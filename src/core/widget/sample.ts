@@ -1,6 +1,6 @@
 import type { Filters } from "../query/filters";
 import { matching, passing } from "../query/rule";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 
 /** The most rows that one sample looks at, however large the library is. */
 export const MOST_ROWS_READ = 4000;
@@ -10,7 +10,7 @@ export const MOST_ROWS_READ = 4000;
  * shuffled. Many are found by trying random rows, which finds fewer than `size` only when they
  * are a sliver of a vast library.
  */
-export async function sampleIds(sql: SqlDriver, filters: Filters, size: number): Promise<string[]> {
+export async function sampleIds(sql: SqlReader, filters: Filters, size: number): Promise<string[]> {
   const { text, params } = await matching(sql, filters);
   const isMany = await sql.all(`SELECT 1 ${text} LIMIT 1 OFFSET ?`, [...params, MOST_ROWS_READ]);
   const rule = await passing(sql, filters);

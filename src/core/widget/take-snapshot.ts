@@ -2,7 +2,7 @@ import type { NoteStore } from "../library/note-store";
 import { type Filters, NO_FILTERS } from "../query/filters";
 import { keepPassing, selectPage } from "../query/note-query";
 import type { Settings } from "../settings/settings";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { cutTo, fitsIn } from "../text/characters";
 import { atAGlance } from "../text/glance";
 import { sampleIds } from "./sample";
@@ -25,7 +25,7 @@ interface Row {
 
 /** Those of `ids` that are live and pass, in the order given. */
 async function readWidgetNotes(
-  sql: SqlDriver,
+  sql: SqlReader,
   ids: string[],
   filters: Filters,
 ): Promise<WidgetNote[]> {
@@ -45,7 +45,7 @@ async function readWidgetNotes(
   });
 }
 
-async function selectLatestId(sql: SqlDriver, filters: Filters): Promise<string | null> {
+async function selectLatestId(sql: SqlReader, filters: Filters): Promise<string | null> {
   return (await selectPage(sql, filters, "desc", { limit: 1 }))[0]?.id ?? null;
 }
 
