@@ -4,7 +4,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { TypeCounts } from "@/core/query/counts";
 import type { Filters } from "@/core/query/filters";
@@ -22,7 +22,9 @@ function SortToggle(): ReactElement {
       onPress={() => updateSettings({ sortOrder: newest ? "asc" : "desc" })}
     >
       <Icon glyph={newest ? ArrowDown : ArrowUp} tone="faint" size={16} />
-      <Text kind="label">{newest ? t`Newest first` : t`Oldest first`}</Text>
+      <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} kind="label">
+        {newest ? t`Newest first` : t`Oldest first`}
+      </Text>
     </Touch>
   );
 }
@@ -39,10 +41,16 @@ export function FilterBar({
     <ScrollView keyboardShouldPersistTaps="always" className="shrink grow-0">
       <TypeFilters chosen={filters.typeIds} counts={counts} />
       <View className="flex-row flex-wrap items-center justify-between px-2">
-        <View className="flex-1 basis-24">
+        <View className="flex-1 basis-24 pr-1 pl-2">
           <SourceFilter filters={filters} />
         </View>
-        <Text kind="hint" testID="note-count" aria-live="polite" className="px-1 text-xs">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          kind="hint"
+          testID="note-count"
+          aria-live="polite"
+          className="px-1 text-xs"
+        >
           {noteCount(counts.total)}
         </Text>
         <SortToggle />

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { SourceSearch } from "@/components/labels/source-search";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Filters } from "@/core/query/filters";
 import { useSourceCounts, useSources } from "@/hooks/queries/labels";
@@ -52,9 +52,7 @@ export function SourceFilter({ filters }: { filters: Filters }): ReactElement {
   const value = active ? filters.source || t`No source` : t`All sources`;
   return (
     <>
-      <View
-        className={classes("max-w-full flex-row items-center self-start", active && "ml-2 pl-1")}
-      >
+      <View className={classes("max-w-full flex-row items-center self-start", active && "pl-3")}>
         {active && (
           <View className="absolute inset-x-0 inset-y-1 rounded-lg border border-accent-ink bg-tonal" />
         )}
@@ -62,10 +60,11 @@ export function SourceFilter({ filters }: { filters: Filters }): ReactElement {
           aria-label={t`Filter by source`}
           accessibilityHint={value}
           aria-expanded={open}
-          className="min-h-11 min-w-11 shrink flex-row items-center gap-1 rounded-lg pl-2"
+          className="min-h-11 min-w-11 shrink flex-row items-center gap-1 rounded-lg"
           onPress={() => setOpen(true)}
         >
           <Text
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
             kind="label"
             numberOfLines={1}
             className={classes("shrink", active && "text-on-tonal")}

@@ -1,7 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { TypeTag } from "@/components/labels/type-tag";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch, type TouchProps } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
@@ -27,6 +30,8 @@ interface CardFooterProps {
   age: string;
   /** The folded words to highlight in the source. */
   terms: string[];
+  /** Undefined outside multi-select. The mark is here, so that the note's words keep their width. */
+  selected: boolean | undefined;
   /** Gives a label's handlers, so that a long press on it selects as on the rest of the card. */
   gestures(tap: () => void): TouchProps;
   /** A button before the age. */
@@ -34,59 +39,62 @@ interface CardFooterProps {
 }
 
 /** A card's type and source, each of which filters the list, and its age. */
-export function CardFooter({
-  note,
-  age,
-  terms,
-  gestures,
-  children,
-}: CardFooterProps): ReactElement {
+export function CardFooter(props: CardFooterProps): ReactElement {
+  const { note, age, terms, selected, gestures, children } = props;
   const { t } = useLingui();
   const type = useType(note.typeId);
   const typeName = type?.name;
   const { source } = note;
   const pieces = highlight(source, terms);
   return (
-    <View className="-mt-2 -mb-3.5 flex-row items-start px-3.5">
-      {type && (
-        <FooterButton
-          aria-label={type.name}
-          accessibilityHint={t`Shows only notes of the type ${typeName}`}
-          className="max-w-[40%] flex-row items-start"
-          {...gestures(() => filterBy({ typeIds: [type.id] }))}
-        >
-          <TypeTag name={type.name} color={type.color} />
-          {source !== "" && (
-            <Text aria-hidden kind="hint" className="grow px-1.5 text-center text-xs">
-              ·
-            </Text>
-          )}
-        </FooterButton>
-      )}
-      {source !== "" && (
-        <FooterButton
-          accessibilityHint={t`Shows only notes from ${source}`}
-          className="shrink"
-          {...gestures(() => filterBy({ source }))}
-        >
-          <Text
-            kind="hint"
-            // A match must be seen, wherever in the source it is.
-            numberOfLines={pieces.some(({ matched }) => matched) ? undefined : 1}
-            className="text-xs"
+    <View className="-mt-2 -mb-3.5 flex-row flex-wrap items-start justify-end px-3.5">
+      <View className="flex-1 basis-28 flex-row items-start">
+        {type && (
+          <FooterButton
+            aria-label={type.name}
+            accessibilityHint={t`Shows only notes of the type ${typeName}`}
+            className="max-w-[55%] flex-row items-start"
+            {...gestures(() => filterBy({ typeIds: [type.id] }))}
           >
-            <Highlighted pieces={pieces} />
-          </Text>
-        </FooterButton>
-      )}
-      <View className="grow" />
-      {children}
-      <Text
-        kind="hint"
-        className="min-h-11 max-w-[40%] shrink-0 pt-0.5 pb-6 pl-3 text-right text-xs"
-      >
-        {age}
-      </Text>
+            <TypeTag name={type.name} color={type.color} />
+            {source !== "" && (
+              <Text aria-hidden kind="hint" className="grow px-1.5 text-center text-xs">
+                ·
+              </Text>
+            )}
+          </FooterButton>
+        )}
+        {source !== "" && (
+          <FooterButton
+            accessibilityHint={t`Shows only notes from ${source}`}
+            className="shrink"
+            {...gestures(() => filterBy({ source }))}
+          >
+            <Text
+              kind="hint"
+              // A match must be seen, wherever in the source it is.
+              numberOfLines={pieces.some(({ matched }) => matched) ? undefined : 1}
+              className="text-xs"
+            >
+              <Highlighted pieces={pieces} />
+            </Text>
+          </FooterButton>
+        )}
+      </View>
+      <View className="max-w-full flex-row items-start">
+        {children}
+        <Text kind="hint" className="min-h-11 shrink pt-0.5 pb-6 pl-3 text-xs">
+          {age}
+        </Text>
+        {selected !== undefined && (
+          <View className="pl-2">
+            <Icon
+              glyph={selected ? CircleCheck : Circle}
+              tone={selected ? "accentInk" : "outline"}
+            />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { cursorAbove, type Month } from "@/core/query/months";
 import type { FeedState, NoteFeed } from "@/core/query/note-feed";
@@ -38,7 +38,13 @@ export function DateBar({ state, feed }: { state: FeedState; feed: NoteFeed }): 
         className="min-h-11 shrink flex-row items-center gap-1 rounded-3xl px-2"
         onPress={() => setOpen(true)}
       >
-        <Text kind="label" role="heading" aria-level={2} className="shrink font-semibold">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          kind="label"
+          role="heading"
+          aria-level={2}
+          className="shrink font-semibold"
+        >
           {heading}
         </Text>
         <Icon glyph={ChevronDown} tone="faint" size={16} />

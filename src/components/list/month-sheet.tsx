@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { Chip } from "@/components/ui/chip";
+import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
@@ -64,11 +64,12 @@ function MonthList({ months, ...choice }: MonthChoice & { months: Month[] }): Re
     <>
       {years.length > 1 && (
         <ScrollView
-          className="max-h-28 shrink-0 grow-0"
-          contentContainerClassName="flex-row flex-wrap gap-x-1 px-4 pb-1"
+          className="max-h-24 shrink-0 grow-0"
+          contentContainerClassName="flex-row flex-wrap px-1"
         >
           {years.map(({ year }, index) => (
-            <Chip
+            <Button
+              look="text"
               key={year}
               label={String(year)}
               onPress={() => list.current?.scrollToIndex({ index, animated: false })}

@@ -1,9 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import { memo, type ReactElement, useMemo, useState } from "react";
-import { View } from "react-native";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
@@ -61,7 +57,7 @@ export const NoteCard = memo(function NoteCard(props: NoteCardProps): ReactEleme
       tabIndex={-1}
       android_ripple={null}
       className={classes(
-        "mx-3 mb-1.5 overflow-visible rounded-xl border",
+        "mx-4 mb-1.5 overflow-visible rounded-xl border",
         selected ? "border-accent-ink bg-tonal" : "border-hairline bg-card",
       )}
       {...open}
@@ -72,21 +68,12 @@ export const NoteCard = memo(function NoteCard(props: NoteCardProps): ReactEleme
         accessibilityActions={[{ name: "longpress", label: t`Select` }]}
         onAccessibilityAction={toggle}
         android_ripple={null}
-        className="min-h-11 flex-row gap-3 px-3.5 py-2.5"
+        className="min-h-11 px-3.5 py-2.5"
         {...open}
       >
-        <View className="flex-1">
-          {expanded ? <Text>{text}</Text> : <FourLines onOverflow={setOverflows}>{text}</FourLines>}
-        </View>
-        {selecting && (
-          <Icon
-            glyph={selected ? CircleCheck : Circle}
-            tone={selected ? "accentInk" : "outline"}
-            size={22}
-          />
-        )}
+        {expanded ? <Text>{text}</Text> : <FourLines onOverflow={setOverflows}>{text}</FourLines>}
       </Touch>
-      <CardFooter note={note} age={age} terms={sourceTerms} gestures={gestures}>
+      <CardFooter note={note} age={age} terms={sourceTerms} selected={selected} gestures={gestures}>
         {(cut || overflows) && (
           <FooterButton
             aria-expanded={expanded}

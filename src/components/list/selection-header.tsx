@@ -4,7 +4,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import type { Filters } from "@/core/query/filters";
 import { selectIds } from "@/core/query/note-query";
 import { useDismiss } from "@/hooks/use-keys";
@@ -36,7 +36,12 @@ export function SelectionHeader({ filters }: { filters: Filters }): ReactElement
     >
       <View className="shrink grow flex-row items-center">
         <IconButton label={t`End selection`} icon={X} onPress={endSelection} />
-        <Text role="heading" aria-live="polite" className="shrink px-1 font-semibold">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          role="heading"
+          aria-live="polite"
+          className="shrink px-1 font-semibold"
+        >
           {t`${count} selected`}
         </Text>
       </View>

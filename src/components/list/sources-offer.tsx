@@ -14,7 +14,7 @@ export function SourcesOffer({ more }: { more: number }): ReactElement {
     <Touch
       aria-label={t`Search sources too`}
       accessibilityHint={t`${count} more`}
-      className="mx-3 min-h-11 flex-row items-center gap-2 rounded-xl bg-tonal px-3.5 py-1"
+      className="mx-4 min-h-11 flex-row items-center gap-2 rounded-xl bg-tonal px-3.5 py-1"
       onPress={() => filterBy({ searchSources: true })}
     >
       <Icon glyph={BookOpen} tone="onTonal" size={16} />

@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 import { searchTerms } from "@/core/text/fold";
 
 /** A card's margins, the widest column, and a wide letter at the usual text size, in dp. */
-const [CARD_INSET, COLUMN_WIDTH, LETTER_WIDTH] = [54, 640, 10];
+const [CARD_INSET, COLUMN_WIDTH, LETTER_WIDTH] = [62, 640, 10];
 
 /** What a card needs to show why a search found it. */
 export interface Highlights {

@@ -21,7 +21,7 @@ interface LabelProps {
 }
 
 function Label({ name, color, missing, hint, onPress }: LabelProps): ReactElement {
-  const shape = "min-h-11 min-w-11 max-w-full flex-row items-center gap-2 rounded-md py-1";
+  const shape = "min-h-11 min-w-11 shrink flex-row items-center gap-2 rounded-md py-2.5";
   const tone = missing ? "text-faint" : onPress && "text-accent-ink";
   const content = (
     <>
@@ -54,15 +54,17 @@ export function Byline({ note, onFilter }: BylineProps): ReactElement {
   const updated = fullTime(textChangedAt(note));
   return (
     <View testID="byline">
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Label
-          name={typeName}
-          color={type?.color}
-          missing={!type}
-          hint={t`Shows only notes of the type ${typeName}`}
-          onPress={onFilter && (() => onFilter({ typeIds: [type?.id ?? NO_TYPE] }))}
-        />
-        <Text aria-hidden className="text-faint">
+      <View className="flex-row items-start gap-x-2">
+        <View className="max-w-[45%] flex-row">
+          <Label
+            name={typeName}
+            color={type?.color}
+            missing={!type}
+            hint={t`Shows only notes of the type ${typeName}`}
+            onPress={onFilter && (() => onFilter({ typeIds: [type?.id ?? NO_TYPE] }))}
+          />
+        </View>
+        <Text aria-hidden className="py-2.5 text-faint">
           ·
         </Text>
         <Label

@@ -30,7 +30,7 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
   return (
     <View
       testID="deleted-card"
-      className="mx-3 mb-1.5 overflow-hidden rounded-xl border border-hairline bg-card"
+      className="mx-4 mb-1.5 overflow-hidden rounded-xl border border-hairline bg-card"
     >
       <Touch className="gap-1 px-3.5 py-2.5" onPress={onOpen}>
         <Text numberOfLines={4}>
@@ -38,14 +38,18 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
             pieces={cardPreview(note.body, highlights.terms, highlights.columns).pieces}
           />
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-3">
-          {type && <TypeTag name={type.name} color={type.color} />}
+        <View className="flex-row items-start gap-x-3">
+          {type && (
+            <View className="max-w-[35%]">
+              <TypeTag name={type.name} color={type.color} />
+            </View>
+          )}
           {note.source !== "" && (
             <Text kind="hint" className="shrink text-xs">
               <Highlighted pieces={highlight(note.source, highlights.sourceTerms)} />
             </Text>
           )}
-          <Text kind="hint" className="ml-auto text-xs">
+          <Text kind="hint" className="ml-auto max-w-[35%] shrink-0 text-right text-xs">
             {fullDate(note.createdAt)}
           </Text>
         </View>

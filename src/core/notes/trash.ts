@@ -1,8 +1,6 @@
-import { NOTE_COLUMNS, type NoteRow, toNote } from "../library/note-columns";
 import { WITH_IDS } from "../library/note-rows";
 import { eraseTexts } from "../library/note-texts";
 import type { OnProgress } from "../library/progress";
-import { type Note, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { hashText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
@@ -14,21 +12,6 @@ const DAY = 86_400_000;
 
 /** The condition on `notes` for a deleted note that still has its text. */
 export const IN_TRASH = "deleted_at IS NOT NULL";
-
-export interface DeletedNote extends Note {
-  /** When the deletion was made, or arrived, on this device. */
-  deletedAt: string;
-}
-
-/** The deleted notes that still have their text, the latest deletion first. */
-export async function selectDeleted(sql: SqlReader, limit: number): Promise<DeletedNote[]> {
-  const rows = await sql.all<NoteRow & { deleted_at: number }>(
-    `SELECT ${NOTE_COLUMNS}, deleted_at FROM notes INDEXED BY notes_in_trash
-     WHERE ${IN_TRASH} ORDER BY deleted_at DESC, id DESC LIMIT ?`,
-    [limit],
-  );
-  return rows.map((row) => ({ ...toNote(row), deletedAt: toInstant(row.deleted_at) }));
-}
 
 export async function selectDeletedIds(
   sql: SqlReader,
