@@ -11,6 +11,9 @@ export interface MatchedText {
 /** A match must end within these lines, which leaves a card's fourth to the words after it. */
 const SAFE_LINES = 3;
 
+/** About what a line break leaves unused of its line. */
+const LINE_BREAK_WIDTH = 12;
+
 /** Lines break after a space, and anywhere in Chinese and Japanese. */
 const ENDS_WORD = /[\s\u2e80-\u9fff]/;
 
@@ -34,15 +37,14 @@ function fits(letters: Piece[], columns: number): boolean {
 
 /**
  * How many of `letters`, which lead away from a match, go with it: whole words within `room`, or
- * part of a word if none fits. They come from the next line only if the match's own has none.
+ * part of a word if none fits. A line break right beside the match takes no room.
  */
 function contextLength(letters: Piece[], room: number): number {
   let width = 0;
   let wholeWords = 0;
   for (const [index, { text }] of letters.entries()) {
-    if (text === "\n" && index > 0) return index;
     if (/\s/.test(text)) wholeWords = index;
-    width += widthOf(text);
+    width += text === "\n" ? Math.min(index, 1) * LINE_BREAK_WIDTH : widthOf(text);
     if (width > room) return wholeWords || index;
   }
   return letters.length;
@@ -58,6 +60,9 @@ function around(letters: Piece[], matches: Span[], room: number): Span[] {
       start: start - contextLength(before, room),
       end: end + contextLength(letters.slice(end, end + reach), room),
     };
+    while (span.start > 0 && span.start < start && letters[span.start]?.text.trim() === "") {
+      span.start++;
+    }
     const last = spans.at(-1);
     if (last && span.start <= last.end + 1) last.end = Math.max(last.end, span.end);
     else spans.push(span);
@@ -81,12 +86,16 @@ export function excerpt({ letters, matches }: MatchedText, columns: number): Pie
   const inOrder = [...matches].sort((a, b) => a.start - b.start);
   const end = Math.max(0, ...matches.map((match) => match.end));
   const longest = [...matches].sort((a, b) => b.end - b.start - (a.end - a.start)).slice(0, 1);
-  const choices = [
-    [{ start: 0, end }],
-    ...[columns, columns / 2, columns / 4].map((room) => around(letters, inOrder, room)),
-  ];
+  /** The most context, of so many `lines`, with which all up to `until` is seen. */
+  const widest = (lines: number[], until: number): Span[] | undefined =>
+    lines
+      .map((share) => around(letters, inOrder, share * columns))
+      .find((spans) => fits(joinSpans(letters, spans, until), columns));
+  if (fits(letters.slice(0, end), columns)) return letters;
   const spans =
-    choices.find((choice) => fits(joinSpans(letters, choice, end), columns)) ??
+    // When little follows the match, what comes before it fills the card.
+    widest([2.5, 2, 1.5], letters.length) ??
+    widest([1, 0.5, 0.25], end) ??
     around(letters, longest, columns / 2);
   return joinSpans(letters, spans, letters.length);
 }
