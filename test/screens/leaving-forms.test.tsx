@@ -102,7 +102,8 @@ test("of several waiting drafts a start opens the latest, and the rest are liste
   await restartApp();
   expect(openForms()).toHaveLength(1);
   expect(screen.getByText("2 more drafts")).toBeOnTheScreen();
-  await tap("Save");
+  await pressBack();
+  await answer("Save");
   await tap("New note");
   expect(body()).toHaveDisplayValue("");
   await tap("Cancel");

@@ -1,15 +1,17 @@
 import { useLingui } from "@lingui/react/macro";
 import {
   type NavigationAction,
+  type RouteProp,
   StackActions,
   useIsFocused,
   useNavigation,
   usePreventRemove,
   useRoute,
 } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { canSave, type Draft, hasUnsavedWork, holdsWords } from "@/core/capture/drafts";
 import type { OpenForm } from "@/core/capture/open-form";
+import type { Routes } from "@/lib/routes";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
 import { showSaved } from "./show-saved";
@@ -32,7 +34,9 @@ export interface FormExit {
 export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const { key } = useRoute();
+  const { key, params } = useRoute<RouteProp<Routes, "Share">>();
+  // Back from a draft that had been waiting may only be meant as the way to the list.
+  const [wasWaiting] = useState(params?.draftId !== undefined && params.fromApp === undefined);
   const store = useNoteStore();
   const focused = useIsFocused();
   const uncoveredAt = useRef(Number.NEGATIVE_INFINITY);
@@ -55,10 +59,10 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
     if (await form.save()) leave(action);
   }
 
-  function mustAsk(latest: Draft, action: NavigationAction): boolean {
-    const meantForThis = isBack(action) && performance.now() - uncoveredAt.current > DOUBLE_TAP_MS;
-    // Cancel on a share that was not touched discards it at once.
-    return meantForThis ? hasUnsavedWork(latest) : holdsWords(latest);
+  /** A share that was not touched goes without a question, but only when that is surely meant. */
+  function mustAsk(latest: Draft, deliberate: boolean): boolean {
+    const surelyMeant = deliberate && performance.now() - uncoveredAt.current > DOUBLE_TAP_MS;
+    return surelyMeant ? hasUnsavedWork(latest) : holdsWords(latest);
   }
 
   function askToDiscard(latest: Draft, action: NavigationAction): Promise<boolean> {
@@ -76,16 +80,20 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
   }
 
   // The decision reads the latest keystroke, so going back in the same frame still asks.
-  const tryToLeave = useEffectEvent(async (action: NavigationAction) => {
+  async function tryToLeave(action: NavigationAction, deliberate: boolean): Promise<void> {
     const { draft: latest, phase } = form.current();
     // The second of two quick taps finds this form gone, and must not close the one below.
     const isGone = !navigation.getState()?.routes.some((route) => route.key === key);
     if (isGone || phase === "saving") return;
     if (phase === "ended") return navigation.dispatch(action);
-    if (mustAsk(latest, action) && !(await askToDiscard(latest, action))) return;
+    if (mustAsk(latest, deliberate) && !(await askToDiscard(latest, action))) return;
     form.discard();
     leave(action);
-  });
+  }
+
+  const onRemoval = useEffectEvent((action: NavigationAction) =>
+    tryToLeave(action, isBack(action) && !wasWaiting),
+  );
 
   // Tells iOS to hold back its swipe, which it cannot undo, until `tryToLeave` has decided.
   usePreventRemove(focused, () => undefined);
@@ -96,7 +104,7 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
         if (!event.defaultPrevented && !navigation.isFocused()) return;
         event.preventDefault();
         // Afterwards, since the navigator is still in the middle of this action.
-        void Promise.resolve(event.data.action).then(tryToLeave);
+        void Promise.resolve(event.data.action).then(onRemoval);
       }),
     [navigation],
   );
@@ -112,7 +120,7 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
   return {
     saveAndLeave: () => saveAndLeave(closeThis()),
     cancel() {
-      if (form.current().phase === "open") navigation.dispatch(closeThis());
+      if (form.current().phase === "open") void tryToLeave(closeThis(), true);
     },
   };
 }

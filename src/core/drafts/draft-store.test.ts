@@ -136,6 +136,26 @@ test("a full disk is reported once, and what it kept out is written when there i
   expect((await start()).state().unsaved).toEqual([first, second]);
 });
 
+test("whichever statement of either database fails, the next Save works and makes one note", async () => {
+  for (let failing = 1, failed = true; failed; failing++) {
+    const { drafts, libraryFile, draftsFile, bodies, start } = await openBoth();
+    let steps = 0;
+    libraryFile.watcher = draftsFile.watcher = () => {
+      if (++steps === failing) throw new Error("disk I/O error");
+    };
+    const draft = draftOf({ body: "precious", type: { name: "Idea", color: "#2563eb" } });
+    await drafts.keep(draft);
+    if ("cause" in (await drafts.save(draft))) await drafts.save(drafts.find(draft.id));
+    await drafts.retry();
+    await idle();
+    failed = steps >= failing;
+    steps = failing;
+    expect(await drafts.save(draftOf({ body: "next" }))).toHaveProperty("note");
+    expect((await start()).state()).toMatchObject({ unsaved: [], outbox: [] });
+    expect(await bodies()).toEqual(["next", "precious"]);
+  }
+});
+
 test("a drafts' database that will not open stops no Save, and gives its drafts later", async () => {
   const { drafts, draftsFile, start, bodies } = await openBoth();
   await drafts.keep(draftOf({ body: "left" }));
