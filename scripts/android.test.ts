@@ -50,3 +50,19 @@ testWithJava("the first build makes a private key outside the checkout, once", (
   expect(runScript("android").stderr).toContain("has lost its password");
   expect(readFileSync(keystore).equals(key)).toBe(true);
 });
+
+test.each([
+  ["", "", 1],
+  ["a2V5", "", 1],
+  ["a2V5", "password", 0],
+])(
+  "with the secrets %j and %j, the workflow's first step ends with %i",
+  (key, password, status) => {
+    const workflow = readFileSync(join(ROOT, ".github/workflows/apk.yml"), "utf8");
+    const firstStep = workflow.match(/steps:\n.*?run: \|\n(.*?)\n\n/s)[1];
+    const env = { PATH: process.env.PATH, KEYSTORE: key, PASSWORD: password };
+    const ended = spawnSync("bash", ["-c", firstStep], { env, encoding: "utf8" });
+    const advice = /android:key.*ANDROID_KEYSTORE_BASE64 and ANDROID_KEYSTORE_PASSWORD/;
+    expect([ended.status, advice.test(ended.stdout)]).toEqual([status, status === 1]);
+  },
+);
