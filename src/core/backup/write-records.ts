@@ -1,7 +1,7 @@
 import { selectNotes } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
 import { withoutDeletedText } from "../merge/changes";
-import type { Clause, SqlDriver } from "../storage/sql";
+import type { Clause, SqlReader } from "../storage/sql";
 
 /** Takes the next piece of the text. */
 export type WriteText = (text: string) => void | Promise<void>;
@@ -14,7 +14,7 @@ const NOTES_PER_PIECE = 250;
  * meet `condition`. Gives their number.
  */
 export async function writeRecords(
-  sql: SqlDriver,
+  sql: SqlReader,
   { head, condition }: { head: object; condition: Clause },
   write: WriteText,
   onProgress?: OnProgress,

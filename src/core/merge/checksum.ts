@@ -1,5 +1,6 @@
 import { COLUMNS_BUT_TEXT, type NoteRow, toNote } from "../library/note-columns";
 import { WITH_SEQS } from "../library/note-parts";
+import type { OnProgress } from "../library/progress";
 import type { Transaction } from "../library/transaction";
 import { inBatches } from "../storage/sql";
 import { withoutDeletedText } from "./changes";
@@ -15,12 +16,17 @@ function versionHash(row: NoteRow): number {
  * Equal on two devices that hold the same version of every record. Notes are hashed here and not
  * as they are written, so that saving, importing and bulk changes do not pay for it.
  */
-export async function updateChecksum({ sql }: Transaction): Promise<string> {
+export async function updateChecksum(
+  { sql }: Transaction,
+  onProgress?: OnProgress,
+): Promise<string> {
   const [changed] = await sql.all<{ seqs: string }>(
     `SELECT json_group_array(seq) AS seqs FROM notes
      WHERE changed_at > (SELECT coalesce(max(changed_at), -1) FROM note_hashes)`,
   );
-  for (const seqs of inBatches<number>(JSON.parse(changed?.seqs ?? "[]"))) {
+  const changedSeqs: number[] = JSON.parse(changed?.seqs ?? "[]");
+  let hashed = 0;
+  for (const seqs of inBatches(changedSeqs)) {
     // The text's hash stands in for the text.
     const rows = await sql.all<NoteRow & { seq: number; changed_at: number }>(
       `SELECT ${COLUMNS_BUT_TEXT}, CAST(body_hash AS TEXT) AS body, seq, changed_at
@@ -31,6 +37,8 @@ export async function updateChecksum({ sql }: Transaction): Promise<string> {
       "INSERT OR REPLACE INTO note_hashes SELECT value->>0, value->>1, value->>2 FROM json_each(?)",
       [JSON.stringify(rows.map((row) => [row.seq, row.changed_at, versionHash(row)]))],
     );
+    hashed += seqs.length;
+    await onProgress?.(hashed / changedSeqs.length);
   }
   const [row] = await sql.all<{ checksum: string }>(
     `SELECT (SELECT coalesce(sum(version_hash), 0) FROM types) || '-' ||

@@ -1,6 +1,6 @@
 import { writeLastCopy } from "../backup/last-copy";
 import type { NoteStore } from "../library/note-store";
-import type { OnProgress } from "../library/progress";
+import { type OnProgress, progressBetween } from "../library/progress";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
 import type { Bytes } from "./cryptography";
@@ -40,10 +40,11 @@ export function answerSync(
     const fields = {
       deviceId: tx.deviceId,
       until,
-      checksum: await updateChecksum(tx),
+      checksum: await updateChecksum(tx, progressBetween(onWriting, 0, 0.5)),
       accepted: countChanged(merged),
       conflicts: merged.conflicts,
     };
-    return { reply: await encodeChanges(tx.sql, fields, toSend, onWriting), merged };
+    const reply = await encodeChanges(tx.sql, fields, toSend, progressBetween(onWriting, 0.5, 1));
+    return { reply, merged };
   });
 }

@@ -43,8 +43,8 @@ async function greet({ store, code, call }: Joiner): Promise<HelloReply> {
   return orBadReply(() => decodeMessage(helloReplySchema, reply));
 }
 
-/** Where, in a round's progress, the request has been written and the reply has come. */
-const [WRITTEN, ANSWERED] = [0.15, 0.4];
+/** Where, in a round's progress, the request is written, and the reply has come and is merged. */
+const [WRITTEN, ANSWERED, MERGED] = [0.15, 0.4, 0.85];
 
 /** One request and its reply, which update `host` and `result`. Tells if both libraries are now equal. */
 async function round(
@@ -66,7 +66,7 @@ async function round(
 
   const bytes = await call("/sync", request, request.length + Math.min(host.size, MAX_SYNC_BYTES));
   const reply = await readRecords(fileInMemory(bytes), syncReplySchema, {
-    onProgress: progressBetween(onProgress, ANSWERED, 1),
+    onProgress: progressBetween(onProgress, ANSWERED, MERGED),
   });
 
   const sentUntil = marks?.sentUntil ?? null;
@@ -74,7 +74,8 @@ async function round(
   const { merged, isEqual } = await store.write(async (tx) => {
     const merged = await mergeRecords(tx, reply, { from });
     await writeMarks(tx.sql, peerId, { receivedUntil: reply.until, sentUntil: until });
-    const isEqual = (await updateChecksum(tx)) === reply.checksum;
+    const checksum = await updateChecksum(tx, progressBetween(onProgress, MERGED, 1));
+    const isEqual = checksum === reply.checksum;
     await writeLastCopy(tx, "sync", isEqual ? await lastChangedAt(tx.sql) : Date.parse(until));
     return { merged, isEqual };
   });

@@ -3,7 +3,7 @@ import { writeRecords } from "../backup/write-records";
 import type { OnProgress } from "../library/progress";
 import { selectTypes } from "../library/type-rows";
 import { UNSEEN_CONDITION, type Unseen, unseenParams } from "../merge/changes";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { encodeText } from "../text/utf8";
 import type { Bytes } from "./cryptography";
 import { MAX_SYNC_MEGABYTES, SyncError } from "./sync-error";
@@ -13,7 +13,7 @@ export const MAX_SYNC_BYTES = MAX_SYNC_MEGABYTES * 2 ** 20;
 const BYTES_PER_NOTE = 186;
 
 /** Refuses what is plainly too much for one message, without reading any text. */
-export async function checkFits(sql: SqlDriver, unseen: Unseen): Promise<void> {
+export async function checkFits(sql: SqlReader, unseen: Unseen): Promise<void> {
   const [row] = await sql.all<{ bytes: number }>(
     `SELECT total(${BYTES_PER_NOTE} + octet_length(stamp_by) +
                   iif(deleted, 0, octet_length(body) + octet_length(source) + octet_length(type_id))) AS bytes
@@ -25,7 +25,7 @@ export async function checkFits(sql: SqlDriver, unseen: Unseen): Promise<void> {
 
 /** A message with `fields` and the unseen records. Only its bytes are ever held all at once. */
 export async function encodeChanges(
-  sql: SqlDriver,
+  sql: SqlReader,
   fields: object,
   unseen: Unseen,
   onProgress?: OnProgress,
