@@ -98,7 +98,7 @@ export class DraftStore {
     void this.deliverLeftOver();
     if (!mustWait) this.direct.add(entry.key);
     this.entries.remember(entry);
-    const delivery = this.follow(entry, deliver(this.library, entry));
+    const delivery = this.finishSave(entry, deliver(this.library, entry));
     const inOutbox = async (): Promise<SaveOutcome> =>
       (await this.entries.set(entry)) ? { note: expectedNote(entry, null) } : delivery;
     const outcome = await (mustWait ? Promise.race([delivery, inOutbox()]) : delivery);
@@ -135,7 +135,10 @@ export class DraftStore {
     void (this.find(draft.id) ? this.entries.delete(key) : this.entries.set({ key, draft }));
   }
 
-  private async follow(entry: SavedEntry, delivery: Promise<Note | null>): Promise<SaveOutcome> {
+  private async finishSave(
+    entry: SavedEntry,
+    delivery: Promise<Note | null>,
+  ): Promise<SaveOutcome> {
     this.underWay.add(entry.key);
     try {
       const note = await delivery;
@@ -159,7 +162,9 @@ export class DraftStore {
   private async deliverLeftOver(): Promise<void> {
     const left = this.state().outbox.filter(({ key }) => !this.underWay.has(key));
     left.sort((a, b) => a.savedAt - b.savedAt);
-    await Promise.all(left.map((entry) => this.follow(entry, deliverLate(this.library, entry))));
+    await Promise.all(
+      left.map((entry) => this.finishSave(entry, deliverLate(this.library, entry))),
+    );
   }
 
   /** An edit holds a copy of its note's text, which must go when the note is erased. */
