@@ -36,8 +36,7 @@ function toPattern(text: string): string {
   );
 }
 
-interface Matcher {
-  link?: RegExp;
+interface Matcher extends ShareForm {
   /** What comes before the words, or all of a form that has none. */
   head: RegExp;
   /** What comes after the words. It starts as late as it can, so that no word is taken for it. */
@@ -46,12 +45,12 @@ interface Matcher {
   credit: RegExp | null;
 }
 
-function toMatcher({ text, link }: ShareForm): Matcher {
-  const [head = "", tail] = text.split("{words}").map(toPattern);
+function toMatcher(form: ShareForm): Matcher {
+  const [head = "", tail] = form.text.split("{words}").map(toPattern);
   const last = `${tail ?? head}(?=\\s{0,8}(?:\\n|$))`;
   const credit = [last, head].find((part) => /\?<(?:author|names|cited)>/.test(part));
   return {
-    link,
+    ...form,
     head: new RegExp(tail === undefined ? `^${head}$` : `^${head}`),
     tail: tail === undefined ? null : new RegExp(`^[^]*(?<tail>${tail})$`),
     credit: credit ? new RegExp(credit) : null,
@@ -86,7 +85,7 @@ function workOf({ title = "", author, cited, names }: Slots): string | null {
   return bookSource(title, author ?? cited ?? names?.replace(/(?<=\p{Ll}{3})\.$/u, "") ?? "");
 }
 
-function match({ head, tail, link }: Matcher, text: string): FormParts | null {
+function match({ head, tail, link, keepsText }: Matcher, text: string): FormParts | null {
   const start = head.exec(tail ? text.slice(0, END_LENGTH) : text);
   if (!start) return null;
   const rest = text.slice(start[0].length);
@@ -95,6 +94,7 @@ function match({ head, tail, link }: Matcher, text: string): FormParts | null {
   const slots: Slots = { ...start.groups, ...end };
   const work = workOf(slots);
   if (work === null || (link && slots.link && !link.test(slots.link))) return null;
+  if (keepsText) return { words: text, byline: "", work, link: "" };
   const words = rest.slice(0, rest.length - (end.tail?.length ?? 0)).trim();
   return { words, byline: slots.byline ?? slots.page ?? "", work, link: slots.link ?? "" };
 }

@@ -43,7 +43,6 @@ test.each([
   ["From the Breadit community on Reddit: My first rye https://www.reddit.com/r/Breadit/s/A", "My first rye\nBreadit\nhttps://www.reddit.com/r/Breadit/s/A", "reddit.com"],
   ["Here’s a song for you… Low Tide by Ann Reed\nhttps://open.spotify.com/track/A", "Low Tide by Ann Reed\nhttps://open.spotify.com/track/A", "spotify.com"],
   ["[Crumb Talk] Rye: a life\nhttps://podcastaddict.com/crumb/episode/1 via @PodcastAddict", "Rye: a life\nhttps://podcastaddict.com/crumb/episode/1", "Crumb Talk"],
-  ["Crumb Talk: Rye\n\nEpisode webpage: https://a.example/1\n\nMedia file: https://b.example/1.mp3", "Rye\n\nEpisode webpage: https://a.example/1\nhttps://b.example/1.mp3", "Crumb Talk"],
   ["【【烘焙】黑麦面包-哔哩哔哩】 https://b23.tv/Ab12", "【烘焙】黑麦面包\nhttps://b23.tv/Ab12", "bilibili.com"],
   [`37 小林发布了一篇小红书笔记，快来看吧！ 😆 7Cn4GT 😆 ${RED}，复制本条信息，打开【小红书】App查看精彩内容！`, `小林\n${RED}`, "xiaohongshu.com"],
   [`12 【黑麦面包 - 小林 | 小红书 - 你的生活指南】 😆 7Cn4GT 😆 ${RED}`, `黑麦面包 - 小林\n${RED}`, "xiaohongshu.com"],
@@ -67,12 +66,13 @@ test.each([
   [`"${WORDS}" - "Salt Roads" by Ann Reed\nhttps://a.example/1`, BOOK],
   [`"Be kind" - "Salt Roads" by Ann Reed, which I read last summer. ${SHORT}`, "Reader"],
   [`"Be kind" - "Salt Roads" by Ann Reed. Loved It! https://blog.example.org/p`, "blog.example.org"],
+  ["Crumb Talk: Rye\n\nEpisode webpage: https://a.example/1\n\nMedia file: https://b.example/1.mp3", "Crumb Talk"],
   ["Rye is back\nSource: my aunt https://example.org/rye", "example.org"],
   ['"Rye is back" https://example.org/rye', "example.org"],
   [`黑麦面包 ${RED} 我在【小红书】看到的`, "xiaohongshu.com"],
   [`黑麦面包 ${RED} 复制后打开【小红书】查看笔记！周末做`, "xiaohongshu.com"],
   ["【黑麦面包-哔哩哔哩】 https://b23.tv/Ab12 周末做", "bilibili.com"],
-])("with a person's own words, nothing is dropped or moved: %j", (text, source) => {
+])("where words could be a person's own, nothing is dropped or moved: %j", (text, source) => {
   expect(parseShare({ text, sender: "Reader" })).toEqual({ body: text, source, wasCut: false });
 });
 
@@ -99,4 +99,9 @@ test("a title goes only if it names the app or the book again", () => {
   expect(bodyWith("Kindle")).toBe(`${WORDS}\n${KINDLE}`);
   expect(bodyWith("A quote from Salt Roads")).toBe(`${WORDS}\n${KINDLE}`);
   expect(bodyWith("For the talk")).toBe(`${WORDS}\nFor the talk\n${KINDLE}`);
+});
+
+test("a url that a form keeps is not repeated", () => {
+  const [text, url] = ["Crumb Talk: Rye\nEpisode webpage:", "https://a.example/1"];
+  expect(parseShare({ text, url }).body).toBe(`${text}\n${url}`);
 });

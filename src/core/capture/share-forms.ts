@@ -8,6 +8,8 @@ export interface ShareForm {
   text: string;
   /** What the link must hold, where the wording alone could be a person's own. */
   link?: RegExp;
+  /** The form only names the work, since a person's own words could stand in its title's place. */
+  keepsText?: boolean;
 }
 
 const AMAZON = /^https?:\/\/(?:a\.co|amzn\.\w+|\w+\.amazon\.[a-z.]+)\//;
@@ -51,8 +53,8 @@ export const SHARE_FORMS: ShareForm[] = [
   // Spotify, Podcast Addict and AntennaPod
   { text: "Here's a song for you… {words} {link}", link: /spotify/ },
   { text: "[{title}] {words} {link} via @PodcastAddict" },
-  { text: "{title}: {words}\nMedia file: {link}" },
-  { text: "{title}: {words}\nEpisode webpage: {link}" },
+  { text: "{title}: {words}\nMedia file: {link}", keepsText: true },
+  { text: "{title}: {words}\nEpisode webpage: {link}", keepsText: true },
 
   // Bilibili
   { text: "【{words}-哔哩哔哩】 {link}" },

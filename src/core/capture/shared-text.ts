@@ -62,7 +62,7 @@ function cutBeforeLastLink(text: string): string {
 const inOrder = (parts: Parts): string => joinLines(newTitle(parts), parts.text, newUrl(parts));
 
 /** The words first and the link last. With no words, the work is all that there is to keep. */
-export function passageOf({ words, byline, work, link }: FormParts, title = ""): string {
+function passageOf({ words, byline, work, link }: FormParts, title = ""): string {
   return joinLines(words || work, byline, title, link);
 }
 
@@ -75,10 +75,11 @@ function isSubjectLine(title: string, { work }: FormParts, sender: string): bool
 /** A form can end in the url, or start in the title, so the parts are also read together. */
 function readKnownForm(parts: Parts): { whole: string; work: string } | null {
   const [title, url] = [newTitle(parts), newUrl(parts)];
-  const form = (url ? readForm(joinLines(parts.text, url)) : null) ?? readForm(parts.text);
+  const withUrl = url ? readForm(joinLines(parts.text, url)) : null;
+  const form = withUrl ?? readForm(parts.text);
   if (form) {
     const passage = passageOf(form, isSubjectLine(title, form, parts.sender) ? "" : title);
-    return { whole: joinLines(passage, form.link === url ? "" : url), work: form.work };
+    return { whole: joinLines(passage, withUrl ? "" : url), work: form.work };
   }
   const titled = title ? readForm(inOrder(parts)) : null;
   return titled && { whole: passageOf(titled), work: titled.work };
