@@ -2,6 +2,7 @@ import { plural, t } from "@lingui/core/macro";
 import type { Label } from "@/core/library/note-parts";
 import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
 import { RETENTION_DAYS } from "@/core/notes/trash";
+import { changedCount } from "@/lib/phrases";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
 import { attempt, offerUndo } from "./attempt";
@@ -26,10 +27,6 @@ function deletedMessage(count: number): string {
   return plural(count, { one: "Note deleted", other: "# notes deleted" });
 }
 
-function changedMessage(count: number): string {
-  return plural(count, { one: "# note changed", other: "# notes changed" });
-}
-
 export function useNoteActions(): NoteActions {
   const store = useNoteStore();
   return {
@@ -45,7 +42,7 @@ export function useNoteActions(): NoteActions {
       const done = await attempt("relabel notes", (onProgress) =>
         relabelNotes(store, ids, label, onProgress),
       );
-      if (done) offerUndo(changedMessage(done.count), done.undo);
+      if (done) offerUndo(changedCount(done.count), done.undo);
       return done !== undefined;
     },
   };

@@ -13,6 +13,10 @@ export function noteCount(count: number): string {
   return plural(count, { one: "# note", other: "# notes" });
 }
 
+export function changedCount(count: number): string {
+  return plural(count, { one: "# note changed", other: "# notes changed" });
+}
+
 export function bodyTooLong(body: string): string | undefined {
   if (problemWith(bodySchema, body) !== "too long") return undefined;
   const limit = i18n.number(LIMITS.body);

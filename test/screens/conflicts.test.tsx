@@ -1,8 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
+import { deleteType } from "@/core/labels/type-commands";
 import { deleteNotes } from "@/core/notes/note-commands";
+import { chooseFile } from "../native/files";
 import { openLibrary } from "../support/library";
 import { answer, renderApp, tap, type, withLibrary } from "../support/render-app";
-import { syncDirectly } from "../support/sync";
+import { exportText, syncDirectly } from "../support/sync";
 
 afterEach(() => jest.useRealTimers());
 
@@ -78,4 +80,22 @@ test("the Undo of deleting a type waits while a sheet is open, and still works a
     store.list({ typeIds: [], source: "Bok" }, "asc"),
   );
   expect(idea.typeId).not.toBeNull();
+});
+
+test("Import offers the labels of its file back, with Undo", async () => {
+  await withLibrary(async (library) => {
+    const { id } = await library.addType("Idea");
+    await library.add("one", { type: id });
+    chooseFile(await exportText(library));
+    await deleteType(library.store, id);
+  });
+  const offer = "1 note has another type or source in this file.";
+  await renderApp("notecapture://settings");
+  await tap("Import");
+  await screen.findByText(offer);
+  await tap("Use the file’s labels");
+  expect(await screen.findByText("1 note changed")).toBeOnTheScreen();
+  expect(screen.queryByText(offer)).toBeNull();
+  await tap("Undo");
+  expect(await screen.findByText(offer)).toBeOnTheScreen();
 });

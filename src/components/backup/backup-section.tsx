@@ -15,10 +15,7 @@ import { useBackupActions } from "./use-backup-actions";
 function Outcome(): ReactElement {
   const { t } = useLingui();
   const state = useBackupState();
-  const { restoreDeleted } = useBackupActions();
-  if (state.status === "imported") {
-    return <ImportResult {...state} onRestore={() => restoreDeleted(state.summary)} />;
-  }
+  if (state.status === "imported") return <ImportResult summary={state.summary} />;
   return (
     <>
       <Text kind="error">{describeOutcome(state)}</Text>

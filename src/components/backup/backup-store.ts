@@ -7,7 +7,7 @@ export type BackupState =
   | { status: "idle" }
   | { status: "export-failed" | "import-failed"; cause: Cause }
   | { status: "exporting" | "importing" }
-  | { status: "imported"; summary: ImportSummary; restored: number }
+  | { status: "imported"; summary: ImportSummary }
   | { status: "refused"; problem: FileProblem; fromOtherApp: boolean };
 
 /** Outlives Settings, since an import goes on when the screen is left. */

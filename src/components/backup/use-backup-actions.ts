@@ -2,14 +2,12 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { InvalidExportError } from "@/core/backup/export-file";
 import { exportFileName, exportNotes } from "@/core/backup/export-notes";
-import { type ImportSummary, importNotes } from "@/core/backup/import-notes";
+import { importNotes } from "@/core/backup/import-notes";
 import { recordExport } from "@/core/backup/last-copy";
-import { restoreFromFile } from "@/core/backup/take-offers";
 import type { PickedFile } from "@/core/files/picked-file";
 import { isFromAnotherApp } from "@/core/importers/open-file";
 import type { NoteStore } from "@/core/library/note-store";
 import { CancelledError } from "@/core/library/progress";
-import { attempt } from "@/hooks/attempt";
 import { showSnack } from "@/lib/snackbar";
 import { shareNewFile, withPickedFile } from "@/platform/files";
 import { recordProblem } from "@/platform/problem-log";
@@ -21,7 +19,6 @@ import { describeOutcome } from "./describe-outcome";
 interface BackupActions {
   exportFile(): Promise<void>;
   importFile(): Promise<void>;
-  restoreDeleted(summary: ImportSummary): Promise<void>;
 }
 
 async function runExport(store: NoteStore): Promise<BackupState> {
@@ -49,7 +46,7 @@ async function importPicked(store: NoteStore, file: PickedFile): Promise<BackupS
     const summary = await withProgress(t`Importing…`, (onProgress) =>
       importNotes(store, file, onProgress),
     );
-    return { status: "imported", summary, restored: 0 };
+    return { status: "imported", summary };
   } catch (error) {
     if (!(error instanceof InvalidExportError)) throw error;
     return {
@@ -87,13 +84,5 @@ export function useBackupActions(): BackupActions {
   return {
     exportFile: () => runExport(store).then(finish),
     importFile: () => runImport(store).then(finish),
-
-    async restoreDeleted(summary) {
-      const restored = await attempt("restore from a file", (onProgress) =>
-        restoreFromFile(store, onProgress),
-      );
-      if (restored === undefined) return;
-      setBackupState({ status: "imported", summary: { ...summary, deletedHere: 0 }, restored });
-    },
   };
 }
