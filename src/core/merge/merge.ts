@@ -6,6 +6,7 @@ import type { Note, NoteType } from "../library/records";
 import { TallyChanges } from "../library/tally";
 import type { Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
+import { forgetMootVersions } from "../notes/earlier-version-rows";
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { inBatches } from "../storage/sql";
 import { compareText } from "../text/compare";
@@ -102,6 +103,7 @@ export async function mergeRecords(
   await rebuildIndexes?.();
   await merge.tally.store(tx.sql);
   await repairLabels(tx, { spellings });
+  await forgetMootVersions(tx);
   const { conflicts, lostHere } = merge;
   return { ...merge.counter.finish(await selectTypes(tx.sql)), conflicts, lostHere };
 }
