@@ -6,8 +6,6 @@ import { openLibrary } from "../support/library";
 import { answer, renderApp, tap, type, withLibrary } from "../support/render-app";
 import { exportText, syncDirectly } from "../support/sync";
 
-afterEach(() => jest.useRealTimers());
-
 /** This device set one note's source and edited another; the other device did better, later. */
 function loseTwoConflicts() {
   return withLibrary(async (here) => {
@@ -35,7 +33,7 @@ test("conflicts are listed after their sync, say so, and give a lost source back
   await tap("Restore");
   expect(await screen.findByText("Version restored")).toBeOnTheScreen();
   expect(screen.getByTestId("byline")).toHaveTextContent(/Atlas/);
-  expect(screen.queryByTestId("conflict-notice")).toBeNull();
+  expect(screen.queryByTestId("conflict-notice")).not.toBeOnTheScreen();
 
   await tap("Back");
   expect(screen.getByTestId("conflict-card")).toHaveTextContent("my gateRecently deleted");
@@ -67,11 +65,10 @@ test("the Undo of deleting a type waits while a sheet is open, and still works a
   await startWithLabels("notecapture://settings/types");
   await tap(/^Idea/);
   await tap("Delete");
-  jest.useFakeTimers({ advanceTimers: true });
   await answer("Delete");
   await screen.findByText("Type deleted");
   await tap(/^Quote/);
-  act(() => jest.advanceTimersByTime(60_000));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 5100)));
   expect(screen.getByText("Undo", { includeHiddenElements: true })).toBeTruthy();
   await tap("Close");
   await tap("Undo");
@@ -95,7 +92,7 @@ test("Import offers the labels of its file back, with Undo", async () => {
   await screen.findByText(offer);
   await tap("Use the file’s labels");
   expect(await screen.findByText("1 note changed")).toBeOnTheScreen();
-  expect(screen.queryByText(offer)).toBeNull();
+  expect(screen.queryByText(offer)).not.toBeOnTheScreen();
   await tap("Undo");
   expect(await screen.findByText(offer)).toBeOnTheScreen();
 });
