@@ -2,17 +2,19 @@ import { useLingui } from "@lingui/react/macro";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { TypeTag } from "@/components/labels/type-tag";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch, type TouchProps } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
-import { highlight } from "@/core/text/highlight";
 import { classes } from "@/lib/class-names";
 import { filterBy } from "@/stores/list-store";
 import { useType } from "@/stores/types-store";
-import { Highlighted } from "./highlighted";
+import { CardSource } from "./card-source";
+
+/** In dp at the usual text size. With less room than this for the labels, the age goes below them. */
+const LABELS_WIDTH = 112;
 
 /** A target of 44 dp on a low line of text. It reaches downwards, away from the note's words. */
 export function FooterButton({ className, ...props }: TouchProps): ReactElement {
@@ -45,10 +47,12 @@ export function CardFooter(props: CardFooterProps): ReactElement {
   const type = useType(note.typeId);
   const typeName = type?.name;
   const { source } = note;
-  const pieces = highlight(source, terms);
   return (
     <View className="-mt-2 -mb-3.5 flex-row flex-wrap items-start justify-end px-3.5">
-      <View className="flex-1 basis-28 flex-row items-start">
+      <View
+        className="shrink grow flex-row items-start"
+        style={{ flexBasis: LABELS_WIDTH * PixelRatio.getFontScale() }}
+      >
         {type && (
           <FooterButton
             aria-label={type.name}
@@ -70,14 +74,7 @@ export function CardFooter(props: CardFooterProps): ReactElement {
             className="shrink"
             {...gestures(() => filterBy({ source }))}
           >
-            <Text
-              kind="hint"
-              // A match must be seen, wherever in the source it is.
-              numberOfLines={pieces.some(({ matched }) => matched) ? undefined : 1}
-              className="text-xs"
-            >
-              <Highlighted pieces={pieces} />
-            </Text>
+            <CardSource source={source} terms={terms} />
           </FooterButton>
         )}
       </View>

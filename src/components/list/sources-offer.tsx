@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import BookOpen from "lucide-react-native/icons/book-open";
 import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { filterBy } from "@/stores/list-store";
 
@@ -18,10 +18,14 @@ export function SourcesOffer({ more }: { more: number }): ReactElement {
       onPress={() => filterBy({ searchSources: true })}
     >
       <Icon glyph={BookOpen} tone="onTonal" size={16} />
-      <Text kind="label" className="flex-1 font-semibold text-on-tonal">
+      <Text
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        kind="label"
+        className="flex-1 font-semibold text-on-tonal"
+      >
         {t`Search sources too`}
       </Text>
-      <Text kind="hint" className="text-on-tonal">
+      <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} kind="hint" className="text-on-tonal">
         {` ${t`${count} more`}`}
       </Text>
     </Touch>

@@ -31,7 +31,8 @@ export function useListPlace(
     const row = list.current.getLayout(index);
     if (!row) return;
     const inView = row.y + row.height - list.current.getAbsoluteLastScrollOffset();
-    const note = window.notes[inView > ROW_GAP ? index : index + 1];
+    // The list's own notes, because a list that was replaced can still report its last scroll.
+    const note = list.current.props.data?.[inView > ROW_GAP ? index : index + 1];
     if (note) useTopNote.setState({ createdAt: note.createdAt });
   }
 

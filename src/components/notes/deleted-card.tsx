@@ -2,13 +2,13 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { TypeTag } from "@/components/labels/type-tag";
+import { CardSource } from "@/components/list/card-source";
 import { Highlighted } from "@/components/list/highlighted";
 import type { Highlights } from "@/components/list/use-highlights";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { DeletedNote } from "@/core/notes/deleted-pages";
-import { highlight } from "@/core/text/highlight";
 import { cardPreview } from "@/core/text/preview";
 import { fullDate, relativeTime } from "@/lib/times";
 import { useType } from "@/stores/types-store";
@@ -44,11 +44,7 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
               <TypeTag name={type.name} color={type.color} />
             </View>
           )}
-          {note.source !== "" && (
-            <Text kind="hint" className="shrink text-xs">
-              <Highlighted pieces={highlight(note.source, highlights.sourceTerms)} />
-            </Text>
-          )}
+          <CardSource source={note.source} terms={highlights.sourceTerms} />
           <Text kind="hint" className="ml-auto max-w-[35%] shrink-0 text-right text-xs">
             {fullDate(note.createdAt)}
           </Text>
@@ -59,7 +55,7 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
         key={note.id}
         className="flex-row flex-wrap items-center justify-end border-hairline border-t pl-3.5"
       >
-        <Text kind="hint" className="grow py-1 text-xs">
+        <Text kind="hint" className="flex-1 basis-16 py-1 text-xs">
           {t`Deleted ${when}`}
         </Text>
         <View className="shrink flex-row flex-wrap justify-end">
