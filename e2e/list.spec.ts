@@ -112,7 +112,7 @@ test("a word typed quickly over 10,000 notes drops no key, and its own results s
   await button(page, "Search").click();
   await page.keyboard.type("moreover");
   await expect(field(page, "Search notes")).toHaveValue("moreover");
-  await expectList(page, ["…6\nmoreover, a heron"]);
+  await expectList(page, ["…5\n6\nmoreover, a heron"]);
   await expect(page.getByTestId("note-count")).toHaveText("1 note");
   await expect(page.getByTestId("match")).toBeInViewport();
 });

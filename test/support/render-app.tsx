@@ -19,7 +19,11 @@ function listenersOf(source) {
 }
 
 /** Lets queries that are under way finish and draw. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 10)));
+export const settle = () =>
+  act(async () => {
+    // A command pauses on a timer to show its progress, which a busy machine runs after the first.
+    for (const wait of [10, 0, 0]) await new Promise((resolve) => setTimeout(resolve, wait));
+  });
 
 /** Starts the whole app, from the launcher or from a `notecapture://` link. */
 export async function renderApp(link = null, { linkDelay = 0 } = {}) {
