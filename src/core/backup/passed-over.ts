@@ -4,7 +4,7 @@ import { selectTypes } from "../library/type-rows";
 import type { PassedOver } from "../merge/merge-notes";
 import { NO_TYPE } from "../query/filters";
 import { JSON_ROWS } from "../storage/bulk";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlReader } from "../storage/sql";
 import { labelKey } from "../text/fold";
 
 /** What the last import's file had, and the merge did not take. The summary offers it back. */
@@ -50,7 +50,7 @@ function namesById(types: readonly NoteType[]): Map<string, string> {
   return new Map(types.map((type) => [type.id, labelKey(type.name)]));
 }
 
-export async function selectOffers(sql: SqlDriver): Promise<Offers> {
+export async function selectOffers(sql: SqlReader): Promise<Offers> {
   const names = namesById(await selectTypes(sql));
   const groups = await sql.all<
     Record<"filedType" | "storedType" | "filedSource" | "storedSource", string> &

@@ -7,7 +7,7 @@ import { type Page, selectPage } from "../query/note-query";
 import { isRefolding, RefoldingError, refoldSome } from "../query/search/refold";
 import { Database } from "../storage/database";
 import { MIGRATIONS } from "../storage/migrations";
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlReader } from "../storage/sql";
 import { readNote, writeNotes } from "./note-rows";
 import { type Note, type NoteType, noteSchema } from "./records";
 import { type Change, lastChangedAt, type Transaction } from "./transaction";
@@ -20,11 +20,11 @@ export interface StoreServices {
 }
 
 export type Query<Args extends unknown[], Result> = (
-  sql: SqlDriver,
+  sql: SqlReader,
   ...args: Args
 ) => Promise<Result>;
 
-async function readDeviceId(sql: SqlDriver): Promise<string | undefined> {
+async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
   return (await sql.all<{ id: string }>("SELECT id FROM device"))[0]?.id;
 }
 

@@ -78,16 +78,12 @@ test("a search's notes come first, and its counts follow unless it has changed",
   feed.show({ ...NO_FILTERS, search: "1" }, "desc");
   feed.show({ ...NO_FILTERS, search: "19" }, "desc");
   await idle();
-  const seen = states.map((state) => [
-    state.window.notes.length,
-    state.counts.total,
-    state.counting,
-  ]);
+  const seen = states.map((state) => [state.window.notes.length, state.counts.total]);
   expect(seen).toEqual([
-    [20, 20, false],
-    [11, 20, true],
-    [1, 20, true],
-    [1, 1, false],
+    [20, 20],
+    [11, 20],
+    [1, 20],
+    [1, 1],
   ]);
 });
 

@@ -17,14 +17,13 @@ export interface FeedState {
   window: NoteWindow;
   /** A search's counts follow its notes. Until then these are the ones from before. */
   counts: ListCounts;
-  counting: boolean;
   /** Goes up whenever the list starts again, from its top or from a month. */
   restarts: number;
   /** The index of the note that it last started from. */
   startIndex: number;
 }
 
-type Position = Omit<FeedState, "counts" | "counting">;
+type Position = Omit<FeedState, "counts">;
 
 interface View {
   filters: Filters;
@@ -89,14 +88,10 @@ export class NoteFeed {
     if (state && !steps.has("top") && !steps.has("refresh")) {
       if (position.window !== state.window) this.publish({ ...state, ...position });
     } else if (state && searching) {
-      this.publish({ ...state, ...position, counting: true });
+      this.publish({ ...state, ...position });
       void this.countLater(view.filters, () => changes === this.changes).catch(this.onError);
     } else {
-      this.publish({
-        ...position,
-        counts: await countForList(store, view.filters),
-        counting: false,
-      });
+      this.publish({ ...position, counts: await countForList(store, view.filters) });
     }
   }
 
@@ -124,7 +119,7 @@ export class NoteFeed {
   private async countLater(filters: Filters, isWanted: () => boolean): Promise<void> {
     if (!isWanted()) return;
     const counts = await countForList(this.store, filters, isWanted);
-    if (isWanted() && this.state) this.publish({ ...this.state, counts, counting: false });
+    if (isWanted() && this.state) this.publish({ ...this.state, counts });
   }
 
   private publish(state: FeedState): void {

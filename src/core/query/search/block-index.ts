@@ -14,7 +14,10 @@ const BYTES_PER_STEP = 50_000;
 /** A section with more text than this is always read, since its bits would take too long to make. */
 const MOST_SECTION_BYTES = 500_000;
 
-/** A copy in memory of the table `search_index`, as far as `version`. */
+/**
+ * A copy in memory of the table `search_index`, as far as `version`. It cannot follow a rollback, so
+ * a transaction that changes texts must not search afterwards.
+ */
 export class BlockIndex {
   private static readonly copies = new WeakMap<SqlReader, BlockIndex>();
   private version = 0;
@@ -76,7 +79,7 @@ export class BlockIndex {
 }
 
 async function bitsOf(sql: SqlReader, section: number): Promise<[Uint8Array, bytesRead: number]> {
-  const inSection = `FROM note_search WHERE seq >= ? AND seq < ?`;
+  const inSection = "FROM note_search WHERE seq >= ? AND seq < ?";
   const range = [section * SECTION_SIZE, (section + 1) * SECTION_SIZE];
   const [size] = await sql.all<{ bytes: number }>(
     `SELECT total(octet_length(folded)) AS bytes ${inSection}`,
