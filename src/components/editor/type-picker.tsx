@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { NewTypePanel } from "@/components/labels/new-type-panel";
 import { TypeChips } from "@/components/labels/type-chips";
 import { IconButton } from "@/components/ui/button";
@@ -15,6 +16,9 @@ type Choice = DraftFields["type"];
 /** No type's name is empty. */
 const NONE = "";
 
+/** The screen width, in dp, at which "No type" and the three starters are all in view. */
+const STARTERS_WIDTH = 375;
+
 interface TypePickerProps {
   /** The note being written. The next one closes the panel for a new type, and keeps that type. */
   noteId: string;
@@ -28,6 +32,7 @@ interface TypePickerProps {
 export function TypePicker({ noteId, value, onChange, onDone }: TypePickerProps): ReactElement {
   const { t } = useLingui();
   const { types, resolve } = useTypes();
+  const { width, fontScale } = useWindowDimensions();
   const unmade = typeof value === "string" ? null : value;
   const unfinished = unmade && typeNameProblem(unmade.name) ? unmade : undefined;
   // While a new type is being named: the choice to go back to.
@@ -69,6 +74,7 @@ export function TypePicker({ noteId, value, onChange, onDone }: TypePickerProps)
   return (
     <TypeChips
       role="radio"
+      allFit={types.length === 0 && offered.length === 3 && width / fontScale >= STARTERS_WIDTH}
       options={noneFirst ? [none, ...options] : [...options, none]}
       chosen={[chosen?.name ?? NONE]}
       onPick={pickNamed}

@@ -19,6 +19,8 @@ interface TypeChipsProps {
   /** The latest choice last. */
   chosen: string[];
   chipTestID?: string;
+  /** Leaves out the button for the sheet, whose room the chips then have. */
+  allFit?: boolean;
   onPick(value: string): void;
   /** A button that stays in view at the end of the row. */
   children?: ReactNode;
@@ -26,7 +28,7 @@ interface TypeChipsProps {
 
 /** A row of types that keeps the chosen one in view, with all of them one tap away. */
 export function TypeChips(props: TypeChipsProps): ReactElement {
-  const { role, options, chosen, chipTestID, onPick, children } = props;
+  const { role, options, chosen, chipTestID, allFit, onPick, children } = props;
   const { t, i18n } = useLingui();
   const [sheetOpen, setSheetOpen] = useState(false);
   // A chip that came from the sheet stays when it is turned off, or the row would move.
@@ -74,13 +76,15 @@ export function TypeChips(props: TypeChipsProps): ReactElement {
           ))}
         </View>
       </ChipRow>
-      <IconButton
-        label={t`All types`}
-        icon={ChevronDown}
-        tone="faint"
-        aria-expanded={sheetOpen}
-        onPress={() => setSheetOpen(true)}
-      />
+      {!allFit && (
+        <IconButton
+          label={t`All types`}
+          icon={ChevronDown}
+          tone="faint"
+          aria-expanded={sheetOpen}
+          onPress={() => setSheetOpen(true)}
+        />
+      )}
       {children}
       {sheetOpen && (
         <Sheet title={t`All types`} onClose={() => setSheetOpen(false)}>

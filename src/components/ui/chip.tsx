@@ -34,7 +34,7 @@ export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps)
     >
       <View
         className={classes(
-          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3",
+          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-2.5",
           chosen ? "border-accent-ink bg-tonal" : "border-hairline bg-card",
         )}
       >

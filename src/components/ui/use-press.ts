@@ -13,15 +13,18 @@ export function forgetLastTap(): void {
 
 /** True for the second half of a double tap that landed on whatever the first half brought up. */
 function isStrayTap(control: string, event: GestureResponderEvent | undefined): boolean {
-  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  const tap = (event?.nativeEvent ?? {}) as Partial<PointerEvent>;
+  const { pageX: x, pageY: y, pointerType, detail = 0 } = tap;
   // A key or a screen reader presses with no position.
   if (!x || !y) return false;
   // The event's own time, since the first tap's work can delay this call.
   const time = event?.timeStamp || Date.now();
+  // A mouse says so itself, by the speed that the person has set.
+  const isDoubleClick = pointerType === "mouse" && detail > 1;
   const stray =
     lastTap !== null &&
     lastTap.control !== control &&
-    Math.abs(time - lastTap.time) < DOUBLE_TAP_MS &&
+    (isDoubleClick || Math.abs(time - lastTap.time) < DOUBLE_TAP_MS) &&
     Math.hypot(x - lastTap.x, y - lastTap.y) < SAME_SPOT;
   if (!stray) lastTap = { control, time, x, y };
   return stray;
