@@ -41,6 +41,8 @@ async function manage(page, row) {
 }
 
 async function backToList() {
+  // The sheet closes once its change is stored, and until then it would take the first Back.
+  await waitFor(() => expect(screen.queryByRole("button", { name: "Close" })).toBeNull());
   await pressBack();
   await pressBack();
 }
