@@ -68,7 +68,7 @@ export function deliverLate(library: NoteStore, entry: SavedEntry): Promise<Note
     await writeReceipt(tx, key);
     const lost = { id: draft.id, body: tidy(draft.fields.body) };
     await keepEarlierVersion(tx, lost, { lostConflict: true });
-    tx.change.noteIds.push(draft.id);
+    tx.change.notes++;
     return stored;
   });
 }

@@ -23,7 +23,6 @@ export interface NoteGroup extends LabelPair {
   /** When the labels were last used. */
   usedAt: number;
   seqs: number[];
-  ids: string[];
 }
 
 /** Takes the seqs as a JSON array. */
@@ -31,14 +30,14 @@ export const WITH_SEQS = "seq IN (SELECT value FROM json_each(?))";
 
 /** The notes that `which` chooses. It is what follows `FROM notes`. */
 export async function selectGroups(sql: SqlReader, which: Clause): Promise<NoteGroup[]> {
-  const rows = await sql.all<Omit<NoteGroup, "seqs" | "ids"> & { seqs: string; ids: string }>(
+  const rows = await sql.all<Omit<NoteGroup, "seqs"> & { seqs: string }>(
     `SELECT groups.*, coalesce(tally.used_at, 0) AS usedAt FROM (
-       SELECT source, type_id, deleted, json_group_array(seq) AS seqs, json_group_array(id) AS ids
+       SELECT source, type_id, deleted, json_group_array(seq) AS seqs
        FROM notes ${which.text} GROUP BY source, type_id, deleted
      ) AS groups LEFT JOIN tally USING (source, type_id)`,
     which.params,
   );
-  return rows.map((row) => ({ ...row, seqs: JSON.parse(row.seqs), ids: JSON.parse(row.ids) }));
+  return rows.map((row) => ({ ...row, seqs: JSON.parse(row.seqs) }));
 }
 
 export function countIn(groups: readonly NoteGroup[]): number {
@@ -119,7 +118,7 @@ export async function setPart(
     if (!group.deleted) tally.add(group, -group.seqs.length);
     if (!after.deleted)
       tally.add(after, group.seqs.length, reason === "act" ? tx.now : group.usedAt);
-    for (const id of group.ids) tx.change.noteIds.push(id);
   }
   await tally.store(tx.sql);
+  tx.change.notes += seqs.length;
 }

@@ -100,8 +100,8 @@ export async function storeNotes(
     }
     if (stored && !stored.note.deleted) tally.add(labelsOf(stored.note), -1);
     if (!note.deleted) tally.add(labelsOf(note), 1, Date.parse(note.updatedAt));
-    tx.change.noteIds.push(note.id);
   }
+  tx.change.notes += writes.length;
   await tx.sql.run(UPSERT_NOTES, [tx.changedAt, JSON.stringify(rows)]);
   await writeTexts(tx.sql, texts);
   await eraseTexts(tx.sql, erased);

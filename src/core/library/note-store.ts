@@ -85,14 +85,14 @@ export class NoteStore {
 
   /** Runs `command` as one durable transaction, then announces what it touched. */
   async write<Result>(command: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    const change: Change = { noteIds: [], typeIds: [] };
+    const change: Change = { notes: 0, typeIds: [] };
     const result = await this.database.transaction(async (sql) => {
       const now = this.services.now();
       const changedAt = Math.max(now, (await lastChangedAt(sql)) + 1);
       const { newId } = this.services;
       return command({ sql, now, changedAt, deviceId: this.deviceId, newId, change });
     });
-    if (change.noteIds.length + change.typeIds.length > 0) {
+    if (change.notes + change.typeIds.length > 0) {
       // Each on its own, so that a listener's failure cannot pass for a failed save.
       for (const listener of this.listeners) void Promise.resolve(change).then(listener);
     }

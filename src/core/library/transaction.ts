@@ -4,7 +4,8 @@ import { ANY_DEVICE, isErased, stampOf, withStamps } from "./stamps";
 
 /** What one write did. Lists, counts, settings and the widget all follow from it. */
 export interface Change {
-  noteIds: string[];
+  /** How many notes it touched. */
+  notes: number;
   typeIds: string[];
   /** Text went for good, so no file may keep a copy of it. */
   erasedText?: boolean;

@@ -96,7 +96,7 @@ export async function mergeRecords(
     const passedOver = await mergeNotes(merge, batch);
     await onPassedOver?.(passedOver);
     // How many notes are still to come is not known, so those written so far are the guess.
-    if (isWorthRebuilding(tx.change.noteIds.length, merge.lastSeqBefore)) {
+    if (isWorthRebuilding(tx.change.notes, merge.lastSeqBefore)) {
       rebuildIndexes ??= await dropNoteIndexes(tx.sql);
     }
   }

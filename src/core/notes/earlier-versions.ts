@@ -6,11 +6,12 @@ import type { NoteStore } from "../library/note-store";
 import { isErased } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
 import { ObstacleError } from "../problems/cause";
+import { countConflicts } from "./conflict-list";
 import { type EarlierVersion, keepEarlierVersions, VERSION_CONTENT } from "./earlier-version-rows";
 
 /** The version is shown once however often it was kept, so every copy goes. */
 function forget(tx: Transaction, { id, noteId }: EarlierVersion): Promise<void> {
-  tx.change.noteIds.push(noteId);
+  tx.change.notes++;
   return tx.sql.run(
     `DELETE FROM earlier_versions AS version WHERE note_id = ? AND ${VERSION_CONTENT} =
        (SELECT ${VERSION_CONTENT} FROM earlier_versions AS version WHERE id = ?)`,
@@ -29,10 +30,8 @@ export function dismissEarlierVersion(store: NoteStore, version: EarlierVersion)
 export function dismissConflicts(store: NoteStore): Promise<void> {
   return store.write(async (tx) => {
     tx.change.erasedText = true;
-    const rows = await tx.sql.all<{ note_id: string }>(
-      "DELETE FROM earlier_versions WHERE lost_conflict = 1 RETURNING note_id",
-    );
-    for (const row of rows) tx.change.noteIds.push(row.note_id);
+    tx.change.notes += await countConflicts(tx.sql);
+    await tx.sql.run("DELETE FROM earlier_versions WHERE lost_conflict = 1");
   });
 }
 

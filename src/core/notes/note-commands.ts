@@ -8,35 +8,43 @@ import {
   type Label,
   type NoteGroup,
   selectGroups,
+  seqsIn,
   setPart,
+  WITH_SEQS,
 } from "../library/note-parts";
-import { WITH_IDS } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
 import { sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import type { Undoable } from "../library/undo";
 import { NO_TYPE } from "../query/filters";
+import type { Clause } from "../storage/sql";
 import { forgetMootVersions } from "./earlier-version-rows";
 import { erase, IN_TRASH } from "./trash";
 
-function selectChosen(
-  tx: Transaction,
-  ids: readonly string[],
-  condition: string,
-): Promise<NoteGroup[]> {
-  const text = `WHERE ${WITH_IDS} AND ${condition}`;
-  return selectGroups(tx.sql, { text, params: [JSON.stringify(ids)] });
+/** By way of their seqs, so that the rows are then read in the table's own order. */
+function withIds(ids: readonly string[]): Clause {
+  return {
+    text: "seq IN (SELECT seq FROM json_each(?) CROSS JOIN notes ON notes.id = value)",
+    params: [JSON.stringify(ids)],
+  };
 }
 
-/** Deletes live notes, or restores those in Recently deleted, and gives the ids that it changed. */
-export async function setDeleted(
+function selectChosen(tx: Transaction, chosen: Clause, condition: string): Promise<NoteGroup[]> {
+  return selectGroups(tx.sql, {
+    ...chosen,
+    text: `NOT INDEXED WHERE ${chosen.text} AND ${condition}`,
+  });
+}
+
+/** Gives the seqs of the notes that it changed. */
+async function setChosenDeleted(
   tx: Transaction,
-  ids: readonly string[],
+  chosen: Clause,
   deleted: boolean,
   onProgress?: OnProgress,
-): Promise<string[]> {
-  const groups = await selectChosen(tx, ids, deleted ? "deleted = 0" : IN_TRASH);
+): Promise<number[]> {
+  const groups = await selectChosen(tx, chosen, deleted ? "deleted = 0" : IN_TRASH);
   const spellings = deleted ? undefined : await selectSpellings(tx.sql);
   await inBulk(tx, { deleted }, countIn(groups), () =>
     setPart(tx, groups, { deleted }, "act", onProgress),
@@ -45,18 +53,29 @@ export async function setDeleted(
     await repairLabels(tx, { spellings });
     await forgetMootVersions(tx);
   }
-  return groups.flatMap((group) => group.ids);
+  return seqsIn(groups);
+}
+
+/** Deletes live notes, or restores those in Recently deleted, as one step of a larger write. */
+export async function setDeleted(
+  tx: Transaction,
+  ids: readonly string[],
+  deleted: boolean,
+  onProgress?: OnProgress,
+): Promise<void> {
+  await setChosenDeleted(tx, withIds(ids), deleted, onProgress);
 }
 
 function commandToSetDeleted(
   deleted: boolean,
 ): (store: NoteStore, ids: readonly string[], onProgress?: OnProgress) => Promise<Undoable> {
   return async (store, ids, onProgress) => {
-    const changed = await store.write((tx) => setDeleted(tx, ids, deleted, onProgress));
+    const seqs = await store.write((tx) => setChosenDeleted(tx, withIds(ids), deleted, onProgress));
+    const changed = { text: WITH_SEQS, params: [JSON.stringify(seqs)] };
     return {
-      count: changed.length,
+      count: seqs.length,
       undo: (onUndoProgress) =>
-        store.write((tx) => setDeleted(tx, changed, !deleted, onUndoProgress)),
+        store.write((tx) => setChosenDeleted(tx, changed, !deleted, onUndoProgress)),
     };
   };
 }
@@ -89,7 +108,7 @@ export async function relabelNotes(
 ): Promise<Undoable> {
   const moves = await store.write(async (tx) => {
     const to = await inUse(tx, label);
-    const planned = planMoves(await selectChosen(tx, ids, "deleted = 0"), () => to);
+    const planned = planMoves(await selectChosen(tx, withIds(ids), "deleted = 0"), () => to);
     await makeMoves(tx, planned, "act", onProgress);
     return planned;
   });

@@ -54,7 +54,7 @@ export async function erase(
        WHERE deleted = 1 AND ${WITH_IDS}`,
       [hashText(""), list],
     );
-    tx.change.noteIds.push(...batch);
+    tx.change.notes += batch.length;
     tx.change.erasedText = true;
     done += batch.length;
     await onProgress?.(done / ids.length);
