@@ -26,12 +26,23 @@ test.each([
   ["https://example.org/a……再说", "https://example.org/a"],
   ["https://example.org/a.html这篇不错", "https://example.org/a.html"],
   ["https://example.org/%E9%BB%91这篇不错", "https://example.org/%E9%BB%91"],
+  ["见https://example.org/rye,然后继续", "https://example.org/rye"],
+  ["https://example.org.然后继续", "https://example.org"],
+  ["https://example.org:很好", "https://example.org"],
+  ["https://example.org(分享)", "https://example.org"],
+  ["https://example.orgครับ", "https://example.org"],
+  ["https://example.org/rye👍好", "https://example.org/rye"],
+  ["«https://example.org/rye»", "https://example.org/rye"],
+  ["‘https://example.org/rye’", "https://example.org/rye"],
+  ["https://example.org/rye، ثم", "https://example.org/rye"],
+  ["**https://example.org/rye**", "https://example.org/rye"],
 ])("the link in %j ends where the prose begins", (text, link) => {
   expect(linksIn(text)).toEqual([link]);
 });
 
-test("links with only a Chinese comma between them are two", () => {
+test("links with only a comma between them are two", () => {
   expect(linksIn("https://a.example/1、https://b.example/2")).toHaveLength(2);
+  expect(linksIn("https://a.example/1,https://b.example/2")).toHaveLength(2);
 });
 
 test.each([
@@ -43,6 +54,9 @@ test.each([
   "https://ja.wikipedia.org/wiki/レオナルド・ダ・ヴィンチ",
   "https://ru.wikipedia.org/wiki/Рожь",
   "https://例子.中国/黑麦?q=面包",
+  "https://www.例子.com/a",
+  "https://example.org/Ann’s_rye",
+  "https://web.archive.org/web/2020/https://example.org/a",
   "https://example.org/a[1]/b",
   "https://example.org/rye#:~:text=Rye%20needs,time.",
 ])("%s stays whole", (link) => {
@@ -63,6 +77,10 @@ test.each([
   ["example.org", "https://www.google.com/url?sa=t&url=https%3A%2F%2Fexample.org%2Fa"],
   ["example.org", "https://link.zhihu.com/?target=https%3A//example.org/a"],
   ["example.org", "https://www.google.com/amp/s/amp.example.org/a"],
+  ["example.org", "https://duckduckgo.com/l/?uddg=https%3A%2F%2Fexample.org"],
+  ["ann.substack.com", "https://open.substack.com/pub/ann/p/rye https://ann.substack.com/p/rye"],
+  ["linkedin.com", "https://uk.linkedin.com/in/a https://www.linkedin.com/in/a"],
+  ["bbc.com", "https://www.bbc.co.uk/news https://bbc.in/a https://www.bbc.com/news"],
   ["mobile.de", "https://www.mobile.de/a"],
   ["xn--0.example", "https://xn--0.example"],
   [null, "https://t.co/a https://bit.ly/a https://share.google/a https://rye.page.link/a"],

@@ -1,4 +1,5 @@
 import { find } from "linkifyjs";
+import { anyOf } from "./patterns";
 
 export interface WebLink {
   href: string;
@@ -10,17 +11,22 @@ const LINK_START = /https?:\/\/|(?<![a-z\d.@-])www\./gi;
 
 /** Chinese and Japanese put no space after a link, so their prose has to be recognised. */
 const LINK_END = new RegExp(
-  [
+  anyOf(
     // White space, and their punctuation. The dot inside a katakana name is part of the name.
     /[\s—‘“”…、-〄〈-〠！-／：-＠［-｀｛-･]|・(?![ァ-ヺ])/,
+    // Other scripts' quotes and stops, and Markdown's marks. Linkify knows only English ones.
+    /[«»‹›„،؛؟۔।\u200b`]|’(?![a-z])|\*\*/,
+    // An arrow, a symbol or an emoji straight after an ASCII letter or digit.
+    /[\u2190-\u2bff\ud83c-\ud83e](?<=[a-z\d].)/,
+    // ASCII punctuation between such a letter and their prose, or another link.
+    /[,;!?](?=[ぁ-鿿가-힣])(?<=[a-z\d].)|[,;](?=https?:\/\/)/,
+    /[.:(](?=[ぁ-鿿가-힣])(?<=(?:\/\/|www\.)[\w.-]+\.(?:com|org|net|[a-z]{2}).)/,
     // Kana straight after an ASCII letter or digit.
     /[ぁ-ヿ](?<=[a-z\d].)/,
-    // Hanzi or Hangul straight after a host, a page's ending or an escape. Elsewhere in a path
-    // they are often its own, as in /wiki/C语言.
-    /[㐀-鿿가-힣](?<=(?:(?:\/\/|www\.)[\w.:-]*[a-z\d]|\.s?html?|%[\da-f]{2}).)/,
-  ]
-    .map((rule) => rule.source)
-    .join("|"),
+    // Hanzi, Hangul or Thai straight after a host, a page's ending or an escape. Elsewhere in a
+    // path they are often its own, as in /wiki/C语言.
+    /[㐀-鿿가-힣ก-๛](?<=(?:(?:\/\/|www\.)[\w.:-]*[a-z\d]|\.s?html?|%[\da-f]{2}).)/,
+  ),
   "gi",
 );
 

@@ -24,6 +24,7 @@ test.each([
   ["- [ ] ", ""],
   ["rye\n\n  salt", "- [ ] rye\n\n  - [ ] salt"],
   ["- [ ] rye\n\n  [x] salt", "rye\n\n  salt"],
+  ["+ [ ] rye\n-[x] salt\n-   [ ] oats", "rye\nsalt\noats"],
   ["- rye\n[x] salt", "- [ ] rye\n[x] salt"],
 ])("the list button turns %j into %j", (before, after) => {
   expect(toggleTodoList(before)).toBe(after);

@@ -1,7 +1,7 @@
 /** "- [ ] " or "[x] " at the start of a line. "[x](…)" is a Markdown link. */
-const BOX = /^([ \t]*)(?:[-*] )?\[([ xX])\](?!\() ?/gm;
+const BOX = /^([ \t]*)(?:[-*+•][ \t]{0,4})?\[([ xX])\](?!\() ?/gm;
 const EMPTY_BOX = "- [ ] ";
-const LIST_ITEM_START = /^([ \t]*)(?:[-*•] )?/;
+const LIST_ITEM_START = /^([ \t]*)(?:[-*+•] )?/;
 
 export interface TodoLine {
   /** Where the line starts and ends in the note, without its line break. */

@@ -3,7 +3,7 @@ import { replaceLinks } from "./links";
 
 /** Parameters that say who passed a link on, and not which page it is. */
 const TRACKING =
-  /^(?:(?:utm|mc|pk|mtm|hsa|xsec|vero|oly|share|sharer)_\w+|\w*clid|[gw]braid|_ga|_gl|_hs\w+|igsh(?:id)?|mibextid|mkt_tok|ncid|ocid|cmpid|ref_\w*|si|smid|spm(?:_id_from)?|srsltid|vd_source)(?:=|$)/i;
+  /^(?:(?:utm|at|mc|pk|mtm|hsa|xsec|vero|oly|share|sharer)_\w+|\w*clid|[gw]braid|_ga|_gl|_hs\w+|igsh(?:id)?|mibextid|mkt_tok|ncid|ocid|cmp(?:id)?|ref_\w*|si|smid|spm(?:_id_from)?|srsltid|vd_source)(?:=|$)/i;
 
 /** Names that track on these hosts, and may name the page on another. */
 const TRACKING_BY_HOST: [host: RegExp, parameter: RegExp][] = [
@@ -12,6 +12,11 @@ const TRACKING_BY_HOST: [host: RegExp, parameter: RegExp][] = [
   [/(?:^|\.)amazon\.[a-z.]+$/, /^(?:id|ref|tag|reshare\w+)=/],
   [/(?:^|\.)spotify\.com$/, /^(?:context|nd|dlsi)=/],
   [/(?:^|\.)substack\.com$/, /^(?:r|triedRedirect)=/],
+  [/(?:^|\.)reddit\.com$/, /^(?:rdt|ref)=/],
+  [/(?:^|\.)linkedin\.com$/, /^(?:rcm|trk|trackingId)=/],
+  [/(?:^|\.)threads\.(?:com|net)$/, /^(?:xmt|slof)=/],
+  [/(?:^|\.)nytimes\.com$/, /^(?:unlocked_article_code|referringSource|sgrp)=/],
+  [/(?:^|\.)tiktok\.com$/, /^(?!q=)/],
   [/(?:^|\.)medium\.com$/, /^source=/],
   [/(?:^|\.)(?:bilibili\.com|b23\.tv)$/, /^(?![pt]=|keyword=|bvid=|aid=)/],
   [/(?:^|\.)xiaohongshu\.com$/, /^(?!keyword=)/],
