@@ -25,6 +25,8 @@ test.each([
     `${"long ".repeat(40)}https://b23.tv/A?unique_k=1`,
     `${"long ".repeat(40)}https://b23.tv/A`,
   ],
+  [true, "https://www.tiktok.com/@a/video/1?_t=8&_r=1", "https://www.tiktok.com/@a/video/1?_t=9"],
+  [true, "https://a.example/p?CMP=share&at_medium=app", "https://a.example/p"],
   [false, "https://youtu.be/Ab12?t=30", "https://youtu.be/Ab12?t=31"],
   [false, "https://www.youtube.com/watch?v=Ab12&si=a", "https://www.youtube.com/watch?v=Ab1&si=a"],
   [false, "https://a.example/find?s=rye", "https://a.example/find"],
@@ -99,4 +101,12 @@ test("a form is noticed when it is pasted, also among other words, and not when 
   expect(pastedForm("Before\n\nAfter", `Before\n${QUOTE}\nAfter`)).toBe(QUOTE);
   expect(pastedForm(QUOTE.slice(0, -1), QUOTE)).toBeNull();
   expect(pastedForm("", "Some other text that was pasted")).toBeNull();
+});
+
+test("a pasted form is noticed whatever it replaces or stands before", () => {
+  const text =
+    'I think you might like this book – "Salt" by Ann.\nStart reading it for free: https://a.co/0abc';
+  expect(pastedForm("I want this", `${text}\nI want this`)).toBe(text);
+  expect(pastedForm("Before\nsome selected words\nAfter", `Before\n${text}\nAfter`)).toBe(text);
+  expect(pastedForm("It was all selected", text)).toBe(text);
 });

@@ -17,7 +17,7 @@ const END_LENGTH = 5000;
 const SHAPES: Record<string, string> = {
   " ": "\\s{0,8}",
   "\n": "[ \\t\\r]{0,4}\\n\\s{0,8}",
-  '"': '["“”„]',
+  '"': '["“”„«»「」]',
   "'": "['’]",
   "-": "[-–—―]",
   ":": "[:：]",
@@ -41,14 +41,29 @@ interface Matcher extends ShareForm {
   head: RegExp;
   /** What comes after the words. It starts as late as it can, so that no word is taken for it. */
   tail: RegExp | null;
-  /** The part that names a book, to be found among other text. */
+  /** The part that names the work, to be found among other text. */
   credit: RegExp | null;
+}
+
+const AUTHOR_SLOT = /\{(?:author|names|cited)\}/;
+const LAST_LINK_SLOT = /\{link\??\}$/;
+const LINE_END = "(?=\\s{0,8}(?:\\n|$))";
+
+/** A title proves a form only beside an author, or beside a link of the form's own kind. */
+function creditPattern({ text, link }: ShareForm): string | null {
+  const [head = "", ending = head] = text.split("{words}");
+  if (!AUTHOR_SLOT.test(ending)) {
+    if (AUTHOR_SLOT.test(head)) return toPattern(head);
+    if (!link || !ending.includes("{title}")) return null;
+  }
+  if (!LAST_LINK_SLOT.test(ending)) return toPattern(ending) + LINE_END;
+  // A person may have written on after the link, or have removed it.
+  return `${toPattern(ending.replace(LAST_LINK_SLOT, ""))}(?:${slotPattern("link")}|${LINE_END})`;
 }
 
 function toMatcher(form: ShareForm): Matcher {
   const [head = "", tail] = form.text.split("{words}").map(toPattern);
-  const last = `${tail ?? head}(?=\\s{0,8}(?:\\n|$))`;
-  const credit = [last, head].find((part) => /\?<(?:author|names|cited)>/.test(part));
+  const credit = creditPattern(form);
   return {
     ...form,
     head: new RegExp(tail === undefined ? `^${head}$` : `^${head}`),
@@ -67,17 +82,20 @@ function allMatchers(): Matcher[] {
 
 type Slots = Partial<Record<string, string>>;
 
-const NAME_PARTICLE = /^(?:and|al|bin|da|de|del|der|di|du|el|et|la|le|van|von|y)\.?$/;
-const ROLE = / \((?:author|editor|foreword|illustrator|introduction|translator)\)/gi;
-const SENTENCE_BREAK = /[!?:;()"“”！？，。]|\p{Ll}{3}\. |https?\b/u;
+const NAME_PARTICLE =
+  /^(?:and|al|bin|d[aeiou]|d[ao]s|de[lnr]|e[lt]|ibn|l[ae]|te[nr]|v[ao]n|y|zu)\.?$/;
+const ROLE_OR_RANK =
+  / \((?:author|editor|foreword|illustrator|introduction|translator)\)|\bProf\. /gi;
+/** Punctuation, an emoji, a link, or more Chinese or Japanese after a name than a name has. */
+const REMARK = /[!?:;()"“”！？，。\p{So}]|\p{Ll}{3}\. |https?\b|[^,、] [ぁ-ゖ一-鿿]{5}/u;
 
 /** True of "Ann Reed, Bo de Wit", and false of "Ann Reed, which I read last summer". */
 function looksLikeNames(credit: string): boolean {
-  const text = credit.replace(ROLE, "");
+  const text = credit.replace(ROLE_OR_RANK, "");
   const words = text.split(/\s+/).filter((word) => !NAME_PARTICLE.test(word));
   const lowerCase = words.filter((word) => /^\p{Ll}/u.test(word)).length;
   const isLowerCaseName = lowerCase === words.length && lowerCase <= 2;
-  return (lowerCase === 0 || isLowerCaseName) && !SENTENCE_BREAK.test(text);
+  return (lowerCase === 0 || isLowerCaseName) && !REMARK.test(text);
 }
 
 function workOf({ title = "", author, cited, names }: Slots): string | null {
@@ -108,14 +126,15 @@ export function readForm(text: string): FormParts | null {
   return null;
 }
 
-/** The book that an e-reader credited in `text`, to which a person has added their own words. */
-export function creditedBook(text: string): string | null {
+/** The work that a sender credited in `text`, to which a person has added their own words. */
+export function creditedWork(text: string): string | null {
   const lastEnd = text.slice(Math.max(END_LENGTH, text.length - END_LENGTH));
-  const ends = text.slice(0, END_LENGTH) + lastEnd;
-  for (const { credit } of allMatchers()) {
+  const ends = `\n${text.slice(0, END_LENGTH)}${lastEnd}`;
+  for (const { credit, link, text: form } of allMatchers()) {
     const slots = credit?.exec(ends)?.groups;
-    const book = slots && workOf(slots);
-    if (book) return book;
+    if (!slots || !(AUTHOR_SLOT.test(form) || link?.test(slots.link ?? ""))) continue;
+    const work = workOf(slots);
+    if (work) return work;
   }
   return null;
 }

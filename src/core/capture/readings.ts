@@ -22,16 +22,23 @@ export function swapReading(body: string, from: string, to: string): string {
 /** Shorter than any known form, and longer than a word that a keyboard completes. */
 const SHORTEST_PASTE = 20;
 
-function insertedText(before: string, after: string): string {
-  let start = 0;
-  while (start < before.length && before[start] === after[start]) start++;
-  return after.slice(start, start + after.length - before.length);
+/** What may have been put into `before`. A letter that both texts have can belong to either. */
+function newTexts(before: string, after: string): string[] {
+  const shorter = Math.min(before.length, after.length);
+  let [sameStart, sameEnd] = [0, 0];
+  while (sameStart < shorter && before[sameStart] === after[sameStart]) sameStart++;
+  while (sameEnd < shorter && before.at(-1 - sameEnd) === after.at(-1 - sameEnd)) sameEnd++;
+  const hasReplaced = sameStart + sameEnd < before.length;
+  if (hasReplaced) return [after.slice(sameStart, after.length - sameEnd), after];
+  const added = after.length - before.length;
+  const starts = [sameStart, before.length - sameEnd];
+  return [...starts.map((start) => after.slice(start, start + added)), after];
 }
 
 /** The known form that was pasted between `before` and `after`, if any. Typing is never read. */
 export function pastedForm(before: string, after: string): string | null {
   const replacedAll = before.slice(0, 1) !== after.slice(0, 1) && before.at(-1) !== after.at(-1);
   if (!replacedAll && Math.abs(after.length - before.length) < SHORTEST_PASTE) return null;
-  const candidates = [insertedText(before, after), after].map((text) => text.trim());
+  const candidates = newTexts(before, after).map((text) => text.trim());
   return candidates.find((text) => text.length >= SHORTEST_PASTE && readForm(text)) ?? null;
 }

@@ -24,7 +24,20 @@ test.each([
   [`"${WORDS}" (from "Salt Roads" by Ann Reed)\n\nStart reading it for free: ${SHORT}`, `${WORDS}\n${SHORT}`, BOOK],
   [`${WORDS}\n\nReed, Ann. Salt Roads (pp. 3-4). Low Tide Press. Kindle Edition. `, `${WORDS}\npp. 3-4`, BOOK],
   ["潮水不写日记。\n\n林安. 盐路 (Kindle 位置 27-28). 海风出版社. Kindle 版本.", "潮水不写日记。\nKindle 位置 27-28", "盐路, 林安"],
+  ["潮の話。\n\n山田花子. 塩の道 (Kindle の位置No.99-100). 海風社. Kindle 版. ", "潮の話。\nKindle の位置No.99-100", "塩の道, 山田花子"],
+  [`${WORDS}\n\nReed, Ann. Salt Roads (S.60-61). Kindle-Version.`, `${WORDS}\nS.60-61`, BOOK],
+  [`${WORDS}\n\nReed, Ann. Salt Roads . W. W. Tide Inc.. Édition du Kindle.`, WORDS, BOOK],
+  [`Hi, I'm reading this book, and wanted to share this quote with you.\n\n"${WORDS}" (from "Salt Roads" by Ann Reed)`, WORDS, BOOK],
+  [KINDLE_QUOTE.replaceAll("\n\n", " "), `${WORDS}\n${KINDLE}`, BOOK],
+  [KINDLE_QUOTE.replace(/"(.*?)"/g, "«$1»"), `${WORDS}\n${KINDLE}`, BOOK],
+  [KINDLE_QUOTE.replace("Ann", 'Ann "Red"'), `${WORDS}\n${KINDLE}`, 'Salt Roads, Ann "Red" Reed'],
+  [`"${WORDS}" - "Salt Roads" by Prof. Ann ter Horst ${SHORT}`, `${WORDS}\n${SHORT}`, "Salt Roads, Prof. Ann ter Horst"],
   [APPLE_QUOTE, WORDS, BOOK],
+  ["“潮水。”\n\n摘录来自\n\n盐路\n林安\n\n此内容可能受版权保护。", "潮水。", "盐路, 林安"],
+  ["「潮水。」\n\n摘錄來自\n鹽路\n林安\n此內容可能受版權保護。", "潮水。", "鹽路, 林安"],
+  ["“潮の話。”\n\n抜粋:\n塩の道\n山田花子\nこの素材は著作権で保護されている可能性があります。", "潮の話。", "塩の道, 山田花子"],
+  [`„${WORDS}“\n\nAuszug aus\nSalt Roads\nAnn Reed\nDieses Material ist möglicherweise urheberrechtlich geschützt.`, WORDS, BOOK],
+  [`“${WORDS}”\n\nFragmento de\nSalt Roads\nAnn Reed\nEs posible que este material esté protegido por copyright.`, WORDS, BOOK],
   [`“${WORDS}”\n\nExcerpt From\nSalt Roads\nThis material may be protected by copyright.`, WORDS, "Salt Roads"],
   ["“潮水不写日记。”\n\n摘录来自\n盐路\n林安\n此材料受版权保护。", "潮水不写日记。", "盐路, 林安"],
   ["“潮水。\n\n日记。”\n\n摘录来自\n盐路\n林安\nhttps://books.apple.com/cn/book/id1\n此材料可能受版权保护。", "潮水。\n\n日记。\nhttps://books.apple.com/cn/book/id1", "盐路, 林安"],
@@ -66,6 +79,14 @@ test.each([
   [`"${WORDS}" - "Salt Roads" by Ann Reed\nhttps://a.example/1`, BOOK],
   [`"Be kind" - "Salt Roads" by Ann Reed, which I read last summer. ${SHORT}`, "Reader"],
   [`"Be kind" - "Salt Roads" by Ann Reed. Loved It! https://blog.example.org/p`, "blog.example.org"],
+  [`"${WORDS}" - "Salt Roads" by Ann Reed ${SHORT} so good`, BOOK],
+  [`"${WORDS}" - "Salt Roads" by Ann Reed\nRead again\n${SHORT}`, BOOK],
+  [`"${WORDS}" - "Salt Roads" by Ann Reed`, BOOK],
+  [`"${WORDS}" - "Salt Roads" by Ann Reed 😍 ${SHORT}`, "Reader"],
+  [`"潮水。" - "盐路" by 林安 我很喜欢这本书 ${SHORT}`, "Reader"],
+  [`${WORDS}\n\nReed, Ann. Salt Roads (p. 3). I loved this one. Low Tide. Kindle Edition.`, "Reader"],
+  ["Rye is back\nSource: Daily Loaf https://search.app/Ab12C\nTry it", "Daily Loaf"],
+  ["Source: Daily Loaf  https://search.app/Ab12C", "Daily Loaf"],
   ["Crumb Talk: Rye\n\nEpisode webpage: https://a.example/1\n\nMedia file: https://b.example/1.mp3", "Crumb Talk"],
   ["Rye is back\nSource: my aunt https://example.org/rye", "example.org"],
   ['"Rye is back" https://example.org/rye', "example.org"],
@@ -98,6 +119,7 @@ test("a title goes only if it names the app or the book again", () => {
   const bodyWith = (title) => parseShare({ title, text: KINDLE_QUOTE }).body;
   expect(bodyWith("Kindle")).toBe(`${WORDS}\n${KINDLE}`);
   expect(bodyWith("A quote from Salt Roads")).toBe(`${WORDS}\n${KINDLE}`);
+  expect(bodyWith("Salt Roads for the talk")).toContain("Salt Roads for the talk");
   expect(bodyWith("For the talk")).toBe(`${WORDS}\nFor the talk\n${KINDLE}`);
 });
 

@@ -1,3 +1,5 @@
+import { anyOf } from "../text/patterns";
+
 /**
  * What apps send, word for word. The first form that fits a whole text is used.
  *
@@ -20,13 +22,15 @@ const ZHIHU = /^https?:\/\/(?:\w+\.zhihu\.com|zhi\.hu)\//;
 // biome-ignore format: one form a line
 export const SHARE_FORMS: ShareForm[] = [
   // Kindle
-  { text: `I thought of you when I read this quote from "{title}" by {author} -\n"{words}" {advert} {link}` },
+  { text: `I thought of you when I read this quote from "{title}" by {author} - "{words}" {advert} {link}` },
   { text: `I think you might like this book - "{title}" by {author}. {advert} {link}` },
   { text: `この本を{number}%読みました。あなたも気に入るかもしれません - "{title}" ({author} 著) {advert} {link}` },
   { text: `あなたもこの本が気に入るかもしれません。"{title}" ({author} 著) {advert} {link}` },
   { text: `"{words}" - "{title}" by {names} {advert?} {link}`, link: AMAZON },
   { text: `"{words}" (from "{title}" by {author}) {advert?} {link?}`, link: AMAZON },
-  { text: `{words}\n{cited}. {title} ({page}). {publisher?} Kindle {edition}.` },
+  { text: `{greeting}\n"{words}" (from "{title}" by {author}) {advert?} {link?}`, link: AMAZON },
+  { text: "{words}\n{cited}. {title} ({page}). {publisher?} {edition}." },
+  { text: "{words}\n{cited}. {title}{noPage} {publisher?} {edition}." },
 
   // Apple Books
   { text: `"{words}"\n{excerpt}\n{title}\n{link?} {copyright}` },
@@ -74,13 +78,13 @@ export const SHARE_FORMS: ShareForm[] = [
 /** What the slots that are kept can hold, besides `{words}`, which holds anything. */
 export const KEPT_SLOTS: Record<string, RegExp> = {
   title: /\S.{0,300}?/,
-  author: /(?!https?:)\S[^\n"“”]{0,200}?/,
+  author: /(?!https?:)\S(?:[^\n"“”]| ["“]\w{1,20}["”] ){0,200}?/,
   /** An author with nothing fixed after it, so that a person's remark could pass for one. */
   names: /[^\s"“”][^\n"“”]{0,200}?/,
   /** An author that ends at a full stop, other than an initial's. */
   cited: /\S.{0,200}?(?<!\b[A-Z])/,
   byline: /\S.{0,100}?/,
-  page: /(?:pp?\. |Kindle ?(?:Locations?|位置) ?)[\divxlc-]{1,20}/,
+  page: /(?:pp?\.|pág\.|S\.|Kindle[ -]?(?:Locations?|Positionen|位置|の位置No\.)) ?[\divxlc-]{1,20}/,
   link: /(?<![\w/=])https?:\/\/[^\s，。（]{1,4000}(?![^\s，。（])/,
 };
 
@@ -89,11 +93,23 @@ export const DROPPED_SLOTS: Record<string, RegExp> = {
   number: /\d{1,5}/,
   code: /[!-~]{1,60}/,
   stop: /[.。]/,
-  publisher: /.{1,80}\./,
+  /** One sentence, so that a person's remark before it is not taken for a part of it. */
+  publisher: /(?:.(?<![a-z]{3}\. )){1,80}\./,
+  /** The full stop after a title that has no page, which Kindle sets off by a space. */
+  noPage: / \.|(?<=\))\./,
+  greeting:
+    /Hi, I['’]m reading this book, and wanted to share this quote with you\.|嗨，我正在读这本书，想跟您分享一句名言。/,
   advert: /Start reading (?:it|this book) for free:|こちらから無料で読み始められます:/,
-  edition: /Edition|版本/,
-  excerpt: /Excerpt [Ff]rom|摘录来自|抜粋:|Auszug aus/,
-  copyright: /This material may be protected by copyright\.?|此材料(?:可能)?受版权保护。?/,
+  edition: /Kindle (?:Edition|版本?)|Kindle-Version|(?:Edição do|Edición de|Édition du) Kindle/,
+  excerpt: /Excerpt [Ff]rom|摘录来自|摘錄來自|抜粋:|Auszug aus|Fragmento de/,
+  copyright: anyOf(
+    /This material may be protected by copyright\.?/,
+    /此(?:材料|内容)(?:可能)?受版权保护。?/,
+    /此內容可能受版權保護。?/,
+    /この素材は著作権で保護されている可能性があります。?/,
+    /Dieses Material ist möglicherweise urheberrechtlich geschützt\.?/,
+    /Es posible que este material esté protegido por copyright\.?/,
+  ),
   books: /Apple\sBooks|iBooks/,
   viaGoogle: /Shared via the Google [Aa]pp/,
   rights: /著作权归作者所有。商业转载请联系作者获得授权，非商业转载请注明出处。/,

@@ -15,6 +15,7 @@ test.each([
   ["a link as the url", { url: RYE }, RYE, "example.org"],
   ["a title and a link", { title: "Rye loaves", text: RYE }, `Rye loaves\n${RYE}`, "example.org"],
   ["a title that the link spells", { title: "rye", text: RYE }, `rye\n${RYE}`, "example.org"],
+  ["a title that starts a word", { title: "Day 1", text: "Day 12" }, "Day 1\nDay 12", ""],
   ["a title that is the link", { title: RYE, text: RYE, url: RYE }, RYE, "example.org"],
   [
     "a title that the text repeats",

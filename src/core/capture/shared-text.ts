@@ -1,8 +1,8 @@
 import { LIMITS } from "../library/records";
-import { countCharacters, cutTo, fitsIn, isBlank, tidy } from "../text/characters";
+import { countCharacters, cutTo, fitsIn, holdsWhole, isBlank, tidy } from "../text/characters";
 import { findWebLinks } from "../text/links";
 import { firstSite, siteOf } from "../text/sites";
-import { creditedBook, type FormParts, readForm } from "./read-form";
+import { creditedWork, type FormParts, readForm } from "./read-form";
 
 /** What another app, or the `share` link, hands over. Any part may be missing. */
 export interface SharedText {
@@ -24,6 +24,8 @@ type Parts = Required<SharedText>;
 /** A longer link gets no room kept for it, since it would crowd out the words. */
 const LONGEST_LINK = 4000;
 const LAST_LINK = /(?:^|\s)(https?:\/\/\S+)$/i;
+/** What follows a book's name in a subject line: the end of its title, or its author. */
+const AFTER_BOOK = /^(?:$|["”》,.]| by )/;
 
 function tidyParts({ text = "", title = "", url = "", sender = "" }: SharedText): Parts {
   return { text: tidy(text), title: tidy(title), url: tidy(url), sender: tidy(sender) };
@@ -40,7 +42,7 @@ function splitLastLink(text: string): { words: string; link: string } {
 /** The title, unless the text or the link says it already. */
 function newTitle({ text, title, url }: Parts): string {
   const { words, link } = splitLastLink(text);
-  const isRepeated = fitsIn(title, LONGEST_LINK) && words.includes(title);
+  const isRepeated = fitsIn(title, LONGEST_LINK) && holdsWhole(words, title);
   return isRepeated || title === link || title === url ? "" : title;
 }
 
@@ -68,8 +70,10 @@ function passageOf({ words, byline, work, link }: FormParts, title = ""): string
 
 /** An e-reader's title only names the app, or the book again. */
 function isSubjectLine(title: string, { work }: FormParts, sender: string): boolean {
-  const [book] = work.split(", ");
-  return title === sender || title === "Kindle" || Boolean(book && title.includes(book));
+  if (title === sender || title === "Kindle") return true;
+  const [book = ""] = work.split(", ");
+  const at = book === "" ? -1 : title.indexOf(book);
+  return at >= 0 && AFTER_BOOK.test(title.slice(at + book.length));
 }
 
 /** A form can end in the url, or start in the title, so the parts are also read together. */
@@ -102,8 +106,8 @@ export function parseShare(shared: SharedText): ParsedShare {
   const whole = known?.whole ?? inOrder(parts);
   const body = cutBeforeLastLink(whole);
   // A page that quotes a book is still the source of what was taken from it.
-  const book = known || parts.url ? known?.work : creditedBook(body);
-  const source = book || (siteOfShare(body, parts.url) ?? parts.sender);
+  const work = known || parts.url ? known?.work : creditedWork(body);
+  const source = work || (siteOfShare(body, parts.url) ?? parts.sender);
   return { body, source: asSource(source), wasCut: body !== whole };
 }
 

@@ -48,6 +48,16 @@ export function withoutMarkPiles(text: string): string {
   return MAY_HAVE_PILE.test(text) ? text.replace(MARK_PILE, "$1") : text;
 }
 
+const WORD_CHARACTER = /[\p{Lu}\p{Ll}\p{N}]/u;
+
+/** Whether `text` has `part` other than in a longer word or number: "Day 12" has no "Day 1". */
+export function holdsWhole(text: string, part: string): boolean {
+  for (let at = text.indexOf(part); at >= 0 && part; at = text.indexOf(part, at + part.length)) {
+    if (!WORD_CHARACTER.test(text.charAt(at - 1) + text.charAt(at + part.length))) return true;
+  }
+  return false;
+}
+
 export function isBlank(text: string): boolean {
   return !VISIBLE.test(text);
 }
