@@ -2,9 +2,10 @@ import { RADICALS } from "./radicals";
 
 /** Each plain form, and the characters that fold to it although Unicode does not decompose them. */
 const WRITTEN_AS: Record<string, string> = {
-  "'": "‘’‚‛′‵‹›ʻʼʹ׳",
+  "'": "‘’‚‛′‵‹›ʻʼʹʾʿ׳",
   '"': "“”„‟«»ʺ״〝〞〟「」『』",
-  "-": "\u2010\u2012\u2013\u2014\u2015\u2212\u2e17\u2e3a\u2e3b\u058a\u05be",
+  "-": "\u2010\u2012\u2013\u2014\u2015\u2043\u2212\u2e17\u2e3a\u2e3b\u058a\u05be",
+  "~": "〜",
   ss: "ß",
   ae: "æ",
   oe: "œ",
