@@ -202,3 +202,10 @@ test("Cancel leaves nothing", async () => {
   await expect(a.bringIn(FILE, undefined, cancelAtEnd)).rejects.toThrow(CancelledError);
   expect(await a.store.changedSince(null)).toEqual({ types: [], notes: [] });
 });
+
+test("a note that was added to a spreadsheet's row since reaches the library", async () => {
+  const a = await device();
+  await a.bringIn("Text,Note\nTides keep,");
+  expect(await a.bringIn("Text,Note\nTides keep,Do they?")).toMatchObject({ added: 0, updated: 1 });
+  expect(await a.bodies()).toEqual(["Tides keep\n\n✎ Do they?"]);
+});

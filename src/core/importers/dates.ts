@@ -32,9 +32,10 @@ const YEAR_LAST = /\b(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)\b/;
 const DAY_THEN_NAME =
   /\b(\d\d?)(?:\.|º|er|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,12})\.?,?[ -](?:de )?(\d{4}|\d\d)\b/u;
 const NAME_THEN_DAY = /\b([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/i;
-const TIME = /(\d\d?)[:.h时時](\d\d)(?:(?:[:.分]|min)(\d\d)(\.\d+)?)?/;
-const MORNING = /\d ?a\.? ?m\b|上午|凌晨|午前/i;
-const AFTERNOON = /\d ?p\.? ?m\b|下午|中午|晚上|午後/i;
+const TIME = /(\d\d?)(?:[:.h点时時]|시 )(\d\d)(?:(?:[:.分]|min)(\d\d)(\.\d+)?)?/;
+const HOUR_ALONE = /\b(\d\d?)(?= ?[ap]\.? ?m\b|[点時时시])/i;
+const MORNING = /\d ?a\.? ?m\b|上午|凌晨|午前|오전/i;
+const AFTERNOON = /\d ?p\.? ?m\b|下午|中午|晚上|午後|오후/i;
 const OFFSET = /([+-])(\d\d?)(?::?(\d\d))?(?!\d)/;
 const UTC = /^Z|GMT|UTC|Greenwich/;
 
@@ -83,9 +84,9 @@ function readOffset(afterTime: string): number | null {
 
 /** The time since midnight, which is none if the text has no time. */
 function readTime(text: string): WrittenDate | null {
-  const found = TIME.exec(text);
+  const found = TIME.exec(text) ?? HOUR_ALONE.exec(text);
   if (!found) return { clock: 0, offset: null };
-  const [written, hours, minutes, seconds = 0, fraction = 0] = found;
+  const [written, hours, minutes = 0, seconds = 0, fraction = 0] = found;
   let hour = Number(hours);
   if (hour > 23 || Number(minutes) > 59 || Number(seconds) > 60) return null;
   if (AFTERNOON.test(text) && hour < 12) hour += 12;

@@ -1,7 +1,7 @@
 import { bookSource } from "../labels/book-source";
 import { meansNoType } from "../labels/no-type";
 import { LIMITS } from "../library/records";
-import { cutTo, fitsIn, isBlank, tidy } from "../text/characters";
+import { cutTo, fitsIn, isBlank, oneLine, tidy } from "../text/characters";
 import type { PlainNote, PlainType } from "./plain-note";
 
 /** An entry within the library's limits. */
@@ -22,12 +22,14 @@ interface Label {
 /** Sets the person's own words apart from the author's, in no language. */
 const COMMENT_MARK = "✎ ";
 
-const oneLine = (text: string): string => tidy(text.replace(/\s+/g, " "));
-
 function typeLabel(written: string): Label {
   const whole = oneLine(written);
   if (fitsIn(whole, LIMITS.typeName)) return { name: whole };
   return { name: cutTo(whole, LIMITS.typeName).trimEnd(), whole };
+}
+
+function typeCalled(name: string): PlainType | null {
+  return isBlank(name) || meansNoType(name) ? null : { name };
 }
 
 function sourceLabel(written: string, writtenAuthor: string): Label {
@@ -75,11 +77,7 @@ export function noteFitter(): (note: PlainNote) => FittedNote {
     );
     return {
       bodies: fitsIn(body, LIMITS.body) ? [body] : splitText(body),
-      type: named
-        ? isBlank(named.name) || meansNoType(named.name)
-          ? null
-          : { name: named.name }
-        : type,
+      type: named ? typeCalled(named.name) : type,
       source: source.name,
       hasCutLabel: Boolean(named?.whole ?? source.whole),
     };

@@ -55,6 +55,18 @@ test("Keep's Takeout, whatever its folder is called", async () => {
   ]);
 });
 
+test("a Keep note's link is kept although a longer one in the text starts with it", async () => {
+  const annotations = ["/1", "/", "/12"].map((path) => ({ url: `https://example.org${path}` }));
+  const { bodies } = await previewOf(keepNote({ textContent: "See example.org/12.", annotations }));
+  expect(bodies).toEqual(["See example.org/12.\nhttps://example.org/1\nhttps://example.org/"]);
+});
+
+test("in flomo's zip, an attached page is passed over, and a link's # starts no tag", async () => {
+  const page = flomoPage(["2024-10-22 13:13:53", "<p>https://example.org/盐#潮水 #海</p>"]);
+  const { notes } = await previewOf(zipOf({ "a.html": page, "file/b.html": Uint8Array.of(0xff) }));
+  expect(notes).toMatchObject([{ type: { name: "海" } }]);
+});
+
 test("a zip's pictures are not read, also past 4 GB", async () => {
   // Zip64 puts its own end record and a pointer to it before the usual one.
   const zip = zipOf({ "a.json": keepNote({ textContent: "Far in" }) });

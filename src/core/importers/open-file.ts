@@ -84,8 +84,8 @@ async function openZip(file: PickedFile, onProgress?: OnProgress): Promise<Opene
   const pages: string[] = [];
   const unpacking = progressBetween(onProgress, 0, 0.2);
   await unpackEach(file, withExtension(entries, FLOMO_FILE), unpacking, (content) => {
-    const html = decode(content);
-    if (looksLikeFlomo(html)) pages.push(html);
+    // An attached page need not be UTF-8, so only flomo's own is held to that.
+    if (looksLikeFlomo(roughText(content))) pages.push(decode(content));
   });
   if (pages.length === 0) throw new RefusedFileError({ kind: "zip-without-notes" });
   const reading = new Reading();

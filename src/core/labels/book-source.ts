@@ -1,5 +1,5 @@
 import { LIMITS } from "../library/records";
-import { countCharacters, cutTo, tidy } from "../text/characters";
+import { countCharacters, cutTo, oneLine } from "../text/characters";
 
 const NAME_SUFFIX = /^(?:[JS]r\.?|I{2,3}|IV|Ph\.?D\.?|M\.?D\.?|Inc\.?|Ltd\.?|LLC)$/;
 const SURNAME_WITH_PARTICLE = /^(?:da|de|del|der|di|du|el|la|le|st\.|van|von) /i;
@@ -10,7 +10,6 @@ const NO_AUTHOR = /^(?:unknown(?: author)?|未知(?:作者)?)$/i;
 const EAST_ASIAN = /[ぁ-鿿가-힣]/;
 
 const isOneWord = (name: string): boolean => !name.includes(" ");
-const oneLine = (text: string): string => tidy(text.replaceAll("\ufeff", "").replace(/\s+/g, " "));
 
 /** "Reed, Ann" as "Ann Reed". "Ann Reed, Bo Lin" is two people, unless it came in a list. */
 function firstNameFirst(name: string, isOnePerson: boolean): string {

@@ -62,6 +62,11 @@ export function isBlank(text: string): boolean {
   return !VISIBLE.test(text);
 }
 
+/** A label as another app wrote it, on one line and without the byte order marks of a Kindle. */
+export function oneLine(text: string): string {
+  return tidy(text.replaceAll("\ufeff", "").replace(/\s+/g, " "));
+}
+
 /** Trimmed, and free of NUL and lone surrogates, which do not survive SQLite's bindings. */
 export function tidy(text: string): string {
   return text.replaceAll("\0", "").replace(LONE_SURROGATE, "\ufffd").trim();

@@ -1,6 +1,7 @@
 import { type Handler, Parser } from "htmlparser2";
 import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
+import { replaceLinks } from "../../text/links";
 import { readDate } from "../dates";
 import type { Reading } from "../plain-note";
 import { checkEntryCount } from "../refusal";
@@ -9,7 +10,7 @@ const PIECE = 2 ** 16;
 const BLOCKS = /^(?:p|div|li|ul|ol|blockquote|pre|h\d|tr)$/;
 const ATTACHMENTS = /^(?:img|audio|video)$/;
 const NOT_TEXT = /^(?:script|style|audio|video)$/;
-/** A "#" inside a word or a link starts no tag, and the punctuation after a tag is not part of it. */
+/** A "#" inside a word starts no tag, and the punctuation after a tag is not part of it. */
 const TAG =
   /(?<![\w/#&?=.-])#([^\s#,.;:!?，。；：！？、)）]+(?:\.[^\s#,.;:!?，。；：！？、)）]+)*)/;
 
@@ -107,7 +108,7 @@ class MemoCollector implements Partial<Handler> {
       this.reading.leaveOut("empty");
       return;
     }
-    const tag = TAG.exec(text)?.[1];
+    const tag = TAG.exec(replaceLinks(text, () => " "))?.[1];
     const type = tag === undefined ? null : { name: tag };
     const identity = ["flomo", time, text];
     checkEntryCount(

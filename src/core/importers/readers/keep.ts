@@ -38,14 +38,21 @@ function parse(json: string): KeepNote | null {
   }
 }
 
+/** What shows that a link goes on: ".../12" is not ".../1". */
+const MORE_OF_LINK = /^[/.?]?[\w%=&-]/;
+
+function hasLink(text: string, link: string): boolean {
+  // Keep adds "https://" and a last "/" to a link that was typed without them.
+  const [, ...textsAfter] = text.split(link.replace(/^https?:\/\/|\/$/g, ""));
+  return textsAfter.some((after) => !MORE_OF_LINK.test(after));
+}
+
 function textOf({ title, textContent, listContent }: KeepNote, links: string[]): string {
   const items = (listContent ?? [])
     .filter((item) => item.text)
     .map((item) => `- [${item.isChecked ? "x" : " "}] ${item.text}`);
   const text = [title?.trim(), textContent?.trimEnd(), ...items].filter(Boolean).join("\n");
-  // Keep adds "https://" and a last "/" to a link that was typed without them.
-  const isInText = (link: string): boolean => text.includes(link.replace(/^https?:\/\/|\/$/g, ""));
-  return [text, ...links.filter((link) => !isInText(link))].join("\n");
+  return [text, ...links.filter((link) => !hasLink(text, link))].join("\n");
 }
 
 /** Adds one of Takeout's `NAME.json` files to `reading`. */
@@ -78,7 +85,8 @@ export function readKeepNote(json: string, reading: Reading): void {
     type: label === undefined ? null : { name: label },
     source: links.map(siteOf).find(Boolean) ?? firstSite(text) ?? "",
     date: created ?? edited,
-    // Seconds count as milliseconds, so that a late edit in Keep does not beat one made here.
+    // A thousandth of the time until the edit: a later copy still has the later stamp, and that
+    // stays close to the creation date, so that an edit made in this app wins.
     revision: created && edited ? Math.max(0, Math.ceil((edited.clock - created.clock) / 1000)) : 0,
   });
 }

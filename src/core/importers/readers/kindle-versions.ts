@@ -1,7 +1,9 @@
+import { widthOf } from "../../text/width";
 import type { Clipping } from "./kindle-entry";
 
-/** So many letters in common are no accident. */
+/** So many Latin letters in common are no accident, and nor are half as many Chinese ones. */
 const TELLING_LENGTH = 20;
+/** Entries are filed on shelves, each for a few neighbouring locations of one book. */
 const LOCATIONS_PER_SHELF = 16;
 /** These two keep the work per entry bounded, even if a whole file is at one place. */
 const MOST_SHELVES = 32;
@@ -28,7 +30,8 @@ export function isNewVersion(later: Clipping, earlier: Clipping): boolean {
   if (sameEnd && longer.endsWith(shorter)) return true;
   if (longer.includes(shorter)) {
     const isInside = later.span.start <= earlier.span.start && earlier.span.end <= later.span.end;
-    return shorter.length >= TELLING_LENGTH || (shorter === before && isInside);
+    const isTelling = widthOf(shorter.slice(0, TELLING_LENGTH * 2)) >= TELLING_LENGTH;
+    return isTelling || (shorter === before && isInside);
   }
   return runsOn(before, now) || runsOn(now, before);
 }

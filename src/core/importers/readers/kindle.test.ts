@@ -64,6 +64,13 @@ test.each([
 test.each([
   ["longer", "10-11", "the salt remembers", "9-12", TIDES],
   ["shorter", "9-12", TIDES, "9-9", "Tides"],
+  [
+    "shorter at both ends",
+    "9-12",
+    "他说：潮水不写日记，盐替它们记着。于是我们挖。",
+    "10-11",
+    "潮水不写日记，盐替它们记着",
+  ],
   ["moved", "9-12", TIDES, "10-13", "and the salt remembers for them. So we dig."],
 ])(
   "a highlight made %s keeps its id and takes the latest text",
@@ -135,4 +142,9 @@ test("a detail line is read with its accents as separate characters too", async 
   const detail = "- La subrayado en la posición 130 | Ajouté le jeudi 22 août 2024 18:10:53";
   const composed = await previewOf(clipping(detail, TIDES));
   expect((await previewOf(clipping(detail.normalize("NFD"), TIDES))).notes).toEqual(composed.notes);
+});
+
+test("a book's own words in angle brackets are no notice of a limit", async () => {
+  const { bodies } = await previewOf(highlight("1", "Type <the maximum value>"));
+  expect(bodies).toEqual(["Type <the maximum value>\n\nLocation 1"]);
 });

@@ -7,9 +7,9 @@ import { type Clipping, isDetailLine, readClipping, splitBook } from "./kindle-e
 import { isNote, type Passage, Passages } from "./kindle-passages";
 
 const SEPARATOR = /^[ \t\ufeff]*={10}[ \t]*$/m;
-/** What stands for text past the publisher's limit, in the device's language. */
+/** The sentence that stands for text past the publisher's limit, in the device's language. */
 const LIMIT_NOTICE =
-  /<(?=[^<>]*(?:l[ií]mi|grenze|maxim|höchst|лимит|предел|огранич|максим|上限|限制))(?=[^<>]*[ \u0400-\uffff])[^<>="]{8,200}>$/i;
+  /<(?=[^<>]*(?:l[ií]mi|grenze|maxim|höchst|лимит|предел|огранич|максим|上限|限制))(?=(?:[^<> ]+ ){4}|[^<>]*[\u0400-\uffff])[^<>="]{8,200}>$/i;
 /** Leaves room between two revisions for the milliseconds that an Undo adds to a stamp. */
 const REVISION_STEP = 1000;
 

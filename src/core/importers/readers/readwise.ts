@@ -4,7 +4,7 @@ import { readDate } from "../dates";
 import { Reading, visitEach } from "../plain-note";
 import { nameKey } from "../table/columns";
 import { cellIn, dataRows, type Layout, type Table } from "../table/table";
-import { splitTags } from "./spreadsheet";
+import { revisionOfRow, splitTags } from "./spreadsheet";
 
 /** Other kinds of location, such as an offset in a web page, mean nothing to a person. */
 const PLACES = new Map([
@@ -52,8 +52,7 @@ export async function readReadwise(
       source: cell("booktitle"),
       author: cell("bookauthor"),
       date: readDate(cell("highlightedat"), layout.dateOrder),
-      // The file does not date a change, but notes and tags are added far more often than removed.
-      revision: (comment.length + tags.length) * 10,
+      revision: revisionOfRow(comment, tags),
     });
   });
   return reading;

@@ -13,6 +13,11 @@ export function splitTags(cell: string): string[] {
     .filter(Boolean);
 }
 
+/** A table does not date a change, but notes and tags are added far more often than removed. */
+export function revisionOfRow(comment: string, tags: string[]): number {
+  return (comment.length + tags.length) * 10;
+}
+
 export async function readSpreadsheet(
   table: Table,
   layout: Layout,
@@ -39,6 +44,7 @@ export async function readSpreadsheet(
       source: cell("source"),
       author: cell("author"),
       date: readDate(cell("date"), layout.dateOrder),
+      revision: revisionOfRow(comment, tags),
     });
   });
   return reading;

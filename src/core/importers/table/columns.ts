@@ -10,9 +10,9 @@ const NAMES = {
     notitie заметка 笔记 想法 备注 メモ`,
   type: "type notetype category kind typ kategorie catégorie tipo categoría categoria тип 类型 分类",
   tags: "tag tags label labels etiquetas теги 标签 タグ",
-  source: `source book booktitle title quelle buch titel livre titre fuente libro título fonte livro
+  source: `source book booktitle bookname title quelle buch titel livre titre fuente libro título fonte livro
     titolo bron boek источник книга 来源 出处 书名 标题 出典`,
-  author: "author bookauthor authors autor auteur autore автор 作者 著者",
+  author: "author bookauthor authorname authors autor auteur autore автор 作者 著者",
   place: "page location seite página pagina страница 页码 位置 ページ",
   date: `createdat created datecreated createddate creationdate createdon createdtime highlightedat
     dateadded addedon added date datetime timestamp time datum fecha data дата 创建时间 日期 时间
