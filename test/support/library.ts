@@ -1,11 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { saveDraft } from "@/core/capture/save-draft";
+import { applyDraft } from "@/core/capture/save-draft";
 import { createType } from "@/core/labels/type-commands";
 import { NoteStore } from "@/core/library/note-store";
 import { NO_FILTERS } from "@/core/query/filters";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 
 export const DAY = 86_400_000;
+
+/** Saves a draft that is stored nowhere. A form saves through `DraftStore`. */
+export const saveDraft = (store, draft) => store.write((tx) => applyDraft(tx, draft));
 
 /** A real store with a clock that the test moves. Each reading of it takes a millisecond. */
 export async function openLibrary({

@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { openLibrary } from "../../../test/support/library";
-import { selectSources } from "../labels/sources";
+import { openLibrary, saveDraft } from "../../../test/support/library";
+import { moveSource, selectSources } from "../labels/sources";
 import { mergeType } from "../labels/type-commands";
 import { selectLiveTypes } from "../library/type-rows";
-import { deleteNotes } from "../notes/note-commands";
+import { deleteForever, deleteNotes } from "../notes/note-commands";
 import { NO_TYPE } from "../query/filters";
 import { selectDuplicate } from "./duplicates";
-import { saveDraft } from "./save-draft";
 import { suggestSources } from "./source-suggestions";
 import { startingFields } from "./starting-fields";
 
@@ -82,6 +81,18 @@ test("saving an edit of a note that was deleted meanwhile brings it back", async
   await deleteNotes(store, [note.id]);
   await edit(note, { body: "new" });
   expect(await bodies()).toEqual(["new"]);
+});
+
+test("what such an edit left alone follows the deleted note, unless that was erased", async () => {
+  const { store, add, edit } = await openLibrary();
+  const [kept, erased] = [await add("a", { source: "Bok" }), await add("b", { source: "Bok" })];
+  await edit(kept, { body: "a, corrected" });
+  await deleteNotes(store, [kept.id, erased.id]);
+  await moveSource(store, "Bok", "Atlas");
+  await deleteForever(store, [erased.id]);
+  const type = { name: "Idea", color: "#2563eb" };
+  expect(await edit(kept, { type })).toMatchObject({ body: "a, corrected", source: "Atlas" });
+  expect(await edit(erased, { type })).toMatchObject({ body: "b", source: "Bok" });
 });
 
 test("a source reuses its existing spelling, unless its only note respells it", async () => {

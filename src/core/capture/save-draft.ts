@@ -3,8 +3,8 @@ import { selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { ensureType } from "../labels/type-commands";
 import { readNotes, writeNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
+import { isErased } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
 import { keepEarlierVersion } from "../notes/earlier-version-rows";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
@@ -22,7 +22,7 @@ async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<st
 /** A field that the person left alone follows the note, which a sync may have changed since. */
 export function changesOnto(note: Note, { initial, fields }: Draft): DraftFields {
   const pick = <Key extends keyof DraftFields>(key: Key): DraftFields[Key] =>
-    fields[key] === initial[key] && !note.deleted ? fieldsOf(note)[key] : fields[key];
+    fields[key] === initial[key] && !isErased(note) ? fieldsOf(note)[key] : fields[key];
   return { body: pick("body"), source: pick("source"), type: pick("type") };
 }
 
@@ -60,9 +60,4 @@ export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
   const note = edited(tx, stored, content);
   await writeNotes(tx, [note]);
   return note;
-}
-
-/** For a draft that is stored nowhere. A form saves through `DraftStore`. */
-export function saveDraft(store: NoteStore, draft: Draft): Promise<Note> {
-  return store.write((tx) => applyDraft(tx, draft));
 }
