@@ -1,4 +1,5 @@
 import { coalesced } from "../../coalesced";
+import { followLibrary } from "../../library/follow";
 import type { NoteStore } from "../../library/note-store";
 import { BlockIndex, indexSome } from "./block-index";
 
@@ -34,15 +35,13 @@ export function keepSearchPrepared(
       if (!stopped) onError(error);
     }),
   );
-  function prepareSoon(): void {
+  const following = followLibrary(store, async () => {
     clearTimeout(timer);
     timer = setTimeout(prepare, DELAY_MS);
-  }
-  const unsubscribe = store.subscribe(prepareSoon);
-  prepareSoon();
+  });
   return () => {
     stopped = true;
     clearTimeout(timer);
-    unsubscribe();
+    following.stop();
   };
 }
