@@ -18,8 +18,8 @@ export function useBackgroundWork(): void {
   );
   useEffect(() => {
     async function cleanUp(): Promise<void> {
-      await store.purgeTombstones();
       discardExports();
+      await store.purgeTombstones();
     }
     // What fails is tried again at the next start.
     const timer = setTimeout(

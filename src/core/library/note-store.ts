@@ -5,8 +5,10 @@ import { purge, RETENTION_DAYS } from "../notes/trash";
 import type { Filters, SortOrder } from "../query/filters";
 import { type Page, selectPage } from "../query/note-query";
 import { isRefolding, RefoldingError, refoldSome } from "../query/search/refold";
+import { DamageError, isZeroed } from "../storage/damage";
 import { Database } from "../storage/database";
 import { MIGRATIONS } from "../storage/migrations";
+import { oweScrub, retryScrub, scrubNow } from "../storage/owed-scrub";
 import type { SqlDriver, SqlReader } from "../storage/sql";
 import { readNote, writeNotes } from "./note-rows";
 import { type Note, type NoteType, noteSchema } from "./records";
@@ -25,7 +27,9 @@ export type Query<Args extends unknown[], Result> = (
 ) => Promise<Result>;
 
 async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
-  return (await sql.all<{ id: string }>("SELECT id FROM device"))[0]?.id;
+  const [row] = await sql.all<{ id: string }>("SELECT id FROM device");
+  if (row && isZeroed(row.id)) throw new DamageError();
+  return row?.id;
 }
 
 /**
@@ -43,10 +47,16 @@ export class NoteStore {
 
   static async open(driver: SqlDriver, services: StoreServices): Promise<NoteStore> {
     const database = await Database.open(driver, MIGRATIONS, services.onDamage);
-    const deviceId = await database.read(readDeviceId);
-    const store = new NoteStore(database, services, deviceId ?? "");
-    if (deviceId === undefined) await store.renewDeviceId();
-    return store;
+    try {
+      const deviceId = await database.read(readDeviceId);
+      const store = new NoteStore(database, services, deviceId ?? "");
+      if (deviceId === undefined) await store.renewDeviceId();
+      return store;
+    } catch (error) {
+      // A rescue can only read and rename a file that is closed.
+      await database.close();
+      throw error;
+    }
   }
 
   get deviceId(): string {
@@ -90,14 +100,16 @@ export class NoteStore {
       const now = this.services.now();
       const changedAt = Math.max(now, (await lastChangedAt(sql)) + 1);
       const { newId } = this.services;
-      return command({ sql, now, changedAt, deviceId: this.deviceId, newId, change });
+      const done = await command({ sql, now, changedAt, deviceId: this.deviceId, newId, change });
+      if (change.erasedText) await oweScrub(sql);
+      return done;
     });
     if (change.notes + change.typeIds.length > 0) {
       // Each on its own, so that a listener's failure cannot pass for a failed save.
       for (const listener of this.listeners) void Promise.resolve(change).then(listener);
     }
-    // The write stands even if this fails, as it does on a disk with no room for a second copy.
-    if (change.erasedText) await this.database.scrub().catch(() => undefined);
+    // The write stands if this fails, as on a full disk. The next start tries again, and reports.
+    if (change.erasedText) await scrubNow(this.database).catch(() => undefined);
     return result;
   }
 
@@ -135,9 +147,8 @@ export class NoteStore {
   }
 
   async purgeTombstones(days: number = RETENTION_DAYS): Promise<void> {
+    await retryScrub(this.database);
     await this.write((tx) => purge(tx, days));
-    // Also for an erasure that the end of the app cut short.
-    await this.database.emptyLog().catch(() => undefined);
   }
 
   close(): Promise<void> {

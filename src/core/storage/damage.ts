@@ -13,3 +13,8 @@ export async function checkForDamage(sql: SqlReader): Promise<void> {
   const [row] = await sql.all<{ integrity_check: string }>("PRAGMA integrity_check(1)");
   if (row?.integrity_check !== "ok") throw new DamageError();
 }
+
+/** Whether a column that always has text lost its end, or its whole row, to zeros. */
+export function isZeroed(text: string | null): boolean {
+  return !text || text.endsWith("\0");
+}

@@ -2,6 +2,7 @@ import { FIRST_SCHEMA } from "./migrations/first-schema";
 import { LAST_COPY } from "./migrations/last-copy";
 import { LINK_INDEX } from "./migrations/link-index";
 import { NOTE_PARTS } from "./migrations/note-parts";
+import { OWED_SCRUB } from "./migrations/owed-scrub";
 import { SAVED_DRAFTS } from "./migrations/saved-drafts";
 import { SEARCH_INDEX } from "./migrations/search-index";
 import { UNDONE_NOTES } from "./migrations/undone-notes";
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   SEARCH_INDEX,
   LINK_INDEX,
   LAST_COPY,
+  OWED_SCRUB,
 ];
