@@ -4,8 +4,7 @@ import { writeDraftRow } from "@/core/drafts/draft-rows";
 import { salvageRows } from "@/core/drafts/salvage";
 import { lastSeq } from "@/core/library/note-rows";
 import type { NoteStore } from "@/core/library/note-store";
-import type { Records } from "@/core/merge/changes";
-import { findRecords } from "@/core/rescue/find-records";
+import { findRecords, type Rescuable } from "@/core/rescue/find-records";
 import { readLayouts } from "@/core/rescue/layouts";
 import { countLiveNotes, storeRescued } from "@/core/rescue/rescue";
 import { storedRows } from "@/core/rescue/stored-rows";
@@ -23,7 +22,7 @@ export async function listSetAside(): Promise<string[]> {
 }
 
 /** The file must be closed, which also moves what its log holds into it. */
-export async function readRescuable(name: string): Promise<Records> {
+export async function readRescuable(name: string): Promise<Rescuable> {
   const layouts = await readLayouts(await openSqlite(":memory:"));
   const rows = storedRows(await readDatabaseFile(name), PAGE_BYTES);
   return findRecords(rows, layouts, { now: Date.now, newId: randomUUID });

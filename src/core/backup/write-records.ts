@@ -1,6 +1,8 @@
+import { WITH_SEQS } from "../library/note-parts";
 import { selectNotes } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
 import { withoutDeletedText } from "../merge/changes";
+import { DamageError } from "../storage/damage";
 import type { Clause, SqlReader } from "../storage/sql";
 
 /** Takes the next piece of the text. */
@@ -28,9 +30,9 @@ export async function writeRecords(
   await write(`${JSON.stringify(head).slice(0, -1)},"notes":[`);
   for (let start = 0; start < seqs.length; start += NOTES_PER_PIECE) {
     const piece = seqs.slice(start, start + NOTES_PER_PIECE);
-    const notes = await selectNotes(sql, "WHERE seq IN (SELECT value FROM json_each(?))", [
-      JSON.stringify(piece),
-    ]);
+    const notes = await selectNotes(sql, `WHERE ${WITH_SEQS}`, [JSON.stringify(piece)]);
+    // An index can still list a row that damage has taken.
+    if (notes.length !== piece.length) throw new DamageError();
     const list = JSON.stringify(notes.map(withoutDeletedText)).slice(1, -1);
     // One note per line, so that an editor can open the file. Text has its quotes escaped.
     await write(`${start === 0 ? "" : ","}\n${list.replaceAll('},{"id":', '},\n{"id":')}`);

@@ -1,5 +1,6 @@
 import { hashText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
+import { DamageError, isZeroed } from "../storage/damage";
 import type { SqlValue } from "../storage/sql";
 import { type Note, type Part, type Stamp, toInstant } from "./records";
 import { addsNothing, stampOf, withStamps } from "./stamps";
@@ -59,11 +60,25 @@ export type NoteRow = { body: string } & {
 
 export const COLUMNS_BUT_TEXT = Object.keys(FIELD_COLUMNS).join(", ");
 
-/** What to select from `notes` for a `NoteRow`. */
+/**
+ * What to select from `notes` for a `NoteRow`. Only damage puts zero bytes in a text. SQLite looks
+ * for them, since on iOS the text would arrive cut at the first.
+ */
 export const NOTE_COLUMNS = `${COLUMNS_BUT_TEXT},
-  coalesce((SELECT body FROM note_texts WHERE note_texts.seq = notes.seq), '') AS body`;
+  coalesce((SELECT body FROM note_texts
+            WHERE note_texts.seq = notes.seq AND NOT instr(body, char(0))), '') AS body`;
 
+function parseStamp(json: string): Stamp {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new DamageError();
+  }
+}
+
+/** Refuses a damaged row, which an export or a sync would else pass on as the person's own words. */
 export function toNote(row: NoteRow): Note {
+  if (isZeroed(row.stamp_by) || (row.deleted === 0 && row.body === "")) throw new DamageError();
   const createdAt = toInstant(row.created_at);
   const note = {
     id: row.id,
@@ -78,6 +93,6 @@ export function toNote(row: NoteRow): Note {
   if (!(row.body_stamp ?? row.type_stamp ?? row.source_stamp ?? row.deleted_stamp)) return note;
   return withStamps(note, (part) => {
     const own = row[STAMP_COLUMNS[part]];
-    return own === null ? { at: row.stamp_at, by: row.stamp_by } : JSON.parse(own);
+    return own === null ? { at: row.stamp_at, by: row.stamp_by } : parseStamp(own);
   });
 }

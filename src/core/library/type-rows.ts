@@ -1,4 +1,5 @@
 import { typeVersionHash } from "../merge/versions";
+import { DamageError, isZeroed } from "../storage/damage";
 import type { SqlReader, SqlValue } from "../storage/sql";
 import { type NoteType, toInstant } from "./records";
 import type { Transaction } from "./transaction";
@@ -28,6 +29,7 @@ export async function selectTypes(
 }
 
 export function toType(row: TypeRow): NoteType {
+  if (isZeroed(row.color)) throw new DamageError();
   return {
     id: row.id,
     name: row.name,
@@ -40,7 +42,8 @@ export function toType(row: TypeRow): NoteType {
 }
 
 export function selectLiveTypes(sql: SqlReader): Promise<NoteType[]> {
-  return selectTypes(sql, "WHERE deleted = 0");
+  // A zeroed row has NULL there, and has to be read for the damage to be noticed.
+  return selectTypes(sql, "WHERE deleted IS NOT 1");
 }
 
 export async function writeTypes(

@@ -8,7 +8,8 @@ import type { Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
 import { forgetMootVersions } from "../notes/earlier-version-rows";
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
-import { inBatches } from "../storage/sql";
+import { checkForDamage } from "../storage/damage";
+import { inBatches, type SqlReader } from "../storage/sql";
 import { compareText } from "../text/compare";
 import type { Unseen } from "./changes";
 import { type Counts, MergeCounter, typeNames } from "./merge-counts";
@@ -72,6 +73,16 @@ async function* oldestFirst(
   }
 }
 
+/** A note that damage took out of the index of ids seems new, and would be stored a second time. */
+async function checkAddedOnce(sql: SqlReader, lastSeqBefore: number): Promise<void> {
+  const rows = await lastSeq(sql);
+  if (lastSeqBefore === 0 || rows === lastSeqBefore) return;
+  const [index] = await sql.all<{ ids: number }>(
+    "SELECT count(id) AS ids FROM notes INDEXED BY sqlite_autoindex_notes_1 WHERE id > ''",
+  );
+  if (index?.ids !== rows) await checkForDamage(sql);
+}
+
 /** The one merge behind sync and import. The records have passed their schemas. */
 export async function mergeRecords(
   tx: Transaction,
@@ -101,6 +112,7 @@ export async function mergeRecords(
     }
   }
   await rebuildIndexes?.();
+  await checkAddedOnce(tx.sql, merge.lastSeqBefore);
   await merge.tally.store(tx.sql);
   await repairLabels(tx, { spellings });
   await forgetMootVersions(tx);

@@ -18,6 +18,8 @@ export interface EarlierVersion extends Content {
 
 export interface ReplacedVersion extends Pick<EarlierVersion, "parts" | "lostConflict"> {
   note: Content & Pick<Note, "id">;
+  /** Now, if it is left out. */
+  replacedAt?: number;
 }
 
 export async function keepEarlierVersions(
@@ -32,7 +34,7 @@ export async function keepEarlierVersions(
   await tx.sql.run(
     `INSERT INTO earlier_versions (note_id, body, type_id, source, parts, lost_conflict, replaced_at)
      SELECT value->>'id', value->>'body', value->>'typeId', value->>'source', value->'parts',
-            value->>'lostConflict', ? FROM json_each(?)`,
+            value->>'lostConflict', coalesce(value->>'replacedAt', ?) FROM json_each(?)`,
     [tx.now, JSON.stringify(rows)],
   );
 }

@@ -1,57 +1,35 @@
+import { z } from "zod";
 import { type NoteRow, toNote } from "../library/note-columns";
 import {
+  bodySchema,
   LIMITS,
   type Note,
   type NoteType,
   noteSchema,
   noteTypeSchema,
+  PARTS,
+  sourceSchema,
   toInstant,
 } from "../library/records";
+import { isErased } from "../library/stamps";
 import { type TypeRow, toType } from "../library/type-rows";
 import type { Records } from "../merge/changes";
 import { hashText } from "../merge/versions";
+import type { ReplacedVersion } from "../notes/earlier-version-rows";
 import { NO_TYPE } from "../query/filters";
-import type { SqlValue } from "../storage/sql";
 import { cutTo, isBlank } from "../text/characters";
 import { fold } from "../text/fold";
-import { type Layouts, type NamedRow, nameValues } from "./layouts";
+import type { Layouts, NamedRow } from "./layouts";
 import type { StoredRow } from "./stored-rows";
+import { sortRows, type Traces } from "./traces";
 
-/** All that the file still says about the note with one `seq`. */
-interface Traces {
-  row?: NamedRow;
-  /** Its text and the folded copy that search uses, which look alike here. */
-  texts: string[];
-  /** Its entry in the index `notes_by_labels`. */
-  labels?: SqlValue[];
+export interface Rescuable extends Records {
+  versions: ReplacedVersion[];
 }
 
 interface Services {
   now(): number;
   newId(): string;
-}
-
-function gather(
-  rows: Iterable<StoredRow>,
-  layouts: Layouts,
-): { traces: Traces[]; typeRows: NamedRow[] } {
-  const bySeq = new Map<SqlValue | undefined, Traces>();
-  const typeRows: NamedRow[] = [];
-  function tracesOf(seq: SqlValue | undefined): Traces {
-    const traces = bySeq.get(seq) ?? { texts: [] };
-    bySeq.set(seq, traces);
-    return traces;
-  }
-  for (const { rowid, values } of rows) {
-    const shape = values.map((value) => (value === null ? "null" : typeof value)).join();
-    const row = nameValues(rowid === null ? layouts.types : layouts.notes, values);
-    if (rowid === null && row) typeRows.push(row);
-    else if (row) tracesOf(rowid).row ??= row;
-    else if (rowid !== null && shape === "null,string")
-      tracesOf(rowid).texts.push(String(values[1]));
-    else if (shape === "string,string,number,string,number") tracesOf(values[4]).labels ??= values;
-  }
-  return { traces: [...bySeq.values()], typeRows };
 }
 
 /** Damage can put anything into a row, so one that makes no record is passed over. */
@@ -70,7 +48,7 @@ function bestText(texts: string[]): string {
   const rank = (text: string): number =>
     2 * Number(text.search(DAMAGE) < 0) + Number(fold(text) !== text);
   const [best = ""] = [...texts].sort((a, b) => rank(b) - rank(a));
-  return cutTo(best.replace(DAMAGE, "…"), LIMITS.body);
+  return isBlank(best) ? "" : cutTo(best.replace(DAMAGE, "…"), LIMITS.body);
 }
 
 function wholeNote(row: NamedRow, texts: string[]): Note | null {
@@ -81,20 +59,26 @@ function wholeNote(row: NamedRow, texts: string[]): Note | null {
 }
 
 /** It is dated before its own creation, so that a whole copy from a backup or a sync replaces it. */
-function piecedNote({ row, texts, labels = [] }: Traces, { now, newId }: Services): Note | null {
+function piecedNote({ row, texts, indexed }: Traces, { now, newId }: Services): Note | null {
   const body = bestText(texts);
-  const fromIndex = { source: labels[0], type_id: labels[1], created_at: labels[2], id: labels[3] };
-  const unlabelled = { source: "", type_id: NO_TYPE, created_at: now(), id: newId() };
-  for (const facts of isBlank(body) ? [] : [fromIndex, row, unlabelled]) {
+  if (body === "") return null;
+  // Only the indexes of live notes have the type.
+  const fromIndexes = indexed && { ...indexed, deleted: Number(indexed.type_id === undefined) };
+  const candidates: NamedRow[] = [
+    { ...row, ...fromIndexes },
+    { ...row },
+    { id: newId(), created_at: now() },
+  ];
+  for (const { id, type_id = NO_TYPE, source = "", created_at, deleted } of candidates) {
     const note = orNull(() =>
       noteSchema.parse({
-        id: facts?.id,
+        id,
         body,
-        typeId: facts?.type_id === NO_TYPE ? null : facts?.type_id,
-        source: facts?.source,
-        createdAt: toInstant(Number(facts?.created_at)),
-        updatedAt: toInstant(Number(facts?.created_at) - 1),
-        deleted: facts === row && row?.deleted === 1,
+        typeId: type_id === NO_TYPE ? null : type_id,
+        source,
+        createdAt: toInstant(Number(created_at)),
+        updatedAt: toInstant(Number(created_at) - 1),
+        deleted: deleted === 1,
         deviceId: "rescue",
       }),
     );
@@ -103,27 +87,50 @@ function piecedNote({ row, texts, labels = [] }: Traces, { now, newId }: Service
   return null;
 }
 
+/** Version 0.1.0 kept only the text, and zeros take the end of a row, where the rest is. */
+function earlierVersion(row: NamedRow): ReplacedVersion {
+  return {
+    note: {
+      id: String(row.note_id),
+      body: bodySchema.parse(bestText([String(row.body)])),
+      typeId: z.guid().nullable().catch(null).parse(row.type_id),
+      source: sourceSchema.parse(row.source ?? ""),
+    },
+    parts: z
+      .array(z.enum(PARTS))
+      .catch(["body"])
+      .parse(orNull(() => JSON.parse(String(row.parts)))),
+    replacedAt: Number(row.replaced_at),
+    lostConflict: row.lost_conflict === 1,
+  };
+}
+
 function onePerId<Item extends { id: string }>(items: (Item | null)[]): Item[] {
   const byId = new Map<string, Item>();
   for (const item of items) if (item && !byId.has(item.id)) byId.set(item.id, item);
   return [...byId.values()];
 }
 
-/** The notes and types that can be put together from the rows of a damaged library. */
+/** What can be put together from the rows of a damaged library. */
 export function findRecords(
   rows: Iterable<StoredRow>,
   layouts: Layouts,
   services: Services,
-): Records {
-  const { traces, typeRows } = gather(rows, layouts);
-  const notes = traces.map(({ row, texts, labels }) => {
-    const allTexts = typeof row?.body === "string" ? [row.body, ...texts] : texts;
-    return (
-      (row && wholeNote(row, allTexts)) ?? piecedNote({ row, texts: allTexts, labels }, services)
-    );
-  });
-  const types = typeRows.map((row): NoteType | null =>
+): Rescuable {
+  const sorted = sortRows(rows, layouts);
+  const notes = onePerId(
+    sorted.notes.map(({ row, texts: stored, indexed }) => {
+      // Version 0.1.0 had the text in the note's own row.
+      const texts = typeof row?.body === "string" ? [row.body, ...stored] : stored;
+      return (row && wholeNote(row, texts)) ?? piecedNote({ row, texts, indexed }, services);
+    }),
+  );
+  const types = sorted.types.map((row): NoteType | null =>
     orNull(() => noteTypeSchema.parse(toType(row as unknown as TypeRow))),
   );
-  return { types: onePerId(types), notes: onePerId(notes) };
+  const withText = new Set(notes.filter((note) => !isErased(note)).map((note) => note.id));
+  const versions = sorted.versions
+    .filter((row) => withText.has(String(row.note_id)))
+    .flatMap((row) => orNull(() => earlierVersion(row)) ?? []);
+  return { types: onePerId(types), notes, versions };
 }

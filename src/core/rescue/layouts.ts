@@ -4,11 +4,11 @@ import type { SqlDriver, SqlValue } from "../storage/sql";
 export type NamedRow = Record<string, SqlValue>;
 
 /** The column names of a table, as each version of the database has had them. */
-export type Layouts = Record<"notes" | "types", string[][]>;
+export type Layouts = Record<"notes" | "types" | "earlier_versions", string[][]>;
 
 /** A damaged file may have lost its schema, so every version is built again in `scratch`. */
 export async function readLayouts(scratch: SqlDriver): Promise<Layouts> {
-  const layouts: Layouts = { notes: [], types: [] };
+  const layouts: Layouts = { notes: [], types: [], earlier_versions: [] };
   for (const migration of MIGRATIONS) {
     await scratch.exec(migration);
     for (const [table, versions] of Object.entries(layouts)) {

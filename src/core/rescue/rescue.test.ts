@@ -76,7 +76,11 @@ test("512 zeros anywhere cost no live note its words, and no wrong text can win 
 
 test("a file cut short, or of noise, gives what it holds", () => {
   expect(find(file.subarray(0, file.length - 10 * PAGE)).notes.length).toBeGreaterThan(10);
-  expect(find(Buffer.from("not a database ".repeat(2000)))).toEqual({ types: [], notes: [] });
+  expect(find(Buffer.from("not a database ".repeat(2000)))).toEqual({
+    types: [],
+    notes: [],
+    versions: [],
+  });
 });
 
 test("notes whose type was lost keep it, and get it back whole from a backup", async () => {

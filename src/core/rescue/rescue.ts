@@ -5,6 +5,8 @@ import type { NoteStore } from "../library/note-store";
 import { type NoteType, toInstant } from "../library/records";
 import { writeTypes } from "../library/type-rows";
 import type { Records } from "../merge/changes";
+import { keepEarlierVersions } from "../notes/earlier-version-rows";
+import type { Rescuable } from "./find-records";
 
 export function countLiveNotes({ notes }: Records): number {
   return notes.filter((note) => !note.deleted).length;
@@ -29,12 +31,13 @@ function standInTypes({ types, notes }: Records, nameOf: (number: number) => str
 /** Fills a fresh library with what was found in a damaged one: all of it, or nothing. */
 export function storeRescued(
   store: NoteStore,
-  records: Records,
+  records: Rescuable,
   nameOfLostType: (number: number) => string,
 ): Promise<void> {
   return store.write(async (tx) => {
     await writeTypes(tx, [...records.types, ...standInTypes(records, nameOfLostType)]);
     await writeNotes(tx, records.notes);
+    await keepEarlierVersions(tx, records.versions);
     await repairLabels(tx);
   });
 }
