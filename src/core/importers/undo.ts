@@ -1,6 +1,6 @@
 import { STAMP_COLUMNS } from "../library/note-columns";
-import { stampTimeSql } from "../library/note-parts";
-import { readNotes, WITH_IDS } from "../library/note-rows";
+import { selectSeqs, stampTimeSql, WITH_SEQS, withIds, withSeqs } from "../library/note-parts";
+import { readNotes, selectNotes, WITH_IDS } from "../library/note-rows";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { type NoteType, toInstant } from "../library/records";
 import { FILE_DEVICE_ID } from "../library/stamps";
@@ -32,14 +32,10 @@ export async function selectUndone(tx: Transaction, ids: readonly string[]): Pro
   return new Set(rows.map((row) => row.id));
 }
 
-/** Those of `ids` that are live with the file's text, in the table's order, which is the quickest. */
-async function selectUnedited(tx: Transaction, ids: readonly string[]): Promise<string[]> {
-  const rows = await tx.sql.all<{ id: string }>(
-    `SELECT id FROM notes WHERE ${WITH_IDS} AND deleted = 0
-       AND coalesce(${STAMP_COLUMNS.body}->>'by', stamp_by) = ? ORDER BY seq`,
-    [JSON.stringify(ids), FILE_DEVICE_ID],
-  );
-  return rows.map((row) => row.id);
+/** The seqs of those of `ids` that are live with the file's text. */
+function selectUnedited(tx: Transaction, ids: readonly string[]): Promise<number[]> {
+  const textBy = `coalesce(${STAMP_COLUMNS.body}->>'by', stamp_by)`;
+  return selectSeqs(tx.sql, withIds(ids), `deleted = 0 AND ${textBy} = '${FILE_DEVICE_ID}'`);
 }
 
 async function removeUnusedTypes(tx: Transaction, made: readonly NoteType[]): Promise<void> {
@@ -69,10 +65,11 @@ export async function undoAdditions(
   onProgress?: OnProgress,
 ): Promise<void> {
   const added = await selectUnedited(tx, addedIds);
-  await setDeleted(tx, added, true, progressBetween(onProgress, 0.1, 0.5));
-  await erase(tx, added, progressBetween(onProgress, 0.5, 0.9));
+  await setDeleted(tx, withSeqs(added), true, progressBetween(onProgress, 0.1, 0.5));
+  await erase(tx, withSeqs(added), progressBetween(onProgress, 0.5, 0.9));
 
-  const updated = await readNotes(tx.sql, await selectUnedited(tx, [...earlierTexts.keys()]));
+  const updatedSeqs = await selectUnedited(tx, [...earlierTexts.keys()]);
+  const updated = await selectNotes(tx.sql, `WHERE ${WITH_SEQS}`, [JSON.stringify(updatedSeqs)]);
   const absorbed = (await readNotes(tx.sql, absorbedIds)).filter((note) => note.body !== "");
   const notes = [
     ...updated.map((note) => nudged(note, { body: earlierTexts.get(note.id) ?? note.body })),
@@ -80,8 +77,8 @@ export async function undoAdditions(
   ];
   await mergeRecords(tx, { types: [], notes });
   await tx.sql.run(
-    `INSERT OR REPLACE INTO undone_notes SELECT id, ${MARK} FROM notes WHERE ${WITH_IDS}`,
-    [JSON.stringify([...added, ...updated.map((note) => note.id)])],
+    `INSERT OR REPLACE INTO undone_notes SELECT id, ${MARK} FROM notes WHERE ${WITH_SEQS} ORDER BY id`,
+    [JSON.stringify([...added, ...updatedSeqs])],
   );
   await removeUnusedTypes(tx, types);
 }

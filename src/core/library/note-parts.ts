@@ -28,6 +28,31 @@ export interface NoteGroup extends LabelPair {
 /** Takes the seqs as a JSON array. */
 export const WITH_SEQS = "seq IN (SELECT value FROM json_each(?))";
 
+export function withSeqs(seqs: readonly number[]): Clause {
+  return { text: WITH_SEQS, params: [JSON.stringify(seqs)] };
+}
+
+/** By way of their seqs, so that the rows are then read in the table's own order. */
+export function withIds(ids: readonly string[]): Clause {
+  return {
+    text: "seq IN (SELECT seq FROM json_each(?) CROSS JOIN notes ON notes.id = value)",
+    params: [JSON.stringify(ids)],
+  };
+}
+
+/** The seqs of the `chosen` notes that meet `condition`, in the table's own order. */
+export async function selectSeqs(
+  sql: SqlReader,
+  chosen: Clause,
+  condition: string,
+): Promise<number[]> {
+  const [row] = await sql.all<{ seqs: string }>(
+    `SELECT json_group_array(seq) AS seqs FROM notes NOT INDEXED WHERE ${chosen.text} AND ${condition}`,
+    chosen.params,
+  );
+  return JSON.parse(row?.seqs ?? "[]");
+}
+
 /** The notes that `which` chooses. It is what follows `FROM notes`. */
 export async function selectGroups(sql: SqlReader, which: Clause): Promise<NoteGroup[]> {
   const rows = await sql.all<Omit<NoteGroup, "seqs"> & { seqs: string }>(
@@ -75,18 +100,28 @@ function columnsFor(tx: Transaction, value: PartValue): [Part, Record<string, Sq
   return ["deleted", { deleted: Number(value.deleted), deleted_at: deletedAt, due_at: null }];
 }
 
-/** Runs a job that sets the same part as `value` on `count` notes, and does not look notes up by it. */
-export async function inBulk(
+/** Runs a job that sets `columns` of `count` notes, and does not look notes up by them. */
+export async function changingColumns(
+  tx: Transaction,
+  columns: string[],
+  count: number,
+  job: () => Promise<void>,
+): Promise<void> {
+  if (!isWorthRebuilding(count, await lastSeq(tx.sql))) return job();
+  const rebuild = await dropNoteIndexes(tx.sql, columns);
+  await job();
+  await rebuild();
+}
+
+/** The same, for a job that sets the same part as `value`. */
+export function inBulk(
   tx: Transaction,
   value: PartValue,
   count: number,
   job: () => Promise<void>,
 ): Promise<void> {
-  if (!isWorthRebuilding(count, await lastSeq(tx.sql))) return job();
   const [, columns] = columnsFor(tx, value);
-  const rebuild = await dropNoteIndexes(tx.sql, [...Object.keys(columns), "changed_at"]);
-  await job();
-  await rebuild();
+  return changingColumns(tx, [...Object.keys(columns), "changed_at"], count, job);
 }
 
 /** Sets one part of many notes, and reads none of their text. */

@@ -10,7 +10,8 @@ import {
   selectGroups,
   seqsIn,
   setPart,
-  WITH_SEQS,
+  withIds,
+  withSeqs,
 } from "../library/note-parts";
 import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
@@ -22,14 +23,6 @@ import type { Clause } from "../storage/sql";
 import { forgetMootVersions } from "./earlier-version-rows";
 import { erase, IN_TRASH } from "./trash";
 
-/** By way of their seqs, so that the rows are then read in the table's own order. */
-function withIds(ids: readonly string[]): Clause {
-  return {
-    text: "seq IN (SELECT seq FROM json_each(?) CROSS JOIN notes ON notes.id = value)",
-    params: [JSON.stringify(ids)],
-  };
-}
-
 function selectChosen(tx: Transaction, chosen: Clause, condition: string): Promise<NoteGroup[]> {
   return selectGroups(tx.sql, {
     ...chosen,
@@ -37,8 +30,8 @@ function selectChosen(tx: Transaction, chosen: Clause, condition: string): Promi
   });
 }
 
-/** Gives the seqs of the notes that it changed. */
-async function setChosenDeleted(
+/** Deletes live notes, or restores those in Recently deleted, and gives the seqs that it changed. */
+export async function setDeleted(
   tx: Transaction,
   chosen: Clause,
   deleted: boolean,
@@ -56,26 +49,15 @@ async function setChosenDeleted(
   return seqsIn(groups);
 }
 
-/** Deletes live notes, or restores those in Recently deleted, as one step of a larger write. */
-export async function setDeleted(
-  tx: Transaction,
-  ids: readonly string[],
-  deleted: boolean,
-  onProgress?: OnProgress,
-): Promise<void> {
-  await setChosenDeleted(tx, withIds(ids), deleted, onProgress);
-}
-
 function commandToSetDeleted(
   deleted: boolean,
 ): (store: NoteStore, ids: readonly string[], onProgress?: OnProgress) => Promise<Undoable> {
   return async (store, ids, onProgress) => {
-    const seqs = await store.write((tx) => setChosenDeleted(tx, withIds(ids), deleted, onProgress));
-    const changed = { text: WITH_SEQS, params: [JSON.stringify(seqs)] };
+    const seqs = await store.write((tx) => setDeleted(tx, withIds(ids), deleted, onProgress));
     return {
       count: seqs.length,
       undo: (onUndoProgress) =>
-        store.write((tx) => setChosenDeleted(tx, changed, !deleted, onUndoProgress)),
+        store.write((tx) => setDeleted(tx, withSeqs(seqs), !deleted, onUndoProgress)),
     };
   };
 }
@@ -90,7 +72,7 @@ export function deleteForever(
   ids: readonly string[],
   onProgress?: OnProgress,
 ): Promise<void> {
-  return store.write((tx) => erase(tx, ids, onProgress));
+  return store.write((tx) => erase(tx, withIds(ids), onProgress));
 }
 
 async function inUse(tx: Transaction, label: Label): Promise<Label> {

@@ -1,10 +1,10 @@
-import { WITH_IDS } from "../library/note-rows";
+import { changingColumns, selectSeqs, WITH_SEQS, withIds } from "../library/note-parts";
 import { eraseTexts } from "../library/note-texts";
 import type { OnProgress } from "../library/progress";
 import type { Transaction } from "../library/transaction";
 import { hashText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
-import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
+import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 
 export const RETENTION_DAYS = 90;
 
@@ -33,32 +33,32 @@ export async function selectDeletedIds(
  */
 export async function erase(
   tx: Transaction,
-  ids: readonly string[],
+  chosen: Clause,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const chosen = `notes WHERE deleted = 1 AND ${WITH_IDS}`;
-  let done = 0;
-  for (const batch of inBatches(ids)) {
-    const list = JSON.stringify(batch);
-    const rows = await tx.sql.all<{ seq: number }>(`SELECT seq FROM ${chosen}`, [list]);
-    await eraseTexts(
-      tx.sql,
-      rows.map((row) => row.seq),
-    );
-    await tx.sql.run(`DELETE FROM earlier_versions WHERE note_id IN (SELECT id FROM ${chosen})`, [
-      list,
-    ]);
-    await tx.sql.run(
-      `UPDATE notes SET type_id = '${NO_TYPE}', source = '', body_hash = ?,
-                        deleted_at = NULL, due_at = NULL
-       WHERE deleted = 1 AND ${WITH_IDS}`,
-      [hashText(""), list],
-    );
-    tx.change.notes += batch.length;
-    tx.change.erasedText = true;
-    done += batch.length;
-    await onProgress?.(done / ids.length);
-  }
+  const seqs = await selectSeqs(tx.sql, chosen, "deleted = 1");
+  if (seqs.length === 0) return;
+  await changingColumns(tx, ["body_hash", "deleted_at"], seqs.length, async () => {
+    let done = 0;
+    for (const batch of inBatches(seqs)) {
+      const list = JSON.stringify(batch);
+      await eraseTexts(tx.sql, batch);
+      await tx.sql.run(
+        `DELETE FROM earlier_versions WHERE note_id IN (SELECT id FROM notes WHERE ${WITH_SEQS})`,
+        [list],
+      );
+      await tx.sql.run(
+        `UPDATE notes SET type_id = '${NO_TYPE}', source = '', body_hash = ?,
+                          deleted_at = NULL, due_at = NULL
+         WHERE ${WITH_SEQS}`,
+        [hashText(""), list],
+      );
+      done += batch.length;
+      await onProgress?.(done / seqs.length);
+    }
+  });
+  tx.change.notes += seqs.length;
+  tx.change.erasedText = true;
 }
 
 /**
@@ -88,6 +88,6 @@ export async function purge(tx: Transaction, days: number): Promise<void> {
        SELECT 1 FROM earlier_versions WHERE note_id = notes.id AND lost_conflict = 1)`,
     [cutoff, tx.now - DAY],
   );
-  await erase(tx, ids);
+  await erase(tx, withIds(ids));
   await tx.sql.run("DELETE FROM earlier_versions WHERE due_at <= ?", [tx.now - DAY]);
 }

@@ -36,7 +36,7 @@ export function foldLetters(text: string): string {
  * What `fold` then leaves out: a hyphen between letters or a soft hyphen, with the space after it,
  * and every space that follows a space.
  */
-export const IGNORED = /-(?<=[\p{L}\p{M}]-)[ \u00ad]*(?=\p{L})|\u00ad *| (?<= {2})/gu;
+export const IGNORED = /-(?<=[\p{L}\p{M}]-)[ \u00ad]*(?=\p{L})|\u00ad *| (?<= {2}) */gu;
 
 /**
  * Text as search, autocomplete and highlighting compare it: without case, accents, width,
