@@ -81,8 +81,11 @@ export const KEPT_SLOTS: Record<string, RegExp> = {
   author: /(?!https?:)\S(?:[^\n"“”]| ["“]\w{1,20}["”] ){0,200}?/,
   /** An author with nothing fixed after it, so that a person's remark could pass for one. */
   names: /[^\s"“”][^\n"“”]{0,200}?/,
-  /** An author that ends at a full stop, other than an initial's. */
-  cited: /\S.{0,200}?(?<!\b[A-Z])/,
+  /**
+   * An author that ends at a full stop, other than an initial's. Asking for "Kindle" first spares
+   * trying every full stop of every other line.
+   */
+  cited: /(?=.{0,700}Kindle)\S.{0,200}?(?<!\b[A-Z])/,
   byline: /\S.{0,100}?/,
   page: /(?:pp?\.|pág\.|S\.|Kindle[ -]?(?:Locations?|Positionen|位置|の位置No\.)) ?[\divxlc-]{1,20}/,
   link: /(?<![\w/=])https?:\/\/[^\s，。（]{1,4000}(?![^\s，。（])/,
