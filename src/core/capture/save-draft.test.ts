@@ -7,7 +7,7 @@ import { deleteForever, deleteNotes } from "../notes/note-commands";
 import { NO_TYPE } from "../query/filters";
 import { selectDuplicate } from "./duplicates";
 import { suggestSources } from "./source-suggestions";
-import { startingFields } from "./starting-fields";
+import { newDraft as startDraft } from "./starting-drafts";
 
 const EMPTY = { body: "", source: "", type: null };
 const newDraft = (fields) => ({
@@ -142,7 +142,7 @@ test("sources are offered by recent use, matched anywhere whatever the case or a
 });
 
 test("a new note starts from a single filtered type and source, or else the last type", () => {
-  const start = (typeIds, source = null) => startingFields({ typeIds, source }, "last");
+  const start = (typeIds, source = null) => startDraft("id", { typeIds, source }, "last").fields;
   expect(start(["a"], "Book")).toEqual({ body: "", source: "Book", type: "a" });
   expect([start([]), start(["a", "b"]), start([NO_TYPE])].map(({ type }) => type)).toEqual([
     "last",

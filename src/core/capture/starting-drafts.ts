@@ -1,12 +1,18 @@
 import { LIMITS, type Note } from "../library/records";
-import type { Filters } from "../query/filters";
+import { type Filters, NO_TYPE } from "../query/filters";
 import { cutTo } from "../text/characters";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 import { parseShare, type SharedText } from "./shared-text";
-import { startingFields } from "./starting-fields";
 
 /** A draft is written at each keystroke, so it keeps little more of a share than a note can hold. */
 const LONGEST_SHARED_PART = LIMITS.body * 2;
+
+/** A new note starts with the one type and the source that the list is filtered to. */
+function startingFields(filters: Filters, lastType: DraftFields["type"]): DraftFields {
+  const filtered = filters.typeIds.length === 1 ? filters.typeIds[0] : undefined;
+  const type = filtered === NO_TYPE ? null : (filtered ?? lastType);
+  return { body: "", source: filters.source ?? "", type };
+}
 
 export function newDraft(id: string, filters: Filters, lastType: DraftFields["type"]): Draft {
   const fields = startingFields(filters, lastType);

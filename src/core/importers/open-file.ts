@@ -117,7 +117,7 @@ export async function openFile(file: PickedFile, onProgress?: OnProgress): Promi
   return { kind, reading };
 }
 
-/** A quick look, for Import to say where a file belongs. */
+/** Reads only a file's start or a zip's list, for Import to say where the file belongs. */
 export async function isFromAnotherApp(file: PickedFile): Promise<boolean> {
   const head = await file.read(0, HEAD_BYTES);
   if (!startsLikeZip(head)) return ![null, "own-export"].includes(kindOfText(roughText(head)));
