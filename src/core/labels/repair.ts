@@ -1,5 +1,4 @@
 import { selectGroups, stampTimeSql } from "../library/note-parts";
-import type { OnProgress } from "../library/progress";
 import { type NoteType, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
@@ -115,16 +114,15 @@ export async function planLiveTypes(sql: SqlReader): Promise<Move[]> {
 interface RepairOptions {
   /** The spellings to keep, where a source has several. */
   spellings?: ReadonlySet<string> | undefined;
-  onProgress?: OnProgress | undefined;
 }
 
 /** Leaves one live type per name, every live note on such a type or none, and one spelling per source. */
 export async function repairLabels(
   tx: Transaction,
-  { spellings, onProgress }: RepairOptions = {},
+  { spellings }: RepairOptions = {},
 ): Promise<void> {
   await reviveTypes(tx);
   await mergeTypesOfOneName(tx);
-  await makeMoves(tx, await planLiveTypes(tx.sql), "housekeeping", onProgress);
-  await makeMoves(tx, await planOneSpelling(tx.sql, spellings), "housekeeping", onProgress);
+  await makeMoves(tx, await planLiveTypes(tx.sql), "housekeeping");
+  await makeMoves(tx, await planOneSpelling(tx.sql, spellings), "housekeeping");
 }

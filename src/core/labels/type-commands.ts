@@ -83,7 +83,10 @@ export function restyleType(
   });
 }
 
-/** A note filed under a type after its deletion brings it back, which no note here must seem to be. */
+/**
+ * A note that was filed under a type after its deletion brings the type back. Another device's clock
+ * may run ahead, so the deletion is dated no earlier than the last filing that this device has.
+ */
 async function deletionTime(tx: Transaction, type: NoteType): Promise<number> {
   const lastFiled = (index: string, rows: string): string =>
     `(SELECT coalesce(max(${stampTimeSql("typeId")}), 0) FROM notes INDEXED BY ${index}
