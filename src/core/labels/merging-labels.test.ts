@@ -174,3 +174,18 @@ describe("importing an earlier export", () => {
     expect(await labels(b)).toEqual(before);
   });
 });
+
+test("a note follows a long chain of merges that ends in a loop", async () => {
+  const { a, idea, one } = await shared();
+  const idAt = (place) => `00000000-0000-4000-8000-${String(place).padStart(12, "0")}`;
+  const later = { updatedAt: "2027-01-01T00:00:00.000Z", deleted: true };
+  const chain = Array.from({ length: 3000 }, (_, place) => ({
+    ...idea,
+    ...later,
+    id: idAt(place),
+    name: `Type ${place}`,
+    mergedInto: idAt(place < 2999 ? place + 1 : 2000),
+  }));
+  await a.store.applyMerge([...chain, { ...idea, ...later, mergedInto: idAt(0) }], []);
+  expect((await shown(a, one)).type).toBe("Type 2000");
+});

@@ -55,11 +55,13 @@ export function countMoved(moves: readonly Move[]): number {
   return countIn(moves.flatMap((move) => move.groups));
 }
 
+type Step = (move: Move, onProgress: OnProgress) => Promise<void>;
+
 /** Calls `step` for each move in turn, with that move's share of the progress. */
 async function eachMove(
   moves: readonly Move[],
   onProgress: OnProgress | undefined,
-  step: (move: Move, onProgress: OnProgress) => Promise<void>,
+  step: Step,
 ): Promise<void> {
   const total = countMoved(moves);
   let done = 0;
@@ -70,14 +72,16 @@ async function eachMove(
   }
 }
 
-/** `eachMove`, for moves that all set the same one of the two labels. */
-const eachInBulk = async (
+/** `eachMove`, for moves that all set the type, or all set the source. */
+async function eachInBulk(
   tx: Transaction,
-  ...[moves, ...rest]: Parameters<typeof eachMove>
-): Promise<void> => {
+  moves: readonly Move[],
+  onProgress: OnProgress | undefined,
+  step: Step,
+): Promise<void> {
   const [first] = moves;
-  if (first) await inBulk(tx, first.to, countMoved(moves), () => eachMove(moves, ...rest));
-};
+  if (first) await inBulk(tx, first.to, countMoved(moves), () => eachMove(moves, onProgress, step));
+}
 
 export function makeMoves(
   tx: Transaction,

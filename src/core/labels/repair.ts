@@ -9,30 +9,39 @@ import { labelKey } from "../text/fold";
 import { type Move, makeMoves, planMoves } from "./moves";
 import { planOneSpelling } from "./spellings";
 
-type TypesById = ReadonlyMap<string, NoteType>;
-
-const byId = (types: readonly NoteType[]): TypesById => new Map(types.map((t) => [t.id, t]));
 const lowestIdFirst = (a: NoteType, b: NoteType): number => compareText(a.id, b.id);
 
-/** Follows merges to a type that is live or was deleted. In a loop, that is its lowest id. */
-function afterMerges(types: TypesById, typeId: string | null): NoteType | undefined {
-  const path: NoteType[] = [];
-  let type = types.get(typeId ?? "");
-  while (type?.deleted && type.mergedInto) {
-    if (path.includes(type)) return path.slice(path.indexOf(type)).sort(lowestIdFirst)[0];
-    path.push(type);
-    type = types.get(type.mergedInto);
-  }
-  return type;
+/**
+ * Gives a function that follows merges to a type that is live or was deleted. In a loop, that is its
+ * lowest id. It remembers where each path led, since a file can hold a chain of thousands.
+ */
+function mergeFollower(
+  types: readonly NoteType[],
+): (typeId: string | null) => NoteType | undefined {
+  const byId = new Map(types.map((type) => [type.id, type]));
+  const ends = new Map<NoteType | undefined, NoteType | undefined>();
+  return (typeId) => {
+    const path = new Set<NoteType>();
+    let type = byId.get(typeId ?? "");
+    while (type?.deleted && type.mergedInto && !ends.has(type) && !path.has(type)) {
+      path.add(type);
+      type = byId.get(type.mergedInto);
+    }
+    const steps = [...path];
+    if (type && path.has(type)) [type] = steps.slice(steps.indexOf(type)).sort(lowestIdFirst);
+    const end = ends.has(type) ? ends.get(type) : type;
+    for (const step of steps) ends.set(step, end);
+    return end;
+  };
 }
 
 /** Gives the type that an id stands for now: null for a deleted or missing one. */
 export type TypeResolver = (typeId: string | null) => string | null;
 
 export function typeResolver(types: readonly NoteType[]): TypeResolver {
-  const index = byId(types);
+  const afterMerges = mergeFollower(types);
   return (typeId) => {
-    const type = afterMerges(index, typeId);
+    const type = afterMerges(typeId);
     // One that is still marked as merged heads a loop, and the next repair brings it back.
     return type && (!type.deleted || type.mergedInto) ? type.id : null;
   };
@@ -69,14 +78,13 @@ async function wasFiledUnderSince(sql: SqlReader, typeId: string, since: string)
 
 /** Brings back the head of each loop of merges, and a deleted type that a note was filed under since. */
 async function reviveTypes(tx: Transaction): Promise<void> {
-  const types = byId(await selectTypes(tx.sql));
+  const types = await selectTypes(tx.sql);
+  const afterMerges = mergeFollower(types);
   const wanted = new Set(
-    [...types.values()].filter(
-      (type) => type.deleted && type.mergedInto && afterMerges(types, type.id) === type,
-    ),
+    types.filter((type) => type.deleted && type.mergedInto && afterMerges(type.id) === type),
   );
   for (const stray of await selectStrays(tx.sql)) {
-    const type = afterMerges(types, stray);
+    const type = afterMerges(stray);
     if (type?.deleted && (await wasFiledUnderSince(tx.sql, stray, type.updatedAt)))
       wanted.add(type);
   }
