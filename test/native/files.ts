@@ -31,6 +31,10 @@ export function chooseFile(content: string | Buffer, { asStream = false } = {}) 
   contents.set(picked, Buffer.from(content));
 }
 
+export function isInAnyFile(text: string) {
+  return [...contents.values()].some((content) => content.includes(text));
+}
+
 export function fillDisk() {
   diskIsFull = true;
 }

@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { deleteNotes } from "@/core/notes/note-commands";
+import { shareNewFile } from "@/platform/files";
+import { isInAnyFile } from "../native/files";
 import {
   answer,
   cardTexts,
@@ -33,6 +35,17 @@ test("a deleted note shows its labels and date, and opens to be read or erased",
   await tap("Delete forever");
   await answer("Delete forever");
   expect(await screen.findAllByTestId("deleted-card")).toHaveLength(1);
+});
+
+test("erasing a note also removes the last export from the cache", async () => {
+  await renderTrash();
+  await shareNewFile("notes.echonotes", async (write) => write("Tides keep no diary."));
+  expect(isInAnyFile("no diary")).toBe(true);
+  await tap(/^Tides/);
+  await tap("Delete forever");
+  await answer("Delete forever");
+  expect(await screen.findAllByTestId("deleted-card")).toHaveLength(1);
+  expect(isInAnyFile("no diary")).toBe(false);
 });
 
 test("Restore all can be undone, and during a search takes only what was found", async () => {
