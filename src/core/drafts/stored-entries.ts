@@ -114,7 +114,7 @@ export class StoredEntries {
       this.unwritten.delete(key);
       try {
         // A lone statement is a durable transaction, at a third of the trips to SQLite's thread.
-        await file.read((sql) =>
+        await file.withConnection((sql) =>
           entry ? writeDraftRow(sql, { key, text: entryText(entry) }) : deleteDraftRow(sql, key),
         );
       } catch (error) {

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { causeOf, wordsOf } from "../problems/cause";
 import { checkForDamage } from "./damage";
-import type { SqlDriver } from "./sql";
+import type { SqlDriver, SqlReader } from "./sql";
 
 export class NewerDatabaseError extends Error {
   constructor(version: number, known: number) {
@@ -58,7 +58,7 @@ export class Database {
   }
 
   /** Runs `job` with the connection to itself. A job must not wait for another job. */
-  read<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
+  withConnection<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {
       // Or the job would join the failed transaction, and be lost with it.
       if (this.rollbackOwed) await this.rollBack();
@@ -69,8 +69,12 @@ export class Database {
     });
   }
 
+  read<Result>(query: (sql: SqlReader) => Promise<Result>): Promise<Result> {
+    return this.withConnection(query);
+  }
+
   transaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
-    return this.read(async (sql) => {
+    return this.withConnection(async (sql) => {
       await sql.run("BEGIN IMMEDIATE");
       try {
         const result = await job(sql);
@@ -86,7 +90,7 @@ export class Database {
 
   /** The log holds earlier copies of pages, and with them text that has since been erased. */
   emptyLog(): Promise<void> {
-    return this.read((sql) => sql.exec("PRAGMA wal_checkpoint(TRUNCATE)"));
+    return this.withConnection((sql) => sql.exec("PRAGMA wal_checkpoint(TRUNCATE)"));
   }
 
   /**
@@ -95,7 +99,7 @@ export class Database {
    */
   async scrub(): Promise<void> {
     await this.emptyLog();
-    await this.read((sql) => sql.exec("VACUUM"));
+    await this.withConnection((sql) => sql.exec("VACUUM"));
     await this.emptyLog();
   }
 
