@@ -2,8 +2,8 @@ import { t } from "@lingui/core/macro";
 import { randomUUID } from "expo-crypto";
 import { writeDraftRow } from "@/core/drafts/draft-rows";
 import { salvageRows } from "@/core/drafts/salvage";
-import { lastSeq } from "@/core/library/note-rows";
 import type { NoteStore } from "@/core/library/note-store";
+import { lastChangedAt } from "@/core/library/transaction";
 import { findRecords, type Rescuable } from "@/core/rescue/find-records";
 import { readLayouts } from "@/core/rescue/layouts";
 import { countLiveNotes, storeRescued } from "@/core/rescue/rescue";
@@ -34,11 +34,11 @@ export function setLibraryAside(): Promise<void> {
 }
 
 /**
- * Fills a library that has never had a note from the file set aside, and gives how many notes, or
+ * Fills a library that has never had a note or a type from the file set aside, and gives how many notes, or
  * null if there was nothing to do. Ending the app part-way only leaves it for the next start.
  */
 export async function finishRescue(store: NoteStore): Promise<number | null> {
-  const [name] = (await store.read(lastSeq)) === 0 ? await listSetAside() : [];
+  const [name] = (await store.read(lastChangedAt)) === 0 ? await listSetAside() : [];
   if (!name) return null;
   const records = await readRescuable(name);
   // Version 0.1.0 kept its drafts there. The draft store takes them from the fresh library.
