@@ -95,6 +95,14 @@ test("what such an edit left alone follows the deleted note, unless that was era
   expect(await edit(erased, { type })).toMatchObject({ body: "b", source: "Bok" });
 });
 
+test("a note that an edit brings back takes the spelling that its source has by then", async () => {
+  const { store, add, edit } = await openLibrary();
+  const note = await add("a", { source: "book" });
+  await deleteNotes(store, [note.id]);
+  await add("b", { source: "Book" });
+  expect((await edit(note, { body: "a again" })).source).toBe("Book");
+});
+
 test("a source reuses its existing spelling, unless its only note respells it", async () => {
   const { add, edit } = await openLibrary();
   const lone = await add("a", { source: "book" });

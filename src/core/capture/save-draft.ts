@@ -6,7 +6,7 @@ import { readNotes, writeNotes } from "../library/note-rows";
 import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
-import { keepEarlierVersion } from "../notes/earlier-version-rows";
+import { keepLosingText } from "../notes/earlier-version-rows";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 
 async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
@@ -32,10 +32,11 @@ export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
   const fields = stored ? changesOnto(stored, draft) : draft.fields;
   const body = bodySchema.parse(fields.body);
   const typed = sourceSchema.parse(fields.source);
+  const live = stored?.deleted ? undefined : stored;
   const source =
-    typed === stored?.source
+    typed === live?.source
       ? typed
-      : await spellingInUse(tx.sql, typed, stored && { source: stored.source, notes: 1 });
+      : await spellingInUse(tx.sql, typed, live && { source: live.source, notes: 1 });
   const typeId = await typeIdFor(tx, fields.type);
 
   const content = { body, source, typeId, deleted: false };
@@ -55,7 +56,7 @@ export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
   if (!stored.deleted && body === stored.body && sameLabels) return stored;
   // Text that arrived while the form was open was never seen by the person replacing it.
   if (draft.kind === "edit" && ![draft.initial.body, body, ""].includes(stored.body)) {
-    await keepEarlierVersion(tx, stored, { lostConflict: true });
+    await keepLosingText(tx, stored);
   }
   const note = edited(tx, stored, content);
   await writeNotes(tx, [note]);

@@ -4,7 +4,7 @@ import type { NoteStore } from "../library/note-store";
 import { type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased, stampOf } from "../library/stamps";
 import type { Transaction } from "../library/transaction";
-import { keepEarlierVersion } from "../notes/earlier-version-rows";
+import { keepLosingText } from "../notes/earlier-version-rows";
 import type { SqlReader } from "../storage/sql";
 import { tidy } from "../text/characters";
 import type { SavedEntry } from "./entries";
@@ -66,8 +66,7 @@ export function deliverLate(library: NoteStore, entry: SavedEntry): Promise<Note
       stored && stored.body !== draft.initial.body && stampOf(stored, "body").at > savedAt;
     if (!overtaken || draft.fields.body === draft.initial.body) return enter(tx, entry);
     await writeReceipt(tx, key);
-    const lost = { id: draft.id, body: tidy(draft.fields.body) };
-    await keepEarlierVersion(tx, lost, { lostConflict: true });
+    await keepLosingText(tx, { id: draft.id, body: tidy(draft.fields.body) });
     tx.change.notes++;
     return stored;
   });

@@ -29,7 +29,10 @@ export async function keepEarlierVersions(
   if (versions.length === 0) return;
   const rows = versions.map(({ note: { id, body, typeId, source }, ...version }) => ({
     ...version,
-    ...{ id, body, typeId, source },
+    id,
+    body,
+    typeId,
+    source,
   }));
   await tx.sql.run(
     `INSERT INTO earlier_versions (note_id, body, type_id, source, parts, lost_conflict, replaced_at)
@@ -39,14 +42,10 @@ export async function keepEarlierVersions(
   );
 }
 
-/** Keeps text that is about to be replaced. */
-export function keepEarlierVersion(
-  tx: Transaction,
-  text: Pick<Note, "id" | "body">,
-  { lostConflict }: { lostConflict: boolean },
-): Promise<void> {
+/** Keeps the one of two texts that does not become the note, when neither was typed over the other. */
+export function keepLosingText(tx: Transaction, text: Pick<Note, "id" | "body">): Promise<void> {
   const note = { typeId: null, source: "", ...text };
-  return keepEarlierVersions(tx, [{ note, parts: ["body"], lostConflict }]);
+  return keepEarlierVersions(tx, [{ note, parts: ["body"], lostConflict: true }]);
 }
 
 const holds = (part: Part): string => `instr(version.parts, '"${part}"')`;

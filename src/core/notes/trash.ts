@@ -68,6 +68,12 @@ export async function erase(
  */
 export async function purge(tx: Transaction, days: number): Promise<void> {
   const cutoff = tx.now - days * DAY;
+  // A note cannot be deleted before it is written, so the date was wrong then, as after a flat battery.
+  await tx.sql.run(
+    `UPDATE notes SET deleted_at = ?, due_at = NULL
+     WHERE ${IN_TRASH} AND deleted_at <= ? AND deleted_at < created_at AND created_at <= ?`,
+    [tx.now, cutoff, tx.now],
+  );
   const keptSince = [
     { table: "notes", rows: IN_TRASH, since: "deleted_at" },
     { table: "earlier_versions", rows: "lost_conflict = 0", since: "replaced_at" },

@@ -1,5 +1,5 @@
 import { DAY, openLibrary } from "../../../test/support/library";
-import { keepEarlierVersion, selectEarlierVersions } from "./earlier-version-rows";
+import { keepEarlierVersions, selectEarlierVersions } from "./earlier-version-rows";
 import { deleteNotes, restoreNotes } from "./note-commands";
 
 const YEAR = 365 * DAY;
@@ -11,7 +11,9 @@ async function setUp() {
   const [gone, live] = [await add("gone"), await add("live")];
   await deleteNotes(store, [gone.id]);
   await store.write((tx) =>
-    keepEarlierVersion(tx, { ...live, body: "old" }, { lostConflict: false }),
+    keepEarlierVersions(tx, [
+      { note: { ...live, body: "old" }, parts: ["body"], lostConflict: false },
+    ]),
   );
   const dayZero = clock.time;
   async function startOn(...offsets) {
@@ -61,4 +63,14 @@ test("a write under a wrong date does not misdate a later deletion", async () =>
     sql.all("SELECT deleted_at FROM notes WHERE id = ?", [live.id]),
   );
   expect(deleted_at).toBe(dayZero + DAY);
+});
+
+test("a note deleted while the date was years behind has its 90 days from the next true start", async () => {
+  const { store, clock, live, startOn } = await setUp();
+  clock.time -= 20 * YEAR;
+  await deleteNotes(store, [live.id]);
+  await startOn(DAY, 3 * DAY, 89 * DAY, 90 * DAY);
+  expect((await store.get(live.id)).body).toBe("live");
+  await startOn(92 * DAY, 94 * DAY);
+  expect((await store.get(live.id)).body).toBe("");
 });
