@@ -1,3 +1,4 @@
+import { JSON_ROWS } from "../storage/bulk";
 import type { SqlDriver } from "../storage/sql";
 import { labelKey } from "../text/fold";
 
@@ -26,15 +27,14 @@ export class TallyChanges {
 
   async store(sql: SqlDriver): Promise<void> {
     if (this.entries.size === 0) return;
-    const rows = [...this.entries.values()].map((entry) => ({
-      ...entry,
-      key: labelKey(entry.source),
-    }));
+    const rows = Array.from(this.entries.values(), ({ source, type_id, notes, usedAt }) => {
+      return [source, type_id, notes, usedAt, labelKey(source)];
+    });
     this.entries.clear();
     await sql.run(
       `INSERT INTO tally (source, type_id, notes, used_at, source_key)
-       SELECT value->>'source', value->>'type_id', value->>'notes', value->>'usedAt', value->>'key'
-       FROM json_each(?) WHERE true
+       SELECT value->>0, value->>1, value->>2, value->>3, value->>4
+       FROM ${JSON_ROWS} WHERE true
        ON CONFLICT DO UPDATE SET notes = notes + excluded.notes,
                                  used_at = max(used_at, excluded.used_at)`,
       [JSON.stringify(rows)],

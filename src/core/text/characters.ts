@@ -2,6 +2,8 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+/** A far quicker test, since an import tidies every field of every note. */
+const NUL_OR_SURROGATE = /[\0\ud800-\udfff]/;
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
 /** Every limit in the app counts code points. */
@@ -69,5 +71,6 @@ export function oneLine(text: string): string {
 
 /** Trimmed, and free of NUL and lone surrogates, which do not survive SQLite's bindings. */
 export function tidy(text: string): string {
+  if (!NUL_OR_SURROGATE.test(text)) return text.trim();
   return text.replaceAll("\0", "").replace(LONE_SURROGATE, "\ufffd").trim();
 }
