@@ -121,7 +121,7 @@ async function textsOn(device) {
     device,
     `SELECT body, deleted = 0 AS live, 0 AS lost FROM notes JOIN note_texts USING (seq)
      UNION ALL SELECT body, 0, lost_conflict AND note_id IN (SELECT id FROM notes WHERE deleted = 0)
-     FROM earlier_versions`,
+     FROM earlier_versions WHERE instr(parts, 'body')`,
   );
   return { rows, has: (body) => rows.some((row) => row.body === body) };
 }
