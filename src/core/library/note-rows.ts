@@ -1,6 +1,5 @@
 import { NO_TYPE } from "../query/filters";
 import { JSON_ROWS } from "../storage/bulk";
-import { DamageError } from "../storage/damage";
 import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 import { NOTE_COLUMNS, type NoteRow, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
 import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
@@ -16,7 +15,6 @@ export async function selectNotes(
   params: SqlValue[] = [],
 ): Promise<Note[]> {
   const rows = await sql.all<NoteRow>(`SELECT ${NOTE_COLUMNS} FROM notes ${clause}`, params);
-  if (rows.some((row) => row.deleted === 0 && row.body === "")) throw new DamageError();
   return rows.map(toNote);
 }
 
