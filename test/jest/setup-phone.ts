@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 import "./styles";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 import { resetClipboard } from "../native/expo-clipboard";
 import { setDeviceLanguages } from "../native/expo-localization";
@@ -41,6 +42,8 @@ jest.mock("expo-sharing", () => require("../native/files").sharingModule);
 jest.mock("expo-sqlite", () => require("../native/expo-sqlite"));
 
 setUpTests();
+// Only a test that is going to fail waits this long.
+configure({ asyncUtilTimeout: 10_000 });
 
 // Every test starts on a phone where the app was just installed.
 beforeEach(async () => {

@@ -44,9 +44,20 @@ export function setDiskFull(full: boolean) {
   diskIsFull = full;
 }
 
-function failureOf(statement: Database.Statement) {
-  if (statement.readonly || /^\s*(BEGIN|PRAGMA)/i.test(statement.source)) return undefined;
+/** A statement that changes nothing, as most of the app's background work, needs no room. */
+function changesRows(statement: Database.Statement, values: unknown[]) {
+  if (statement.readonly || /^\s*(BEGIN|PRAGMA)/i.test(statement.source)) return false;
+  statement.database.exec("SAVEPOINT trial");
+  try {
+    return statement.run(values).changes > 0;
+  } finally {
+    statement.database.exec("ROLLBACK TO trial; RELEASE trial");
+  }
+}
+
+function failureOf(statement: Database.Statement, values: unknown[]) {
   const error = diskIsFull ? fullDisk() : nextWriteError;
+  if (!error || !changesRows(statement, values)) return undefined;
   nextWriteError = undefined;
   return error;
 }
@@ -61,7 +72,8 @@ function prepare({ sql, stuck }, source: string) {
 
   function execute(params: unknown[]) {
     stuck.delete(statement);
-    const failure = failureOf(statement);
+    const values = params.map(bindable);
+    const failure = failureOf(statement, values);
     if (failure) {
       // It stays in progress until it is run again or finalized.
       stuck.add(statement);
@@ -70,7 +82,6 @@ function prepare({ sql, stuck }, source: string) {
     if (stuck.size > 0 && /^COMMIT/.test(source)) {
       throw new Error("Error code 5: cannot commit transaction - SQL statements in progress");
     }
-    const values = params.map(bindable);
     const rows = statement.reader ? statement.all(values) : [];
     if (!statement.reader) statement.run(values);
     // The addon makes its rows outside Jest's sandbox, where strict equality rejects them.

@@ -27,8 +27,9 @@ test("a database that will not open is left alone, and a screen says why", async
 
 test("a damaged setting falls back alone", async () => {
   await AsyncStorage.setItem("settings", JSON.stringify({ theme: 7, sortOrder: "asc" }));
+  await withLibrary(({ add }) => add("rye"));
   await renderApp();
-  expect(screen.getByRole("button", { name: "Oldest first" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Oldest first" })).toBeOnTheScreen();
 });
 
 test("the tokens reach native styles, and the chosen theme outlives a restart", async () => {
