@@ -18,9 +18,7 @@ test("a zip comes in, and a browser that cannot share downloads the note", async
   await (await chooser).setFiles({ name: "takeout.zip", mimeType: "application/zip", buffer });
   await expect(page.getByText("1 note from 1 source")).toBeVisible();
   const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual(
-    [],
-  );
+  expect(violations).toEqual([]);
   await button(page, "Add notes").click();
   await expect(page.getByText("added 1,")).toBeVisible();
   await button(page, "Show notes").click();

@@ -98,6 +98,21 @@ test("a long card scrolls under a finger, and can still be swiped", async ({ pag
   expect(await scrolled()).toBe(0);
 });
 
+test("a long card that is flipped and flipped back is at the same place", async ({ page }) => {
+  await review(page, [LONG_NOTE]);
+  const scrolled = () => page.getByTestId("review-scroll").evaluate((view) => view.scrollTop);
+  await card(page).waitFor();
+  await page
+    .getByTestId("review-scroll")
+    .evaluate((view) => Object.assign(view, { scrollTop: 3000 }).scrollTop);
+  await expect.poll(scrolled).toBe(3000);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await card(page).press("Enter");
+  await expect(page.getByTestId("byline")).toBeInViewport();
+  await card(page).press("Enter");
+  await expect.poll(scrolled).toBe(3000);
+});
+
 test("a tap or a key flips the card, and a mouse's drag does not", async ({ page }) => {
   await review(page, ["alder"]);
   await card(page).tap();

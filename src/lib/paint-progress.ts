@@ -5,7 +5,8 @@ const PAINT_INTERVAL = 100;
 
 /** Passes a job's progress to `show`, and pauses the job now and then so that it is drawn. */
 export function paintProgress(show: (done: number) => void): OnProgress {
-  let paintedAt = Number.NEGATIVE_INFINITY;
+  // From now, so that a short job is never paused.
+  let paintedAt = performance.now();
   return async (done) => {
     // In the background timers stall, and the job with them.
     if (AppState.currentState === "background") return;

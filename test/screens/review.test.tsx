@@ -74,6 +74,27 @@ test("with one note, Next shows it again with the hint", async () => {
   expect(screen.getByText("Add more notes")).toBeOnTheScreen();
 });
 
+test("with no note, or filters that match one, there is a way to more", async () => {
+  await renderApp("notecapture://review");
+  for (const [word, source] of [
+    ["alder", "Book"],
+    ["birch", ""],
+  ]) {
+    await tap("New note");
+    await type("Note", word);
+    await type("Source", source);
+    await tap("Save");
+    await tap("Next");
+  }
+  await pressBack();
+  await tap("Filter by source");
+  await tap(/^Book/, "radio");
+  await tap("Random review");
+  await tap("Next");
+  await tap("Clear filters");
+  expect(screen.getByTestId("review-scope")).toHaveTextContent("2 notes · No filters");
+});
+
 test("cards come from the list's filters, which are named, and a tap flips one", async () => {
   await withLibrary(async ({ add, addType }) => {
     const idea = await addType("Idea");

@@ -23,6 +23,10 @@ export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
   const { label, noMatch, optionsFor, check, order, children, ...list } = props;
   const [typed, setTyped] = useState("");
   const options = optionsFor(typed);
+  // When the last match is renamed or removed, "no match" would read as a failure.
+  const [lastMatched, setLastMatched] = useState("");
+  if (options.length > 0 && lastMatched !== typed) setLastMatched(typed);
+  if (options.length === 0 && lastMatched === typed && typed !== "") setTyped("");
   return (
     <>
       <View className="gap-2 px-4 pb-2">
