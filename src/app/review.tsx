@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { NewNoteButton } from "@/components/list/new-note-button";
 import { NoNotes } from "@/components/list/no-notes";
+import { AddMoreNotes } from "@/components/review/add-more-notes";
 import { ReviewCard } from "@/components/review/review-card";
-import { ReviewHint } from "@/components/review/review-hint";
 import { ReviewScope } from "@/components/review/review-scope";
 import { useReview } from "@/components/review/use-review";
 import { ListenAction } from "@/components/speech/listen-action";
@@ -32,7 +32,7 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">): ReactElemen
           <View aria-live="polite" className="flex-1">
             {/* Each turn starts face up, at the top, and silent. */}
             <ReviewCard key={state.turn} note={note} onSwipe={next} />
-            <ReviewHint state={state} />
+            {state.repeated && <AddMoreNotes filters={state.filters} />}
           </View>
           <ActionBar>
             <ListenAction key={state.turn} text={note.body} />

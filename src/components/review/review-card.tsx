@@ -67,6 +67,8 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
           </Touch>
         </Animated.View>
       </GestureDetector>
+      {/* In here, so that with large text it takes no room from the card. */}
+      <Text kind="hint" className="pt-3 text-center">{t`Tap to flip, swipe left for another`}</Text>
     </ScrollView>
   );
 }
