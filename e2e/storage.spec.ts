@@ -69,3 +69,27 @@ test("a library whose header is gone is rescued, and its file can be saved", asy
   await button(page, "Save the damaged file").click();
   expect((await download).suggestedFilename()).toMatch(/^damaged-notes-\d+\.db$/);
 });
+
+test("a start waits for a worker that still holds the library's files", async ({ page, context }) => {
+  await page.goto("/");
+  await addNote(page, "rye");
+  await leaveApp(page);
+  await page.evaluate(() => {
+    const hold = async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+      const file = (await pool.values().next()).value;
+      while (!self.held) self.held = await file.createSyncAccessHandle().catch(() => null);
+      postMessage("held");
+    };
+    const worker = new Worker(URL.createObjectURL(new Blob([`(${hold})()`])));
+    Object.assign(window, { worker });
+    return new Promise((resolve) => worker.addEventListener("message", ({ data }) => resolve(data)));
+  });
+  const next = await context.newPage();
+  const started = next.waitForEvent("worker");
+  await next.goto("/");
+  await started;
+  await next.waitForTimeout(1000);
+  await page.close();
+  await expectList(next, ["rye"]);
+});

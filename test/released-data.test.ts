@@ -1,5 +1,6 @@
-import { copyFileSync, readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
+import { openNodeSqlite } from "@/platform/node/sqlite";
+import { cpSync, readdirSync, readFileSync } from "node:fs";
+import { dirname, join } from "node:path";
 import { importNotes } from "@/core/backup/import-notes";
 import { selectLiveTypes } from "@/core/library/type-rows";
 import { selectDeleted } from "@/core/notes/deleted-pages";
@@ -22,7 +23,7 @@ describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
   const exported = JSON.parse(read("export.echonotes"));
 
   function openCopy() {
-    copyFileSync(join(FIXTURES, version, "notes.db"), tempDatabase());
+    cpSync(join(FIXTURES, version), dirname(tempDatabase()), { recursive: true });
     return openLibrary({ path: tempDatabase() });
   }
 
@@ -40,7 +41,8 @@ describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
     await expectWhole(library);
     const door = exported.notes.find(({ body }) => body === "green door");
     expect(store.deviceId).toBe(exported.deviceId);
-    expect((await openDraftStore(store)).state().unsaved).toMatchObject([
+    const openFile = async () => openNodeSqlite(tempDatabase("drafts"));
+    expect((await openDraftStore(store, { openFile })).state().unsaved).toMatchObject([
       { fields: { body: "oil the hin", source: "Garden", type: { name: "To-do" } } },
     ]);
     expect(await store.read((sql) => selectDeleted(sql, 10))).toMatchObject([

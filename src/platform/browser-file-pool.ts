@@ -5,6 +5,19 @@ const FILES_NEEDED = 6;
 
 const [SQLITE_IOERR, SQLITE_FULL] = [10, 13];
 
+/** A browser gives a busy worker about two seconds to stop. */
+const WAIT_MS = 10_000;
+
+interface PoolFile {
+  createSyncAccessHandle(): Promise<{ close(): void }>;
+}
+
+async function isFree(file: PoolFile): Promise<boolean> {
+  const handle = await file.createSyncAccessHandle().catch(() => null);
+  handle?.close();
+  return handle !== null;
+}
+
 /** An exception would fly through SQLite and leave it half-way, so it becomes a result code. */
 function resultOf(operation: () => number): number {
   try {
@@ -14,9 +27,22 @@ function resultOf(operation: () => number): number {
   }
 }
 
+/** After a reload, the last page's worker keeps its files until its statement is stopped. */
+async function waitUntilFree(folderName: string): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(folderName, { create: true });
+  const deadline = Date.now() + WAIT_MS;
+  for await (const [, file] of folder as unknown as AsyncIterable<[string, PoolFile]>) {
+    while (!(await isFree(file)) && Date.now() < deadline) {
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+  }
+}
+
 /** The files behind SQLite in a browser. metro.config.js puts this in place of expo-sqlite's. */
 export class AccessHandlePoolVFS extends FilePool {
   static async create(name: string, module: unknown): Promise<FilePool> {
+    await waitUntilFree(name);
     const pool = new AccessHandlePoolVFS(name, module);
     await pool.isReady();
     // The original fills only an empty pool, so an interrupted first start left it short for good.

@@ -1,3 +1,4 @@
+import { useLasting } from "./use-lasting";
 import { useLingui } from "@lingui/react/macro";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -29,13 +30,16 @@ function SortToggle(): ReactElement {
   );
 }
 
-export function FilterBar({
-  filters,
-  counts,
-}: {
+interface FilterBarProps {
   filters: Filters;
   counts: TypeCounts;
-}): ReactElement {
+  /** The counts are still those of the search before. */
+  counting: boolean;
+}
+
+export function FilterBar({ filters, counts, counting }: FilterBarProps): ReactElement {
+  const { t } = useLingui();
+  const outdated = useLasting(counting);
   return (
     // With large text on a small screen it gives up room to the list, and scrolls.
     <ScrollView keyboardShouldPersistTaps="always" className="shrink grow-0">
@@ -51,7 +55,7 @@ export function FilterBar({
           aria-live="polite"
           className="px-1 text-xs"
         >
-          {noteCount(counts.total)}
+          {outdated ? t`Counting…` : noteCount(counts.total)}
         </Text>
         <SortToggle />
       </View>
