@@ -70,7 +70,10 @@ test("a library whose header is gone is rescued, and its file can be saved", asy
   expect((await download).suggestedFilename()).toMatch(/^damaged-notes-\d+\.db$/);
 });
 
-test("a start waits for a worker that still holds the library's files", async ({ page, context }) => {
+test("a start waits for a worker that still holds the library's files", async ({
+  page,
+  context,
+}) => {
   await page.goto("/");
   await addNote(page, "rye");
   await leaveApp(page);
@@ -83,7 +86,9 @@ test("a start waits for a worker that still holds the library's files", async ({
     };
     const worker = new Worker(URL.createObjectURL(new Blob([`(${hold})()`])));
     Object.assign(window, { worker });
-    return new Promise((resolve) => worker.addEventListener("message", ({ data }) => resolve(data)));
+    return new Promise((resolve) =>
+      worker.addEventListener("message", ({ data }) => resolve(data)),
+    );
   });
   const next = await context.newPage();
   const started = next.waitForEvent("worker");

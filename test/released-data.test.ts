@@ -1,4 +1,3 @@
-import { openNodeSqlite } from "@/platform/node/sqlite";
 import { cpSync, readdirSync, readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { importNotes } from "@/core/backup/import-notes";
@@ -9,6 +8,7 @@ import { countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { parseSettings } from "@/core/settings/settings";
 import { selectMarks } from "@/core/sync/peers";
+import { openNodeSqlite } from "@/platform/node/sqlite";
 import { openDraftStore } from "./support/drafts";
 import { openLibrary } from "./support/library";
 import { fileOf, stopServers, sync } from "./support/sync";

@@ -40,7 +40,9 @@ export function NotesScreen(): ReactElement {
       )}
       <WaitingDrafts />
       {search === undefined && <BackupReminder />}
-      {(hasCards || allFilteredOut) && <FilterBar filters={filters} counts={state.counts} counting={state.counting} />}
+      {(hasCards || allFilteredOut) && (
+        <FilterBar filters={filters} counts={state.counts} counting={state.counting} />
+      )}
       {hasCards && state.counts.moreInSources > 0 && (
         <SourcesOffer more={state.counts.moreInSources} />
       )}

@@ -1,4 +1,3 @@
-import { useLasting } from "./use-lasting";
 import { useLingui } from "@lingui/react/macro";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -13,6 +12,7 @@ import { noteCount } from "@/lib/phrases";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { SourceFilter } from "./source-filter";
 import { TypeFilters } from "./type-filters";
+import { useLasting } from "./use-lasting";
 
 function SortToggle(): ReactElement {
   const { t } = useLingui();
