@@ -15,15 +15,16 @@ import { isRefolding } from "./search/refold";
 
 export interface FeedState {
   window: NoteWindow;
-  /** A search's counts follow its notes. Until then these are the ones from before. */
   counts: ListCounts;
+  /** A search's counts follow its notes. Until then `counts` are the ones from before. */
+  counting: boolean;
   /** Goes up whenever the list starts again, from its top or from a month. */
   restarts: number;
   /** The index of the note that it last started from. */
   startIndex: number;
 }
 
-type Position = Omit<FeedState, "counts">;
+type Position = Omit<FeedState, "counts" | "counting">;
 
 interface View {
   filters: Filters;
@@ -88,10 +89,11 @@ export class NoteFeed {
     if (state && !steps.has("top") && !steps.has("refresh")) {
       if (position.window !== state.window) this.publish({ ...state, ...position });
     } else if (state && searching) {
-      this.publish({ ...state, ...position });
+      this.publish({ ...state, ...position, counting: true });
       void this.countLater(view.filters, () => changes === this.changes).catch(this.onError);
     } else {
-      this.publish({ ...position, counts: await countForList(store, view.filters) });
+      const counts = await countForList(store, view.filters);
+      this.publish({ ...position, counts, counting: false });
     }
   }
 
@@ -119,7 +121,7 @@ export class NoteFeed {
   private async countLater(filters: Filters, isWanted: () => boolean): Promise<void> {
     if (!isWanted()) return;
     const counts = await countForList(this.store, filters, isWanted);
-    if (isWanted() && this.state) this.publish({ ...this.state, counts });
+    if (isWanted() && this.state) this.publish({ ...this.state, counts, counting: false });
   }
 
   private publish(state: FeedState): void {
