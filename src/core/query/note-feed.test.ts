@@ -85,6 +85,7 @@ test("a search's notes come first, and its counts follow unless it has changed",
     [1, 20],
     [1, 1],
   ]);
+  expect(states.map((state) => state.counting)).toEqual([false, true, true, false]);
 });
 
 test("a note that arrives restarts a list at its top, but not a scrolled one", async () => {
