@@ -1,7 +1,6 @@
 import { Directory, File } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
 import { defaultDatabaseDirectory } from "expo-sqlite";
-import { readRange } from "./files";
+import { readRange, shareFile } from "./files";
 
 const folder = (): Directory => new Directory(`file://${defaultDatabaseDirectory}`);
 
@@ -28,8 +27,5 @@ export async function deleteFileSetAside(name: string): Promise<void> {
 
 /** Lets the person keep a copy outside the app. */
 export function saveDatabaseFile(name: string): Promise<void> {
-  return shareAsync(new File(folder(), name).uri, {
-    mimeType: "application/octet-stream",
-    UTI: "public.data",
-  });
+  return shareFile(new File(folder(), name));
 }

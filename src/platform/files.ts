@@ -71,6 +71,10 @@ export function discardExports(): void {
   if (folder.exists) folder.delete();
 }
 
+export function shareFile({ uri }: File): Promise<void> {
+  return shareAsync(uri, uri.endsWith(".md") ? MARKDOWN : ANY_DATA);
+}
+
 /** Has `fill` write a new file, then opens the share sheet on it. Gives what `fill` gave. */
 export async function shareNewFile<Result>(
   name: string,
@@ -86,6 +90,6 @@ export async function shareNewFile<Result>(
       throw error;
     },
   );
-  await shareAsync(file.uri, name.endsWith(".md") ? MARKDOWN : ANY_DATA);
+  await shareFile(file);
   return result;
 }

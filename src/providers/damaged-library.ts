@@ -21,11 +21,14 @@ export async function listSetAside(): Promise<string[]> {
     .reverse();
 }
 
+async function rescuableIn(file: Uint8Array): Promise<Rescuable> {
+  const layouts = await readLayouts(await openSqlite(":memory:"));
+  return findRecords(storedRows(file, PAGE_BYTES), layouts, { now: Date.now, newId: randomUUID });
+}
+
 /** The file must be closed, which also moves what its log holds into it. */
 export async function readRescuable(name: string): Promise<Rescuable> {
-  const layouts = await readLayouts(await openSqlite(":memory:"));
-  const rows = storedRows(await readDatabaseFile(name), PAGE_BYTES);
-  return findRecords(rows, layouts, { now: Date.now, newId: randomUUID });
+  return rescuableIn(await readDatabaseFile(name));
 }
 
 /** The first half of a rescue. The next opening finds no library, makes one, and does the rest. */
@@ -34,15 +37,16 @@ export function setLibraryAside(): Promise<void> {
 }
 
 /**
- * Fills a library that has never had a note or a type from the file set aside, and gives how many notes, or
- * null if there was nothing to do. Ending the app part-way only leaves it for the next start.
+ * Fills a library that has never had a note or a type from the file set aside, and gives how many
+ * notes, or null if there was nothing to do. Ending the app part-way leaves it for the next start.
  */
 export async function finishRescue(store: NoteStore): Promise<number | null> {
   const [name] = (await store.read(lastChangedAt)) === 0 ? await listSetAside() : [];
   if (!name) return null;
-  const records = await readRescuable(name);
+  const file = await readDatabaseFile(name);
+  const records = await rescuableIn(file);
   // Version 0.1.0 kept its drafts there. The draft store takes them from the fresh library.
-  const drafts = salvageRows(await readDatabaseFile(name), PAGE_BYTES);
+  const drafts = salvageRows(file, PAGE_BYTES);
   await store.write(async ({ sql }) => {
     for (const row of drafts) await writeDraftRow(sql, row);
   });

@@ -1,7 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
 import { TYPE_COLORS, type TypeStyle, typeNamed } from "@/core/labels/type-commands";
-import { labelKey } from "@/core/text/fold";
 import { useTypes } from "@/stores/types-store";
 
 const STARTERS_UNTIL = 5;
@@ -29,7 +28,7 @@ export function useTypesOnOffer(unmade: TypeStyle | null): {
     ...types,
     ...(withStarters ? starters.filter(({ name }) => !typeNamed(types, name)) : []),
   ];
-  const sameName = unmade && known.find(({ name }) => labelKey(name) === labelKey(unmade.name));
+  const sameName = unmade && typeNamed(known, unmade.name);
   const offers = unmade && !sameName ? [...known, unmade] : known;
 
   const [places] = useState(() => new Map(known.map(({ name }, place) => [name, place])));

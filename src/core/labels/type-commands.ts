@@ -25,7 +25,10 @@ export const TYPE_COLORS = [
 
 export type TypeStyle = Pick<NoteType, "name" | "color">;
 
-export function typeNamed(types: readonly NoteType[], name: string): NoteType | undefined {
+export function typeNamed<Type extends TypeStyle>(
+  types: readonly Type[],
+  name: string,
+): Type | undefined {
   const key = labelKey(name);
   return types.find((type) => labelKey(type.name) === key);
 }
