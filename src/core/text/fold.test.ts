@@ -128,6 +128,13 @@ test("highlighting folds each distinct letter once", () => {
   normalize.mockRestore();
 });
 
+test("of a text that is mostly plain letters, only the rest is normalized, and once", () => {
+  const normalize = jest.spyOn(String.prototype, "normalize");
+  expect(fold("Ŝi ŜATAS Чай 绿茶 ".repeat(50))).toBe("si satas чаи 绿茶 ".repeat(50));
+  expect(normalize.mock.contexts.join("").length).toBeLessThan(20);
+  normalize.mockRestore();
+});
+
 test.each(["\u0301\u0323", "\u0e48\u0e38", "\u0301\uff9e", "\u20d0\u200d"])(
   "thousands of marks on a letter are never normalized: %j",
   (marks) => {

@@ -1,7 +1,22 @@
 import { withoutMarkPiles } from "./characters";
 import { withPlainForms } from "./look-alikes";
+import { oncePerLetter } from "./per-letter";
 
-const NON_ASCII = /[\u0080-\uffff]/;
+/** These need only lower case, and join no neighbour. Most of a text is never normalized. */
+const PLAIN_LETTERS = "a-zа-ик-я一-鿿";
+const NOT_PLAIN = `[^ -~${PLAIN_LETTERS}]`;
+
+/**
+ * What needs more, up to the next plain letter: one "é", or a whole Greek sentence. Japanese changes
+ * script every few letters, so it is taken in one run too.
+ */
+const NOT_PLAIN_RUN = new RegExp(
+  `[ぁ-ヿ][^a-z]*|${NOT_PLAIN}(?:[^${PLAIN_LETTERS}]*${NOT_PLAIN})?`,
+  "g",
+);
+
+/** A run up to this long is a letter or a mark of punctuation, and will come again. */
+const SHORT_RUN = 3;
 
 // Accents, Hebrew and Arabic vowel points, and variation selectors. Other marks stay: an Indic
 // vowel sign or a Japanese voicing mark makes a different word.
@@ -15,7 +30,7 @@ const FILLERS = /[\u061c\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** One Korean letter that stands alone, as in "ㅋㅋㅠㅠ", or the text between such letters. */
 const LONE_KOREAN_LETTER_OR_REST = /[^\u3131-\u318e\u3200-\u327e\uffa0-\uffdc]+|./g;
 
-function foldNonAscii(text: string): string {
+function foldForms(text: string): string {
   // NFKD would make a space of the one and two apostrophes of the other.
   const decomposed = text.replaceAll("´", "'").replaceAll("″", '"').normalize("NFKD");
   return withPlainForms(decomposed.toLowerCase().replace(OPTIONAL_MARKS, ""))
@@ -23,13 +38,20 @@ function foldNonAscii(text: string): string {
     .replace(FILLERS, "");
 }
 
+function foldRun(run: string): string {
+  // Folded together, lone Korean letters would join into syllables that nobody wrote.
+  return withoutMarkPiles(run)
+    .replace(LONE_KOREAN_LETTER_OR_REST, foldForms)
+    .replace(/[^\S ]/g, " ");
+}
+
+const foldShortRun = oncePerLetter(foldRun);
+
 /** The half of `fold` in which no letter depends on its neighbours. All white space is " ". */
 export function foldLetters(text: string): string {
-  const folded = NON_ASCII.test(text)
-    ? // Folded together, lone Korean letters would join into syllables that nobody wrote.
-      withoutMarkPiles(text).replace(LONE_KOREAN_LETTER_OR_REST, foldNonAscii)
-    : text.toLowerCase();
-  return folded.replace(/[^\S ]/g, " ");
+  return text
+    .toLowerCase()
+    .replace(NOT_PLAIN_RUN, (run) => (run.length <= SHORT_RUN ? foldShortRun(run) : foldRun(run)));
 }
 
 /**

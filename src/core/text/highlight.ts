@@ -1,5 +1,6 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { fold, foldLetters, IGNORED } from "./fold";
+import { oncePerLetter } from "./per-letter";
 
 export interface Piece {
   text: string;
@@ -12,19 +13,7 @@ export interface Span {
   end: number;
 }
 
-/** Far more than a library has. Folding is a call into Java on Android, so results are kept. */
-const MOST_LETTERS_KEPT = 20_000;
-const foldedLengths = new Map<string, number>();
-
-function foldedLength(letter: string): number {
-  let length = foldedLengths.get(letter);
-  if (length === undefined) {
-    if (foldedLengths.size >= MOST_LETTERS_KEPT) foldedLengths.clear();
-    length = foldLetters(letter).length;
-    foldedLengths.set(letter, length);
-  }
-  return length;
-}
+const foldedLength = oncePerLetter((letter) => foldLetters(letter).length);
 
 /** Each letter of `text` as a reader counts them, with the span of `fold(text)` that it becomes. */
 export function* lettersOf(text: string): Generator<Span & { text: string }> {
