@@ -43,9 +43,7 @@ export function NotesScreen(): ReactElement {
       {(hasCards || allFilteredOut) && (
         <FilterBar filters={filters} counts={state.counts} counting={state.counting} />
       )}
-      {hasCards && state.counts.moreInSources > 0 && (
-        <SourcesOffer more={state.counts.moreInSources} />
-      )}
+      {hasCards && state.moreInSources > 0 && <SourcesOffer more={state.moreInSources} />}
       {/* The search stays in view, so a selection made in it takes the date's row. */}
       {(search !== undefined && selectionHeader) ||
         (hasCards && <DateBar state={state} feed={feed} />)}

@@ -29,7 +29,7 @@ function mergeFile(store: NoteStore, { types, notes }: ArrivingRecords): Promise
       { onPassedOver: (passedOver) => keepPassedOver(tx, passedOver) },
     );
     return { added, updated, skipped: inFile - added - updated, ...(await selectOffers(tx.sql)) };
-  });
+  }, "largeTransaction");
 }
 
 export function importNotes(

@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { copyFileSync, statSync } from "node:fs";
 import { openLibrary } from "../../../test/support/library";
 import { exportText, fileOf, rowsIn } from "../../../test/support/sync";
+import { tempDatabase } from "../../../test/support/temp-database";
+import { watchedDriver } from "../../../test/support/watched-driver";
 import { CancelledError } from "../library/progress";
 import { importNotes } from "./import-notes";
 
@@ -109,4 +112,40 @@ test("an import that is cancelled at its last step leaves nothing", async () => 
   });
   await expect(importing).rejects.toThrow(CancelledError);
   expect(await rowsIn(library)).toEqual(before);
+});
+
+test("an import that is killed with its pages half written leaves the library as it was", async () => {
+  const [path, killed] = [tempDatabase(), tempDatabase("killed")];
+  const driver = watchedDriver(path);
+  const library = await openLibrary({ driver });
+  await library.add("oil the hinge");
+  const before = await rowsIn(library);
+  // As in a file too large for the cache, pages reach the disk before the commit.
+  await driver.exec("PRAGMA cache_size = 10");
+  driver.watcher = (statement) => {
+    if (statement !== "COMMIT") return;
+    for (const suffix of ["", "-journal"]) copyFileSync(path + suffix, killed + suffix);
+  };
+  await importNotes(library.store, fileOf(JSON.stringify(await largeExport())));
+  await library.store.close();
+
+  expect(statSync(killed).size).toBeGreaterThan(MEGABYTE);
+  const restarted = await openLibrary({ path: killed });
+  expect(await rowsIn(restarted)).toEqual(before);
+  await restarted.store.close();
+});
+
+test.each([
+  ["done", (text) => text, 400],
+  ["refused", (text) => text.slice(0, -2), 0],
+])("an import does not fill the log, which is back once it is %s", async (_, spoil, notes) => {
+  const path = tempDatabase();
+  const { store, bodies } = await openLibrary({ path });
+  await importNotes(store, fileOf(spoil(JSON.stringify(await largeExport())))).catch(() => {});
+  expect(await bodies()).toHaveLength(notes);
+  expect(await store.read((sql) => sql.all("PRAGMA journal_mode"))).toEqual([
+    { journal_mode: "wal" },
+  ]);
+  expect(statSync(`${path}-wal`).size).toBe(0);
+  await store.close();
 });

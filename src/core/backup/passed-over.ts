@@ -3,7 +3,7 @@ import type { Transaction } from "../library/transaction";
 import { selectTypes } from "../library/type-rows";
 import type { PassedOver } from "../merge/merge-notes";
 import { NO_TYPE } from "../query/filters";
-import { JSON_ROWS } from "../storage/bulk";
+import { rowInserter } from "../storage/bulk";
 import type { SqlDriver, SqlReader } from "../storage/sql";
 import { labelKey } from "../text/fold";
 
@@ -25,9 +25,10 @@ export async function forgetPassedOver(sql: SqlDriver): Promise<void> {
   await sql.run("DELETE FROM passed_over");
 }
 
+const insertFiled = rowInserter("passed_over", ["id", "type_id", "source", "created_at", "body"]);
+
 /** The file's text is kept only for a deleted note that does not have it. */
 export async function keepPassedOver({ sql }: Transaction, notes: PassedOver[]): Promise<void> {
-  if (notes.length === 0) return;
   const rows = notes.map(({ arrived, kept }) => [
     arrived.id,
     arrived.typeId ?? NO_TYPE,
@@ -35,11 +36,7 @@ export async function keepPassedOver({ sql }: Transaction, notes: PassedOver[]):
     arrived.createdAt,
     kept.deleted && kept.body !== arrived.body ? arrived.body : null,
   ]);
-  await sql.run(
-    `INSERT OR REPLACE INTO passed_over
-     SELECT value->>0, value->>1, value->>2, value->>3, value->>4 FROM ${JSON_ROWS}`,
-    [JSON.stringify(rows)],
-  );
+  await insertFiled(sql, rows);
 }
 
 /** `filed` is a note as the file has it, and `notes` as it is here. */

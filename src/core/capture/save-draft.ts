@@ -1,13 +1,16 @@
+import { z } from "zod";
 import { meansNoType } from "../labels/no-type";
 import { selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { ensureType } from "../labels/type-commands";
-import { readNotes, writeNotes } from "../library/note-rows";
+import { addNote, readNote, writeNotes } from "../library/note-rows";
 import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
 import { keepLosingText } from "../notes/earlier-version-rows";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
+
+const textsSchema = z.compile(z.object({ body: bodySchema, source: sourceSchema }));
 
 async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
   if (type === null) return null;
@@ -28,11 +31,10 @@ export function changesOnto(note: Note, { initial, fields }: Draft): DraftFields
 
 /** Makes the note that a draft describes, or changes it if it exists. */
 export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
-  const [stored] = await readNotes(tx.sql, [draft.id]);
+  const stored = await readNote(tx.sql, draft.id);
   const fields = stored ? changesOnto(stored, draft) : draft.fields;
-  const body = bodySchema.parse(fields.body);
-  const typed = sourceSchema.parse(fields.source);
-  const live = stored?.deleted ? undefined : stored;
+  const { body, source: typed } = textsSchema.parse(fields);
+  const live = stored && !stored.deleted ? stored : undefined;
   const source =
     typed === live?.source
       ? typed
@@ -49,7 +51,7 @@ export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
       updatedAt: now,
       deviceId: tx.deviceId,
     };
-    await writeNotes(tx, [note]);
+    await addNote(tx, note);
     return note;
   }
   const sameLabels = source === stored.source && typeId === stored.typeId;

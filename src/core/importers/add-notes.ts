@@ -146,5 +146,5 @@ export function addNotes(
       undo: (onUndoProgress) =>
         store.write((next) => undoAdditions(next, additions, onUndoProgress)),
     };
-  });
+  }, "largeTransaction");
 }

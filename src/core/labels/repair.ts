@@ -21,8 +21,9 @@ function mergeFollower(
   const byId = new Map(types.map((type) => [type.id, type]));
   const ends = new Map<NoteType | undefined, NoteType | undefined>();
   return (typeId) => {
-    const path = new Set<NoteType>();
     let type = byId.get(typeId ?? "");
+    if (!type?.deleted) return type;
+    const path = new Set<NoteType>();
     while (type?.deleted && type.mergedInto && !ends.has(type) && !path.has(type)) {
       path.add(type);
       type = byId.get(type.mergedInto);

@@ -31,6 +31,10 @@ export function sourcesMatching(sources: readonly Source[], typed: string): Sour
   return sources.filter((source) => holdsAll(source.folded, terms));
 }
 
+async function isInUse(sql: SqlReader, source: string): Promise<boolean> {
+  return (await sql.all("SELECT 1 FROM tally WHERE source = ? LIMIT 1", [source])).length > 0;
+}
+
 /**
  * How the library already spells `source`, so that "book" and "Book" stay one source.
  * `leaving` is a spelling that the caller is giving up, with how many of its notes go.
@@ -40,7 +44,7 @@ export async function spellingInUse(
   source: string,
   leaving: { source: string; notes: number } = { source: "", notes: 0 },
 ): Promise<string> {
-  if (source === "") return "";
+  if (source === "" || (source !== leaving.source && (await isInUse(sql, source)))) return source;
   const [row] = await sql.all<{ source: string }>(
     `SELECT source FROM tally WHERE source_key = ? GROUP BY source
      HAVING source <> ? OR sum(notes) > ? ORDER BY source = ? DESC, sum(notes) DESC LIMIT 1`,

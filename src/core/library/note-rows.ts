@@ -1,5 +1,5 @@
 import { NO_TYPE } from "../query/filters";
-import { JSON_ROWS } from "../storage/bulk";
+import { rowInserter } from "../storage/bulk";
 import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 import { NOTE_COLUMNS, type NoteRow, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
 import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
@@ -26,7 +26,7 @@ export function readNotes(sql: SqlReader, ids: string[]): Promise<Note[]> {
 }
 
 export async function readNote(sql: SqlReader, id: string): Promise<Note | null> {
-  return (await readNotes(sql, [id]))[0] ?? null;
+  return (await selectNotes(sql, "WHERE id = ?", [id]))[0] ?? null;
 }
 
 /** Rows are never removed, so this is also how many there are, tombstones included. */
@@ -49,7 +49,7 @@ export async function readStored(
 ): Promise<Map<string, StoredNote>> {
   const rows = await sql.all<NoteRow & Omit<StoredNote, "note">>(
     `SELECT ${NOTE_COLUMNS}, seq, changed_at AS changedAt, deleted_at AS deletedAt
-     FROM notes WHERE ${WITH_IDS}`,
+     FROM (SELECT value AS id FROM json_each(?)) CROSS JOIN notes USING (id)`,
     [JSON.stringify(ids)],
   );
   return new Map(
@@ -68,10 +68,8 @@ export interface NoteWrite {
   origin: string | null;
 }
 
-const UPSERT_COLUMNS = [...WRITTEN_COLUMNS, "seq", "deleted_at", "origin"];
-const UPSERT_NOTES = `
-  INSERT OR REPLACE INTO notes (changed_at, ${UPSERT_COLUMNS})
-  SELECT ?, ${UPSERT_COLUMNS.map((_, position) => `value->>${position}`)} FROM ${JSON_ROWS}`;
+const LOCAL_COLUMNS = ["seq", "changed_at", "deleted_at", "origin"];
+const insertNotes = rowInserter("notes", [...WRITTEN_COLUMNS, ...LOCAL_COLUMNS]);
 
 function labelsOf(note: Note): LabelPair {
   return { source: note.source, type_id: note.typeId ?? NO_TYPE };
@@ -91,7 +89,9 @@ export async function storeNotes(
   for (const { note, stored, origin } of writes) {
     const seq = stored?.seq ?? ++newSeq;
     const deletedAt = note.deleted && !isErased(note) ? (stored?.deletedAt ?? tx.now) : null;
-    rows.push(toValues(note).concat(seq, deletedAt, origin));
+    const row = toValues(note);
+    row.push(seq, tx.changedAt, deletedAt, origin);
+    rows.push(row);
     if (note.body !== (stored?.note.body ?? "")) {
       if (isErased(note)) erased.push(seq);
       else texts.push({ seq, body: note.body });
@@ -100,9 +100,16 @@ export async function storeNotes(
     if (!note.deleted) tally.add(labelsOf(note), 1, Date.parse(note.updatedAt));
   }
   tx.change.notes += writes.length;
-  await tx.sql.run(UPSERT_NOTES, [tx.changedAt, JSON.stringify(rows)]);
+  await insertNotes(tx.sql, rows);
   await writeTexts(tx.sql, texts);
   await eraseTexts(tx.sql, erased);
+}
+
+/** Stores a note that the library is known not to have, as this device's own. */
+export async function addNote(tx: Transaction, note: Note): Promise<void> {
+  const tally = new TallyChanges();
+  await storeNotes(tx, [{ note, stored: undefined, origin: null }], tally);
+  await tally.store(tx.sql);
 }
 
 /** Stores whole notes as this device's own, with the stamps that they carry. */

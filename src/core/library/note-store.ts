@@ -26,6 +26,8 @@ export type Query<Args extends unknown[], Result> = (
   ...args: Args
 ) => Promise<Result>;
 
+const touchesRecords = ({ notes, typeIds }: Change): boolean => notes + typeIds.length > 0;
+
 async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
   const [row] = await sql.all<{ id: string }>("SELECT id FROM device");
   if (row && isZeroed(row.id)) throw new DamageError();
@@ -38,6 +40,7 @@ async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
  */
 export class NoteStore {
   private readonly listeners = new Set<(change: Change) => void>();
+  private lastMark?: number;
 
   private constructor(
     private readonly database: Database,
@@ -77,15 +80,18 @@ export class NoteStore {
     this.currentDeviceId = id;
   }
 
-  read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result> {
-    return this.database
-      .read((sql) => query(sql, ...args))
-      .catch(async (error) => {
-        if (!(error instanceof RefoldingError)) throw error;
-        // Only a search waits for this, and outside the queue, so notes are saved meanwhile.
-        await this.refold();
-        return this.read(query, ...args);
-      });
+  async read<Args extends unknown[], Result>(
+    query: Query<Args, Result>,
+    ...args: Args
+  ): Promise<Result> {
+    try {
+      return await this.database.read((sql) => query(sql, ...args));
+    } catch (error) {
+      if (!(error instanceof RefoldingError)) throw error;
+      // Only a search waits for this, and outside the queue, so notes are saved meanwhile.
+      await this.refold();
+      return this.read(query, ...args);
+    }
   }
 
   /** Finishes the migration that folds stored text again, a short transaction at a time. */
@@ -93,18 +99,26 @@ export class NoteStore {
     while (await this.read(isRefolding)) await this.write(refoldSome);
   }
 
-  /** Runs `command` as one durable transaction, then announces what it touched. */
-  async write<Result>(command: (tx: Transaction) => Promise<Result>): Promise<Result> {
+  /**
+   * Runs `command` as one durable transaction, then announces what it touched. One that takes in a
+   * whole file is a "largeTransaction".
+   */
+  async write<Result>(
+    command: (tx: Transaction) => Promise<Result>,
+    kind: "transaction" | "largeTransaction" = "transaction",
+  ): Promise<Result> {
     const change: Change = { notes: 0, typeIds: [] };
-    const result = await this.database.transaction(async (sql) => {
+    const result = await this.database[kind](async (sql) => {
       const now = this.services.now();
-      const changedAt = Math.max(now, (await lastChangedAt(sql)) + 1);
+      this.lastMark ??= await lastChangedAt(sql);
+      const changedAt = Math.max(now, this.lastMark + 1);
       const { newId } = this.services;
       const done = await command({ sql, now, changedAt, deviceId: this.deviceId, newId, change });
+      if (touchesRecords(change)) this.lastMark = changedAt;
       if (change.erasedText) await oweScrub(sql);
       return done;
     });
-    if (change.notes + change.typeIds.length > 0) {
+    if (touchesRecords(change)) {
       // Each on its own, so that a listener's failure cannot pass for a failed save.
       for (const listener of this.listeners) void Promise.resolve(change).then(listener);
     }

@@ -1,4 +1,4 @@
-import type { SqlDriver } from "../storage/sql";
+import type { SqlDriver, SqlValue } from "../storage/sql";
 import { fold } from "../text/fold";
 
 export interface NoteText {
@@ -8,16 +8,20 @@ export interface NoteText {
 
 /** The one way that a note's text, and all that is derived from it, reaches the database. */
 export async function writeTexts(sql: SqlDriver, texts: readonly NoteText[]): Promise<void> {
-  if (texts.length === 0) return;
-  const bodies: Record<number, string> = {};
-  const folded: Record<number, string> = {};
-  for (const { seq, body } of texts) {
-    bodies[seq] = body;
-    folded[seq] = fold(body);
+  // Bound, since escaping text for JSON costs as much as storing it. Each count of rows is a
+  // statement to keep prepared, so they go in powers of two.
+  for (let done = 0, count = 0; done < texts.length; done += count) {
+    count = 2 ** Math.floor(Math.log2(texts.length - done));
+    const bodies: SqlValue[] = [];
+    const folded: SqlValue[] = [];
+    for (const { seq, body } of texts.slice(done, done + count)) {
+      bodies.push(seq, body);
+      folded.push(seq, fold(body));
+    }
+    const rows = `VALUES (?, ?)${", (?, ?)".repeat(count - 1)}`;
+    await sql.run(`INSERT OR REPLACE INTO note_texts ${rows}`, bodies);
+    await sql.run(`INSERT OR REPLACE INTO note_search ${rows}`, folded);
   }
-  const bySeq = "SELECT key, value FROM json_each(?)";
-  await sql.run(`INSERT OR REPLACE INTO note_texts ${bySeq}`, [JSON.stringify(bodies)]);
-  await sql.run(`INSERT OR REPLACE INTO note_search ${bySeq}`, [JSON.stringify(folded)]);
 }
 
 /** The one way that they leave it. */

@@ -2,9 +2,12 @@ import { COLUMNS_BUT_TEXT, type NoteRow, toNote } from "../library/note-columns"
 import { WITH_SEQS } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
 import type { Transaction } from "../library/transaction";
+import { rowInserter } from "../storage/bulk";
 import { inBatches } from "../storage/sql";
 import { withoutDeletedText } from "./changes";
 import { hashText } from "./versions";
+
+const insertHashes = rowInserter("note_hashes", ["seq", "changed_at", "hash"]);
 
 /** Of a deleted note, devices share the id and the deletion's stamp alone. */
 function versionHash(row: NoteRow): number {
@@ -33,9 +36,9 @@ export async function updateChecksum(
        FROM notes WHERE ${WITH_SEQS}`,
       [JSON.stringify(seqs)],
     );
-    await sql.run(
-      "INSERT OR REPLACE INTO note_hashes SELECT value->>0, value->>1, value->>2 FROM json_each(?)",
-      [JSON.stringify(rows.map((row) => [row.seq, row.changed_at, versionHash(row)]))],
+    await insertHashes(
+      sql,
+      rows.map((row) => [row.seq, row.changed_at, versionHash(row)]),
     );
     hashed += seqs.length;
     await onProgress?.(hashed / changedSeqs.length);

@@ -1,5 +1,5 @@
 import type { NoteStore } from "../library/note-store";
-import type { SqlReader } from "../storage/sql";
+import type { SqlReader, SqlValue } from "../storage/sql";
 import type { Filters } from "./filters";
 import {
   chooseSearch,
@@ -8,7 +8,7 @@ import {
   searchOf,
   throughBlocks,
 } from "./rule";
-import { type Search, searchesFor } from "./search/search";
+import { type Search, type Searches, searchesFor } from "./search/search";
 
 /** About 4,000 notes: a letter that is typed during a count waits for one such step at most. */
 const BLOCKS_PER_STEP = 256;
@@ -28,8 +28,18 @@ export interface TypeCounts {
 export interface ListCounts extends TypeCounts {
   /** The search looks in sources too, because it was asked to or because the bodies give no note. */
   inSources: boolean;
-  /** How many more notes it would find if it did. */
-  moreInSources: number;
+}
+
+async function selectCounts(
+  sql: SqlReader,
+  statement: string,
+  params?: SqlValue[],
+): Promise<Counts> {
+  const counts: Counts = new Map();
+  for (const row of await sql.all<{ label: string; notes: number }>(statement, params)) {
+    counts.set(row.label, row.notes);
+  }
+  return counts;
 }
 
 /** Counts the notes that pass per value of `column`, whatever the filter on that column says. */
@@ -40,28 +50,31 @@ async function countPer(
   search: Search | null,
 ): Promise<Counts> {
   const others = column === "source" ? { ...filters, source: null } : { ...filters, typeIds: [] };
-  const tally = column === "type_id" && filters.source === null ? "type_tally" : "tally";
   const labels = labelCondition(others);
   const [count, { text, params }] = search
     ? ["count(*)", throughBlocks(others, search)]
-    : ["sum(notes)", { ...labels, text: `FROM ${tally} WHERE ${labels.text}` }];
-  const rows = await sql.all<{ label: string; notes: number }>(
-    `SELECT ${column} AS label, ${count} AS notes ${text} GROUP BY ${column}`,
-    params,
-  );
-  return new Map(rows.map((row) => [row.label, row.notes]));
+    : ["sum(notes)", { ...labels, text: `FROM tally WHERE ${labels.text}` }];
+  const statement = `SELECT ${column} AS label, ${count} AS notes ${text} GROUP BY ${column}`;
+  return selectCounts(sql, statement, params);
 }
 
 /** The types' counts are in hand, so their total is a sum and needs no second reading. */
 function withTotals(byType: Counts, { typeIds }: Filters): TypeCounts {
-  const sum = (ids: Iterable<string>): number =>
-    [...new Set(ids)].reduce((total, id) => total + (byType.get(id) ?? 0), 0);
-  const allTypes = sum(byType.keys());
-  return { total: typeIds.length > 0 ? sum(typeIds) : allTypes, allTypes, byType };
+  let [total, allTypes] = [0, 0];
+  const chosen = new Set(typeIds);
+  byType.forEach((notes, id) => {
+    allTypes += notes;
+    if (chosen.size === 0 || chosen.has(id)) total += notes;
+  });
+  return { total, allTypes, byType };
 }
 
 export async function countByType(sql: SqlReader, filters: Filters): Promise<TypeCounts> {
-  return withTotals(await countPer(sql, "type_id", filters, await searchOf(sql, filters)), filters);
+  const byType =
+    filters.source === null && !filters.search
+      ? await selectCounts(sql, "SELECT type_id AS label, notes FROM type_tally")
+      : await countPer(sql, "type_id", filters, await searchOf(sql, filters));
+  return withTotals(byType, filters);
 }
 
 /** Notes per source ("" for none) under the filters other than source. */
@@ -81,6 +94,16 @@ async function inSteps<Item>(
   }
 }
 
+interface Searching {
+  searches: Searches;
+  search: Search;
+}
+
+async function searchingFor(sql: SqlReader, filters: Filters): Promise<Searching | null> {
+  const searches = await searchesFor(sql, filters.search);
+  return searches && { searches, search: await chooseSearch(sql, filters, searches) };
+}
+
 /**
  * The list's numbers. A search is counted in steps, between which other work has its turn. Once
  * `isWanted` says no, the rest is skipped and the result means nothing.
@@ -90,25 +113,33 @@ export async function countForList(
   filters: Filters,
   isWanted: () => boolean = () => true,
 ): Promise<ListCounts> {
-  const searches = await store.read(searchesFor, filters.search);
-  if (!searches) {
-    return { ...(await store.read(countByType, filters)), inSources: false, moreInSources: 0 };
-  }
-  const search = await store.read(chooseSearch, filters, searches);
+  const searching = filters.search && (await store.read(searchingFor, filters));
+  if (!searching) return { ...(await store.read(countByType, filters)), inSources: false };
+  const { searches, search } = searching;
   const byType: Counts = new Map();
   await inSteps(search.blocks, BLOCKS_PER_STEP, isWanted, async (blocks) => {
     const counts = await store.read(countPer, "type_id", filters, { ...search, blocks });
     for (const [id, notes] of counts) byType.set(id, notes + (byType.get(id) ?? 0));
   });
+  return { ...withTotals(byType, filters), inSources: search !== searches.inBodies };
+}
 
-  const inSources = search !== searches.inBodies;
-  let moreInSources = 0;
-  await inSteps(inSources ? [] : searches.sources, SOURCES_PER_STEP, isWanted, async (sources) => {
+/** How many more notes the search would find if it looked in sources too. Also counted in steps. */
+export async function countMoreInSources(
+  store: NoteStore,
+  filters: Filters,
+  isWanted: () => boolean = () => true,
+): Promise<number> {
+  const searching = await store.read(searchingFor, filters);
+  if (!searching || searching.search !== searching.searches.inBodies) return 0;
+  const { searches } = searching;
+  let more = 0;
+  await inSteps(searches.sources, SOURCES_PER_STEP, isWanted, async (sources) => {
     const { text, params } = matchingOnlyBySource(filters, searches, sources);
     const [row] = await store.read((sql) =>
       sql.all<{ notes: number }>(`SELECT count(*) AS notes ${text}`, params),
     );
-    moreInSources += row?.notes ?? 0;
+    more += row?.notes ?? 0;
   });
-  return { ...withTotals(byType, filters), inSources, moreInSources };
+  return more;
 }

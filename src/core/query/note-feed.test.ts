@@ -99,3 +99,19 @@ test("a note that arrives restarts a list at its top, but not a scrolled one", a
   await add("at the top");
   expect((await step("refresh")).restarts).toBe(restarts + 1);
 });
+
+test("what sources would add to a search follows its total, and goes with the search", async () => {
+  const { feed, states, add } = await feedOf(2);
+  await add("low tide", { source: "Field notes" });
+  for (const search of [undefined, "note", undefined]) {
+    feed.show({ ...NO_FILTERS, search }, "desc");
+    await idle();
+  }
+  expect(states.map((state) => [state.counts.total, state.moreInSources])).toEqual([
+    [3, 0],
+    [3, 0],
+    [2, 0],
+    [2, 1],
+    [3, 0],
+  ]);
+});

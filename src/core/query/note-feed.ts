@@ -1,6 +1,6 @@
 import { coalesced } from "../coalesced";
 import type { NoteStore } from "../library/note-store";
-import { countForList, type ListCounts } from "./counts";
+import { countForList, countMoreInSources, type ListCounts } from "./counts";
 import { type Filters, isSearching, type SortOrder } from "./filters";
 import type { Cursor } from "./note-query";
 import {
@@ -18,13 +18,15 @@ export interface FeedState {
   counts: ListCounts;
   /** A search's counts follow its notes. Until then `counts` are the ones from before. */
   counting: boolean;
+  /** How many more notes the search would find in sources. It follows the counts. */
+  moreInSources: number;
   /** Goes up whenever the list starts again, from its top or from a month. */
   restarts: number;
   /** The index of the note that it last started from. */
   startIndex: number;
 }
 
-type Position = Omit<FeedState, "counts" | "counting">;
+type Position = Omit<FeedState, "counts" | "counting" | "moreInSources">;
 
 interface View {
   filters: Filters;
@@ -88,12 +90,15 @@ export class NoteFeed {
     const { state } = this;
     if (state && !steps.has("top") && !steps.has("refresh")) {
       if (position.window !== state.window) this.publish({ ...state, ...position });
-    } else if (state && searching) {
-      this.publish({ ...state, ...position, counting: true });
+      return;
+    }
+    const { counts, moreInSources } =
+      state && searching
+        ? state
+        : { counts: await countForList(store, view.filters), moreInSources: 0 };
+    this.publish({ ...position, counts, moreInSources, counting: searching });
+    if (searching) {
       void this.countLater(view.filters, () => changes === this.changes).catch(this.onError);
-    } else {
-      const counts = await countForList(store, view.filters);
-      this.publish({ ...position, counts, counting: false });
     }
   }
 
@@ -121,7 +126,12 @@ export class NoteFeed {
   private async countLater(filters: Filters, isWanted: () => boolean): Promise<void> {
     if (!isWanted()) return;
     const counts = await countForList(this.store, filters, isWanted);
-    if (isWanted() && this.state) this.publish({ ...this.state, counts, counting: false });
+    if (!isWanted() || !this.state) return;
+    this.publish({ ...this.state, counts, counting: false });
+    const moreInSources = await countMoreInSources(this.store, filters, isWanted);
+    if (isWanted() && moreInSources !== this.state.moreInSources) {
+      this.publish({ ...this.state, moreInSources });
+    }
   }
 
   private publish(state: FeedState): void {

@@ -4,7 +4,7 @@ import { plainFilter, searchesSources } from "../../../test/support/plain-filter
 import { moveSource, selectSources } from "../labels/sources";
 import { deleteType, mergeType } from "../labels/type-commands";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
-import { countBySource, countByType, countForList } from "./counts";
+import { countBySource, countByType, countMoreInSources } from "./counts";
 import { NO_TYPE } from "./filters";
 import { selectIds } from "./note-query";
 
@@ -144,7 +144,7 @@ async function expectAgreement(model, store, filters, limit) {
     desc: shown(await readAllPages(store, filters, "desc", limit)),
     ids: (await store.read((sql) => selectIds(sql, filters))).sort(),
     types: await store.read((sql) => countByType(sql, filters)),
-    more: (await countForList(store, filters)).moreInSources,
+    more: await countMoreInSources(store, filters),
     bySource: await store.read((sql) => countBySource(sql, filters)),
     sources: new Map(sources.map(({ name, notes }) => [name, notes])),
   }).toEqual({

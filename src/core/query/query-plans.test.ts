@@ -9,7 +9,7 @@ import { mergeType } from "../labels/type-commands";
 import { type Note, toInstant } from "../library/records";
 import { selectDeleted } from "../notes/deleted-pages";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
-import { countBySource, countByType } from "./counts";
+import { countBySource, countByType, countForList } from "./counts";
 import { NO_FILTERS, NO_TYPE } from "./filters";
 import { PAGE_SIZE } from "./note-query";
 
@@ -124,6 +124,16 @@ describe.each(SHAPES)("with %s", (_name, shape, index, runs) => {
     expect(reads).toContain("SEARCH note_search USING INTEGER PRIMARY KEY (rowid>? AND rowid<?)");
     expect(reads.filter((step) => step.startsWith("SCAN"))).toEqual([]);
   });
+});
+
+test("while the library is unchanged, a further search asks only for its page and its counts", async () => {
+  await library.bodies({ search: "wheat" });
+  const filters = { ...NO_FILTERS, search: "rye" };
+  const statements = await statementsOf(async () => {
+    await library.store.list(filters, "desc");
+    await countForList(library.store, filters);
+  });
+  expect(statements).toHaveLength(2);
 });
 
 test.each([

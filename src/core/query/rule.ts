@@ -50,14 +50,25 @@ function conditionOf(filters: Filters, search: Search | null): Clause {
   return allOf(labels, inBlocks, onNote(search.condition));
 }
 
+/** The first seq of each run of neighbouring blocks, and the one past its end. */
+function runsOf(blocks: number[]): [first: number, end: number][] {
+  const runs: [number, number][] = [];
+  for (const block of blocks) {
+    const last = runs.at(-1);
+    if (last?.[1] === block * BLOCK_SIZE) last[1] += BLOCK_SIZE;
+    else runs.push([block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE]);
+  }
+  return runs;
+}
+
 /** Reads the search's blocks from end to end. */
 export function throughBlocks(filters: Filters, { blocks, condition }: Search): Clause {
   const { text, params } = allOf(condition, LIVE, labelCondition(filters));
   return {
-    text: `FROM (SELECT value * ${BLOCK_SIZE} AS first_seq FROM json_each(?))
-           CROSS JOIN note_search ON seq >= first_seq AND seq < first_seq + ${BLOCK_SIZE}
+    text: `FROM (SELECT value->>0 AS first_seq, value->>1 AS end_seq FROM json_each(?))
+           CROSS JOIN note_search ON seq >= first_seq AND seq < end_seq
            CROSS JOIN notes USING (seq) WHERE ${text}`,
-    params: [JSON.stringify(blocks), ...params],
+    params: [JSON.stringify(runsOf(blocks)), ...params],
   };
 }
 

@@ -1,11 +1,41 @@
-import type { SqlDriver } from "./sql";
+import type { SqlDriver, SqlValue } from "./sql";
 
 /**
- * Makes rows of a JSON array of arrays, to follow `FROM`; their columns are `value->>0` and so on.
- * One string crosses to SQLite far faster than a value for each column. The OFFSET keeps SQLite
- * from folding this query into the outer one, which would parse each row again for every column.
+ * Makes rows of a JSON array of arrays. One string crosses to SQLite far faster than a value for each
+ * column of many rows. The OFFSET keeps SQLite from folding this query into the outer one, which
+ * would parse each row again for every column.
  */
-export const JSON_ROWS = "(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)";
+const JSON_ROWS = "(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)";
+
+/** Gives a function that inserts rows of `columns`. `onConflict` is an upsert's clause. */
+export function rowInserter(
+  table: string,
+  columns: readonly string[],
+  onConflict = "",
+): (sql: SqlDriver, rows: SqlValue[][]) => Promise<void> {
+  const insert = `INSERT ${onConflict ? "" : "OR REPLACE"} INTO ${table} (${columns})`;
+  const oneRow = `${insert} VALUES (${columns.map(() => "?")}) ${onConflict}`;
+  return async (sql, rows) => {
+    const [first] = rows;
+    if (!first) return;
+    if (rows.length === 1) return sql.run(oneRow, first);
+    // A value that every row has is sent once. In an import, that is over half of the columns.
+    const varying: number[] = [];
+    const shared: SqlValue[] = [];
+    const values = first.map((value, at) => {
+      if (rows.every((row) => row[at] === value)) {
+        shared.push(value);
+        return "?";
+      }
+      varying.push(at);
+      return `json_extract(value, '$[${varying.length - 1}]')`;
+    });
+    await sql.run(`${insert} SELECT ${values} FROM ${JSON_ROWS} WHERE true ${onConflict}`, [
+      ...shared,
+      JSON.stringify(rows.map((row) => varying.map((at) => row[at]))),
+    ]);
+  };
+}
 
 /** Building an index anew costs about a quarter as much, per row, as changing it row by row. */
 export function isWorthRebuilding(rowsWritten: number, rowsInTable: number): boolean {

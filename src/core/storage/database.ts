@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import { causeOf, wordsOf } from "../problems/cause";
 import { checkForDamage } from "./damage";
 import type { SqlDriver, SqlReader } from "./sql";
+import { countWrite } from "./write-count";
 
 export class NewerDatabaseError extends Error {
   constructor(version: number, known: number) {
@@ -62,10 +63,12 @@ export class Database {
     return this.inTurn(async () => {
       // Or the job would join the failed transaction, and be lost with it.
       if (this.rollbackOwed) await this.rollBack();
-      return job(this.sql).catch((error: unknown) => {
+      try {
+        return await job(this.sql);
+      } catch (error) {
         if (causeOf(error) === "damaged") this.onDamage?.();
         throw error;
-      });
+      }
     });
   }
 
@@ -74,16 +77,21 @@ export class Database {
   }
 
   transaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
+    return this.withConnection(() => this.transact(job));
+  }
+
+  /**
+   * For a job that adds much. The log would have each new page written twice, and need as much room
+   * again. A rollback journal is as safe, and holds only the pages that were there before.
+   */
+  largeTransaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
     return this.withConnection(async (sql) => {
-      await sql.run("BEGIN IMMEDIATE");
+      await sql.exec("PRAGMA journal_mode = DELETE");
       try {
-        const result = await job(sql);
-        await sql.run("COMMIT");
-        return result;
-      } catch (error) {
-        this.rollbackOwed = true;
-        await this.rollBack().catch(() => undefined);
-        throw error;
+        return await this.transact(job);
+      } finally {
+        // Without the log, later writes are only slower. The next start brings it back.
+        await sql.exec("PRAGMA journal_mode = WAL").catch(() => undefined);
       }
     });
   }
@@ -105,6 +113,22 @@ export class Database {
 
   close(): Promise<void> {
     return this.inTurn(() => this.sql.close());
+  }
+
+  private async transact<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
+    const { sql } = this;
+    await sql.run("BEGIN IMMEDIATE");
+    try {
+      const result = await job(sql);
+      await sql.run("COMMIT");
+      return result;
+    } catch (error) {
+      this.rollbackOwed = true;
+      await this.rollBack().catch(() => undefined);
+      throw error;
+    } finally {
+      countWrite(sql);
+    }
   }
 
   private async migrate(script: string, version: number): Promise<void> {

@@ -8,10 +8,13 @@ export interface Clause {
 
 /** The condition that all of `conditions` hold. */
 export function allOf(...conditions: Clause[]): Clause {
-  return {
-    text: conditions.map(({ text }) => text).join(" AND ") || "true",
-    params: conditions.flatMap(({ params }) => params),
-  };
+  let text = "";
+  let params: SqlValue[] = [];
+  for (const condition of conditions) {
+    text += text ? ` AND ${condition.text}` : condition.text;
+    params = params.concat(condition.params);
+  }
+  return { text: text || "true", params };
 }
 
 /** One SQLite connection. Drivers keep statements prepared, so values go in `params`. */

@@ -1,14 +1,16 @@
 import BetterSqlite3 from "better-sqlite3";
 import type { SqlDriver, SqlValue } from "@/core/storage/sql";
 
+interface Prepared {
+  statement: BetterSqlite3.Statement;
+  columns: string[];
+}
+
 /** Making the objects here takes half the time that the native module takes for them. */
-function allRows(statement: BetterSqlite3.Statement, params: SqlValue[]): object[] {
-  const rows = statement.raw().all(params) as unknown[][];
-  if (rows.length === 0) return rows;
-  const names = statement.columns().map((column) => column.name);
-  return rows.map((values) => {
+function allRows({ statement, columns }: Prepared, params: SqlValue[]): object[] {
+  return (statement.all(params) as unknown[][]).map((values) => {
     const row: Record<string, unknown> = {};
-    for (let index = 0; index < names.length; index++) row[names[index] as string] = values[index];
+    for (let at = 0; at < columns.length; at++) row[columns[at] as string] = values[at];
     return row;
   });
 }
@@ -16,17 +18,21 @@ function allRows(statement: BetterSqlite3.Statement, params: SqlValue[]): object
 /** The driver for tests, the benchmark and the Node peer. `:memory:` leaves no file. */
 export function openNodeSqlite(path: string): SqlDriver {
   const connection = new BetterSqlite3(path);
-  const statements = new Map<string, BetterSqlite3.Statement>();
+  const statements = new Map<string, Prepared>();
 
-  function prepared(text: string): BetterSqlite3.Statement {
-    const statement = statements.get(text) ?? connection.prepare(text);
-    statements.set(text, statement);
-    return statement;
+  function prepared(text: string): Prepared {
+    const known = statements.get(text);
+    if (known) return known;
+    const statement = connection.prepare(text);
+    const columns = statement.reader ? statement.raw().columns() : [];
+    const fresh = { statement, columns: columns.map((column) => column.name) };
+    statements.set(text, fresh);
+    return fresh;
   }
 
   return {
     exec: async (script) => void connection.exec(script),
-    run: async (text, params = []) => void prepared(text).run(params),
+    run: async (text, params = []) => void prepared(text).statement.run(params),
     all: async <Row>(text: string, params: SqlValue[] = []) =>
       allRows(prepared(text), params) as Row[],
     close: async () => void connection.close(),

@@ -1,4 +1,5 @@
 import type { SqlDriver, SqlReader } from "../../storage/sql";
+import { writeCount } from "../../storage/write-count";
 import { ALL_SET, FILTERS_PER_BYTE, hashLetters, makeBits, textsWith } from "./letter-bits";
 
 /** A note is in the block `seq / BLOCK_SIZE`. A search reads only the blocks that may have its words. */
@@ -15,12 +16,15 @@ const BYTES_PER_STEP = 50_000;
 const MOST_SECTION_BYTES = 500_000;
 
 /**
- * A copy in memory of the table `search_index`, as far as `version`. It cannot follow a rollback, so
- * a transaction that changes texts must not search afterwards.
+ * A copy in memory of the table `search_index`, as far as `version`. It follows a transaction only
+ * once that has ended, so a transaction must not search.
  */
 export class BlockIndex {
   private static readonly copies = new WeakMap<SqlReader, BlockIndex>();
   private version = 0;
+  private lastSeq = 0;
+  /** The connection's count of writes when the copy was last found to be whole. */
+  private wholeAt = -1;
   private readonly bits: (Uint8Array | null)[] = [];
 
   static of(sql: SqlReader): BlockIndex {
@@ -33,6 +37,7 @@ export class BlockIndex {
 
   /** Reads some of the rows that changed since the last call. False when none is left. */
   async loadSome(): Promise<boolean> {
+    if (this.wholeAt === writeCount(this.sql)) return false;
     const rows = await this.sql.all<{ version: number; section: number; bits: Uint8Array | null }>(
       `SELECT version, section, bits FROM search_index WHERE version > ?
        ORDER BY version LIMIT ${SECTIONS_PER_LOAD}`,
@@ -42,7 +47,10 @@ export class BlockIndex {
       this.bits[section] = bits;
       this.version = version;
     }
-    return rows.length === SECTIONS_PER_LOAD;
+    if (rows.length === SECTIONS_PER_LOAD) return true;
+    this.lastSeq = await selectLastSeq(this.sql);
+    this.wholeAt = writeCount(this.sql);
+    return false;
   }
 
   /** The blocks in which a note may hold every term. Blocks without bits are always among them. */
@@ -50,12 +58,13 @@ export class BlockIndex {
     const words = terms.join(" ");
     // A first letter is nearly always in the newest notes, so it does not wait for the table.
     if (words.length > 1 || this.version > 0) while (await this.loadSome());
+    else this.lastSeq = await selectLastSeq(this.sql);
     // Reversed, a triple comes early, which rules out the most.
     const hashes = [...new Set(hashLetters(words).reverse())];
-    const lastSeq = await this.lastSeq();
+    const { bits, lastSeq } = this;
     const blocks: number[] = [];
     for (let section = 0; section * SECTION_SIZE <= lastSeq; section++) {
-      let found = textsWith(this.bits[section] ?? ALL_SET, hashes);
+      let found = textsWith(bits[section] ?? ALL_SET, hashes);
       for (let block = section * FILTERS_PER_BYTE; found !== 0; block++, found >>= 1) {
         if (found & 1 && block * BLOCK_SIZE <= lastSeq) blocks.push(block);
       }
@@ -66,16 +75,14 @@ export class BlockIndex {
   /** The sections that need bits. The last gets none, so that saving a new note changes no bits. */
   async sectionsWithoutBits(): Promise<number[]> {
     while (await this.loadSome());
-    const length = Math.floor((await this.lastSeq()) / SECTION_SIZE);
+    const length = Math.floor(this.lastSeq / SECTION_SIZE);
     return Array.from({ length }, (_, section) => section).filter((section) => !this.bits[section]);
   }
+}
 
-  private async lastSeq(): Promise<number> {
-    const [row] = await this.sql.all<{ seq: number | null }>(
-      "SELECT max(seq) AS seq FROM note_search",
-    );
-    return row?.seq ?? 0;
-  }
+async function selectLastSeq(sql: SqlReader): Promise<number> {
+  const [row] = await sql.all<{ seq: number | null }>("SELECT max(seq) AS seq FROM note_search");
+  return row?.seq ?? 0;
 }
 
 async function bitsOf(sql: SqlReader, section: number): Promise<[Uint8Array, bytesRead: number]> {

@@ -1,7 +1,7 @@
 import { openLibrary } from "../../../../test/support/library";
 import { deleteNotes } from "../../notes/note-commands";
 import { ReviewSession } from "../../review/review-session";
-import { countForList } from "../counts";
+import { countForList, countMoreInSources } from "../counts";
 import { NO_FILTERS } from "../filters";
 import { selectMonths } from "../months";
 import { passes, selectIds } from "../note-query";
@@ -51,7 +51,10 @@ describe("sources", () => {
     await library.add("Get your facts first.", { source: "Twain, Notebook", type: quote });
     await library.add("Read more Twain.");
     const filters = (more) => ({ ...NO_FILTERS, ...more });
-    const count = (more) => countForList(library.store, filters(more));
+    const count = async (more) => ({
+      ...(await countForList(library.store, filters(more))),
+      moreInSources: await countMoreInSources(library.store, filters(more)),
+    });
     return { ...library, quote, tides, filters, count };
   }
 

@@ -1,5 +1,5 @@
-import { lastChangedAt } from "../../library/transaction";
 import { allOf, type Clause, type SqlReader } from "../../storage/sql";
+import { writeCount } from "../../storage/write-count";
 import { searchTerms } from "../../text/fold";
 import { BLOCK_SIZE, BlockIndex } from "./block-index";
 import { requireRefolded } from "./refold";
@@ -52,7 +52,7 @@ export interface Searches {
 }
 
 interface Remembered {
-  changedAt: number;
+  writes: number;
   sources: FoldedSources;
   query: string;
   searches: Searches;
@@ -63,14 +63,15 @@ const lastAsked = new WeakMap<SqlReader, Remembered>();
 
 /** Null when `query` has no words. */
 export async function searchesFor(sql: SqlReader, query = ""): Promise<Searches | null> {
+  if (query === "") return null;
+  const writes = writeCount(sql);
+  const last = lastAsked.get(sql);
+  const unchanged = last?.writes === writes;
+  if (unchanged && last.query === query) return last.searches;
   const terms = searchTerms(query);
   if (terms.length === 0) return null;
-  const changedAt = await lastChangedAt(sql);
-  const last = lastAsked.get(sql);
-  const unchanged = last?.changedAt === changedAt;
-  if (unchanged && last.query === query) return last.searches;
 
-  await requireRefolded(sql);
+  if (!unchanged) await requireRefolded(sql);
   const sources = unchanged ? last.sources : await liveSources(sql, last?.sources);
   const holding = sourcesHolding(sources, terms);
   const searches = {
@@ -78,7 +79,7 @@ export async function searchesFor(sql: SqlReader, query = ""): Promise<Searches 
     sources: [...holding.keys()],
     inBodyOrSource: holdsEvery(terms, holding),
   };
-  lastAsked.set(sql, { changedAt, sources, query, searches });
+  lastAsked.set(sql, { writes, sources, query, searches });
   return searches;
 }
 
