@@ -1,7 +1,7 @@
 import { hashText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
 import { DamageError, isZeroed } from "../storage/damage";
-import type { SqlValue } from "../storage/sql";
+import type { SqlReader, SqlValue } from "../storage/sql";
 import { type Note, type Part, type Stamp, toInstant } from "./records";
 import { addsNothing, stampOf, withStamps } from "./stamps";
 
@@ -58,17 +58,34 @@ export type NoteRow = { body: string } & {
   [Name in keyof typeof FIELD_COLUMNS]: ReturnType<(typeof FIELD_COLUMNS)[Name]>;
 };
 
-export const COLUMNS_BUT_TEXT = Object.keys(FIELD_COLUMNS).join(", ");
+/**
+ * Only damage puts zero bytes in a text. SQLite looks for them, since on iOS the text would arrive
+ * cut at the first.
+ */
+const BODY = `coalesce((SELECT body FROM note_texts
+                        WHERE note_texts.seq = notes.seq AND NOT instr(body, char(0))), '')`;
 
 /**
- * What to select from `notes` for a `NoteRow`. Only damage puts zero bytes in a text. SQLite looks
- * for them, since on iOS the text would arrive cut at the first.
+ * Gives a function that reads notes' rows, with `more` columns. Its `from` is what follows FROM.
+ * All but the text crosses from SQLite as one value, since a phone and a browser pay for each.
  */
-export const NOTE_COLUMNS = `${COLUMNS_BUT_TEXT},
-  coalesce((SELECT body FROM note_texts
-            WHERE note_texts.seq = notes.seq AND NOT instr(body, char(0))), '') AS body`;
+export function noteRowReader<More extends object = object>(
+  more: (keyof More & string)[] = [],
+  body: string = BODY,
+): (sql: SqlReader, from: string, params: SqlValue[]) => Promise<(NoteRow & More)[]> {
+  const columns = [...Object.keys(FIELD_COLUMNS), ...more];
+  const select = `SELECT json_array(${columns}) AS packed, ${body} AS body FROM`;
+  function unpack({ packed, body }: { packed: string; body: string }): NoteRow & More {
+    const values = parseStored<SqlValue[]>(packed);
+    const row: Record<string, unknown> = { body };
+    for (let at = 0; at < columns.length; at++) row[columns[at] as string] = values[at];
+    return row as NoteRow & More;
+  }
+  return async (sql, from, params) =>
+    (await sql.all<{ packed: string; body: string }>(`${select} ${from}`, params)).map(unpack);
+}
 
-function parseStamp(json: string): Stamp {
+function parseStored<Value>(json: string): Value {
   try {
     return JSON.parse(json);
   } catch {
@@ -93,6 +110,6 @@ export function toNote(row: NoteRow): Note {
   if (!(row.body_stamp ?? row.type_stamp ?? row.source_stamp ?? row.deleted_stamp)) return note;
   return withStamps(note, (part) => {
     const own = row[STAMP_COLUMNS[part]];
-    return own === null ? { at: row.stamp_at, by: row.stamp_by } : parseStamp(own);
+    return own === null ? { at: row.stamp_at, by: row.stamp_by } : parseStored<Stamp>(own);
   });
 }

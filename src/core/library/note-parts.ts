@@ -28,15 +28,21 @@ export interface NoteGroup extends LabelPair {
 /** Takes the seqs as a JSON array. */
 export const WITH_SEQS = "seq IN (SELECT value FROM json_each(?))";
 
-export function withSeqs(seqs: readonly number[]): Clause {
-  return { text: WITH_SEQS, params: [JSON.stringify(seqs)] };
+/** The condition that a note is one of `count` that were chosen. */
+export interface Chosen extends Clause {
+  count: number;
+}
+
+export function withSeqs(seqs: readonly number[]): Chosen {
+  return { text: WITH_SEQS, params: [JSON.stringify(seqs)], count: seqs.length };
 }
 
 /** By way of their seqs, so that the rows are then read in the table's own order. */
-export function withIds(ids: readonly string[]): Clause {
+export function withIds(ids: readonly string[]): Chosen {
   return {
     text: "seq IN (SELECT seq FROM json_each(?) CROSS JOIN notes ON notes.id = value)",
     params: [JSON.stringify(ids)],
+    count: ids.length,
   };
 }
 
@@ -88,7 +94,9 @@ function nextStampSql(tx: Transaction, part: Part, reason: Reason): Clause {
     reason === "act"
       ? [`max(CAST(? AS INTEGER), max(${PARTS.map(stampTimeSql)}) + 1)`, "?", [tx.now, tx.deviceId]]
       : [`${lastAt} + 1`, lastBy, []];
-  return { text: `json_object('at', ${at}, 'by', ${by}, 'seen', json(${seen}))`, params };
+  // Written out, since json_object() would parse `seen` again.
+  const text = `format('{"at":%d,"by":%s,"seen":%s}', ${at}, json_quote(${by}), ${seen})`;
+  return { text, params };
 }
 
 type PartValue = Label | Pick<Note, "deleted">;

@@ -1,12 +1,14 @@
 import { NO_TYPE } from "../query/filters";
 import { rowInserter } from "../storage/bulk";
 import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
-import { NOTE_COLUMNS, type NoteRow, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
+import { noteRowReader, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
 import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
 import type { Note } from "./records";
 import { isErased } from "./stamps";
 import { type LabelPair, TallyChanges } from "./tally";
 import type { Transaction } from "./transaction";
+
+const selectRows = noteRowReader();
 
 /** `clause` is what follows `FROM notes`. */
 export async function selectNotes(
@@ -14,8 +16,7 @@ export async function selectNotes(
   clause: string,
   params: SqlValue[] = [],
 ): Promise<Note[]> {
-  const rows = await sql.all<NoteRow>(`SELECT ${NOTE_COLUMNS} FROM notes ${clause}`, params);
-  return rows.map(toNote);
+  return (await selectRows(sql, `notes ${clause}`, params)).map(toNote);
 }
 
 /** Takes the ids as a JSON array. */
@@ -43,18 +44,26 @@ export interface StoredNote {
   deletedAt: number | null;
 }
 
+interface LocalColumns {
+  seq: number;
+  changed_at: number;
+  deleted_at: number | null;
+}
+
+const selectStoredRows = noteRowReader<LocalColumns>(["seq", "changed_at", "deleted_at"]);
+
 export async function readStored(
   sql: SqlReader,
   ids: readonly string[],
 ): Promise<Map<string, StoredNote>> {
-  const rows = await sql.all<NoteRow & Omit<StoredNote, "note">>(
-    `SELECT ${NOTE_COLUMNS}, seq, changed_at AS changedAt, deleted_at AS deletedAt
-     FROM (SELECT value AS id FROM json_each(?)) CROSS JOIN notes USING (id)`,
+  const rows = await selectStoredRows(
+    sql,
+    "(SELECT value AS id FROM json_each(?)) CROSS JOIN notes USING (id)",
     [JSON.stringify(ids)],
   );
   return new Map(
     rows.map((row) => {
-      const { seq, changedAt, deletedAt } = row;
+      const { seq, changed_at: changedAt, deleted_at: deletedAt } = row;
       return [row.id, { note: toNote(row), seq, changedAt, deletedAt }];
     }),
   );

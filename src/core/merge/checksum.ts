@@ -1,4 +1,4 @@
-import { COLUMNS_BUT_TEXT, type NoteRow, toNote } from "../library/note-columns";
+import { type NoteRow, noteRowReader, toNote } from "../library/note-columns";
 import { WITH_SEQS } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
 import type { Transaction } from "../library/transaction";
@@ -7,6 +7,11 @@ import { inBatches } from "../storage/sql";
 import { withoutDeletedText } from "./changes";
 import { hashText } from "./versions";
 
+// The text's hash stands in for the text.
+const selectRows = noteRowReader<{ seq: number; changed_at: number }>(
+  ["seq", "changed_at"],
+  "CAST(body_hash AS TEXT)",
+);
 const insertHashes = rowInserter("note_hashes", ["seq", "changed_at", "hash"]);
 
 /** Of a deleted note, devices share the id and the deletion's stamp alone. */
@@ -30,12 +35,7 @@ export async function updateChecksum(
   const changedSeqs: number[] = JSON.parse(changed?.seqs ?? "[]");
   let hashed = 0;
   for (const seqs of inBatches(changedSeqs)) {
-    // The text's hash stands in for the text.
-    const rows = await sql.all<NoteRow & { seq: number; changed_at: number }>(
-      `SELECT ${COLUMNS_BUT_TEXT}, CAST(body_hash AS TEXT) AS body, seq, changed_at
-       FROM notes WHERE ${WITH_SEQS}`,
-      [JSON.stringify(seqs)],
-    );
+    const rows = await selectRows(sql, `notes WHERE ${WITH_SEQS}`, [JSON.stringify(seqs)]);
     await insertHashes(
       sql,
       rows.map((row) => [row.seq, row.changed_at, versionHash(row)]),

@@ -1,4 +1,4 @@
-import { NOTE_COLUMNS, type NoteRow, toNote } from "../library/note-columns";
+import { noteRowReader, toNote } from "../library/note-columns";
 import type { NoteStore } from "../library/note-store";
 import { type Note, toInstant } from "../library/records";
 import { PAGE_SIZE } from "../query/note-query";
@@ -11,6 +11,8 @@ export interface DeletedNote extends Note {
   deletedAt: string;
 }
 
+const selectRows = noteRowReader<{ deleted_at: number }>(["deleted_at"]);
+
 /** A page of the deleted notes that still have their text, the latest deletion first. */
 export async function selectDeleted(
   sql: SqlReader,
@@ -20,8 +22,9 @@ export async function selectDeleted(
   const { text, params } = await deletedNoteHolds(sql, search);
   const keyset = after ? "AND (deleted_at, id) < (?, ?)" : "";
   const cursor = after ? [Date.parse(after.deletedAt), after.id] : [];
-  const rows = await sql.all<NoteRow & { deleted_at: number }>(
-    `SELECT ${NOTE_COLUMNS}, deleted_at FROM notes INDEXED BY notes_in_trash
+  const rows = await selectRows(
+    sql,
+    `notes INDEXED BY notes_in_trash
      WHERE ${IN_TRASH} AND ${text} ${keyset} ORDER BY deleted_at DESC, id DESC LIMIT ?`,
     [...params, ...cursor, limit],
   );

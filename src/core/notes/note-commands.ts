@@ -3,6 +3,7 @@ import { repairLabels, selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
 import {
+  type Chosen,
   countIn,
   inBulk,
   type Label,
@@ -13,31 +14,36 @@ import {
   withIds,
   withSeqs,
 } from "../library/note-parts";
+import { lastSeq } from "../library/note-rows";
 import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
 import { sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import type { Undoable } from "../library/undo";
 import { NO_TYPE } from "../query/filters";
-import type { Clause } from "../storage/sql";
+import { isWorthRebuilding } from "../storage/bulk";
 import { forgetMootVersions } from "./earlier-version-rows";
 import { erase, IN_TRASH } from "./trash";
 
-function selectChosen(tx: Transaction, chosen: Clause, condition: string): Promise<NoteGroup[]> {
-  return selectGroups(tx.sql, {
-    ...chosen,
-    text: `NOT INDEXED WHERE ${chosen.text} AND ${condition}`,
-  });
+async function selectLive({ sql }: Transaction, chosen: Chosen): Promise<NoteGroup[]> {
+  // For much of the library, reading an index that is in the groups' order beats sorting the notes.
+  const isMuch = isWorthRebuilding(chosen.count, await lastSeq(sql));
+  const access = isMuch ? "INDEXED BY notes_by_labels" : "NOT INDEXED";
+  return selectGroups(sql, { ...chosen, text: `${access} WHERE ${chosen.text} AND deleted = 0` });
+}
+
+function selectInTrash({ sql }: Transaction, chosen: Chosen): Promise<NoteGroup[]> {
+  return selectGroups(sql, { ...chosen, text: `NOT INDEXED WHERE ${chosen.text} AND ${IN_TRASH}` });
 }
 
 /** Deletes live notes, or restores those in Recently deleted, and gives the seqs that it changed. */
 export async function setDeleted(
   tx: Transaction,
-  chosen: Clause,
+  chosen: Chosen,
   deleted: boolean,
   onProgress?: OnProgress,
 ): Promise<number[]> {
-  const groups = await selectChosen(tx, chosen, deleted ? "deleted = 0" : IN_TRASH);
+  const groups = await (deleted ? selectLive(tx, chosen) : selectInTrash(tx, chosen));
   const spellings = deleted ? undefined : await selectSpellings(tx.sql);
   await inBulk(tx, { deleted }, countIn(groups), () =>
     setPart(tx, groups, { deleted }, "act", onProgress),
@@ -90,7 +96,7 @@ export async function relabelNotes(
 ): Promise<Undoable> {
   const moves = await store.write(async (tx) => {
     const to = await inUse(tx, label);
-    const planned = planMoves(await selectChosen(tx, withIds(ids), "deleted = 0"), () => to);
+    const planned = planMoves(await selectLive(tx, withIds(ids)), () => to);
     await makeMoves(tx, planned, "act", onProgress);
     return planned;
   });

@@ -20,15 +20,16 @@ export async function selectAsText(
   { sort, noSource, onProgress }: TextOptions,
 ): Promise<string[]> {
   const direction = sort === "asc" ? "ASC" : "DESC";
-  const rows = await sql.all<{ id: string }>(
-    `SELECT notes.id FROM json_each(?) CROSS JOIN notes ON notes.id = value
-     WHERE deleted = 0 ORDER BY created_at ${direction}, notes.id ${direction}`,
+  const [row] = await sql.all<{ ids: string }>(
+    `SELECT json_group_array(notes.id ORDER BY created_at ${direction}, notes.id ${direction}) AS ids
+     FROM json_each(?) CROSS JOIN notes ON notes.id = value WHERE deleted = 0`,
     [JSON.stringify(ids)],
   );
+  const sorted: string[] = JSON.parse(row?.ids ?? "[]");
   const pieces: string[] = [];
   let sourceAbove = "";
   let written = 0;
-  for (const batch of inBatches(rows.map((row) => row.id))) {
+  for (const batch of inBatches(sorted)) {
     const byId = new Map((await readNotes(sql, batch)).map((note) => [note.id, note]));
     let piece = "";
     for (const { body, source } of batch.flatMap((id) => byId.get(id) ?? [])) {
@@ -39,7 +40,7 @@ export async function selectAsText(
       written++;
     }
     pieces.push(piece);
-    await onProgress?.(written / rows.length);
+    await onProgress?.(written / sorted.length);
   }
   return pieces;
 }

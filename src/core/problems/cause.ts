@@ -17,7 +17,7 @@ export class ObstacleError extends Error {
 const SIGNS = {
   "disk-full": /disk is full|ENOSPC|No space left|enough space|QuotaExceeded|Error code 13\b/i,
   damaged:
-    /disk image is malformed|file is not a database|malformed database|Error code (11|26)\b/i,
+    /disk image is malformed|file is not a database|malformed database|JSON cannot hold BLOB|Error code (11|26)\b/i,
   locked: /database (table )?is locked|NoModificationAllowed|Error code [56]\b/i,
   "not-allowed": /readonly database|EACCES|EPERM|Permission denied|NotAllowedError|SecurityError/i,
   "out-of-memory": /out of memory|OutOfMemory|allocation failed|Invalid string length/i,

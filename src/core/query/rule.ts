@@ -43,32 +43,19 @@ export async function searchOf(sql: SqlReader, filters: Filters): Promise<Search
 function conditionOf(filters: Filters, search: Search | null): Clause {
   const labels = allOf(LIVE, labelCondition(filters));
   if (!search) return labels;
-  // A byte for each block, which spares reading the text of a note that cannot match.
-  const mayMatch = new Uint8Array(1 + (search.blocks.at(-1) ?? 0));
-  for (const block of search.blocks) mayMatch[block] = 1;
-  const inBlocks = { text: `substr(?, 1 + seq / ${BLOCK_SIZE}, 1) = x'01'`, params: [mayMatch] };
-  return allOf(labels, inBlocks, onNote(search.condition));
-}
-
-/** The first seq of each run of neighbouring blocks, and the one past its end. */
-function runsOf(blocks: number[]): [first: number, end: number][] {
-  const runs: [number, number][] = [];
-  for (const block of blocks) {
-    const last = runs.at(-1);
-    if (last?.[1] === block * BLOCK_SIZE) last[1] += BLOCK_SIZE;
-    else runs.push([block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE]);
-  }
-  return runs;
+  // It spares reading the text of a note that cannot match.
+  const inBlocks = `substr(?, 1 + seq / ${BLOCK_SIZE}, 1) = x'01'`;
+  return allOf(labels, { text: inBlocks, params: [search.mayMatch] }, onNote(search.condition));
 }
 
 /** Reads the search's blocks from end to end. */
 export function throughBlocks(filters: Filters, { blocks, condition }: Search): Clause {
   const { text, params } = allOf(condition, LIVE, labelCondition(filters));
   return {
-    text: `FROM (SELECT value->>0 AS first_seq, value->>1 AS end_seq FROM json_each(?))
-           CROSS JOIN note_search ON seq >= first_seq AND seq < end_seq
+    text: `FROM (SELECT value * ${BLOCK_SIZE} AS first_seq FROM json_each(?))
+           CROSS JOIN note_search ON seq >= first_seq AND seq < first_seq + ${BLOCK_SIZE}
            CROSS JOIN notes USING (seq) WHERE ${text}`,
-    params: [JSON.stringify(runsOf(blocks)), ...params],
+    params: [JSON.stringify(blocks), ...params],
   };
 }
 

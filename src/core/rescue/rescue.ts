@@ -6,6 +6,7 @@ import { type NoteType, toInstant } from "../library/records";
 import { writeTypes } from "../library/type-rows";
 import type { Records } from "../merge/changes";
 import { keepEarlierVersions } from "../notes/earlier-version-rows";
+import { dropNoteIndexes } from "../storage/bulk";
 import type { Rescuable } from "./find-records";
 
 export function countLiveNotes({ notes }: Records): number {
@@ -36,8 +37,10 @@ export function storeRescued(
 ): Promise<void> {
   return store.write(async (tx) => {
     await writeTypes(tx, [...records.types, ...standInTypes(records, nameOfLostType)]);
+    const rebuildIndexes = await dropNoteIndexes(tx.sql);
     await writeNotes(tx, records.notes);
+    await rebuildIndexes();
     await keepEarlierVersions(tx, records.versions);
     await repairLabels(tx);
-  });
+  }, "largeTransaction");
 }

@@ -51,7 +51,8 @@ export function makeBits(texts: string[], textBytes: number): Uint8Array {
 /** A byte whose bit n is set if text n may have all of `hashes`. */
 export function textsWith(bits: Uint8Array, hashes: number[]): number {
   let texts = 0xff;
-  for (let at = 0; at < hashes.length && texts !== 0; at++) {
+  // One hash seldom settles it, and the processor fetches two bytes as quickly as one.
+  for (let at = 0; at < hashes.length && (at < 2 || texts !== 0); at++) {
     texts &= bits[(hashes[at] ?? 0) % bits.length] ?? 0;
   }
   return texts;

@@ -11,6 +11,14 @@ export interface Search {
   condition: Clause;
   /** The blocks outside which no note matches, in rising order. */
   blocks: number[];
+  /** A byte for each block, which is 1 for those. */
+  mayMatch: Uint8Array;
+}
+
+function toSearch(condition: Clause, blocks: number[]): Search {
+  const mayMatch = new Uint8Array(1 + (blocks.at(-1) ?? 0));
+  for (const block of blocks) mayMatch[block] = 1;
+  return { condition, blocks, mayMatch };
 }
 
 /** Nothing in it means anything to GLOB, and it stays within GLOB's limit on length. */
@@ -75,7 +83,7 @@ export async function searchesFor(sql: SqlReader, query = ""): Promise<Searches 
   const sources = unchanged ? last.sources : await liveSources(sql, last?.sources);
   const holding = sourcesHolding(sources, terms);
   const searches = {
-    inBodies: { condition: holdsEvery(terms), blocks: await BlockIndex.of(sql).blocksWith(terms) },
+    inBodies: toSearch(holdsEvery(terms), await BlockIndex.of(sql).blocksWith(terms)),
     sources: [...holding.keys()],
     inBodyOrSource: holdsEvery(terms, holding),
   };
@@ -92,7 +100,10 @@ export async function withSources(sql: SqlReader, searches: Searches): Promise<S
     [JSON.stringify(searches.sources)],
   );
   const blocks = new Set<number>([...searches.inBodies.blocks, ...JSON.parse(row?.blocks ?? "[]")]);
-  return { condition: searches.inBodyOrSource, blocks: [...blocks].sort((a, b) => a - b) };
+  return toSearch(
+    searches.inBodyOrSource,
+    [...blocks].sort((a, b) => a - b),
+  );
 }
 
 /** `condition`, for a statement that reads `notes` alone. */
