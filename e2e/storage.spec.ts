@@ -1,13 +1,6 @@
 import { expect, test } from "./fixtures";
+import { damageLibrary, leaveApp } from "./harness/library-file";
 import { addNote, button, cards, entries, expectList, field, load } from "./steps";
-
-/** Leaves the app for a page of its origin that does not hold SQLite's files. */
-async function leaveApp(page) {
-  await page.goto("/metadata.json");
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.locks.query()).held))
-    .toEqual([]);
-}
 
 test("on a full disk Save says so, and works again once there is room", async ({
   profile,
@@ -35,7 +28,7 @@ test("on a full disk Save says so, and works again once there is room", async ({
 test("a first start that was cut off after one file of the pool still gives a working app", async ({
   page,
 }) => {
-  await leaveApp(page);
+  await page.goto("/metadata.json");
   await page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
@@ -48,16 +41,7 @@ test("a first start that was cut off after one file of the pool still gives a wo
 
 test("a library whose header is gone is rescued, and its file can be saved", async ({ page }) => {
   await load(page, entries(300));
-  await leaveApp(page);
-  await page.evaluate(async () => {
-    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
-    for await (const handle of pool.values()) {
-      if ((await (await handle.getFile()).slice(0, 10).text()) !== "/notes.db\0") continue;
-      const file = await handle.createWritable({ keepExistingData: true });
-      await file.write({ type: "write", position: 4096, data: new Uint8Array(512) });
-      await file.close();
-    }
-  });
+  await damageLibrary(page, test.info().outputPath("zeros"));
   await page.goto("/");
   await expect(page.getByText("300 notes can be rescued.")).toBeVisible();
   await button(page, "Rescue notes").click();
