@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { copyFileSync, statSync } from "node:fs";
-import { openLibrary } from "../../../test/support/library";
+import { DAY, openLibrary } from "../../../test/support/library";
 import { exportText, fileOf, rowsIn } from "../../../test/support/sync";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { watchedDriver } from "../../../test/support/watched-driver";
 import { CancelledError } from "../library/progress";
+import { selectOwnMark } from "../sync/peers";
 import { importNotes } from "./import-notes";
 
 const MEGABYTE = 2 ** 20;
@@ -148,4 +149,21 @@ test.each([
   ]);
   expect(statSync(`${path}-wal`).size).toBe(0);
   await store.close();
+});
+
+test("an import works while a host has the same library open, which then has its notes", async () => {
+  const [host, importer] = [
+    await openLibrary({ path: tempDatabase() }),
+    await openLibrary({ path: tempDatabase() }),
+  ];
+  await host.add("oil the hinge");
+  importer.clock.time += DAY;
+  await importNotes(importer.store, fileOf(JSON.stringify(await largeExport())));
+  await importer.store.close();
+  expect(await host.bodies()).toHaveLength(401);
+
+  const afterImport = await host.store.read(selectOwnMark);
+  await host.add("low tide");
+  expect((await host.store.changedSince(afterImport)).notes).toMatchObject([{ body: "low tide" }]);
+  await host.store.close();
 });

@@ -26,8 +26,6 @@ export type Query<Args extends unknown[], Result> = (
   ...args: Args
 ) => Promise<Result>;
 
-const touchesRecords = ({ notes, typeIds }: Change): boolean => notes + typeIds.length > 0;
-
 async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
   const [row] = await sql.all<{ id: string }>("SELECT id FROM device");
   if (row && isZeroed(row.id)) throw new DamageError();
@@ -40,7 +38,6 @@ async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
  */
 export class NoteStore {
   private readonly listeners = new Set<(change: Change) => void>();
-  private lastMark?: number;
 
   private constructor(
     private readonly database: Database,
@@ -110,15 +107,13 @@ export class NoteStore {
     const change: Change = { notes: 0, typeIds: [] };
     const result = await this.database[kind](async (sql) => {
       const now = this.services.now();
-      this.lastMark ??= await lastChangedAt(sql);
-      const changedAt = Math.max(now, this.lastMark + 1);
+      const changedAt = Math.max(now, (await lastChangedAt(sql)) + 1);
       const { newId } = this.services;
       const done = await command({ sql, now, changedAt, deviceId: this.deviceId, newId, change });
-      if (touchesRecords(change)) this.lastMark = changedAt;
       if (change.erasedText) await oweScrub(sql);
       return done;
     });
-    if (touchesRecords(change)) {
+    if (change.notes + change.typeIds.length > 0) {
       // Each on its own, so that a listener's failure cannot pass for a failed save.
       for (const listener of this.listeners) void Promise.resolve(change).then(listener);
     }

@@ -86,13 +86,11 @@ export class Database {
    */
   largeTransaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
     return this.withConnection(async (sql) => {
-      await sql.exec("PRAGMA journal_mode = DELETE");
-      try {
-        return await this.transact(job);
-      } finally {
-        // Without the log, later writes are only slower. The next start brings it back.
-        await sql.exec("PRAGMA journal_mode = WAL").catch(() => undefined);
-      }
+      // Only speed depends on it. It fails while another process has the file open.
+      const switchTo = (mode: string): Promise<void> =>
+        sql.exec(`PRAGMA journal_mode = ${mode}`).catch(() => undefined);
+      await switchTo("DELETE");
+      return this.transact(job).finally(() => switchTo("WAL"));
     });
   }
 
