@@ -40,6 +40,7 @@ export function RescueScreen(): ReactElement {
   return (
     <Screen>
       <EmptyState
+        isHeading
         icon={LifeBuoy}
         title={t`The file that holds your notes is damaged.`}
         hint={t`A rescue copies every readable note into a fresh library. The damaged file is kept until you delete it in Settings.`}

@@ -30,7 +30,7 @@ export function OpenFailureScreen(failure: OpenFailure): ReactElement {
   }[failure.reason];
   return (
     <Screen>
-      <EmptyState icon={TriangleAlert} title={title} hint={hint}>
+      <EmptyState isHeading icon={TriangleAlert} title={title} hint={hint}>
         <Button label={t`Retry`} onPress={() => void reloadAppAsync()} />
         {failure.reason === "failed" && <CopyProblemsButton />}
       </EmptyState>

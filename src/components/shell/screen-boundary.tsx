@@ -17,6 +17,7 @@ function FailedScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
     <View className="flex-1 bg-paper">
       <Screen>
         <EmptyState
+          isHeading
           icon={TriangleAlert}
           title={t`This screen could not be shown`}
           hint={t`Your notes, and anything you were typing, are kept.`}

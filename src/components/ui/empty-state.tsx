@@ -8,11 +8,19 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   hint?: string;
+  /** For a screen that has no header of its own. */
+  isHeading?: boolean;
   /** One button. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  isHeading,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -21,7 +29,12 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps): Re
       <View className="mb-1 size-18 items-center justify-center rounded-[36px] bg-tonal">
         <Icon glyph={icon} tone="onTonal" size={30} />
       </View>
-      <Text className="max-w-72 text-center font-medium">{title}</Text>
+      <Text
+        {...(isHeading && { role: "heading", "aria-level": 1 })}
+        className="max-w-72 text-center font-medium"
+      >
+        {title}
+      </Text>
       {hint && (
         <Text kind="hint" className="max-w-80 text-center">
           {hint}
