@@ -104,12 +104,13 @@ export async function mergeRecords(
   };
   let rebuildIndexes: (() => Promise<void>) | undefined;
   for await (const batch of "length" in notes ? oldestFirst(notes, onProgress) : notes) {
-    const passedOver = await mergeNotes(merge, batch);
-    await onPassedOver?.(passedOver);
-    // How many notes are still to come is not known, so those written so far are the guess.
-    if (isWorthRebuilding(tx.change.notes, merge.lastSeqBefore)) {
+    // How many notes are still to come is not known, so those sure to be written are the guess.
+    const surelyNew = Math.max(0, batch.length - merge.lastSeqBefore);
+    if (isWorthRebuilding(tx.change.notes + surelyNew, merge.lastSeqBefore)) {
       rebuildIndexes ??= await dropNoteIndexes(tx.sql);
     }
+    const passedOver = await mergeNotes(merge, batch);
+    await onPassedOver?.(passedOver);
   }
   await rebuildIndexes?.();
   await checkAddedOnce(tx.sql, merge.lastSeqBefore);

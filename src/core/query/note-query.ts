@@ -20,7 +20,9 @@ export async function selectPage(
   sort: SortOrder,
   { after, limit = PAGE_SIZE }: Page,
 ): Promise<Note[]> {
-  const { text, params } = await matchingByDate(sql, filters);
+  const matches = await matchingByDate(sql, filters);
+  if (!matches) return [];
+  const { text, params } = matches;
   const [direction, past] = sort === "asc" ? ["ASC", ">"] : ["DESC", "<"];
   const order = `ORDER BY created_at ${direction}, id ${direction}`;
   const keyset = after ? `AND (created_at, id) ${past} (?, ?)` : "";

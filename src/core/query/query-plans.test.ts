@@ -12,6 +12,7 @@ import { deleteNotes, relabelNotes } from "../notes/note-commands";
 import { countBySource, countByType, countForList } from "./counts";
 import { NO_FILTERS, NO_TYPE } from "./filters";
 import { PAGE_SIZE } from "./note-query";
+import { prepareSearch } from "./search/upkeep";
 
 const NOTES = 3000;
 
@@ -126,15 +127,22 @@ describe.each(SHAPES)("with %s", (_name, shape, index, runs) => {
   });
 });
 
-test("while the library is unchanged, a further search asks only for its page and its counts", async () => {
-  await library.bodies({ search: "wheat" });
-  const filters = { ...NO_FILTERS, search: "rye" };
-  const statements = await statementsOf(async () => {
-    await library.store.list(filters, "desc");
-    await countForList(library.store, filters);
-  });
-  expect(statements).toHaveLength(2);
-});
+test.each([
+  ["note", 2],
+  ["rye", 1],
+])(
+  "while the library is unchanged, a page and the counts of %j take %i statements",
+  async (search, count) => {
+    await prepareSearch(library.store);
+    await library.bodies({ search: "wheat" });
+    const filters = { ...NO_FILTERS, search };
+    const statements = await statementsOf(async () => {
+      await library.store.list(filters, "desc");
+      await countForList(library.store, filters);
+    });
+    expect(statements).toHaveLength(count);
+  },
+);
 
 test.each([
   ["opening a note", () => library.store.get(notes[0].id)],

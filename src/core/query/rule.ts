@@ -88,9 +88,10 @@ export async function matching(sql: SqlReader, filters: Filters): Promise<Clause
   return search ? throughBlocks(filters, search) : throughIndex(filters, null);
 }
 
-/** The same notes, for a statement that orders them by date and stops after a page. */
-export async function matchingByDate(sql: SqlReader, filters: Filters): Promise<Clause> {
-  return inOrderOfDate(filters, await searchOf(sql, filters));
+/** The same notes, for a statement that takes a page of them by date. Null if there are none. */
+export async function matchingByDate(sql: SqlReader, filters: Filters): Promise<Clause | null> {
+  const search = await searchOf(sql, filters);
+  return search?.blocks.length === 0 ? null : inOrderOfDate(filters, search);
 }
 
 /** `FROM … WHERE …` for the notes of `sources` that pass only when sources are searched too. */

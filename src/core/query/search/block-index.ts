@@ -60,7 +60,10 @@ export class BlockIndex {
     if (words.length > 1 || this.version > 0) while (await this.loadSome());
     else this.lastSeq = await selectLastSeq(this.sql);
     // Reversed, a triple comes early, which rules out the most.
-    const hashes = [...new Set(hashLetters(words).reverse())];
+    return this.blocksWithAll([...new Set(hashLetters(words).reverse())]);
+  }
+
+  private blocksWithAll(hashes: number[]): number[] {
     const { bits, lastSeq } = this;
     const blocks: number[] = [];
     for (let section = 0; section * SECTION_SIZE <= lastSeq; section++) {

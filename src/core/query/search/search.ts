@@ -50,6 +50,26 @@ function holdsEvery(terms: string[], sources = new Map<string, string[]>()): Cla
   };
 }
 
+/** What the index leaves of a word in no note: the newest blocks, which have no bits, and a few more. */
+const MOST_BLOCKS_CHECKED = 16;
+
+/** Of few blocks, those that do have a match. With none, there is no page or count to ask for. */
+async function searchBodies(sql: SqlReader, terms: string[]): Promise<Search> {
+  const condition = holdsEvery(terms);
+  const blocks = await BlockIndex.of(sql).blocksWith(terms);
+  if (blocks.length > MOST_BLOCKS_CHECKED) return toSearch(condition, blocks);
+  const rows = await sql.all<{ block: number }>(
+    `SELECT block FROM (SELECT value AS block FROM json_each(?)) WHERE EXISTS (
+       SELECT 1 FROM note_search
+       WHERE seq >= block * ${BLOCK_SIZE} AND seq < (block + 1) * ${BLOCK_SIZE} AND ${condition.text})`,
+    [JSON.stringify(blocks), ...condition.params],
+  );
+  return toSearch(
+    condition,
+    rows.map((row) => row.block),
+  );
+}
+
 /** What is needed to search live notes for some words, in their bodies or in their sources too. */
 export interface Searches {
   inBodies: Search;
@@ -83,7 +103,7 @@ export async function searchesFor(sql: SqlReader, query = ""): Promise<Searches 
   const sources = unchanged ? last.sources : await liveSources(sql, last?.sources);
   const holding = sourcesHolding(sources, terms);
   const searches = {
-    inBodies: toSearch(holdsEvery(terms), await BlockIndex.of(sql).blocksWith(terms)),
+    inBodies: await searchBodies(sql, terms),
     sources: [...holding.keys()],
     inBodyOrSource: holdsEvery(terms, holding),
   };
