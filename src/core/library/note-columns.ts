@@ -1,7 +1,7 @@
 import { hashText } from "../merge/versions";
 import { NO_TYPE } from "../query/filters";
 import { DamageError, isZeroed } from "../storage/damage";
-import type { SqlReader, SqlValue } from "../storage/sql";
+import { type SqlReader, type SqlValue, toRow } from "../storage/sql";
 import { type Note, type Part, type Stamp, toInstant } from "./records";
 import { addsNothing, stampOf, withStamps } from "./stamps";
 
@@ -76,9 +76,8 @@ export function noteRowReader<More extends object = object>(
   const columns = [...Object.keys(FIELD_COLUMNS), ...more];
   const select = `SELECT json_array(${columns}) AS packed, ${body} AS body FROM`;
   function unpack({ packed, body }: { packed: string; body: string }): NoteRow & More {
-    const values = parseStored<SqlValue[]>(packed);
-    const row: Record<string, unknown> = { body };
-    for (let at = 0; at < columns.length; at++) row[columns[at] as string] = values[at];
+    const row = toRow(columns, parseStored<SqlValue[]>(packed));
+    row.body = body;
     return row as NoteRow & More;
   }
   return async (sql, from, params) =>

@@ -2,13 +2,13 @@ import type { NoteStore } from "../library/note-store";
 import type { SqlReader, SqlValue } from "../storage/sql";
 import type { Filters } from "./filters";
 import {
-  chooseSearch,
+  chosenSearch,
   labelCondition,
   matchingOnlyBySource,
   searchOf,
   throughBlocks,
 } from "./rule";
-import { type Search, type Searches, searchesFor } from "./search/search";
+import type { BlockSearch } from "./search/search";
 
 /** About 4,000 notes: a letter that is typed during a count waits for one such step at most. */
 const BLOCKS_PER_STEP = 256;
@@ -47,7 +47,7 @@ async function countPer(
   sql: SqlReader,
   column: "type_id" | "source",
   filters: Filters,
-  search: Search | null,
+  search: BlockSearch | null,
 ): Promise<Counts> {
   const others = column === "source" ? { ...filters, source: null } : { ...filters, typeIds: [] };
   const labels = labelCondition(others);
@@ -94,16 +94,6 @@ async function inSteps<Item>(
   }
 }
 
-interface Searching {
-  searches: Searches;
-  search: Search;
-}
-
-async function searchingFor(sql: SqlReader, filters: Filters): Promise<Searching | null> {
-  const searches = await searchesFor(sql, filters.search);
-  return searches && { searches, search: await chooseSearch(sql, filters, searches) };
-}
-
 /**
  * The list's numbers. A search is counted in steps, between which other work has its turn. Once
  * `isWanted` says no, the rest is skipped and the result means nothing.
@@ -113,15 +103,16 @@ export async function countForList(
   filters: Filters,
   isWanted: () => boolean = () => true,
 ): Promise<ListCounts> {
-  const searching = filters.search && (await store.read(searchingFor, filters));
-  if (!searching) return { ...(await store.read(countByType, filters)), inSources: false };
-  const { searches, search } = searching;
+  const chosen = filters.search && (await store.read(chosenSearch, filters));
+  if (!chosen) return { ...(await store.read(countByType, filters)), inSources: false };
+  const { search, inSources } = chosen;
   const byType: Counts = new Map();
   await inSteps(search.blocks, BLOCKS_PER_STEP, isWanted, async (blocks) => {
-    const counts = await store.read(countPer, "type_id", filters, { ...search, blocks });
+    const step = { condition: search.condition, blocks };
+    const counts = await store.read(countPer, "type_id", filters, step);
     for (const [id, notes] of counts) byType.set(id, notes + (byType.get(id) ?? 0));
   });
-  return { ...withTotals(byType, filters), inSources: search !== searches.inBodies };
+  return { ...withTotals(byType, filters), inSources };
 }
 
 /** How many more notes the search would find if it looked in sources too. Also counted in steps. */
@@ -130,9 +121,9 @@ export async function countMoreInSources(
   filters: Filters,
   isWanted: () => boolean = () => true,
 ): Promise<number> {
-  const searching = await store.read(searchingFor, filters);
-  if (!searching || searching.search !== searching.searches.inBodies) return 0;
-  const { searches } = searching;
+  const chosen = await store.read(chosenSearch, filters);
+  if (!chosen || chosen.inSources) return 0;
+  const { searches } = chosen;
   let more = 0;
   await inSteps(searches.sources, SOURCES_PER_STEP, isWanted, async (sources) => {
     const { text, params } = matchingOnlyBySource(filters, searches, sources);

@@ -115,3 +115,14 @@ test("what sources would add to a search follows its total, and goes with the se
     [3, 0],
   ]);
 });
+
+test("a list that opens on a search has its counts at once, and then what sources would add", async () => {
+  const { feed, states, add } = await feedOf(2);
+  await add("low tide", { source: "Field notes" });
+  feed.show({ ...NO_FILTERS, search: "note" }, "desc");
+  await idle();
+  expect(states).toMatchObject([
+    { counts: { total: 2 }, counting: false, moreInSources: 0 },
+    { counts: { total: 2 }, counting: false, moreInSources: 1 },
+  ]);
+});

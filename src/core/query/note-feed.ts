@@ -88,17 +88,16 @@ export class NoteFeed {
     }
     const position = await this.move(view, steps);
     const { state } = this;
+    const isWanted = (): boolean => changes === this.changes;
     if (state && !steps.has("top") && !steps.has("refresh")) {
       if (position.window !== state.window) this.publish({ ...state, ...position });
-      return;
-    }
-    const { counts, moreInSources } =
-      state && searching
-        ? state
-        : { counts: await countForList(store, view.filters), moreInSources: 0 };
-    this.publish({ ...position, counts, moreInSources, counting: searching });
-    if (searching) {
-      void this.countLater(view.filters, () => changes === this.changes).catch(this.onError);
+    } else if (state && searching) {
+      this.publish({ ...state, ...position, counting: true });
+      void this.countLater(view.filters, isWanted).catch(this.onError);
+    } else {
+      const counts = await countForList(store, view.filters);
+      this.publish({ ...position, counts, counting: false, moreInSources: 0 });
+      if (searching) void this.countSources(view.filters, isWanted).catch(this.onError);
     }
   }
 
@@ -128,8 +127,12 @@ export class NoteFeed {
     const counts = await countForList(this.store, filters, isWanted);
     if (!isWanted() || !this.state) return;
     this.publish({ ...this.state, counts, counting: false });
+    await this.countSources(filters, isWanted);
+  }
+
+  private async countSources(filters: Filters, isWanted: () => boolean): Promise<void> {
     const moreInSources = await countMoreInSources(this.store, filters, isWanted);
-    if (isWanted() && moreInSources !== this.state.moreInSources) {
+    if (isWanted() && this.state && moreInSources !== this.state.moreInSources) {
       this.publish({ ...this.state, moreInSources });
     }
   }

@@ -3,7 +3,14 @@
 import { allOf, type Clause, type SqlReader } from "../storage/sql";
 import type { Filters } from "./filters";
 import { BLOCK_SIZE } from "./search/block-index";
-import { onNote, type Search, type Searches, searchesFor, withSources } from "./search/search";
+import {
+  type BlockSearch,
+  onNote,
+  type Search,
+  type Searches,
+  searchesFor,
+  withSources,
+} from "./search/search";
 
 /** Up to this many blocks, reading them all is quicker than looking through the list for a page. */
 const FEW_BLOCKS = 300;
@@ -22,11 +29,7 @@ export function labelCondition({ typeIds, source }: Filters): Clause {
 }
 
 /** The search that `filters` ask for. Sources count if asked for, or if the bodies give no note. */
-export async function chooseSearch(
-  sql: SqlReader,
-  filters: Filters,
-  searches: Searches,
-): Promise<Search> {
+async function chooseSearch(sql: SqlReader, filters: Filters, searches: Searches): Promise<Search> {
   const { inBodies, sources } = searches;
   if (sources.length === 0) return inBodies;
   if (filters.searchSources) return withSources(sql, searches);
@@ -35,9 +38,23 @@ export async function chooseSearch(
   return found.length > 0 ? inBodies : withSources(sql, searches);
 }
 
-export async function searchOf(sql: SqlReader, filters: Filters): Promise<Search | null> {
+export interface ChosenSearch {
+  search: Search;
+  /** What it was chosen from. */
+  searches: Searches;
+  inSources: boolean;
+}
+
+/** Null when `filters` have no words. */
+export async function chosenSearch(sql: SqlReader, filters: Filters): Promise<ChosenSearch | null> {
   const searches = await searchesFor(sql, filters.search);
-  return searches && chooseSearch(sql, filters, searches);
+  if (!searches) return null;
+  const search = await chooseSearch(sql, filters, searches);
+  return { search, searches, inSources: search !== searches.inBodies };
+}
+
+export async function searchOf(sql: SqlReader, filters: Filters): Promise<Search | null> {
+  return (await chosenSearch(sql, filters))?.search ?? null;
 }
 
 function conditionOf(filters: Filters, search: Search | null): Clause {
@@ -49,7 +66,7 @@ function conditionOf(filters: Filters, search: Search | null): Clause {
 }
 
 /** Reads the search's blocks from end to end. */
-export function throughBlocks(filters: Filters, { blocks, condition }: Search): Clause {
+export function throughBlocks(filters: Filters, { blocks, condition }: BlockSearch): Clause {
   const { text, params } = allOf(condition, LIVE, labelCondition(filters));
   return {
     text: `FROM (SELECT value * ${BLOCK_SIZE} AS first_seq FROM json_each(?))

@@ -1,5 +1,5 @@
 import { MIGRATIONS } from "../storage/migrations";
-import type { SqlDriver, SqlValue } from "../storage/sql";
+import { type SqlDriver, type SqlValue, toRow } from "../storage/sql";
 
 export type NamedRow = Record<string, SqlValue>;
 
@@ -24,5 +24,5 @@ export async function readLayouts(scratch: SqlDriver): Promise<Layouts> {
 
 export function nameValues(versions: string[][], values: SqlValue[]): NamedRow | undefined {
   const columns = versions.find((names) => names.length === values.length);
-  return columns && Object.fromEntries(columns.map((name, index) => [name, values[index] ?? null]));
+  return columns && toRow(columns, values);
 }

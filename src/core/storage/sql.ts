@@ -17,6 +17,16 @@ export function allOf(...conditions: Clause[]): Clause {
   return { text: text || "true", params };
 }
 
+/** A row's values under the names of their columns. */
+export function toRow(
+  columns: readonly string[],
+  values: readonly SqlValue[],
+): Record<string, SqlValue> {
+  const row: Record<string, SqlValue> = {};
+  for (let at = 0; at < columns.length; at++) row[columns[at] as string] = values[at] as SqlValue;
+  return row;
+}
+
 /** One SQLite connection. Drivers keep statements prepared, so values go in `params`. */
 export interface SqlDriver {
   /** Runs any number of statements that take no values. */

@@ -1,5 +1,5 @@
 import BetterSqlite3 from "better-sqlite3";
-import type { SqlDriver, SqlValue } from "@/core/storage/sql";
+import { type SqlDriver, type SqlValue, toRow } from "@/core/storage/sql";
 
 interface Prepared {
   statement: BetterSqlite3.Statement;
@@ -8,11 +8,7 @@ interface Prepared {
 
 /** Making the objects here takes half the time that the native module takes for them. */
 function allRows({ statement, columns }: Prepared, params: SqlValue[]): object[] {
-  return (statement.all(params) as unknown[][]).map((values) => {
-    const row: Record<string, unknown> = {};
-    for (let at = 0; at < columns.length; at++) row[columns[at] as string] = values[at];
-    return row;
-  });
+  return (statement.all(params) as SqlValue[][]).map((values) => toRow(columns, values));
 }
 
 /** The driver for tests, the benchmark and the Node peer. `:memory:` leaves no file. */

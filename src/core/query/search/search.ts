@@ -5,13 +5,17 @@ import { BLOCK_SIZE, BlockIndex } from "./block-index";
 import { requireRefolded } from "./refold";
 import { deletedSources, type FoldedSources, liveSources, sourcesHolding } from "./sources";
 
-/** A search, made ready for SQL. */
-export interface Search {
+/** A search, or one step of it. */
+export interface BlockSearch {
   /** The condition on a note's `folded` text and its `source`. */
   condition: Clause;
   /** The blocks outside which no note matches, in rising order. */
   blocks: number[];
-  /** A byte for each block, which is 1 for those. */
+}
+
+/** A whole search, made ready for SQL. */
+export interface Search extends BlockSearch {
+  /** A byte for each block, which is 1 for those in `blocks`. */
   mayMatch: Uint8Array;
 }
 
