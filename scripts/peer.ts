@@ -4,7 +4,7 @@ import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { NoteStore } from "@/core/library/note-store";
+import { NoteStore } from "@/core/note-store";
 import { DEFAULT_PORT } from "@/core/sync/address";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 import { exportFile, host, importFile, joinAt, printConflicts } from "./peer/commands";

@@ -1,9 +1,9 @@
 import { cpSync, readdirSync, readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { importNotes } from "@/core/backup/import-notes";
+import { selectEarlierVersions } from "@/core/library/earlier-version-rows";
 import { selectLiveTypes } from "@/core/library/type-rows";
 import { selectDeleted } from "@/core/notes/deleted-pages";
-import { selectEarlierVersions } from "@/core/notes/earlier-version-rows";
 import { countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { parseSettings } from "@/core/settings/settings";

@@ -1,8 +1,8 @@
 import { followLibrary } from "@/core/library/follow";
-import type { NoteStore } from "@/core/library/note-store";
 import type { NoteType } from "@/core/library/records";
 import type { Change } from "@/core/library/transaction";
 import { selectTypes } from "@/core/library/type-rows";
+import type { NoteStore } from "@/core/note-store";
 import { countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { followSource, followTypes } from "@/core/settings/settings";

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
-import { NoteStore } from "@/core/library/note-store";
+import { NoteStore } from "@/core/note-store";
 import { useRescue } from "@/stores/rescue-store";
 import { closeLibrary, type OpenFailure, openLibrary } from "./open-library";
 

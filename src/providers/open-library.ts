@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { NoteStore } from "@/core/library/note-store";
+import { NoteStore } from "@/core/note-store";
 import type { Cause } from "@/core/problems/cause";
 import { NewerDatabaseError } from "@/core/storage/database";
 import { recordProblem } from "@/platform/problem-log";

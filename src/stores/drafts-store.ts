@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import type { DraftFields } from "@/core/capture/drafts";
 import { DraftStore, type DraftsState } from "@/core/drafts/draft-store";
-import type { NoteStore } from "@/core/library/note-store";
+import type { NoteStore } from "@/core/note-store";
 import { draftFiles } from "@/platform/draft-files";
 import { recordProblem } from "@/platform/problem-log";
 import { updateSettings, useSettings } from "./settings-store";

@@ -1,7 +1,7 @@
 import { i18n } from "@lingui/core";
 import { Platform } from "react-native";
 import { followLibrary } from "@/core/library/follow";
-import type { NoteStore } from "@/core/library/note-store";
+import type { NoteStore } from "@/core/note-store";
 import { takeSnapshot } from "@/core/widget/take-snapshot";
 import { useSettings } from "@/stores/settings-store";
 import { updateWidget } from "./update-widget";

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { NoteStore } from "@/core/library/note-store";
+import { NoteStore } from "@/core/note-store";
 import { closeDatabases } from "../native/expo-sqlite";
 import { sendShare } from "../native/share";
 import { startLongWork } from "../support/drafts";

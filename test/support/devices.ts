@@ -1,5 +1,5 @@
+import { selectEarlierVersions } from "@/core/library/earlier-version-rows";
 import { selectLiveTypes } from "@/core/library/type-rows";
-import { selectEarlierVersions } from "@/core/notes/earlier-version-rows";
 import { openLibrary } from "./library";
 import { syncDirectly, versionsIn } from "./sync";
 

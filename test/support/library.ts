@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { applyDraft } from "@/core/capture/save-draft";
 import { createType } from "@/core/labels/type-commands";
-import { NoteStore } from "@/core/library/note-store";
+import { NoteStore } from "@/core/note-store";
 import { NO_FILTERS } from "@/core/query/filters";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 

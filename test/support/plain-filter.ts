@@ -1,5 +1,6 @@
 import type { Note } from "@/core/library/records";
-import { type Filters, NO_TYPE } from "@/core/query/filters";
+import { NO_TYPE } from "@/core/library/records";
+import type { Filters } from "@/core/query/filters";
 import { fold, searchTerms } from "@/core/text/fold";
 
 /** The filter's rule in its slow, obvious form, with sources searched or not. */

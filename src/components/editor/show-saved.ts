@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { Saved } from "@/core/capture/form";
 import { meansNoType } from "@/core/labels/no-type";
-import type { NoteStore } from "@/core/library/note-store";
+import type { NoteStore } from "@/core/note-store";
 import { passes } from "@/core/query/note-query";
 import { tidy } from "@/core/text/characters";
 import { reportFailedRead } from "@/lib/failures";

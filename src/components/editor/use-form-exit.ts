@@ -10,7 +10,7 @@ import {
 } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { canSave, type Draft, hasUnsavedWork, holdsWords } from "@/core/capture/drafts";
-import type { OpenForm } from "@/core/capture/open-form";
+import type { OpenForm } from "@/core/drafts/open-form";
 import type { Routes } from "@/lib/routes";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";

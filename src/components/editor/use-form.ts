@@ -2,7 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import type { Draft } from "@/core/capture/drafts";
 import type { Form } from "@/core/capture/form";
-import { type OpenForm, openForm } from "@/core/capture/open-form";
+import { type OpenForm, openForm } from "@/core/drafts/open-form";
 import { draftStore } from "@/stores/drafts-store";
 
 /** A form's state and its commands. What is typed outlives the component, in the draft store. */

@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { TypeChips } from "@/components/labels/type-chips";
+import { NO_TYPE } from "@/core/library/records";
 import type { TypeCounts } from "@/core/query/counts";
-import { NO_TYPE } from "@/core/query/filters";
 import { useTypeCounts } from "@/hooks/queries/labels";
 import { filterBy, toggleTypeFilter, useList } from "@/stores/list-store";
 import { useTypes } from "@/stores/types-store";

@@ -1,10 +1,10 @@
 import { plural, t } from "@lingui/core/macro";
 import { moveSource, type Source } from "@/core/labels/sources";
 import { deleteType, mergeType } from "@/core/labels/type-commands";
-import type { NoteStore } from "@/core/library/note-store";
 import type { OnProgress } from "@/core/library/progress";
 import type { NoteType } from "@/core/library/records";
 import type { Undoable } from "@/core/library/undo";
+import type { NoteStore } from "@/core/note-store";
 import { attempt, offerUndo } from "@/hooks/attempt";
 import { ask, type Question } from "@/stores/question-store";
 

@@ -1,7 +1,7 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useLayoutEffect } from "react";
+import type { FeedState, NoteFeed } from "@/core/feed/note-feed";
 import type { Note } from "@/core/library/records";
-import type { FeedState, NoteFeed } from "@/core/query/note-feed";
 import { useTopNote } from "./top-note-store";
 
 /** A row with no more than this in view, in dp, shows only the gap under its card. */

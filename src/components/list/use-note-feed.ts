@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
+import { type FeedState, NoteFeed } from "@/core/feed/note-feed";
 import type { Filters } from "@/core/query/filters";
-import { type FeedState, NoteFeed } from "@/core/query/note-feed";
 import { reportFailedRead } from "@/lib/failures";
 import { useNoteStore } from "@/providers/library-provider";
 import { useList } from "@/stores/list-store";

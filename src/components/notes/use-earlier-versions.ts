@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { EarlierVersion } from "@/core/notes/earlier-version-rows";
+import type { EarlierVersion } from "@/core/library/earlier-version-rows";
 import {
   dismissConflicts,
   dismissEarlierVersion,

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { create } from "zustand";
-import type { NoteStore } from "@/core/library/note-store";
+import type { NoteStore } from "@/core/note-store";
 import { type Address, formatAddress } from "@/core/sync/address";
 import type { SyncResult } from "@/core/sync/exchange";
 import { joinHost } from "@/core/sync/join";

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { Group, Row } from "@/components/ui/group";
-import { NO_TYPE } from "@/core/query/filters";
+import { NO_TYPE } from "@/core/library/records";
 import { type Settings, WIDGET_REFRESH_MINUTES } from "@/core/settings/settings";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { useTypes } from "@/stores/types-store";

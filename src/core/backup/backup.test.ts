@@ -10,7 +10,7 @@ import {
   versionsIn,
 } from "../../../test/support/sync";
 import { deleteType } from "../labels/type-commands";
-import { selectEarlierVersions } from "../notes/earlier-version-rows";
+import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { exportFileName, exportNotes } from "./export-notes";
 import { importNotes } from "./import-notes";

@@ -1,8 +1,8 @@
-import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
 import { toInstant } from "../library/records";
 import { lastChangedAt } from "../library/transaction";
 import { selectLiveTypes } from "../library/type-rows";
+import type { NoteStore } from "../note-store";
 import { countByType } from "../query/counts";
 import { NO_FILTERS } from "../query/filters";
 import { checkForDamage } from "../storage/damage";

@@ -1,8 +1,8 @@
 import type { PickedFile } from "../files/picked-file";
-import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
 import type { Note } from "../library/records";
 import { mergeRecords } from "../merge/merge";
+import type { NoteStore } from "../note-store";
 import { readExport } from "./export-file";
 import { forgetPassedOver, keepPassedOver, type Offers, selectOffers } from "./passed-over";
 import type { ArrivingRecords } from "./read-records";

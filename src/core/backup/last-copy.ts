@@ -1,6 +1,6 @@
-import type { NoteStore } from "../library/note-store";
 import type { Transaction } from "../library/transaction";
 import { FROM_FILE } from "../merge/merge-notes";
+import type { NoteStore } from "../note-store";
 import type { SqlReader } from "../storage/sql";
 
 const DAY = 86_400_000;

@@ -1,8 +1,8 @@
 import type { NoteType } from "../library/records";
+import { NO_TYPE } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { selectTypes } from "../library/type-rows";
 import type { PassedOver } from "../merge/merge-notes";
-import { NO_TYPE } from "../query/filters";
 import { rowInserter } from "../storage/bulk";
 import type { SqlDriver, SqlReader } from "../storage/sql";
 import { labelKey } from "../text/fold";

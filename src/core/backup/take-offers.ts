@@ -3,20 +3,20 @@ import { repairLabels } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
 import { reviveType } from "../labels/type-commands";
+import {
+  forgetMootVersions,
+  keepEarlierVersions,
+  type ReplacedVersion,
+} from "../library/earlier-version-rows";
 import { type Label, selectGroups, WITH_SEQS } from "../library/note-parts";
 import { readNotes, writeNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { type Note, type NoteType, toInstant } from "../library/records";
 import { isErased } from "../library/stamps";
 import { actTime, edited, type Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
 import type { Undoable } from "../library/undo";
-import {
-  forgetMootVersions,
-  keepEarlierVersions,
-  type ReplacedVersion,
-} from "../notes/earlier-version-rows";
+import type { NoteStore } from "../note-store";
 import { inBatches } from "../storage/sql";
 import { FILED_AND_STORED, selectOffers } from "./passed-over";
 

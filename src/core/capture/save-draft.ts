@@ -3,11 +3,11 @@ import { meansNoType } from "../labels/no-type";
 import { selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { ensureType } from "../labels/type-commands";
+import { keepLosingText } from "../library/earlier-version-rows";
 import { addNote, readNote, writeNotes } from "../library/note-rows";
 import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
-import { keepLosingText } from "../notes/earlier-version-rows";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 
 const textsSchema = z.compile(z.object({ body: bodySchema, source: sourceSchema }));

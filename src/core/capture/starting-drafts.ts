@@ -1,5 +1,5 @@
-import { LIMITS, type Note } from "../library/records";
-import { type Filters, NO_TYPE } from "../query/filters";
+import { LIMITS, NO_TYPE, type Note } from "../library/records";
+import type { Filters } from "../query/filters";
 import { cutTo } from "../text/characters";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 import { parseShare, type SharedText } from "./shared-text";

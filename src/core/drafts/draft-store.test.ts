@@ -5,8 +5,8 @@ import { openLibrary } from "../../../test/support/library";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { watchedDriver } from "../../../test/support/watched-driver";
 import { editDraft } from "../capture/starting-drafts";
+import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { selectLiveTypes } from "../library/type-rows";
-import { selectEarlierVersions } from "../notes/earlier-version-rows";
 import { deleteForever, deleteNotes } from "../notes/note-commands";
 
 const idle = () => new Promise((resolve) => setTimeout(resolve));

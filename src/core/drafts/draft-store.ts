@@ -1,7 +1,7 @@
 import { type Draft, isWorthKeeping } from "../capture/drafts";
 import { followLibrary } from "../library/follow";
-import type { NoteStore } from "../library/note-store";
 import type { Note } from "../library/records";
+import type { NoteStore } from "../note-store";
 import type { Cause } from "../problems/cause";
 import { type Entry, isSaved, type SavedEntry } from "./entries";
 import { type DraftServices, openDrafts } from "./open-drafts";

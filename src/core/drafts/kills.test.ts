@@ -1,12 +1,12 @@
 import { draftOf, openDraftStore, startLongWork } from "../../../test/support/drafts";
 import { openLibrary } from "../../../test/support/library";
 import { watchedDriver } from "../../../test/support/watched-driver";
-import { openForm } from "../capture/open-form";
 import { editDraft } from "../capture/starting-drafts";
+import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { selectLiveTypes } from "../library/type-rows";
-import { selectEarlierVersions } from "../notes/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { writeDraftRow } from "./draft-rows";
+import { openForm } from "./open-form";
 
 const idle = () => new Promise((resolve) => setImmediate(resolve));
 

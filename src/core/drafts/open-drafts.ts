@@ -1,4 +1,4 @@
-import type { NoteStore } from "../library/note-store";
+import type { NoteStore } from "../note-store";
 import { type Cause, causeOf } from "../problems/cause";
 import { checkForDamage } from "../storage/damage";
 import { Database } from "../storage/database";

@@ -1,10 +1,10 @@
 import { applyDraft, changesOnto } from "../capture/save-draft";
+import { keepLosingText } from "../library/earlier-version-rows";
 import { readNote, readNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import { type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased, stampOf } from "../library/stamps";
 import type { Transaction } from "../library/transaction";
-import { keepLosingText } from "../notes/earlier-version-rows";
+import type { NoteStore } from "../note-store";
 import type { SqlReader } from "../storage/sql";
 import { tidy } from "../text/characters";
 import type { SavedEntry } from "./entries";

@@ -1,11 +1,11 @@
 import { readNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { type Note, PARTS, toInstant } from "../library/records";
 import { FILE_DEVICE_ID, stampOf } from "../library/stamps";
 import type { Transaction } from "../library/transaction";
 import { selectTypes } from "../library/type-rows";
 import { mergeRecords } from "../merge/merge";
+import type { NoteStore } from "../note-store";
 import { inBatches } from "../storage/sql";
 import { isFromFile, nudged, stampedAsFile } from "./file-stamps";
 import { IncomingTypes, type OwnTypes } from "./incoming-types";

@@ -10,8 +10,8 @@ import {
   WITH_SEQS,
 } from "../library/note-parts";
 import { type OnProgress, progressBetween } from "../library/progress";
+import { NO_TYPE } from "../library/records";
 import type { Transaction } from "../library/transaction";
-import { NO_TYPE } from "../query/filters";
 
 /** Notes, with the labels that they had, and the label that they get. */
 export interface Move {

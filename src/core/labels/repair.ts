@@ -1,8 +1,7 @@
 import { selectGroups, stampTimeSql } from "../library/note-parts";
-import { type NoteType, toInstant } from "../library/records";
+import { NO_TYPE, type NoteType, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
-import { NO_TYPE } from "../query/filters";
 import type { SqlReader } from "../storage/sql";
 import { compareText } from "../text/compare";
 import { labelKey } from "../text/fold";

@@ -1,10 +1,9 @@
-import { countIn, type NoteGroup, selectGroups } from "../library/note-parts";
-import type { NoteStore } from "../library/note-store";
+import type { Library } from "../library/library";
+import { countIn, IN_TRASH, type NoteGroup, selectGroups } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
 import { sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import type { Undoable } from "../library/undo";
-import { IN_TRASH } from "../notes/trash";
 import type { SqlReader } from "../storage/sql";
 import { fold, holdsAll, labelKey, searchTerms } from "../text/fold";
 import { makeMoves, planMoves, undoMoves } from "./moves";
@@ -69,7 +68,7 @@ async function selectNotesOf(sql: SqlReader, source: string): Promise<NoteGroup[
  * Notes in Recently deleted follow.
  */
 export function moveSource(
-  store: NoteStore,
+  store: Library,
   from: string,
   name: string,
   onProgress?: OnProgress,

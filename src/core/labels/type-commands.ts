@@ -1,11 +1,10 @@
-import { stampTimeSql } from "../library/note-parts";
-import type { NoteStore } from "../library/note-store";
+import type { Library } from "../library/library";
+import { IN_TRASH, stampTimeSql } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
 import { type NoteType, noteTypeSchema, toInstant } from "../library/records";
 import { actTime, type Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
 import type { Undoable } from "../library/undo";
-import { IN_TRASH } from "../notes/trash";
 import { ObstacleError } from "../problems/cause";
 import { labelKey } from "../text/fold";
 import { countMoved, makeMoves, undoMoves } from "./moves";
@@ -51,7 +50,7 @@ export async function ensureType(tx: Transaction, style: TypeStyle): Promise<Not
   return type;
 }
 
-export function createType(store: NoteStore, style: TypeStyle): Promise<NoteType> {
+export function createType(store: Library, style: TypeStyle): Promise<NoteType> {
   return store.write((tx) => ensureType(tx, style));
 }
 
@@ -71,11 +70,7 @@ async function readLiveType(tx: Transaction, id: string): Promise<NoteType> {
 }
 
 /** Refuses another type's name: that is a merge, which a person has to choose. */
-export function restyleType(
-  store: NoteStore,
-  id: string,
-  { name, color }: TypeStyle,
-): Promise<void> {
+export function restyleType(store: Library, id: string, { name, color }: TypeStyle): Promise<void> {
   return store.write(async (tx) => {
     const type = await readLiveType(tx, id);
     if (name !== type.name) givenTypeNameSchema.parse(name);
@@ -104,7 +99,7 @@ async function deletionTime(tx: Transaction, type: NoteType): Promise<number> {
 
 /** Moves the type's notes to `mergedInto`, or to no type. */
 function removeType(
-  store: NoteStore,
+  store: Library,
   id: string,
   mergedInto: string | null,
   onProgress?: OnProgress,
@@ -132,7 +127,7 @@ function removeType(
 }
 
 export function mergeType(
-  store: NoteStore,
+  store: Library,
   id: string,
   intoId: string,
   onProgress?: OnProgress,
@@ -140,10 +135,6 @@ export function mergeType(
   return removeType(store, id, intoId, onProgress);
 }
 
-export function deleteType(
-  store: NoteStore,
-  id: string,
-  onProgress?: OnProgress,
-): Promise<Undoable> {
+export function deleteType(store: Library, id: string, onProgress?: OnProgress): Promise<Undoable> {
   return removeType(store, id, null, onProgress);
 }

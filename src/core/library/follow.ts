@@ -1,5 +1,5 @@
 import { coalesced } from "../coalesced";
-import type { NoteStore } from "./note-store";
+import type { Library } from "./library";
 import type { Change } from "./transaction";
 
 export interface Following {
@@ -13,7 +13,7 @@ export interface Following {
  * together to one further call. `job` must not reject.
  */
 export function followLibrary(
-  store: NoteStore,
+  store: Library,
   job: (changes: Change[]) => Promise<void>,
 ): Following {
   const changes: Change[] = [];

@@ -1,9 +1,8 @@
-import { hashText } from "../merge/versions";
-import { NO_TYPE } from "../query/filters";
 import { DamageError, isZeroed } from "../storage/damage";
 import { type SqlReader, type SqlValue, toRow } from "../storage/sql";
-import { type Note, type Part, type Stamp, toInstant } from "./records";
+import { NO_TYPE, type Note, type Part, type Stamp, toInstant } from "./records";
 import { addsNothing, stampOf, withStamps } from "./stamps";
+import { hashText } from "./versions";
 
 export const STAMP_COLUMNS = {
   body: "body_stamp",

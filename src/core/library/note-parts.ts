@@ -1,10 +1,9 @@
-import { NO_TYPE } from "../query/filters";
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 import { STAMP_COLUMNS } from "./note-columns";
 import { lastSeq } from "./note-rows";
 import type { OnProgress } from "./progress";
-import { type Note, PARTS, type Part } from "./records";
+import { NO_TYPE, type Note, PARTS, type Part } from "./records";
 import { ANY_DEVICE } from "./stamps";
 import { type LabelPair, TallyChanges } from "./tally";
 import type { Transaction } from "./transaction";
@@ -24,6 +23,9 @@ export interface NoteGroup extends LabelPair {
   usedAt: number;
   seqs: number[];
 }
+
+/** The condition on `notes` for a deleted note that still has its text. */
+export const IN_TRASH = "deleted_at IS NOT NULL";
 
 /** Takes the seqs as a JSON array. */
 export const WITH_SEQS = "seq IN (SELECT value FROM json_each(?))";

@@ -1,9 +1,9 @@
-import { NO_TYPE } from "../query/filters";
 import { rowInserter } from "../storage/bulk";
 import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 import { noteRowReader, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
 import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
 import type { Note } from "./records";
+import { NO_TYPE } from "./records";
 import { isErased } from "./stamps";
 import { type LabelPair, TallyChanges } from "./tally";
 import type { Transaction } from "./transaction";

@@ -3,6 +3,9 @@ import { fitsIn, isBlank, tidy } from "../text/characters";
 
 export const LIMITS = { body: 20_000, source: 200, typeName: 40 } as const;
 
+/** Stands for "No type" among a filter's type ids, and in the database. */
+export const NO_TYPE = "none";
+
 /** The messages of the text rules below. Screens translate them. */
 export type TextProblem = "blank" | "too long";
 

@@ -2,10 +2,10 @@ import { type NoteRow, noteRowReader, toNote } from "../library/note-columns";
 import { WITH_SEQS } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
 import type { Transaction } from "../library/transaction";
+import { hashText } from "../library/versions";
 import { rowInserter } from "../storage/bulk";
 import { inBatches } from "../storage/sql";
 import { withoutDeletedText } from "./changes";
-import { hashText } from "./versions";
 
 // The text's hash stands in for the text.
 const selectRows = noteRowReader<{ seq: number; changed_at: number }>(

@@ -1,9 +1,9 @@
+import { keepEarlierVersions, type ReplacedVersion } from "../library/earlier-version-rows";
 import { type NoteWrite, readStored, type StoredNote, storeNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
 import { isErased, stampOf, withStamps } from "../library/stamps";
 import type { TallyChanges } from "../library/tally";
 import type { Transaction } from "../library/transaction";
-import { keepEarlierVersions, type ReplacedVersion } from "../notes/earlier-version-rows";
 import { UNSEEN_CONDITION, type Unseen, unseenParams, withoutDeletedText } from "./changes";
 import { combine } from "./combine";
 import { inConflict } from "./conflicts";

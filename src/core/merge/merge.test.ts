@@ -4,8 +4,8 @@ import { exportText, rowsIn, stopServers, sync } from "../../../test/support/syn
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType } from "../labels/type-commands";
 import { checkNotes, checkTypes } from "../library/check-records";
+import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { selectDeleted } from "../notes/deleted-pages";
-import { selectEarlierVersions } from "../notes/earlier-version-rows";
 import { dismissEarlierVersion, restoreEarlierVersion } from "../notes/earlier-versions";
 import { deleteNotes, restoreNotes } from "../notes/note-commands";
 

@@ -1,12 +1,13 @@
 import { repairLabels } from "../labels/repair";
 import { selectSpellings } from "../labels/spellings";
+import { forgetMootVersions } from "../library/earlier-version-rows";
 import { lastSeq } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
 import type { Note, NoteType } from "../library/records";
 import { TallyChanges } from "../library/tally";
 import type { Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
-import { forgetMootVersions } from "../notes/earlier-version-rows";
+import { typeBeats } from "../library/versions";
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { checkForDamage } from "../storage/damage";
 import { inBatches, type SqlReader } from "../storage/sql";
@@ -14,7 +15,6 @@ import { compareText } from "../text/compare";
 import type { Unseen } from "./changes";
 import { type Counts, MergeCounter, typeNames } from "./merge-counts";
 import { type Merge, mergeNotes, type PassedOver } from "./merge-notes";
-import { typeBeats } from "./versions";
 
 export interface Arrivals {
   types: readonly NoteType[];

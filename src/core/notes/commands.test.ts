@@ -1,8 +1,8 @@
 import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType } from "../labels/type-commands";
+import { NO_TYPE } from "../library/records";
 import { selectLiveTypes } from "../library/type-rows";
-import { NO_TYPE } from "../query/filters";
 import { selectDeleted } from "./deleted-pages";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "./note-commands";
 

@@ -1,7 +1,7 @@
+import { WOULD_CHANGE } from "../library/earlier-version-rows";
 import { selectNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
 import type { SqlReader } from "../storage/sql";
-import { WOULD_CHANGE } from "./earlier-version-rows";
 
 const LOSING_VERSIONS = `earlier_versions AS version INDEXED BY earlier_versions_lost
   CROSS JOIN notes ON notes.id = note_id WHERE lost_conflict = 1 AND ${WOULD_CHANGE}`;

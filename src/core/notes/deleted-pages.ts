@@ -1,10 +1,11 @@
+import type { Library } from "../library/library";
 import { noteRowReader, toNote } from "../library/note-columns";
-import type { NoteStore } from "../library/note-store";
+import { IN_TRASH } from "../library/note-parts";
 import { type Note, toInstant } from "../library/records";
 import { PAGE_SIZE } from "../query/note-query";
 import { deletedNoteHolds } from "../query/search/search";
 import type { SqlReader } from "../storage/sql";
-import { IN_TRASH, selectDeletedIds } from "./trash";
+import { selectDeletedIds } from "./trash";
 
 export interface DeletedNote extends Note {
   /** When the deletion was made, or arrived, on this device. */
@@ -53,7 +54,7 @@ interface Request {
 
 /** Reads only the next page, unless the notes in hand are out of date or from another search. */
 export async function readDeletedPages(
-  store: NoteStore,
+  store: Library,
   before: DeletedPages | undefined,
   { search, changed, more }: Request,
 ): Promise<DeletedPages> {

@@ -1,13 +1,17 @@
 import { selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { reviveType } from "../labels/type-commands";
+import {
+  type EarlierVersion,
+  keepEarlierVersions,
+  VERSION_CONTENT,
+} from "../library/earlier-version-rows";
+import type { Library } from "../library/library";
 import { readNote, writeNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import { isErased } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
 import { ObstacleError } from "../problems/cause";
 import { countConflicts } from "./conflict-list";
-import { type EarlierVersion, keepEarlierVersions, VERSION_CONTENT } from "./earlier-version-rows";
 
 /** The version is shown once however often it was kept, so every copy goes. */
 function forget(tx: Transaction, { id, noteId }: EarlierVersion): Promise<void> {
@@ -19,7 +23,7 @@ function forget(tx: Transaction, { id, noteId }: EarlierVersion): Promise<void> 
   );
 }
 
-export function dismissEarlierVersion(store: NoteStore, version: EarlierVersion): Promise<void> {
+export function dismissEarlierVersion(store: Library, version: EarlierVersion): Promise<void> {
   return store.write((tx) => {
     tx.change.erasedText = true;
     return forget(tx, version);
@@ -27,7 +31,7 @@ export function dismissEarlierVersion(store: NoteStore, version: EarlierVersion)
 }
 
 /** Dismisses the losing side of every conflict. */
-export function dismissConflicts(store: NoteStore): Promise<void> {
+export function dismissConflicts(store: Library): Promise<void> {
   return store.write(async (tx) => {
     tx.change.erasedText = true;
     tx.change.notes += await countConflicts(tx.sql);
@@ -39,7 +43,7 @@ export function dismissConflicts(store: NoteStore): Promise<void> {
  * Puts back the parts that the version lost, and a deleted note with them. What they replace
  * becomes an earlier version, so that restoring can itself be taken back.
  */
-export function restoreEarlierVersion(store: NoteStore, version: EarlierVersion): Promise<void> {
+export function restoreEarlierVersion(store: Library, version: EarlierVersion): Promise<void> {
   return store.write(async (tx) => {
     const note = await readNote(tx.sql, version.noteId);
     if (!note || isErased(note)) throw new ObstacleError("note-gone");

@@ -2,9 +2,12 @@ import { countMoved, makeMoves, planMoves, undoMoves } from "../labels/moves";
 import { repairLabels, selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
+import { forgetMootVersions } from "../library/earlier-version-rows";
+import type { Library } from "../library/library";
 import {
   type Chosen,
   countIn,
+  IN_TRASH,
   inBulk,
   type Label,
   type NoteGroup,
@@ -15,15 +18,12 @@ import {
   withSeqs,
 } from "../library/note-parts";
 import { lastSeq } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import type { OnProgress } from "../library/progress";
-import { sourceSchema } from "../library/records";
+import { NO_TYPE, sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import type { Undoable } from "../library/undo";
-import { NO_TYPE } from "../query/filters";
 import { isWorthRebuilding } from "../storage/bulk";
-import { forgetMootVersions } from "./earlier-version-rows";
-import { erase, IN_TRASH } from "./trash";
+import { erase } from "./trash";
 
 async function selectLive({ sql }: Transaction, chosen: Chosen): Promise<NoteGroup[]> {
   // For much of the library, reading an index that is in the groups' order beats sorting the notes.
@@ -57,7 +57,7 @@ export async function setDeleted(
 
 function commandToSetDeleted(
   deleted: boolean,
-): (store: NoteStore, ids: readonly string[], onProgress?: OnProgress) => Promise<Undoable> {
+): (store: Library, ids: readonly string[], onProgress?: OnProgress) => Promise<Undoable> {
   return async (store, ids, onProgress) => {
     const seqs = await store.write((tx) => setDeleted(tx, withIds(ids), deleted, onProgress));
     return {
@@ -74,7 +74,7 @@ export const deleteNotes = commandToSetDeleted(true);
 export const restoreNotes = commandToSetDeleted(false);
 
 export function deleteForever(
-  store: NoteStore,
+  store: Library,
   ids: readonly string[],
   onProgress?: OnProgress,
 ): Promise<void> {
@@ -89,7 +89,7 @@ async function inUse(tx: Transaction, label: Label): Promise<Label> {
 
 /** Changes the type or the source of many notes. Undo puts back that label alone. */
 export async function relabelNotes(
-  store: NoteStore,
+  store: Library,
   ids: readonly string[],
   label: Label,
   onProgress?: OnProgress,

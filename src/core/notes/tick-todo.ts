@@ -1,11 +1,11 @@
+import type { Library } from "../library/library";
 import { readNote, writeNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import { edited } from "../library/transaction";
 import { findTodos, setTicked, type TodoLine } from "../text/todos";
 
 /** Ticks or clears the box that was `seen`. A sync may have moved its line since, or removed it. */
 export function tickTodo(
-  store: NoteStore,
+  store: Library,
   noteId: string,
   seen: TodoLine,
   ticked: boolean,

@@ -1,17 +1,14 @@
-import { changingColumns, selectSeqs, WITH_SEQS, withIds } from "../library/note-parts";
+import { changingColumns, IN_TRASH, selectSeqs, WITH_SEQS, withIds } from "../library/note-parts";
 import { eraseTexts } from "../library/note-texts";
 import type { OnProgress } from "../library/progress";
+import { NO_TYPE } from "../library/records";
 import type { Transaction } from "../library/transaction";
-import { hashText } from "../merge/versions";
-import { NO_TYPE } from "../query/filters";
+import { hashText } from "../library/versions";
 import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 
 export const RETENTION_DAYS = 90;
 
 const DAY = 86_400_000;
-
-/** The condition on `notes` for a deleted note that still has its text. */
-export const IN_TRASH = "deleted_at IS NOT NULL";
 
 export async function selectDeletedIds(
   sql: SqlReader,

@@ -1,5 +1,5 @@
 import { DAY, openLibrary } from "../../../test/support/library";
-import { keepEarlierVersions, selectEarlierVersions } from "./earlier-version-rows";
+import { keepEarlierVersions, selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes, restoreNotes } from "./note-commands";
 
 const YEAR = 365 * DAY;

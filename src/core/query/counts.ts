@@ -1,4 +1,4 @@
-import type { NoteStore } from "../library/note-store";
+import type { Library } from "../library/library";
 import type { SqlReader, SqlValue } from "../storage/sql";
 import type { Filters } from "./filters";
 import {
@@ -99,7 +99,7 @@ async function inSteps<Item>(
  * `isWanted` says no, the rest is skipped and the result means nothing.
  */
 export async function countForList(
-  store: NoteStore,
+  store: Library,
   filters: Filters,
   isWanted: () => boolean = () => true,
 ): Promise<ListCounts> {
@@ -117,7 +117,7 @@ export async function countForList(
 
 /** How many more notes the search would find if it looked in sources too. Also counted in steps. */
 export async function countMoreInSources(
-  store: NoteStore,
+  store: Library,
   filters: Filters,
   isWanted: () => boolean = () => true,
 ): Promise<number> {

@@ -1,8 +1,5 @@
 import { searchTerms } from "../text/fold";
 
-/** Stands for "No type" among a filter's type ids, and in the database. */
-export const NO_TYPE = "none";
-
 export type SortOrder = "asc" | "desc";
 
 /** What the list is narrowed to. `rule.ts` says which notes pass. */

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { openLibrary } from "../../../test/support/library";
+import { NoteFeed } from "../feed/note-feed";
 import { toInstant } from "../library/records";
 import { NO_FILTERS } from "./filters";
 import { cursorAbove, selectMonths } from "./months";
-import { NoteFeed } from "./note-feed";
 
 const idle = () => new Promise((resolve) => setImmediate(resolve));
 const monthOf = (time) => `${new Date(time).getFullYear()}/${new Date(time).getMonth()}`;

@@ -3,9 +3,9 @@ import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
 import { plainFilter, searchesSources } from "../../../test/support/plain-filter";
 import { moveSource, selectSources } from "../labels/sources";
 import { deleteType, mergeType } from "../labels/type-commands";
+import { NO_TYPE } from "../library/records";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
 import { countBySource, countByType, countMoreInSources } from "./counts";
-import { NO_TYPE } from "./filters";
 import { selectIds } from "./note-query";
 
 const START = Date.UTC(2026, 0, 1);

@@ -6,11 +6,11 @@ import { watchedDriver } from "../../../test/support/watched-driver";
 import { selectDuplicate } from "../capture/duplicates";
 import { moveSource, selectSources } from "../labels/sources";
 import { mergeType } from "../labels/type-commands";
-import { type Note, toInstant } from "../library/records";
+import { NO_TYPE, type Note, toInstant } from "../library/records";
 import { selectDeleted } from "../notes/deleted-pages";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
 import { countBySource, countByType, countForList } from "./counts";
-import { NO_FILTERS, NO_TYPE } from "./filters";
+import { NO_FILTERS } from "./filters";
 import { PAGE_SIZE } from "./note-query";
 import { prepareSearch } from "./search/upkeep";
 

@@ -1,8 +1,10 @@
 import { z } from "zod";
+import type { ReplacedVersion } from "../library/earlier-version-rows";
 import { type NoteRow, toNote } from "../library/note-columns";
 import {
   bodySchema,
   LIMITS,
+  NO_TYPE,
   type Note,
   type NoteType,
   noteSchema,
@@ -13,10 +15,8 @@ import {
 } from "../library/records";
 import { isErased } from "../library/stamps";
 import { type TypeRow, toType } from "../library/type-rows";
+import { hashText } from "../library/versions";
 import type { Records } from "../merge/changes";
-import { hashText } from "../merge/versions";
-import type { ReplacedVersion } from "../notes/earlier-version-rows";
-import { NO_TYPE } from "../query/filters";
 import { cutTo, isBlank } from "../text/characters";
 import { fold } from "../text/fold";
 import type { Layouts, NamedRow } from "./layouts";

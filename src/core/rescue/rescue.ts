@@ -1,11 +1,11 @@
 import { repairLabels } from "../labels/repair";
 import { nextTypeColor } from "../labels/type-commands";
+import { keepEarlierVersions } from "../library/earlier-version-rows";
 import { writeNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
 import { type NoteType, toInstant } from "../library/records";
 import { writeTypes } from "../library/type-rows";
 import type { Records } from "../merge/changes";
-import { keepEarlierVersions } from "../notes/earlier-version-rows";
+import type { NoteStore } from "../note-store";
 import { dropNoteIndexes } from "../storage/bulk";
 import type { Rescuable } from "./find-records";
 

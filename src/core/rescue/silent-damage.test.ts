@@ -5,7 +5,7 @@ import { openLibrary } from "../../../test/support/library";
 import { exportText, fileOf, syncDirectly, versionsIn } from "../../../test/support/sync";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { importNotes } from "../backup/import-notes";
-import { selectEarlierVersions } from "../notes/earlier-version-rows";
+import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { findRecords } from "./find-records";
 import { readLayouts } from "./layouts";

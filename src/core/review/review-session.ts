@@ -1,5 +1,5 @@
 import { readNotes } from "../library/note-rows";
-import type { NoteStore } from "../library/note-store";
+import type { NoteStore } from "../note-store";
 import { countByType } from "../query/counts";
 import type { Filters } from "../query/filters";
 import { keepPassing } from "../query/note-query";

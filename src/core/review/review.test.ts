@@ -1,8 +1,9 @@
 import { createHash } from "node:crypto";
 import { openLibrary } from "../../../test/support/library";
 import { watchedDriver } from "../../../test/support/watched-driver";
+import { NO_TYPE } from "../library/records";
 import { deleteNotes } from "../notes/note-commands";
-import { NO_FILTERS, NO_TYPE } from "../query/filters";
+import { NO_FILTERS } from "../query/filters";
 import { pickNote } from "./pick-note";
 import { ReviewSession } from "./review-session";
 

@@ -1,4 +1,4 @@
-import { NO_TYPE } from "../query/filters";
+import { NO_TYPE } from "../library/records";
 import { DEFAULT_SETTINGS, followSource, followTypes, parseSettings } from "./settings";
 
 test("a damaged field falls back alone", () => {

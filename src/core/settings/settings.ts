@@ -1,7 +1,8 @@
 import { z } from "zod";
 import type { TypeResolver } from "../labels/repair";
 import { SOURCE_ORDERS } from "../labels/source-order";
-import { type Filters, NO_TYPE } from "../query/filters";
+import { NO_TYPE } from "../library/records";
+import type { Filters } from "../query/filters";
 
 export const SPEECH_RATE = { min: 0.5, max: 2 } as const;
 export const WIDGET_REFRESH_MINUTES = [30, 60, 180] as const;

@@ -1,8 +1,8 @@
 import { writeLastCopy } from "../backup/last-copy";
-import type { NoteStore } from "../library/note-store";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
+import type { NoteStore } from "../note-store";
 import type { Bytes } from "./cryptography";
 import type { Hello, HelloReply, SyncRequest } from "./messages";
 import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";

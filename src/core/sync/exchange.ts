@@ -1,12 +1,12 @@
 import { writeLastCopy } from "../backup/last-copy";
 import { isUnreadable, readRecords } from "../backup/read-records";
 import { fileInMemory } from "../files/picked-file";
-import type { NoteStore } from "../library/note-store";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { lastChangedAt } from "../library/transaction";
 import { EVERYTHING } from "../merge/changes";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, mergeRecords } from "../merge/merge";
+import type { NoteStore } from "../note-store";
 import type { Bytes } from "./cryptography";
 import {
   decodeMessage,

@@ -1,9 +1,9 @@
 import pLimit from "p-limit";
 import { isUnreadable, readRecords } from "../backup/read-records";
 import { fileInMemory } from "../files/picked-file";
-import type { NoteStore } from "../library/note-store";
 import { type OnProgress, progressBetween } from "../library/progress";
 import type { MergeResult } from "../merge/merge";
+import type { NoteStore } from "../note-store";
 import { answerHello, answerSync } from "./answers";
 import type { Bytes } from "./cryptography";
 import type { HostPairings } from "./host-pairings";

@@ -1,6 +1,6 @@
-import type { NoteStore } from "../library/note-store";
 import { CancelledError } from "../library/progress";
 import { countChanged } from "../merge/merge";
+import type { NoteStore } from "../note-store";
 import type { Address } from "./address";
 import type { Cryptography } from "./cryptography";
 import type { SyncResult } from "./exchange";

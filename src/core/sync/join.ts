@@ -1,5 +1,5 @@
-import type { NoteStore } from "../library/note-store";
 import { CancelledError, type OnProgress } from "../library/progress";
+import type { NoteStore } from "../note-store";
 import { type Address, addressSchema, formatAddress } from "./address";
 import type { Bytes, Cryptography } from "./cryptography";
 import { type Call, exchange, type SyncResult } from "./exchange";

@@ -11,8 +11,8 @@ import { importNotes } from "../backup/import-notes";
 import { takeFileLabels } from "../backup/take-offers";
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType, typeNamed } from "../labels/type-commands";
+import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { selectNotes } from "../library/note-rows";
-import { selectEarlierVersions } from "../notes/earlier-version-rows";
 import { restoreEarlierVersion } from "../notes/earlier-versions";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
 

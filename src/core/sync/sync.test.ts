@@ -16,7 +16,7 @@ import {
   takeBackup,
   versionsIn,
 } from "../../../test/support/sync";
-import { selectEarlierVersions } from "../notes/earlier-version-rows";
+import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { REACH_TIMEOUT } from "./join";
 

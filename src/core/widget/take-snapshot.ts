@@ -1,4 +1,4 @@
-import type { NoteStore } from "../library/note-store";
+import type { NoteStore } from "../note-store";
 import { type Filters, NO_FILTERS } from "../query/filters";
 import { keepPassing, selectPage } from "../query/note-query";
 import type { Settings } from "../settings/settings";

@@ -2,9 +2,9 @@ import { useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { type Duplicate, selectDuplicate } from "@/core/capture/duplicates";
 import { expectedNote } from "@/core/drafts/outbox";
+import { type EarlierVersion, selectEarlierVersions } from "@/core/library/earlier-version-rows";
 import { readNote, readNotes } from "@/core/library/note-rows";
 import type { Note } from "@/core/library/records";
-import { type EarlierVersion, selectEarlierVersions } from "@/core/notes/earlier-version-rows";
 import { useDrafts } from "@/stores/drafts-store";
 import { useLiveQuery } from "./use-live-query";
 

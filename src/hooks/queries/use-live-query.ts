@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { type Following, followLibrary } from "@/core/library/follow";
-import type { Query } from "@/core/library/note-store";
+import type { Query } from "@/core/library/library";
 import { reportFailedRead } from "@/lib/failures";
 import { useNoteStore } from "@/providers/library-provider";
 

@@ -1,8 +1,8 @@
+import { requireRefolded } from "../../library/refold";
 import { allOf, type Clause, type SqlReader } from "../../storage/sql";
 import { writeCount } from "../../storage/write-count";
 import { searchTerms } from "../../text/fold";
 import { BLOCK_SIZE, BlockIndex } from "./block-index";
-import { requireRefolded } from "./refold";
 import { deletedSources, type FoldedSources, liveSources, sourcesHolding } from "./sources";
 
 /** A search, or one step of it. */

@@ -1,6 +1,6 @@
 import { coalesced } from "../../coalesced";
 import { followLibrary } from "../../library/follow";
-import type { NoteStore } from "../../library/note-store";
+import type { Library } from "../../library/library";
 import { BlockIndex, indexSome } from "./block-index";
 
 /**
@@ -8,7 +8,7 @@ import { BlockIndex, indexSome } from "./block-index";
  * has its turn. Search is exact without it, only slower.
  */
 export async function prepareSearch(
-  store: NoteStore,
+  store: Library,
   isWanted: () => boolean = () => true,
 ): Promise<void> {
   await store.refold();
@@ -24,10 +24,7 @@ export async function prepareSearch(
 const DELAY_MS = 700;
 
 /** Prepares search shortly after the start and after each change. Gives the function that stops. */
-export function keepSearchPrepared(
-  store: NoteStore,
-  onError: (error: unknown) => void,
-): () => void {
+export function keepSearchPrepared(store: Library, onError: (error: unknown) => void): () => void {
   let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const prepare = coalesced(() =>

@@ -4,9 +4,9 @@ import BetterSqlite3 from "better-sqlite3";
 import { openDevices, syncEqual } from "../../../../test/support/devices";
 import { openLibrary } from "../../../../test/support/library";
 import { tempDatabase } from "../../../../test/support/temp-database";
-import { hashText } from "../../merge/versions";
+import { selectEarlierVersions } from "../../library/earlier-version-rows";
+import { hashText } from "../../library/versions";
 import { selectConflicts } from "../../notes/conflict-list";
-import { selectEarlierVersions } from "../../notes/earlier-version-rows";
 import { restoreEarlierVersion } from "../../notes/earlier-versions";
 import { restoreNotes } from "../../notes/note-commands";
 

@@ -1,6 +1,6 @@
 import MurmurHash3 from "imurmurhash";
-import type { NoteType } from "../library/records";
 import { compareText } from "../text/compare";
+import type { NoteType } from "./records";
 
 export function hashText(text: string): number {
   return MurmurHash3(text).result();

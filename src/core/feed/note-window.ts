@@ -1,7 +1,7 @@
-import type { NoteStore } from "../library/note-store";
 import type { Note } from "../library/records";
-import type { Filters, SortOrder } from "./filters";
-import { type Cursor, PAGE_SIZE } from "./note-query";
+import type { NoteStore } from "../note-store";
+import type { Filters, SortOrder } from "../query/filters";
+import { type Cursor, PAGE_SIZE } from "../query/note-query";
 
 /** However far a list is scrolled, it holds no more notes than this. */
 export const WINDOW_LIMIT = PAGE_SIZE * 6;

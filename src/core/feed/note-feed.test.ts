@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { openLibrary } from "../../../test/support/library";
 import { deleteNotes } from "../notes/note-commands";
-import { NO_FILTERS } from "./filters";
+import { NO_FILTERS } from "../query/filters";
 import { NoteFeed } from "./note-feed";
 import { WINDOW_LIMIT } from "./note-window";
 

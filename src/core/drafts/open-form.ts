@@ -1,6 +1,6 @@
-import type { DraftStore } from "../drafts/draft-store";
-import type { Draft, DraftFields } from "./drafts";
-import { type Form, type FormAction, reduceForm, startForm } from "./form";
+import type { Draft, DraftFields } from "../capture/drafts";
+import { type Form, type FormAction, reduceForm, startForm } from "../capture/form";
+import type { DraftStore } from "./draft-store";
 
 export interface OpenForm {
   /** The form as of the last keystroke, which a render may not have seen yet. */

@@ -1,6 +1,6 @@
-import type { Transaction } from "../../library/transaction";
-import type { SqlReader } from "../../storage/sql";
-import { fold } from "../../text/fold";
+import type { SqlReader } from "../storage/sql";
+import { fold } from "../text/fold";
+import type { Transaction } from "./transaction";
 
 /** How much one transaction folds, so that a save never waits long behind it. */
 const NOTES_PER_STEP = 500;
@@ -17,7 +17,7 @@ export async function isRefolding(sql: SqlReader): Promise<boolean> {
   return (await sql.all("SELECT 1 FROM refolding")).length > 0;
 }
 
-/** `NoteStore.read` catches the error, finishes the folding and asks again. */
+/** `Library.read` catches the error, finishes the folding and asks again. */
 export async function requireRefolded(sql: SqlReader): Promise<void> {
   if (await isRefolding(sql)) throw new RefoldingError();
 }

@@ -1,8 +1,9 @@
 import { coalesced } from "../coalesced";
-import type { NoteStore } from "../library/note-store";
-import { countForList, countMoreInSources, type ListCounts } from "./counts";
-import { type Filters, isSearching, type SortOrder } from "./filters";
-import type { Cursor } from "./note-query";
+import { isRefolding } from "../library/refold";
+import type { NoteStore } from "../note-store";
+import { countForList, countMoreInSources, type ListCounts } from "../query/counts";
+import { type Filters, isSearching, type SortOrder } from "../query/filters";
+import type { Cursor } from "../query/note-query";
 import {
   extendAbove,
   extendBelow,
@@ -11,7 +12,6 @@ import {
   topWindow,
   windowAround,
 } from "./note-window";
-import { isRefolding } from "./search/refold";
 
 export interface FeedState {
   window: NoteWindow;

@@ -1,7 +1,6 @@
-import { type Note, type Part, toInstant } from "../library/records";
-import type { Transaction } from "../library/transaction";
-import { NO_TYPE } from "../query/filters";
 import type { SqlReader } from "../storage/sql";
+import { NO_TYPE, type Note, type Part, toInstant } from "./records";
+import type { Transaction } from "./transaction";
 
 type Content = Pick<Note, "body" | "typeId" | "source">;
 

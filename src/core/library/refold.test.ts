@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { openLibrary } from "../../../../test/support/library";
-import { tempDatabase } from "../../../../test/support/temp-database";
-import { watchedDriver } from "../../../../test/support/watched-driver";
-import { openNodeSqlite } from "../../../platform/node/sqlite";
-import { FIRST_SCHEMA } from "../../storage/migrations/first-schema";
-import { countByType } from "../counts";
-import { NO_FILTERS } from "../filters";
-import { NoteFeed } from "../note-feed";
+import { openLibrary } from "../../../test/support/library";
+import { tempDatabase } from "../../../test/support/temp-database";
+import { watchedDriver } from "../../../test/support/watched-driver";
+import { openNodeSqlite } from "../../platform/node/sqlite";
+import { NoteFeed } from "../feed/note-feed";
+import { countByType } from "../query/counts";
+import { NO_FILTERS } from "../query/filters";
+import { FIRST_SCHEMA } from "../storage/migrations/first-schema";
 import { isRefolding } from "./refold";
 
 const NOTES = 1600;

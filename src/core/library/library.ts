@@ -1,17 +1,8 @@
-import { repairLabels } from "../labels/repair";
-import { type Records, selectChanges } from "../merge/changes";
-import { type MergeOptions, type MergeResult, mergeRecords } from "../merge/merge";
-import { purge, RETENTION_DAYS } from "../notes/trash";
-import type { Filters, SortOrder } from "../query/filters";
-import { type Page, selectPage } from "../query/note-query";
-import { isRefolding, RefoldingError, refoldSome } from "../query/search/refold";
 import { DamageError, isZeroed } from "../storage/damage";
-import { Database } from "../storage/database";
-import { MIGRATIONS } from "../storage/migrations";
-import { oweScrub, retryScrub, scrubNow } from "../storage/owed-scrub";
-import type { SqlDriver, SqlReader } from "../storage/sql";
-import { readNote, writeNotes } from "./note-rows";
-import { type Note, type NoteType, noteSchema } from "./records";
+import type { Database } from "../storage/database";
+import { oweScrub, scrubNow } from "../storage/owed-scrub";
+import type { SqlReader } from "../storage/sql";
+import { isRefolding, RefoldingError, refoldSome } from "./refold";
 import { type Change, lastChangedAt, type Transaction } from "./transaction";
 
 export interface StoreServices {
@@ -36,27 +27,20 @@ async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
  * The library of notes and types. Commands elsewhere in the core go through `write`, and queries
  * through `read`.
  */
-export class NoteStore {
+export class Library {
   private readonly listeners = new Set<(change: Change) => void>();
+  private currentDeviceId = "";
 
-  private constructor(
-    private readonly database: Database,
+  protected constructor(
+    protected readonly database: Database,
     readonly services: StoreServices,
-    private currentDeviceId: string,
   ) {}
 
-  static async open(driver: SqlDriver, services: StoreServices): Promise<NoteStore> {
-    const database = await Database.open(driver, MIGRATIONS, services.onDamage);
-    try {
-      const deviceId = await database.read(readDeviceId);
-      const store = new NoteStore(database, services, deviceId ?? "");
-      if (deviceId === undefined) await store.renewDeviceId();
-      return store;
-    } catch (error) {
-      // A rescue can only read and rename a file that is closed.
-      await database.close();
-      throw error;
-    }
+  /** Reads this device's id, or makes one at the first start. */
+  protected async loadDeviceId(): Promise<void> {
+    const id = await this.database.read(readDeviceId);
+    if (id === undefined) await this.renewDeviceId();
+    else this.currentDeviceId = id;
   }
 
   get deviceId(): string {
@@ -125,39 +109,6 @@ export class NoteStore {
   subscribe(listener: (change: Change) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
-  }
-
-  /** One page of the live notes that pass, ordered by `createdAt` and then id. */
-  list(filters: Filters, sort: SortOrder, page: Page = {}): Promise<Note[]> {
-    return this.read(selectPage, filters, sort, page);
-  }
-
-  /** A note or its tombstone. */
-  get(id: string): Promise<Note | null> {
-    return this.read(readNote, id);
-  }
-
-  /** Stores a whole record with the stamps that it carries. */
-  put(note: Note): Promise<void> {
-    return this.write(async (tx) => {
-      await writeNotes(tx, [noteSchema.parse(note)]);
-      await repairLabels(tx);
-    });
-  }
-
-  /** Merges records that have passed their schemas: all of them, or none. */
-  applyMerge(types: NoteType[], notes: Note[], options?: MergeOptions): Promise<MergeResult> {
-    return this.write((tx) => mergeRecords(tx, { types, notes }, options));
-  }
-
-  /** What was written on this device after `iso`, or everything for null. */
-  changedSince(iso: string | null): Promise<Records> {
-    return this.read(selectChanges, { since: iso, peerId: null });
-  }
-
-  async purgeTombstones(days: number = RETENTION_DAYS): Promise<void> {
-    await retryScrub(this.database);
-    await this.write((tx) => purge(tx, days));
   }
 
   close(): Promise<void> {
