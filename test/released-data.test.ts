@@ -32,7 +32,7 @@ describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
     expect(await store.read(selectLiveTypes)).toMatchObject(exported.types);
     expect((await store.read((sql) => countByType(sql, NO_FILTERS))).total).toBe(3);
     expect(await bodies({ search: "creme" })).toEqual(["Crème brûlée wants a hot torch 👨‍👩‍👧"]);
-    expect(await bodies({ source: "Book", search: "茶" })).toEqual(["明天买绿茶\nשלום עולם"]);
+    expect(await bodies({ sources: ["Book"], search: "茶" })).toEqual(["明天买绿茶\nשלום עולם"]);
   }
 
   test("the database opens whole, with its draft, deleted note, earlier version and peer", async () => {
@@ -69,6 +69,10 @@ describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
   });
 
   test("every setting keeps its value", () => {
-    expect(parseSettings(read("settings.json"))).toMatchObject(JSON.parse(read("settings.json")));
+    const { activeFilters, ...stored } = JSON.parse(read("settings.json"));
+    expect(parseSettings(read("settings.json"))).toMatchObject({
+      ...stored,
+      activeFilters: { typeIds: activeFilters.typeIds, sources: [activeFilters.source] },
+    });
   });
 });

@@ -27,10 +27,10 @@ async function loadTypes(store: NoteStore): Promise<void> {
 }
 
 async function dropVanishedSource(store: NoteStore): Promise<void> {
-  const { source } = currentFilters();
+  const [source] = currentFilters().sources;
   if (!source) return;
-  const { total } = await store.read(countByType, { ...NO_FILTERS, source });
-  if (total === 0 && currentFilters().source === source) filterBy({ source: null });
+  const { total } = await store.read(countByType, { ...NO_FILTERS, sources: [source] });
+  if (total === 0 && currentFilters().sources[0] === source) filterBy({ sources: [] });
 }
 
 async function follow(store: NoteStore, changes: Change[]): Promise<void> {

@@ -13,8 +13,8 @@ export const useSettings = create<Preferences>(() => DEFAULT_SETTINGS);
 let stored: string | null = null;
 
 function currentRecord(): Settings {
-  const { typeIds, source } = currentFilters();
-  return { ...useSettings.getState(), activeFilters: { typeIds, source } };
+  const { typeIds, sources } = currentFilters();
+  return { ...useSettings.getState(), activeFilters: { typeIds, sources } };
 }
 
 function store(): void {
@@ -43,7 +43,7 @@ export async function restoreSettings(): Promise<void> {
   useList.setState({ filters: activeFilters, selection: null });
   stored = JSON.stringify(currentRecord());
   stopStoringFilters = useList.subscribe(({ filters }, before) => {
-    if (filters.typeIds !== before.filters.typeIds || filters.source !== before.filters.source) {
+    if (filters.typeIds !== before.filters.typeIds || filters.sources !== before.filters.sources) {
       store();
     }
   });

@@ -14,7 +14,7 @@ beforeEach(() => resetSpeech());
 async function openNote(body = TEXT) {
   const [note] = await withLibrary(async ({ add, store }) => {
     await add(body);
-    return store.list({ typeIds: [], source: null }, "asc");
+    return store.list({ typeIds: [], sources: [] }, "asc");
   });
   const link = `notecapture://note/${note.id}`;
   await renderApp(link);

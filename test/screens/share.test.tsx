@@ -38,7 +38,7 @@ test("check 3: shared text is saved in one tap with the last-used type, and the 
   expect(timesReturnedToSender()).toBe(RETURNS);
   expect(screen.getByRole("checkbox", { name: /^Quote/ })).toHaveTextContent("Quote 2");
   const [saved] = await withLibrary(({ store }) =>
-    store.list({ typeIds: [], source: null }, "desc"),
+    store.list({ typeIds: [], sources: [] }, "desc"),
   );
   expect(saved).toMatchObject({ body: "low tide", source: SENDER });
 });

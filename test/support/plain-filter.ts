@@ -5,12 +5,12 @@ import { fold, searchTerms } from "@/core/text/fold";
 
 /** The filter's rule in its slow, obvious form, with sources searched or not. */
 export function plainFilter(notes: Note[], filters: Filters, inSources = false): Note[] {
-  const { typeIds, source, search = "" } = filters;
+  const { typeIds, sources, search = "" } = filters;
   const terms = searchTerms(search);
   return notes
     .filter((note) => !note.deleted)
     .filter((note) => typeIds.length === 0 || typeIds.includes(note.typeId ?? NO_TYPE))
-    .filter((note) => source === null || note.source === source)
+    .filter((note) => sources.length === 0 || sources.includes(note.source))
     .filter((note) =>
       terms.every(
         (term) => fold(note.body).includes(term) || (inSources && fold(note.source).includes(term)),

@@ -35,9 +35,9 @@ function SourceFilterSheet({
       <SourceSearch
         sources={counted}
         leading={(typed) => (typed === "" ? everything : [])}
-        chosen={filters.source}
+        chosen={filters.sources[0] ?? null}
         onPick={(source) => {
-          filterBy({ source });
+          filterBy({ sources: source === null ? [] : [source] });
           onClose();
         }}
       />
@@ -48,8 +48,8 @@ function SourceFilterSheet({
 export function SourceFilter({ filters }: { filters: Filters }): ReactElement {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
-  const active = filters.source !== null;
-  const value = active ? filters.source || t`No source` : t`All sources`;
+  const active = filters.sources.length > 0;
+  const value = active ? filters.sources[0] || t`No source` : t`All sources`;
   return (
     <>
       <View className={classes("max-w-full flex-row items-center self-start", active && "pl-3")}>
@@ -77,7 +77,7 @@ export function SourceFilter({ filters }: { filters: Filters }): ReactElement {
           <Touch
             aria-label={t`Clear source filter`}
             className="size-11 items-center justify-center rounded-lg"
-            onPress={() => filterBy({ source: null })}
+            onPress={() => filterBy({ sources: [] })}
           >
             <Icon glyph={X} tone="onTonal" size={16} />
           </Touch>

@@ -18,9 +18,9 @@ export function TypeFilters({ chosen, counts }: TypeFiltersProps): ReactElement 
   const { t } = useLingui();
   const types = useTypes((state) => state.types);
   // Only the source decides which types go last, so that a tap or a search never moves a chip.
-  const source = useList(({ filters }) => filters.source);
-  const ofSource = useTypeCounts({ typeIds: [], source })?.byType;
-  const isEmpty = (id: string): boolean => source !== null && ofSource?.has(id) === false;
+  const sources = useList(({ filters }) => filters.sources);
+  const ofSource = useTypeCounts({ typeIds: [], sources })?.byType;
+  const isEmpty = (id: string): boolean => sources.length > 0 && ofSource?.has(id) === false;
   const options = [...types, { id: NO_TYPE, name: t`No type`, color: undefined }].map(
     ({ id, name, color }) => ({ value: id, label: name, color, count: counts.byType.get(id) ?? 0 }),
   );

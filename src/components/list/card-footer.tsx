@@ -72,7 +72,7 @@ export function CardFooter(props: CardFooterProps): ReactElement {
           <FooterButton
             accessibilityHint={t`Shows only notes from ${source}`}
             className="shrink"
-            {...gestures(() => filterBy({ source }))}
+            {...gestures(() => filterBy({ sources: [source] }))}
           >
             <CardSource source={source} terms={terms} />
           </FooterButton>

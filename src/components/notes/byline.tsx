@@ -72,7 +72,7 @@ export function Byline({ note, onFilter }: BylineProps): ReactElement {
           name={source}
           missing={note.source === ""}
           hint={t`Shows only notes from ${source}`}
-          onPress={onFilter && (() => onFilter({ source: note.source }))}
+          onPress={onFilter && (() => onFilter({ sources: [note.source] }))}
         />
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-0.5">

@@ -69,7 +69,7 @@ test("when it fails, the words of both notes are in the form", () => {
 
 test("a filter's source counts as inherited until the field is touched", () => {
   expect(newDraft("id", NO_FILTERS, null).sourceInherited).toBe(false);
-  const form = startForm(newDraft("id", { typeIds: [], source: "Walden" }, null));
+  const form = startForm(newDraft("id", { typeIds: [], sources: ["Walden"] }, null));
   expect(isWorthKeeping(form.draft)).toBe(false);
   expect(after(form, typing("one"), NEXT).draft.sourceInherited).toBe(true);
   const retyped = after(form, { type: "change", fields: { source: "Walden" } });

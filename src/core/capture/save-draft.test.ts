@@ -150,7 +150,8 @@ test("sources are offered by recent use, matched anywhere whatever the case or a
 });
 
 test("a new note starts from a single filtered type and source, or else the last type", () => {
-  const start = (typeIds, source = null) => startDraft("id", { typeIds, source }, "last").fields;
+  const start = (typeIds, source = null) =>
+    startDraft("id", { typeIds, sources: source === null ? [] : [source] }, "last").fields;
   expect(start(["a"], "Book")).toEqual({ body: "", source: "Book", type: "a" });
   expect([start([]), start(["a", "b"]), start([NO_TYPE])].map(({ type }) => type)).toEqual([
     "last",

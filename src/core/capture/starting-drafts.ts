@@ -7,11 +7,12 @@ import { parseShare, type SharedText } from "./shared-text";
 /** A draft is written at each keystroke, so it keeps little more of a share than a note can hold. */
 const LONGEST_SHARED_PART = LIMITS.body * 2;
 
-/** A new note starts with the one type and the source that the list is filtered to. */
+/** A new note starts with the one type and the one source that the list is filtered to. */
 function startingFields(filters: Filters, lastType: DraftFields["type"]): DraftFields {
   const filtered = filters.typeIds.length === 1 ? filters.typeIds[0] : undefined;
   const type = filtered === NO_TYPE ? null : (filtered ?? lastType);
-  return { body: "", source: filters.source ?? "", type };
+  const [source = ""] = filters.sources.length === 1 ? filters.sources : [];
+  return { body: "", source, type };
 }
 
 export function newDraft(id: string, filters: Filters, lastType: DraftFields["type"]): Draft {

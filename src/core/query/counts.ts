@@ -49,7 +49,7 @@ async function countPer(
   filters: Filters,
   search: BlockSearch | null,
 ): Promise<Counts> {
-  const others = column === "source" ? { ...filters, source: null } : { ...filters, typeIds: [] };
+  const others = column === "source" ? { ...filters, sources: [] } : { ...filters, typeIds: [] };
   const labels = labelCondition(others);
   const [count, { text, params }] = search
     ? ["count(*)", throughBlocks(others, search)]
@@ -71,7 +71,7 @@ function withTotals(byType: Counts, { typeIds }: Filters): TypeCounts {
 
 export async function countByType(sql: SqlReader, filters: Filters): Promise<TypeCounts> {
   const byType =
-    filters.source === null && !filters.search
+    filters.sources.length === 0 && !filters.search
       ? await selectCounts(sql, "SELECT type_id AS label, notes FROM type_tally")
       : await countPer(sql, "type_id", filters, await searchOf(sql, filters));
   return withTotals(byType, filters);

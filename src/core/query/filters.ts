@@ -6,20 +6,20 @@ export type SortOrder = "asc" | "desc";
 export interface Filters {
   /** A note passes with any one of these; empty means every type. */
   typeIds: string[];
-  /** Null means every source, and "" means "No source". */
-  source: string | null;
+  /** The same for sources, where "" stands for "No source". */
+  sources: string[];
   /** Every word or quoted phrase of it must occur in the body. */
   search?: string;
   /** A word may be in the source instead. That also holds when the bodies alone give no note. */
   searchSources?: boolean;
 }
 
-export const NO_FILTERS: Filters = { typeIds: [], source: null };
+export const NO_FILTERS: Filters = { typeIds: [], sources: [] };
 
 export function isSearching({ search = "" }: Filters): boolean {
   return searchTerms(search).length > 0;
 }
 
 export function isFiltering(filters: Filters): boolean {
-  return filters.typeIds.length > 0 || filters.source !== null || isSearching(filters);
+  return filters.typeIds.length > 0 || filters.sources.length > 0 || isSearching(filters);
 }

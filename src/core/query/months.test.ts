@@ -34,7 +34,7 @@ test("the months are those of the list, and each opens at its first note", async
   await fc.assert(
     fc.asyncProperty(
       fc.array(time, { maxLength: 300, size: "max" }),
-      fc.constantFrom({}, { source: "Book" }, { search: "rye" }),
+      fc.constantFrom({}, { sources: ["Book"] }, { search: "rye" }),
       fc.constantFrom("asc", "desc"),
       async (times, chosen, sort) => {
         const store = await libraryWithNotesAt(times);

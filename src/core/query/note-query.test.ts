@@ -137,7 +137,7 @@ async function expectAgreement(model, store, filters, limit) {
   const inSources = searchesSources(model.notes, filters);
   const expected = model.matching(filters, inSources);
   const anyType = model.matching({ ...filters, typeIds: [] }, inSources);
-  const anySource = model.matching({ ...filters, source: null }, inSources);
+  const anySource = model.matching({ ...filters, sources: [] }, inSources);
   const sources = await store.read(selectSources);
   expect({
     asc: shown(await readAllPages(store, filters, "asc", limit)),
@@ -177,7 +177,7 @@ const step = fc.record({
   at: indexes,
   view: fc.record({
     types: fc.array(index, { maxLength: 2 }),
-    source: fc.option(source, { freq: 2 }),
+    sources: fc.subarray(SOURCES),
     searchSources: fc.boolean(),
     limit: fc.integer({ min: 1, max: 5 }),
     // How much of the run's query is in the search field: it grows, shrinks, or stays over a write.
@@ -204,7 +204,7 @@ test("pages, counts, sources and search agree with an in-memory library after ra
         await expectAgreement(
           model,
           library.store,
-          { typeIds, source: view.source, search, searchSources: view.searchSources },
+          { typeIds, sources: view.sources, search, searchSources: view.searchSources },
           view.limit,
         );
       }

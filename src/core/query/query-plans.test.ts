@@ -80,10 +80,10 @@ const SHAPES = [
   ["one type", () => ({ typeIds: [types[0]] }), BY_TYPE, 1],
   ["no type", () => ({ typeIds: [NO_TYPE] }), BY_TYPE, 1],
   ["several types", () => ({ typeIds: [...types, NO_TYPE] }), BY_TYPE, 3],
-  ["a source", () => ({ source: "Book" }), BY_LABELS, 3],
-  ["no source", () => ({ source: "" }), BY_LABELS, 3],
-  ["a type and a source", () => ({ typeIds: [types[0]], source: "Book" }), BY_LABELS, 1],
-  ["several types and a source", () => ({ typeIds: types, source: "Book" }), BY_LABELS, 2],
+  ["a source", () => ({ sources: ["Book"] }), BY_LABELS, 3],
+  ["no source", () => ({ sources: [""] }), BY_LABELS, 3],
+  ["a type and a source", () => ({ typeIds: [types[0]], sources: ["Book"] }), BY_LABELS, 1],
+  ["several types and a source", () => ({ typeIds: types, sources: ["Book"] }), BY_LABELS, 2],
 ];
 
 describe.each(SHAPES)("with %s", (_name, shape, index, runs) => {

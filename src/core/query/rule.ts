@@ -18,13 +18,16 @@ const FEW_BLOCKS = 300;
 const LIVE: Clause = { text: "deleted = 0", params: [] };
 
 /** The condition on `type_id` and `source`, columns that both notes and the tally have. */
-export function labelCondition({ typeIds, source }: Filters): Clause {
+export function labelCondition({ typeIds, sources }: Filters): Clause {
   const conditions: Clause[] = [];
   if (typeIds.length > 0) {
     const params = [JSON.stringify(typeIds)];
     conditions.push({ text: "type_id IN (SELECT value FROM json_each(?))", params });
   }
-  if (source !== null) conditions.push({ text: "source = ?", params: [source] });
+  if (sources.length > 0) {
+    const params = [JSON.stringify(sources)];
+    conditions.push({ text: "source IN (SELECT value FROM json_each(?))", params });
+  }
   return allOf(...conditions);
 }
 
@@ -81,9 +84,12 @@ function throughIndex(filters: Filters, search: Search | null): Clause {
   const { text, params } = conditionOf(filters, search);
   const through = (index: string): string => `FROM notes INDEXED BY ${index} WHERE ${text}`;
   if (filters.typeIds.length > 0) {
-    return { text: through(filters.source === null ? "notes_by_type" : "notes_by_labels"), params };
+    return {
+      text: through(filters.sources.length === 0 ? "notes_by_type" : "notes_by_labels"),
+      params,
+    };
   }
-  if (filters.source === null) return { text: through("notes_by_date"), params };
+  if (filters.sources.length === 0) return { text: through("notes_by_date"), params };
   // Naming every type spares each write an index on the source alone.
   const anyType = "type_id IN (SELECT type_id FROM type_tally)";
   return { text: `${through("notes_by_labels")} AND ${anyType}`, params };

@@ -72,9 +72,9 @@ test("only live notes that pass the type, the source and the search are picked",
   await deleteNotes(store, goneIds);
 
   for (const typeIds of [[], [idea], [idea, NO_TYPE]]) {
-    for (const source of [null, "Book", ""]) {
+    for (const sources of [[], ["Book"], [""]]) {
       for (const search of ["", "rye"]) {
-        const filters = { typeIds, source, search };
+        const filters = { typeIds, sources, search };
         const expected = await bodies(filters);
         const picked = await sweep(store, filters, goneIds, expected.length);
         expect(picked.map((note) => note.body).sort()).toEqual(expected.sort());

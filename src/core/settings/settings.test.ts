@@ -11,7 +11,7 @@ test("a damaged field falls back alone", () => {
   expect(parseSettings(JSON.stringify(stored))).toEqual({
     ...DEFAULT_SETTINGS,
     sortOrder: "asc",
-    activeFilters: { typeIds: [], source: "Book" },
+    activeFilters: { typeIds: [], sources: ["Book"] },
   });
 });
 
@@ -25,14 +25,15 @@ test("filters, the last type and the widget's type follow a merge and drop a del
     ...DEFAULT_SETTINGS,
     lastTypeId: "merged",
     widgetTypeId: "deleted",
-    activeFilters: { typeIds: ["merged", "kept", "deleted", NO_TYPE], source: "Book" },
+    activeFilters: { typeIds: ["merged", "kept", "deleted", NO_TYPE], sources: ["Book"] },
   };
   expect(followTypes(settings, resolve)).toMatchObject({
     lastTypeId: "kept",
     widgetTypeId: null,
-    activeFilters: { typeIds: ["kept", NO_TYPE], source: "Book" },
+    activeFilters: { typeIds: ["kept", NO_TYPE], sources: ["Book"] },
   });
-  const sourceAfter = (from, to) => followSource(settings.activeFilters, from, to).source;
+  const sourceAfter = (from, to) =>
+    followSource(settings.activeFilters, from, to).sources[0] ?? null;
   expect([sourceAfter("Book", "Novel"), sourceAfter("Book", ""), sourceAfter("Film", "")]).toEqual([
     "Novel",
     null,

@@ -20,9 +20,15 @@ const settingsSchema = z.object({
   activeFilters: z
     .object({
       typeIds: z.array(z.string()).catch([]),
+      sources: z.array(z.string()).catch([]),
+      /** The one source that 0.1.0 and 0.2.0 stored. */
       source: z.string().nullable().catch(null),
     })
-    .catch({ typeIds: [], source: null }),
+    .transform(({ typeIds, sources, source }) => ({
+      typeIds,
+      sources: source === null ? sources : [source],
+    }))
+    .catch({ typeIds: [], sources: [] }),
   widgetMode: z.enum(["random", "latest"]).catch("random"),
   widgetTypeId: z.string().nullable().catch(null),
   widgetRefreshMin: z.literal(WIDGET_REFRESH_MINUTES).catch(60),
@@ -57,5 +63,6 @@ export function followTypes(settings: TypeChoices, resolve: TypeResolver): TypeC
 }
 
 export function followSource(filters: Filters, from: string, to: string): Filters {
-  return filters.source === from ? { ...filters, source: to || null } : filters;
+  const followed = filters.sources.flatMap((source) => (source === from ? to || [] : source));
+  return { ...filters, sources: [...new Set(followed)] };
 }

@@ -97,7 +97,7 @@ test("in a large library, common and rare words give the pages and counts of a p
   const { store, notes } = await libraryOf(5200, bodyAt);
   for (const search of ["wheat", "茶", "rye 51", "almanac wheat", "a"]) {
     for (const source of [null, "Almanac"]) {
-      const filters = { ...NO_FILTERS, source, search };
+      const filters = { ...NO_FILTERS, sources: source === null ? [] : [source], search };
       const expected = plainlyShown(notes, filters).map((note) => note.id);
       const first = await store.list(filters, "asc");
       const second = await store.list(filters, "asc", { after: first.at(-1) });

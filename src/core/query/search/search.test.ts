@@ -90,7 +90,7 @@ describe("sources", () => {
 
   test("are searched in Recently deleted too", async () => {
     const { store, filters } = await quotes();
-    await deleteNotes(store, await store.read(selectIds, filters({ source: "Walden" })));
+    await deleteNotes(store, await store.read(selectIds, filters({ sources: ["Walden"] })));
     const found = await store.read(async (sql) => {
       const { text, params } = await deletedNoteHolds(sql, "WALDEN woods");
       return sql.all(`SELECT source FROM notes WHERE ${text}`, params);
