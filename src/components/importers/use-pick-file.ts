@@ -1,21 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
+import type { PickedFile } from "@/core/files/picked-file";
 import { withPickedFile } from "@/platform/files";
 import { readFile, showFailure } from "./bring-in-store";
+
+/** Opens Bring in notes on a file that has been picked. It resolves once the file is read. */
+export function useBringInFile(): (file: PickedFile) => Promise<void> {
+  const navigation = useNavigation();
+  return (file) => {
+    const reading = readFile(file);
+    navigation.navigate("BringIn");
+    return reading;
+  };
+}
 
 /** Opens the file picker, and then the preview of the file. */
 export function usePickFile(): () => Promise<void> {
   const navigation = useNavigation();
-  const show = (): void => navigation.navigate("BringIn");
+  const bringIn = useBringInFile();
   return async () => {
     try {
-      await withPickedFile((file) => {
-        const reading = readFile(file);
-        show();
-        return reading;
-      });
+      await withPickedFile(bringIn);
     } catch (error) {
       showFailure(error);
-      show();
+      navigation.navigate("BringIn");
     }
   };
 }
