@@ -7,7 +7,7 @@ import { countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { followSource, followTypes } from "@/core/settings/settings";
 import { reportFailedRead } from "@/lib/failures";
-import { currentFilters, filterBy, setFilters } from "@/stores/list-store";
+import { currentFilters, moveFilters } from "@/stores/list-store";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { setTypes, useTypes } from "@/stores/types-store";
 
@@ -22,7 +22,7 @@ async function loadTypes(store: NoteStore): Promise<void> {
     { lastTypeId, widgetTypeId, activeFilters: currentFilters() },
     useTypes.getState().resolve,
   );
-  setFilters(activeFilters);
+  moveFilters(activeFilters);
   updateSettings(chosenTypes);
 }
 
@@ -30,12 +30,13 @@ async function dropVanishedSource(store: NoteStore): Promise<void> {
   const [source] = currentFilters().sources;
   if (!source) return;
   const { total } = await store.read(countByType, { ...NO_FILTERS, sources: [source] });
-  if (total === 0 && currentFilters().sources[0] === source) filterBy({ sources: [] });
+  if (total === 0 && currentFilters().sources[0] === source)
+    moveFilters({ ...currentFilters(), sources: [] });
 }
 
 async function follow(store: NoteStore, changes: Change[]): Promise<void> {
   for (const { movedSource } of changes) {
-    if (movedSource) setFilters(followSource(currentFilters(), movedSource.from, movedSource.to));
+    if (movedSource) moveFilters(followSource(currentFilters(), movedSource.from, movedSource.to));
   }
   if (changes.some(({ typeIds }) => typeIds.length > 0)) await loadTypes(store);
   else if (changes.length > 0) await orderByUse(store, useTypes.getState().stored);

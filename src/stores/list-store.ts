@@ -27,10 +27,38 @@ export function currentFilters(): Filters {
   return useList.getState().filters;
 }
 
-/** Also ends the selection, since a note that is hidden must not stay selected. */
+const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+const LABEL_FILTERS = ["typeIds", "sources"] as const;
+
+/** How often the person has changed each of them. */
+const choices = { typeIds: 0, sources: 0 };
+
+/** Changes the filters because a label was merged, renamed or has gone, and not by a choice. */
+export function moveFilters(filters: Filters): void {
+  if (!isSame(filters, currentFilters())) useList.setState({ filters, selection: null });
+}
+
 export function setFilters(filters: Filters): void {
-  if (JSON.stringify(filters) === JSON.stringify(currentFilters())) return;
-  useList.setState({ filters, selection: null });
+  for (const label of LABEL_FILTERS) {
+    if (!isSame(filters[label], currentFilters()[label])) choices[label]++;
+  }
+  moveFilters(filters);
+}
+
+/**
+ * Call this before a command. It gives the function that brings the types and sources in the filter
+ * back after that command's Undo. What the person has chosen in between stays.
+ */
+export function rememberFilters(): () => void {
+  const [before, choicesBefore] = [currentFilters(), { ...choices }];
+  return () => {
+    const filters = { ...currentFilters() };
+    for (const label of LABEL_FILTERS) {
+      if (choices[label] === choicesBefore[label]) filters[label] = before[label];
+    }
+    moveFilters(filters);
+  };
 }
 
 export function filterBy(changes: Partial<Filters>): void {

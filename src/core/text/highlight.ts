@@ -31,14 +31,21 @@ export function* lettersOf(text: string): Generator<Span & { text: string }> {
   }
 }
 
+/** Where `term` matches in `folded`, the earliest first. */
+export function matchesOf(folded: string, term: string): Span[] {
+  const spans: Span[] = [];
+  for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
+    spans.push({ start: at, end: at + term.length });
+  }
+  return spans;
+}
+
 /** Gives the test of whether a letter from `lettersOf` is part of a match in `folded`. */
 export function matchTest(folded: string, terms: string[]): (letter: Span) => boolean {
   // At 2n is the character n, and at 2n - 1 the gap before it, where an ignored hyphen lies.
   const covered = new Uint8Array(2 * folded.length);
   for (const term of terms) {
-    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
-      covered.fill(1, 2 * at, 2 * (at + term.length) - 1);
-    }
+    for (const { start, end } of matchesOf(folded, term)) covered.fill(1, 2 * start, 2 * end - 1);
   }
   return ({ start, end }) => {
     if (start === end) return covered[2 * start - 1] === 1;
