@@ -35,6 +35,7 @@ export const links: LinkingOptions<Routes> = {
       Edit: "note/:id/edit",
       Share: "share",
       Note: "note/:id",
+      Read: "read",
       Review: "review",
       Sync: "sync",
       Settings: "settings",

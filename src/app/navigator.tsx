@@ -25,6 +25,7 @@ import { NewScreen } from "./new";
 import { NoteScreen } from "./note";
 import { NotesScreen } from "./notes";
 import { ProblemsScreen } from "./problems";
+import { ReadScreen } from "./read";
 import { ReviewScreen } from "./review";
 import { SettingsScreen } from "./settings";
 import { ShareScreen } from "./share";
@@ -101,6 +102,7 @@ export function Navigator(): ReactElement {
           }}
         />
         <Stack.Screen name="Note" getComponent={() => NoteScreen} />
+        <Stack.Screen name="Read" getComponent={() => ReadScreen} />
         <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
         <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />

@@ -5,10 +5,13 @@ export type Routes = {
   Notes: undefined;
   /** `draftId` names a draft that was left unsaved. */
   New: { draftId?: string } | undefined;
-  Edit: { id: string };
+  /** `comment` puts the caret on a new comment line. */
+  Edit: { id: string; comment?: boolean };
   /** `fromApp` is set when another app is waiting behind this one. */
   Share: (SharedText & { draftId?: string; fromApp?: boolean }) | undefined;
   Note: { id: string };
+  /** Shows the notes that pass the list's filters. */
+  Read: undefined;
   Review: undefined;
   Sync: undefined;
   Settings: undefined;
