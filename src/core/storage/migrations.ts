@@ -1,3 +1,4 @@
+import { DROP_UNDONE_NOTES } from "./migrations/drop-undone-notes";
 import { FIRST_SCHEMA } from "./migrations/first-schema";
 import { LAST_COPY } from "./migrations/last-copy";
 import { LINK_INDEX } from "./migrations/link-index";
@@ -5,6 +6,7 @@ import { NOTE_PARTS } from "./migrations/note-parts";
 import { OWED_SCRUB } from "./migrations/owed-scrub";
 import { SAVED_DRAFTS } from "./migrations/saved-drafts";
 import { SEARCH_INDEX } from "./migrations/search-index";
+import { SYNC_PROTOCOL_3 } from "./migrations/sync-protocol-3";
 import { UNDONE_NOTES } from "./migrations/undone-notes";
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
@@ -17,4 +19,6 @@ export const MIGRATIONS: readonly string[] = [
   LINK_INDEX,
   LAST_COPY,
   OWED_SCRUB,
+  DROP_UNDONE_NOTES,
+  SYNC_PROTOCOL_3,
 ];
