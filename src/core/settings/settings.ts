@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   /** A BCP 47 tag, or "" for the device's language. */
   voiceLang: z.string().catch(""),
   lastTypeId: z.string().nullable().catch(null),
+  /** The types last chosen by hand, each in its place. The greatest `turn` is the latest. */
+  recentTypes: z.array(z.object({ id: z.string(), turn: z.number() })).catch([]),
   sortOrder: z.enum(["asc", "desc"]).catch("desc"),
   sourceOrder: z.enum(SOURCE_ORDERS).catch("recent"),
   activeFilters: z
