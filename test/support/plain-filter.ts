@@ -1,7 +1,9 @@
 import type { Note } from "@/core/library/records";
 import { NO_TYPE } from "@/core/library/records";
-import type { Filters } from "@/core/query/filters";
-import { fold, searchTerms } from "@/core/text/fold";
+import { type Filters, NO_FILTERS } from "@/core/query/filters";
+import { fold, holdsAll, searchTerms } from "@/core/text/fold";
+
+const holds = (text: string, term: string): boolean => holdsAll(fold(text), [term]);
 
 /** The filter's rule in its slow, obvious form, with sources searched or not. */
 export function plainFilter(notes: Note[], filters: Filters, inSources = false): Note[] {
@@ -12,14 +14,13 @@ export function plainFilter(notes: Note[], filters: Filters, inSources = false):
     .filter((note) => typeIds.length === 0 || typeIds.includes(note.typeId ?? NO_TYPE))
     .filter((note) => sources.length === 0 || sources.includes(note.source))
     .filter((note) =>
-      terms.every(
-        (term) => fold(note.body).includes(term) || (inSources && fold(note.source).includes(term)),
-      ),
+      terms.every((term) => holds(note.body, term) || (inSources && holds(note.source, term))),
     );
 }
 
 export function searchesSources(notes: Note[], filters: Filters): boolean {
-  return filters.searchSources === true || plainFilter(notes, filters).length === 0;
+  const { search, searchSources = false } = filters;
+  return searchSources || plainFilter(notes, { ...NO_FILTERS, search }).length === 0;
 }
 
 /** The notes that the list shows. */

@@ -1,5 +1,5 @@
 import type { SqlReader } from "../storage/sql";
-import { fold } from "../text/fold";
+import { storedFold } from "../text/fold";
 import type { Transaction } from "./transaction";
 
 /** How much one transaction folds, so that a save never waits long behind it. */
@@ -39,7 +39,7 @@ export async function refoldSome({ sql }: Transaction): Promise<void> {
   await sql.run(
     `UPDATE note_search SET folded = fresh.value->>1 FROM json_each(?) AS fresh
      WHERE seq = fresh.value->>0 AND folded <> fresh.value->>1`,
-    [JSON.stringify(texts.map(({ seq, body }) => [seq, fold(body)]))],
+    [JSON.stringify(texts.map(({ seq, body }) => [seq, storedFold(body)]))],
   );
   await sql.run("UPDATE refolding SET last_seq = ?", [first.seq - 1]);
 }

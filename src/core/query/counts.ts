@@ -1,14 +1,8 @@
 import type { Library } from "../library/library";
 import type { SqlReader, SqlValue } from "../storage/sql";
 import type { Filters } from "./filters";
-import {
-  chosenSearch,
-  labelCondition,
-  matchingOnlyBySource,
-  searchOf,
-  throughBlocks,
-} from "./rule";
-import type { BlockSearch } from "./search/search";
+import { labelCondition, matchingOnlyBySource, throughBlocks } from "./rule";
+import { type BlockSearch, searchOf } from "./search/search";
 
 /** About 4,000 notes: a letter that is typed during a count waits for one such step at most. */
 const BLOCKS_PER_STEP = 256;
@@ -26,7 +20,7 @@ export interface TypeCounts {
 }
 
 export interface ListCounts extends TypeCounts {
-  /** The search looks in sources too, because it was asked to or because the bodies give no note. */
+  /** The search looks in sources too, because it was asked to or because no text has the words. */
   inSources: boolean;
 }
 
@@ -103,16 +97,15 @@ export async function countForList(
   filters: Filters,
   isWanted: () => boolean = () => true,
 ): Promise<ListCounts> {
-  const chosen = filters.search && (await store.read(chosenSearch, filters));
-  if (!chosen) return { ...(await store.read(countByType, filters)), inSources: false };
-  const { search, inSources } = chosen;
+  const search = filters.search && (await store.read(searchOf, filters));
+  if (!search) return { ...(await store.read(countByType, filters)), inSources: false };
   const byType: Counts = new Map();
   await inSteps(search.blocks, BLOCKS_PER_STEP, isWanted, async (blocks) => {
     const step = { condition: search.condition, blocks };
     const counts = await store.read(countPer, "type_id", filters, step);
     for (const [id, notes] of counts) byType.set(id, notes + (byType.get(id) ?? 0));
   });
-  return { ...withTotals(byType, filters), inSources };
+  return { ...withTotals(byType, filters), inSources: search.inSources };
 }
 
 /** How many more notes the search would find if it looked in sources too. Also counted in steps. */
@@ -121,12 +114,11 @@ export async function countMoreInSources(
   filters: Filters,
   isWanted: () => boolean = () => true,
 ): Promise<number> {
-  const chosen = await store.read(chosenSearch, filters);
-  if (!chosen || chosen.inSources) return 0;
-  const { searches } = chosen;
+  const search = await store.read(searchOf, filters);
+  if (!search || search.inSources) return 0;
   let more = 0;
-  await inSteps(searches.sources, SOURCES_PER_STEP, isWanted, async (sources) => {
-    const { text, params } = matchingOnlyBySource(filters, searches, sources);
+  await inSteps(search.sources, SOURCES_PER_STEP, isWanted, async (sources) => {
+    const { text, params } = matchingOnlyBySource(filters, search, sources);
     const [row] = await store.read((sql) =>
       sql.all<{ notes: number }>(`SELECT count(*) AS notes ${text}`, params),
     );

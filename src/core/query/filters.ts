@@ -10,7 +10,7 @@ export interface Filters {
   sources: string[];
   /** Every word or quoted phrase of it must occur in the body. */
   search?: string;
-  /** A word may be in the source instead. That also holds when the bodies alone give no note. */
+  /** A word may be in the source instead. That also holds when no note's body has the words. */
   searchSources?: boolean;
 }
 

@@ -5,7 +5,7 @@ import { moveSource, selectSources } from "../labels/sources";
 import { deleteType, mergeType } from "../labels/type-commands";
 import { NO_TYPE } from "../library/records";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
-import { countBySource, countByType, countMoreInSources } from "./counts";
+import { countBySource, countByType, countForList, countMoreInSources } from "./counts";
 import { selectIds } from "./note-query";
 
 const START = Date.UTC(2026, 0, 1);
@@ -165,6 +165,23 @@ async function expectAgreement(model, store, filters, limit) {
   });
 }
 
+/** The number beside each type and source, and beside "All", is what choosing it then shows. */
+async function expectNumbersToBeShown(model, store, filters) {
+  const shownWith = async (more) => (await store.read(selectIds, { ...filters, ...more })).length;
+  const { total, allTypes, byType } = await countForList(store, filters);
+  const bySource = await store.read(countBySource, filters);
+  expect(await shownWith({ typeIds: [] })).toBe(allTypes);
+  for (const id of [NO_TYPE, ...model.types]) {
+    const number = byType.get(id) ?? 0;
+    expect(await shownWith({ typeIds: [id] })).toBe(number);
+    if (filters.typeIds.length === 0 || filters.typeIds.includes(id)) continue;
+    expect(await shownWith({ typeIds: [...filters.typeIds, id] })).toBe(total + number);
+  }
+  for (const source of SOURCES) {
+    expect(await shownWith({ sources: [source] })).toBe(bySource.get(source) ?? 0);
+  }
+}
+
 const step = fc.record({
   write: fc.oneof(
     fc.constant("save"),
@@ -201,12 +218,10 @@ test("pages, counts, sources and search agree with an in-memory library after ra
       const typeIds = view.types.map((at) => model.typeAt(at) ?? NO_TYPE);
       for (const length of view.typed) {
         const search = [...query].slice(0, length).join("");
-        await expectAgreement(
-          model,
-          library.store,
-          { typeIds, sources: view.sources, search, searchSources: view.searchSources },
-          view.limit,
-        );
+        const { sources, searchSources } = view;
+        const filters = { typeIds, sources, search, searchSources };
+        await expectAgreement(model, library.store, filters, view.limit);
+        if (length === view.typed[0]) await expectNumbersToBeShown(model, library.store, filters);
       }
     }
     await library.store.close();

@@ -1,7 +1,7 @@
 import { selectNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
-import type { SqlReader } from "../storage/sql";
-import type { Filters, SortOrder } from "./filters";
+import type { Clause, SqlReader } from "../storage/sql";
+import { type Filters, NO_FILTERS, type SortOrder } from "./filters";
 import { matching, matchingByDate, passing } from "./rule";
 
 export const PAGE_SIZE = 50;
@@ -14,15 +14,12 @@ export interface Page {
   limit?: number;
 }
 
-export async function selectPage(
+function pageOf(
   sql: SqlReader,
-  filters: Filters,
+  { text, params }: Clause,
   sort: SortOrder,
   { after, limit = PAGE_SIZE }: Page,
 ): Promise<Note[]> {
-  const matches = await matchingByDate(sql, filters);
-  if (!matches) return [];
-  const { text, params } = matches;
   const [direction, past] = sort === "asc" ? ["ASC", ">"] : ["DESC", "<"];
   const order = `ORDER BY created_at ${direction}, id ${direction}`;
   const keyset = after ? `AND (created_at, id) ${past} (?, ?)` : "";
@@ -33,9 +30,37 @@ export async function selectPage(
   return selectNotes(sql, `WHERE seq IN (${page}) ${order}`, [...params, ...cursor, limit]);
 }
 
-/** The id of every live note that passes. */
-export async function selectIds(sql: SqlReader, filters: Filters): Promise<string[]> {
-  const { text, params } = await matching(sql, filters);
+export async function selectPage(
+  sql: SqlReader,
+  filters: Filters,
+  sort: SortOrder,
+  page: Page,
+): Promise<Note[]> {
+  const matches = await matchingByDate(sql, filters);
+  return matches ? pageOf(sql, matches, sort, page) : [];
+}
+
+/** `FROM … WHERE …` for those of `ids` that are live and pass. */
+async function passingAmong(sql: SqlReader, ids: string[], filters: Filters): Promise<Clause> {
+  const { text, params } = await passing(sql, filters);
+  return {
+    text: `FROM (SELECT key AS place, value AS wanted FROM json_each(?))
+           CROSS JOIN notes ON notes.id = wanted WHERE ${text}`,
+    params: [JSON.stringify(ids), ...params],
+  };
+}
+
+/** A page of the live notes among `ids`. */
+export async function selectPageAmong(
+  sql: SqlReader,
+  ids: string[],
+  sort: SortOrder,
+  page: Page,
+): Promise<Note[]> {
+  return pageOf(sql, await passingAmong(sql, ids, NO_FILTERS), sort, page);
+}
+
+async function idsOf(sql: SqlReader, { text, params }: Clause): Promise<string[]> {
   // One row crosses to JavaScript far faster than one per note.
   const [row] = await sql.all<{ ids: string }>(
     `SELECT json_group_array(id) AS ids ${text}`,
@@ -44,19 +69,19 @@ export async function selectIds(sql: SqlReader, filters: Filters): Promise<strin
   return JSON.parse(row?.ids ?? "[]");
 }
 
+/** The id of every live note that passes. */
+export async function selectIds(sql: SqlReader, filters: Filters): Promise<string[]> {
+  return idsOf(sql, await matching(sql, filters));
+}
+
 /** Those of `ids` that are live and pass, in the order given. */
 export async function keepPassing(
   sql: SqlReader,
   ids: string[],
   filters: Filters,
 ): Promise<string[]> {
-  const { text, params } = await passing(sql, filters);
-  const rows = await sql.all<{ id: string }>(
-    `SELECT notes.id FROM json_each(?) AS wanted CROSS JOIN notes ON notes.id = wanted.value
-     WHERE ${text} ORDER BY wanted.key`,
-    [JSON.stringify(ids), ...params],
-  );
-  return rows.map((row) => row.id);
+  const { text, params } = await passingAmong(sql, ids, filters);
+  return idsOf(sql, { text: `FROM (SELECT id ${text} ORDER BY place)`, params });
 }
 
 export async function passes(sql: SqlReader, noteId: string, filters: Filters): Promise<boolean> {

@@ -1,69 +1,32 @@
 // Which notes pass a filter. Pages, counts, months, Select all, review and the widget all ask here.
 
 import { allOf, type Clause, type SqlReader } from "../storage/sql";
-import type { Filters } from "./filters";
+import { type Filters, NO_FILTERS } from "./filters";
 import { BLOCK_SIZE } from "./search/block-index";
-import {
-  type BlockSearch,
-  onNote,
-  type Search,
-  type Searches,
-  searchesFor,
-  withSources,
-} from "./search/search";
+import { type BlockSearch, onNote, type Search, searchOf } from "./search/search";
 
 /** Up to this many blocks, reading them all is quicker than looking through the list for a page. */
 const FEW_BLOCKS = 300;
 
 const LIVE: Clause = { text: "deleted = 0", params: [] };
 
+function isAmong(column: string, values: string[]): Clause {
+  const text = `${column} IN (SELECT value FROM json_each(?))`;
+  return { text, params: [JSON.stringify(values)] };
+}
+
 /** The condition on `type_id` and `source`, columns that both notes and the tally have. */
 export function labelCondition({ typeIds, sources }: Filters): Clause {
   const conditions: Clause[] = [];
-  if (typeIds.length > 0) {
-    const params = [JSON.stringify(typeIds)];
-    conditions.push({ text: "type_id IN (SELECT value FROM json_each(?))", params });
-  }
-  if (sources.length > 0) {
-    const params = [JSON.stringify(sources)];
-    conditions.push({ text: "source IN (SELECT value FROM json_each(?))", params });
-  }
+  if (typeIds.length > 0) conditions.push(isAmong("type_id", typeIds));
+  if (sources.length > 0) conditions.push(isAmong("source", sources));
   return allOf(...conditions);
-}
-
-/** The search that `filters` ask for. Sources count if asked for, or if the bodies give no note. */
-async function chooseSearch(sql: SqlReader, filters: Filters, searches: Searches): Promise<Search> {
-  const { inBodies, sources } = searches;
-  if (sources.length === 0) return inBodies;
-  if (filters.searchSources) return withSources(sql, searches);
-  const { text, params } = inOrderOfDate(filters, inBodies);
-  const found = await sql.all(`SELECT 1 ${text} LIMIT 1`, params);
-  return found.length > 0 ? inBodies : withSources(sql, searches);
-}
-
-export interface ChosenSearch {
-  search: Search;
-  /** What it was chosen from. */
-  searches: Searches;
-  inSources: boolean;
-}
-
-/** Null when `filters` have no words. */
-export async function chosenSearch(sql: SqlReader, filters: Filters): Promise<ChosenSearch | null> {
-  const searches = await searchesFor(sql, filters.search);
-  if (!searches) return null;
-  const search = await chooseSearch(sql, filters, searches);
-  return { search, searches, inSources: search !== searches.inBodies };
-}
-
-export async function searchOf(sql: SqlReader, filters: Filters): Promise<Search | null> {
-  return (await chosenSearch(sql, filters))?.search ?? null;
 }
 
 function conditionOf(filters: Filters, search: Search | null): Clause {
   const labels = allOf(LIVE, labelCondition(filters));
   if (!search) return labels;
-  // It spares reading the text of a note that cannot match.
+  // Testing the block first spares reading the text of a note that cannot match.
   const inBlocks = `substr(?, 1 + seq / ${BLOCK_SIZE}, 1) = x'01'`;
   return allOf(labels, { text: inBlocks, params: [search.mayMatch] }, onNote(search.condition));
 }
@@ -81,23 +44,22 @@ export function throughBlocks(filters: Filters, { blocks, condition }: BlockSear
 
 /** Indexes are named, because the planner has no statistics and can pick one that reads every note. */
 function throughIndex(filters: Filters, search: Search | null): Clause {
-  const { text, params } = conditionOf(filters, search);
-  const through = (index: string): string => `FROM notes INDEXED BY ${index} WHERE ${text}`;
-  if (filters.typeIds.length > 0) {
-    return {
-      text: through(filters.sources.length === 0 ? "notes_by_type" : "notes_by_labels"),
-      params,
-    };
+  const through = (index: string, { text, params }: Clause): Clause => ({
+    text: `FROM notes INDEXED BY ${index} WHERE ${text}`,
+    params,
+  });
+  if (filters.sources.length === 0) {
+    const index = filters.typeIds.length > 0 ? "notes_by_type" : "notes_by_date";
+    return through(index, conditionOf(filters, search));
   }
-  if (filters.sources.length === 0) return { text: through("notes_by_date"), params };
-  // Naming every type spares each write an index on the source alone.
-  const anyType = "type_id IN (SELECT type_id FROM type_tally)";
-  return { text: `${through("notes_by_labels")} AND ${anyType}`, params };
-}
-
-function inOrderOfDate(filters: Filters, search: Search | null): Clause {
-  const isRare = search !== null && search.blocks.length <= FEW_BLOCKS;
-  return isRare ? throughBlocks(filters, search) : throughIndex(filters, search);
+  // The index is in order of date within each pair of a source and a type. The tally knows which
+  // pairs have notes, so 50 sources and 500 types are not 25,000 look-ups.
+  const { text, params } = labelCondition(filters);
+  const pairs = `(source, type_id) IN (SELECT source, type_id FROM tally WHERE ${text})`;
+  return through(
+    "notes_by_labels",
+    allOf({ text: pairs, params }, conditionOf(NO_FILTERS, search)),
+  );
 }
 
 /** The condition that a row of `notes` is live and passes, for a statement that chose its rows. */
@@ -114,19 +76,19 @@ export async function matching(sql: SqlReader, filters: Filters): Promise<Clause
 /** The same notes, for a statement that takes a page of them by date. Null if there are none. */
 export async function matchingByDate(sql: SqlReader, filters: Filters): Promise<Clause | null> {
   const search = await searchOf(sql, filters);
-  return search?.blocks.length === 0 ? null : inOrderOfDate(filters, search);
+  if (!search || search.blocks.length > FEW_BLOCKS) return throughIndex(filters, search);
+  return search.blocks.length > 0 ? throughBlocks(filters, search) : null;
 }
 
 /** `FROM … WHERE …` for the notes of `sources` that pass only when sources are searched too. */
 export function matchingOnlyBySource(
   filters: Filters,
-  { inBodies, inBodyOrSource }: Searches,
+  { condition, inBodyOrSource }: Search,
   sources: string[],
 ): Clause {
-  const { condition } = inBodies;
   const { text, params } = allOf(
     LIVE,
-    { text: "source IN (SELECT value FROM json_each(?))", params: [JSON.stringify(sources)] },
+    isAmong("source", sources),
     labelCondition(filters),
     onNote(allOf({ ...condition, text: `NOT (${condition.text})` }, inBodyOrSource)),
   );

@@ -60,7 +60,26 @@ test.each([
     "「blue door」",
   ].map((query) => [query, "the [blue door] sticks"]),
   ['"blue  door" the', "[the] [blue \n\u00a0door] sticks"],
-  ['"blue', "a [“blue]” door"],
+  ['"blue', "a “[blue]” door"],
+  ['"blue do', "the [blue do]or"],
+  ['"well-', "[well]ness"],
+  ['"AI"', "[AI] safety has constraints"],
+  ['"AI"', "the [AI]’s, [AI]-made, 用[AI]写, [AI]를"],
+  ['"绿茶"', "买[绿茶]吧"],
+  ['"мир"', "[Мир], всемирный"],
+  ['"कल"', "[कल]। कलम कला"],
+  ['"#focus"', "#focused [#focus]"],
+  ['"c++"', "abc++ [C++]"],
+  ['"love not"', "[love—not] money, [love — not], [love -- not]"],
+  ["love-not", "[love—not] money"],
+  ["love—not", "[love-not], [love–not]"],
+  ['"well known"', "a [well-known] fact"],
+  ['"well-known fact"', "a [well known fact], a [wellknown fact]"],
+  ["wellknown", "a [well-known] fact"],
+  ['"slow fermentation"', "[slow fermen-\ntation]"],
+  ["state-of-the-art", "[state of the art]"],
+  ["state-of-the-a", "[state of the a]rt"],
+  ["--help", "run [--help]"],
   ["他说“好”", "[他说「好」]"],
 ])("%j is found and highlighted in %j", (query, expected) => {
   const text = expected.replace(/[[\]]/g, "");
@@ -75,13 +94,25 @@ test.each([
   ["하", "한"],
   ["큐", "ㅋㅠ"],
   ['"blue door"', "a door of blue"],
-  ['"blue', "the blue door"],
+  ['"lue', "the blue door"],
+  ['"blue ', "bluebell"],
+  ['"blue do"', "the blue door"],
+  ['"AI"', "constraints"],
+  ['"한국"', "한국어"],
+  ['"love not"', "love, not money"],
+  ["venot", "love—not money"],
+  ["venot", "love–not money"],
+  ["e-mail", "the mail"],
   ["1012", "pages 10–12"],
   ["-v", "ls v"],
   ["dont", "don’t"],
   ["teaand", "tea - and"],
 ])("%j does not find %j", (query, text) => {
   expect(finds(query, text)).toBe(false);
+});
+
+test.each(['"', '""', '" "', "“"])("%j is no search yet", (query) => {
+  expect(searchTerms(query)).toEqual([]);
 });
 
 // Characters that change, vanish or join with their neighbours when they are folded.

@@ -1,6 +1,6 @@
 import { withoutMarkPiles } from "./characters";
 import { withPlainForms } from "./look-alikes";
-import { oncePerLetter } from "./per-letter";
+import { asWholeWords, holdsTerm } from "./terms";
 
 /** These need only lower case, and join no neighbour. Most of a text is never normalized. */
 const PLAIN_LETTERS = "a-zа-ик-я一-鿿";
@@ -45,6 +45,23 @@ function foldRun(run: string): string {
     .replace(/[^\S ]/g, " ");
 }
 
+/** Far more distinct letters than a library has. */
+const MOST_LETTERS_KEPT = 20_000;
+
+/** `job`, done once for each distinct letter. Folding one is a call into Java on Android. */
+export function oncePerLetter<Result>(job: (letter: string) => Result): (letter: string) => Result {
+  const results = new Map<string, Result>();
+  return (letter) => {
+    let result = results.get(letter);
+    if (result === undefined) {
+      if (results.size >= MOST_LETTERS_KEPT) results.clear();
+      result = job(letter);
+      results.set(letter, result);
+    }
+    return result;
+  };
+}
+
 const foldShortRun = oncePerLetter(foldRun);
 
 /** The half of `fold` in which no letter depends on its neighbours. All white space is " ". */
@@ -55,18 +72,45 @@ export function foldLetters(text: string): string {
 }
 
 /**
- * What `fold` then leaves out: a hyphen between letters or a soft hyphen, with the space after it,
- * and every space that follows a space.
+ * What `fold` then shortens: a hyphen between letters with any space after it, a soft hyphen, and
+ * every other run of dashes and spaces.
  */
-export const IGNORED = /-(?<=[\p{L}\p{M}]-)[ \u00ad]*(?=\p{L})|\u00ad *| (?<= {2}) */gu;
+export const GAP =
+  /(-(?<=[\p{L}\p{M}]-)[ \u00ad]*(?=\p{L}))|\u00ad *|[-–][-– \u00ad]*| [-– \u00ad]+/gu;
+
+/** What a match of `GAP` becomes. Only a hyphen inside a word stays "-"; any other dash is "–". */
+export function shortGap(gap: string, innerHyphen?: string): string {
+  if (innerHyphen) return "-";
+  if (/[-–]/.test(gap)) return "–";
+  return gap.startsWith(" ") ? " " : "";
+}
 
 /**
- * Text as search, autocomplete and highlighting compare it: without case, accents, width,
- * look-alikes or the hyphens inside words. Its output is stored, so a change here needs a migration
- * that has every note folded again.
+ * Text as search, autocomplete and highlighting compare it: without case, accents, width or
+ * look-alikes. It is stored, so a change here needs a migration that has every note folded again.
  */
 export function fold(text: string): string {
-  return foldLetters(text).replace(IGNORED, "");
+  return foldLetters(text).replace(GAP, shortGap);
+}
+
+/** A control character that no keyboard types, so that no search matches across it. */
+const EXTRA_WORD = "\u001f";
+
+/**
+ * What is stored for search: the fold, and then each hyphenated word again without its hyphens.
+ * So one reading of the text finds both "known" and "wellknown" in "well-known".
+ */
+export function storedFold(text: string): string {
+  const folded = fold(text);
+  if (!folded.includes("-")) return folded;
+  const hyphenated = folded.split(/[ –]/).filter((word) => word.includes("-"));
+  return folded + EXTRA_WORD + hyphenated.join(EXTRA_WORD).replaceAll("-", "");
+}
+
+/** The fold within a `storedFold`. Any other text comes back as it is. */
+export function withoutExtraWords(text: string): string {
+  const [folded = ""] = text.split(EXTRA_WORD, 1);
+  return folded !== text && fold(folded) === folded ? folded : text;
 }
 
 /** Equal for two spellings of one label. Accents count: "schon" is not "schön". */
@@ -74,18 +118,34 @@ export function labelKey(label: string): string {
   return label.normalize("NFKC").toUpperCase().toLowerCase().replace(/\s+/g, " ").trim();
 }
 
-const PHRASE_OR_WORD = /"([^"]+)"|\S+/g;
+const PHRASE_OR_WORD = /"([^"]*)("?)|\S+/g;
 
 /** While "well-known" is being typed, "well-" must find what the next letter will. */
-const UNFINISHED_HYPHEN = /(?<=[\p{L}\p{M}])- ?$/u;
+const UNFINISHED_HYPHEN = /(?<=[\p{L}\p{M}])-$/u;
 
-/** The distinct folded words and quoted phrases of a query. A text matches when it holds them all. */
+/** SQLite limits the length of a pattern, so a pasted page is looked for in parts of this length. */
+const PART = /.{1,1000}/gu;
+
+function termsOf([word, phrase, closingQuote]: RegExpMatchArray): string[] {
+  const typed = phrase ?? word;
+  const isFinished = Boolean(closingQuote) || typed.endsWith(" ");
+  const words = isFinished ? typed : typed.replace(UNFINISHED_HYPHEN, "");
+  const folded = words.replace(GAP, shortGap).trim();
+  if (phrase === undefined && !/[-–]/.test(folded)) return [folded];
+  const parts = folded.match(PART) ?? [];
+  if (phrase === undefined || parts.length > 1) return parts.map((part) => part.trim());
+  return [asWholeWords(folded, isFinished)];
+}
+
+/**
+ * The distinct words and quoted phrases of a query, in the form that `terms.ts` describes. A text
+ * matches when it holds them all. A quote that is still open has its last word unfinished.
+ */
 export function searchTerms(query: string): string[] {
-  const found = fold(query).replace(UNFINISHED_HYPHEN, "").matchAll(PHRASE_OR_WORD);
-  const terms = Array.from(found, ([word, phrase]) => phrase?.trim() ?? word);
-  return [...new Set(terms)].filter((term) => term !== "");
+  const found = foldLetters(query).replaceAll("–", "-").matchAll(PHRASE_OR_WORD);
+  return [...new Set(Array.from(found, termsOf).flat())].filter((term) => term !== "");
 }
 
 export function holdsAll(folded: string, terms: string[]): boolean {
-  return terms.every((term) => folded.includes(term));
+  return terms.every((term) => holdsTerm(folded, term));
 }

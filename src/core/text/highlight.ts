@@ -1,16 +1,12 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { fold, foldLetters, IGNORED } from "./fold";
-import { oncePerLetter } from "./per-letter";
+import { fold, foldLetters, GAP, oncePerLetter, shortGap } from "./fold";
+import { matchesOf, type Span } from "./terms";
+
+export { matchesOf, type Span };
 
 export interface Piece {
   text: string;
   matched: boolean;
-}
-
-/** A range, whose `end` is the first place past it. */
-export interface Span {
-  start: number;
-  end: number;
 }
 
 const foldedLength = oncePerLetter((letter) => foldLetters(letter).length);
@@ -19,8 +15,10 @@ const foldedLength = oncePerLetter((letter) => foldLetters(letter).length);
 export function* lettersOf(text: string): Generator<Span & { text: string }> {
   const foldedLetters = foldLetters(text);
   const ignored = new Uint8Array(foldedLetters.length);
-  for (const { index, 0: found } of foldedLetters.matchAll(IGNORED)) {
-    ignored.fill(1, index, index + found.length);
+  for (const { index, 0: gap, 1: innerHyphen } of foldedLetters.matchAll(GAP)) {
+    ignored.fill(1, index, index + gap.length);
+    // What is left of a gap belongs to its first dash, or else to its first space.
+    if (shortGap(gap, innerHyphen)) ignored[index + Math.max(0, gap.search(/[-–]/))] = 0;
   }
   let read = 0;
   let end = 0;
@@ -31,18 +29,9 @@ export function* lettersOf(text: string): Generator<Span & { text: string }> {
   }
 }
 
-/** Where `term` matches in `folded`, the earliest first. */
-export function matchesOf(folded: string, term: string): Span[] {
-  const spans: Span[] = [];
-  for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
-    spans.push({ start: at, end: at + term.length });
-  }
-  return spans;
-}
-
 /** Gives the test of whether a letter from `lettersOf` is part of a match in `folded`. */
 export function matchTest(folded: string, terms: string[]): (letter: Span) => boolean {
-  // At 2n is the character n, and at 2n - 1 the gap before it, where an ignored hyphen lies.
+  // At 2n is the character n, and at 2n - 1 whatever the fold left out before it.
   const covered = new Uint8Array(2 * folded.length);
   for (const term of terms) {
     for (const { start, end } of matchesOf(folded, term)) covered.fill(1, 2 * start, 2 * end - 1);

@@ -4,7 +4,9 @@ import { RADICALS } from "./radicals";
 const WRITTEN_AS: Record<string, string> = {
   "'": "‘’‚‛′‵‹›ʻʼʹʾʿ׳",
   '"': "“”„‟«»ʺ״〝〞〟「」『』",
-  "-": "\u2010\u2012\u2013\u2014\u2015\u2043\u2212\u2e17\u2e3a\u2e3b\u058a\u05be",
+  // Hyphens, which can lie inside a word, and long dashes, which always part two words.
+  "-": "\u2010\u2043\u2212\u2e17\u058a\u05be",
+  "–": "\u2012\u2014\u2015\u2e3a\u2e3b",
   "~": "〜",
   ss: "ß",
   ae: "æ",

@@ -46,7 +46,20 @@ const WORDS = [
   "blue door",
   "40%",
 ];
-const QUERIES = [...WORDS, "ye", "绿", "ment", '"blue door"', "rye 茶", "almanac q", "absent"];
+const QUERIES = [
+  ...WORDS,
+  "ye",
+  "绿",
+  "ment",
+  '"blue door"',
+  "rye 茶",
+  "almanac q",
+  "absent",
+  '"rye"',
+  '"blue do',
+  '"fermentation"',
+  "blue-door",
+];
 const SIZE = 2 * SECTION_SIZE + 10;
 
 const WRITES = {

@@ -1,6 +1,6 @@
 import type { SqlDriver, SqlReader } from "../../storage/sql";
 import { writeCount } from "../../storage/write-count";
-import { ALL_SET, FILTERS_PER_BYTE, hashLetters, makeBits, textsWith } from "./letter-bits";
+import { ALL_SET, FILTERS_PER_BYTE, hashTerm, makeBits, textsWith } from "./letter-bits";
 
 /** A note is in the block `seq / BLOCK_SIZE`. A search reads only the blocks that may have its words. */
 export const BLOCK_SIZE = 16;
@@ -55,12 +55,10 @@ export class BlockIndex {
 
   /** The blocks in which a note may hold every term. Blocks without bits are always among them. */
   async blocksWith(terms: string[]): Promise<number[]> {
-    const words = terms.join(" ");
-    // A first letter is nearly always in the newest notes, so it does not wait for the table.
-    if (words.length > 1 || this.version > 0) while (await this.loadSome());
+    // The newest notes nearly always have a single letter, so that search need not wait for the bits.
+    if (terms.join("").length > 1 || this.version > 0) while (await this.loadSome());
     else this.lastSeq = await selectLastSeq(this.sql);
-    // Reversed, a triple comes early, which rules out the most.
-    return this.blocksWithAll([...new Set(hashLetters(words).reverse())]);
+    return this.blocksWithAll([...new Set(terms.flatMap(hashTerm))]);
   }
 
   private blocksWithAll(hashes: number[]): number[] {

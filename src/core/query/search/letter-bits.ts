@@ -1,10 +1,12 @@
-// Bloom filters of letters, pairs and triples, which say that a word is surely not in a text, or that
-// it may be. Eight filters share their bytes, a bit each, so that one reading tests them all.
+// Bloom filters of letters, pairs, triples and words, which say that a term is surely not in a text,
+// or that it may be. Eight filters share their bytes, a bit each, so that one reading tests them all.
 // The bytes are stored, so a change here needs a migration that drops them.
+
+import { WORD } from "../../text/terms";
 
 export const FILTERS_PER_BYTE = 8;
 
-/** Leaves about one bit in seven set, in any script. */
+/** Leaves about one bit in six set, in any script. */
 const BITS_PER_TEXT_BYTE = 4;
 
 /** Bits that rule nothing out. */
@@ -14,7 +16,7 @@ const SPACE = 0x20;
 const FIRST_CHINESE_CHARACTER = 0x2e80;
 
 /** A number for each letter of `text`, and for every two and three in a row within a word. */
-export function hashLetters(text: string): number[] {
+function hashLetters(text: string): number[] {
   const hashes: number[] = [];
   let single = 0;
   let pair = 0;
@@ -36,11 +38,40 @@ export function hashLetters(text: string): number[] {
   return hashes;
 }
 
+/** How many letters of a word's start get a bit, for a quoted word that is still being typed. */
+const START_LENGTH = 3;
+
+function hashText(text: string, seed: number): number {
+  let hash = seed;
+  for (let at = 0; at < text.length; at++) {
+    hash = Math.imul((hash >>> 15) ^ hash ^ text.charCodeAt(at), 0x85ebca6b);
+  }
+  return hash >>> 4;
+}
+
+const hashStart = (word: string): number => hashText(word.slice(0, START_LENGTH), 0x165667b1);
+const hashWord = (word: string): number => hashText(word, 0x27d4eb2f);
+
+/** Numbers that every text which holds `term` has. Those that rule out the most come first. */
+export function hashTerm(term: string): number[] {
+  const hashes = hashLetters(term.replace(/[-–]/g, " "));
+  // Beside a hyphen, or past the term's end, the text's word may go on.
+  const isEdge = (at: number): boolean => (term[at] ?? "-") !== "-";
+  for (const { index, 0: word } of term.matchAll(WORD)) {
+    if (!isEdge(index - 1)) continue;
+    if (isEdge(index + word.length)) hashes.push(hashStart(word), hashWord(word));
+    else if (word.length >= START_LENGTH) hashes.push(hashStart(word));
+  }
+  return hashes.reverse();
+}
+
 /** The filters of up to eight texts, which have `textBytes` bytes of UTF-8 in all. */
 export function makeBits(texts: string[], textBytes: number): Uint8Array {
   const bits = new Uint8Array(1 + Math.floor((textBytes * BITS_PER_TEXT_BYTE) / 8));
   for (const [index, text] of texts.entries()) {
-    for (const hash of hashLetters(text)) {
+    const hashes = hashLetters(text);
+    for (const word of new Set(text.match(WORD))) hashes.push(hashStart(word), hashWord(word));
+    for (const hash of hashes) {
       const at = hash % bits.length;
       bits[at] = (bits[at] ?? 0) | (1 << index);
     }

@@ -1,18 +1,25 @@
+import fc from "fast-check";
 import { openLibrary } from "../../../../test/support/library";
+import { plainlyShown } from "../../../../test/support/plain-filter";
 import { deleteNotes } from "../../notes/note-commands";
 import { ReviewSession } from "../../review/review-session";
 import { countForList, countMoreInSources } from "../counts";
-import { NO_FILTERS } from "../filters";
+import { isSearching, NO_FILTERS } from "../filters";
 import { selectMonths } from "../months";
 import { passes, selectIds } from "../note-query";
+import { BLOCK_SIZE } from "./block-index";
 import { deletedNoteHolds } from "./search";
+import { prepareSearch } from "./upkeep";
 
 test.each([
   ["a*b", ["a*b"]],
   ["?", ["a?b"]],
   ["[ab]", ["[ab]"]],
   ["[", ["[ab]"]],
+  ['"a*b"', ["a*b"]],
+  ['"[ab', ["[ab]"]],
   ["a\0", []],
+  ['"a\0"', []],
 ])("%j has no meaning beyond its characters", async (search, found) => {
   const { add, bodies } = await openLibrary();
   for (const body of ["a*b", "a?b", "[ab]", "axb", "a"]) await add(body);
@@ -33,12 +40,42 @@ test("thousands of pasted words find their note", async () => {
   await add(body, { source: "w5x" });
   await add(body.slice(4));
   expect(await bodies({ search: body, searchSources: true })).toEqual([body]);
+  expect(await bodies({ search: `"${body}"` })).toEqual([body]);
 });
 
 test("a phrase in quotes finds only that phrase, across any white space", async () => {
   const { add, bodies } = await openLibrary();
   for (const body of ["the blue\n  door sticks", "a door of blue"]) await add(body);
   expect(await bodies({ search: "„blue door“" })).toEqual(["the blue\n  door sticks"]);
+});
+
+test("SQLite and a plain scan agree on any mix of letters, dashes, spaces and quotes", async () => {
+  const mix = (units, maxLength) =>
+    fc.string({ unit: fc.constantFrom(...units), minLength: 1, maxLength, size: "max" });
+  const units = [..."aabbя5茶  --—.*[]^\\\n\u00ad"];
+  const { add, store } = await openLibrary();
+  // Every text fills a block, so the search bits can rule each one out.
+  const texts = fc
+    .sample(mix(units, 12), { seed: 2, numRuns: 64 })
+    .filter((text) => /\w/.test(text));
+  for (const text of texts) {
+    await add(text);
+    for (let rest = 1; rest < BLOCK_SIZE; rest++) await add("z");
+  }
+  await prepareSearch(store);
+  const notes = (await store.list(NO_FILTERS, "desc", { limit: 2000 })).filter(
+    ({ body }) => body !== "z",
+  );
+  const cut = fc
+    .tuple(fc.constantFrom(...texts), fc.nat(8), fc.nat(6), fc.constantFrom("", " ", "-", "$&"))
+    .map(([text, at, length, gap]) => text.slice(at, at + length + 1).replace(/[-— ]/g, gap));
+  const quotes = fc.constantFrom(["", ""], ['"', ""], ['"', '"']);
+  const agrees = fc.asyncProperty(fc.oneof(cut, mix(units, 4)), quotes, async (words, marks) => {
+    const filters = { ...NO_FILTERS, search: marks.join(words) };
+    if (!isSearching(filters)) return;
+    expect(await store.list(filters, "desc", { limit: 100 })).toEqual(plainlyShown(notes, filters));
+  });
+  await fc.assert(agrees, { seed: 2, numRuns: 500 });
 });
 
 describe("sources", () => {
@@ -59,11 +96,23 @@ describe("sources", () => {
   }
 
   test("are searched at once when the bodies give no note", async () => {
-    const { bodies, count, quote } = await quotes();
+    const { bodies, count } = await quotes();
     expect(await bodies({ search: "walden" })).toHaveLength(2);
     expect(await bodies({ search: "walden tides" })).toEqual(["Tides keep no diary."]);
     expect(await count({ search: "walden" })).toMatchObject({ total: 2, inSources: true });
-    expect(await bodies({ search: "twain", typeIds: [quote] })).toHaveLength(2);
+  });
+
+  test("are not searched because a type was chosen, but are still offered", async () => {
+    const { bodies, count, quote } = await quotes();
+    const ofQuotes = { search: "twain", typeIds: [quote] };
+    expect(await bodies(ofQuotes)).toEqual([]);
+    expect(await count(ofQuotes)).toMatchObject({ total: 0, moreInSources: 2 });
+  });
+
+  test("hold a quoted word only as a whole word", async () => {
+    const { bodies } = await quotes();
+    expect(await bodies({ search: '"walden"' })).toHaveLength(2);
+    expect(await bodies({ search: '"book"' })).toEqual([]);
   });
 
   test("are otherwise counted, and searched when asked for", async () => {

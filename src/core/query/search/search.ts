@@ -1,9 +1,10 @@
 import { requireRefolded } from "../../library/refold";
 import { allOf, type Clause, type SqlReader } from "../../storage/sql";
 import { writeCount } from "../../storage/write-count";
-import { searchTerms } from "../../text/fold";
+import { fold, searchTerms } from "../../text/fold";
+import { holdsTerm, isPlain, type PatternSyntax, patternsOf } from "../../text/terms";
+import type { Filters } from "../filters";
 import { BLOCK_SIZE, BlockIndex } from "./block-index";
-import { deletedSources, type FoldedSources, liveSources, sourcesHolding } from "./sources";
 
 /** A search, or one step of it. */
 export interface BlockSearch {
@@ -17,16 +18,66 @@ export interface BlockSearch {
 export interface Search extends BlockSearch {
   /** A byte for each block, which is 1 for those in `blocks`. */
   mayMatch: Uint8Array;
+  /** A word may be in the source instead: that was asked for, or no note's text has the words. */
+  inSources: boolean;
+  /** The sources that hold any of the words. */
+  sources: string[];
+  /** What `condition` is when `inSources` holds. */
+  inBodyOrSource: Clause;
 }
 
-function toSearch(condition: Clause, blocks: number[]): Search {
-  const mayMatch = new Uint8Array(1 + (blocks.at(-1) ?? 0));
-  for (const block of blocks) mayMatch[block] = 1;
-  return { condition, blocks, mayMatch };
+/** Each source, and what it folds to. SQLite cannot fold, so sources are searched in JavaScript. */
+type FoldedSources = Map<string, string>;
+
+/** Those in `known` are not folded again. */
+async function readSources(
+  sql: SqlReader,
+  from: string,
+  known?: FoldedSources,
+): Promise<FoldedSources> {
+  const [row] = await sql.all<{ names: string }>(
+    `SELECT json_group_array(DISTINCT source) AS names FROM ${from}`,
+  );
+  const names: string[] = JSON.parse(row?.names ?? "[]");
+  return new Map(names.map((name) => [name, known?.get(name) ?? fold(name)]));
+}
+
+/** The sources that hold a term, each with the terms that it holds. */
+function sourcesHolding(sources: FoldedSources, terms: string[]): Map<string, string[]> {
+  const holding = new Map<string, string[]>();
+  for (const term of terms) {
+    sources.forEach((folded, name) => {
+      if (holdsTerm(folded, term)) holding.set(name, [...(holding.get(name) ?? []), term]);
+    });
+  }
+  return holding;
+}
+
+/** GLOB cannot look around, so an edge takes up a character, and the text gets a space at each end. */
+const GLOB: PatternSyntax = {
+  escape: (text) => text.replace(/[*?[]/g, "[$&]"),
+  notAfter: (letters) => `[^${letters}]`,
+  notBefore: (letters) => `[^${letters}]`,
+};
+
+/** A query for those of `terms` that `folded` lacks, each as `term.key`. */
+function missingTerms(terms: string[]): Clause {
+  const patterns = terms.map((term) => [
+    term,
+    isPlain(term) ? null : patternsOf(term, GLOB).map((pattern) => `*${pattern}*`),
+  ]);
+  const notAsTyped = "SELECT 1 FROM json_each(?) AS term WHERE NOT instr(folded, term.key)";
+  const norByPattern = `AND NOT EXISTS (
+    SELECT 1 FROM json_each(term.value) AS pattern WHERE ' ' || folded || ' ' GLOB pattern.value
+      OR (instr(folded, '-') AND ' ' || replace(folded, '-', '') || ' ' GLOB pattern.value))`;
+  return {
+    text: terms.every(isPlain) ? notAsTyped : `${notAsTyped} ${norByPattern}`,
+    params: [JSON.stringify(Object.fromEntries(patterns))],
+  };
 }
 
 /** Nothing in it means anything to GLOB, and it stays within GLOB's limit on length. */
-const PLAIN_LETTERS = /[\p{L}\p{M}\p{N} ]{1,100}/gu;
+const PLAIN_LETTERS = /[\p{L}\p{M}\p{N}]{1,100}/gu;
 
 /** The condition that each term is in `folded`, or in the note's source if that is in `sources`. */
 function holdsEvery(terms: string[], sources = new Map<string, string[]>()): Clause {
@@ -35,21 +86,27 @@ function holdsEvery(terms: string[], sources = new Map<string, string[]>()): Cla
   const longest = parts.reduce((best, part) => (part.length > best.length ? part : best), "");
   // A pattern that is one bare value would make SQLite plan the statement again at every use.
   const quickTest = { text: "folded GLOB '*' || ? || '*'", params: [longest] };
-  const lacking = "SELECT 1 FROM json_each(?) AS term WHERE NOT instr(folded, term.value)";
   if (sources.size === 0) {
     const rest = terms.filter((term) => term !== longest);
     if (rest.length === 0) return quickTest;
-    return allOf(quickTest, { text: `NOT EXISTS (${lacking})`, params: [JSON.stringify(rest)] });
+    const { text, params } = missingTerms(rest);
+    if (rest.length > 1) return allOf(quickTest, { text: `NOT EXISTS (${text})`, params });
+    // Most notes that match have the term just as it was typed, which spares them the subquery.
+    const asTypedFirst = `(instr(folded, ?) OR NOT EXISTS (${text}))`;
+    return allOf(quickTest, { text: asTypedFirst, params: [...rest, ...params] });
   }
   // No term has a line break, so these pairs cannot be mistaken for one another.
   const pairs = [...sources].flatMap(([name, held]) => held.map((term) => `${term}\n${name}`));
+  const missing = missingTerms(terms);
   return {
     text: `(${quickTest.text} OR source IN (SELECT value FROM json_each(?))) AND NOT EXISTS (
-             ${lacking} AND term.value || char(10) || source NOT IN (SELECT value FROM json_each(?))
+             ${missing.text} AND term.key || char(10) || source NOT IN (SELECT value FROM json_each(?))
            )`,
     params: [
-      ...quickTest.params,
-      ...[[...sources.keys()], terms, pairs].map((list) => JSON.stringify(list)),
+      longest,
+      JSON.stringify([...sources.keys()]),
+      ...missing.params,
+      JSON.stringify(pairs),
     ],
   };
 }
@@ -57,77 +114,95 @@ function holdsEvery(terms: string[], sources = new Map<string, string[]>()): Cla
 /** What the index leaves of a word in no note: the newest blocks, which have no bits, and a few more. */
 const MOST_BLOCKS_CHECKED = 16;
 
-/** Of few blocks, those that do have a match. With none, there is no page or count to ask for. */
-async function searchBodies(sql: SqlReader, terms: string[]): Promise<Search> {
-  const condition = holdsEvery(terms);
-  const blocks = await BlockIndex.of(sql).blocksWith(terms);
-  if (blocks.length > MOST_BLOCKS_CHECKED) return toSearch(condition, blocks);
+/** The first of the search's blocks in which a live note matches, up to `limit` of them. */
+async function blocksWithMatch(
+  sql: SqlReader,
+  { blocks, condition }: BlockSearch,
+  limit: number,
+): Promise<number[]> {
   const rows = await sql.all<{ block: number }>(
     `SELECT block FROM (SELECT value AS block FROM json_each(?)) WHERE EXISTS (
-       SELECT 1 FROM note_search
-       WHERE seq >= block * ${BLOCK_SIZE} AND seq < (block + 1) * ${BLOCK_SIZE} AND ${condition.text})`,
+       SELECT 1 FROM note_search CROSS JOIN notes USING (seq)
+       WHERE seq >= block * ${BLOCK_SIZE} AND seq < (block + 1) * ${BLOCK_SIZE}
+         AND ${condition.text} AND deleted = 0
+     ) LIMIT ${limit}`,
     [JSON.stringify(blocks), ...condition.params],
   );
-  return toSearch(
-    condition,
-    rows.map((row) => row.block),
-  );
+  return rows.map((row) => row.block);
 }
 
-/** What is needed to search live notes for some words, in their bodies or in their sources too. */
-export interface Searches {
-  inBodies: Search;
-  /** The sources that hold any of the words. */
-  sources: string[];
-  /** The condition that each word is in a note's body or its source. */
-  inBodyOrSource: Clause;
-}
-
-interface Remembered {
-  writes: number;
-  sources: FoldedSources;
-  query: string;
-  searches: Searches;
-}
-
-/** Pages and counts ask for the same search, which holds until the library changes. */
-const lastAsked = new WeakMap<SqlReader, Remembered>();
-
-/** Null when `query` has no words. */
-export async function searchesFor(sql: SqlReader, query = ""): Promise<Searches | null> {
-  if (query === "") return null;
-  const writes = writeCount(sql);
-  const last = lastAsked.get(sql);
-  const unchanged = last?.writes === writes;
-  if (unchanged && last.query === query) return last.searches;
-  const terms = searchTerms(query);
-  if (terms.length === 0) return null;
-
-  if (!unchanged) await requireRefolded(sql);
-  const sources = unchanged ? last.sources : await liveSources(sql, last?.sources);
-  const holding = sourcesHolding(sources, terms);
-  const searches = {
-    inBodies: await searchBodies(sql, terms),
-    sources: [...holding.keys()],
-    inBodyOrSource: holdsEvery(terms, holding),
-  };
-  lastAsked.set(sql, { writes, sources, query, searches });
-  return searches;
-}
-
-/** The search in which a word may be in the source instead. */
-export async function withSources(sql: SqlReader, searches: Searches): Promise<Search> {
+/** `blocks`, and those of every live note from `sources`. */
+async function withBlocksOf(
+  sql: SqlReader,
+  sources: string[],
+  blocks: number[],
+): Promise<number[]> {
   const [row] = await sql.all<{ blocks: string }>(
     `SELECT json_group_array(DISTINCT seq / ${BLOCK_SIZE}) AS blocks
      FROM notes INDEXED BY notes_by_labels
      WHERE deleted = 0 AND source IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(searches.sources)],
+    [JSON.stringify(sources)],
   );
-  const blocks = new Set<number>([...searches.inBodies.blocks, ...JSON.parse(row?.blocks ?? "[]")]);
-  return toSearch(
-    searches.inBodyOrSource,
-    [...blocks].sort((a, b) => a - b),
-  );
+  const all = new Set<number>([...blocks, ...JSON.parse(row?.blocks ?? "[]")]);
+  return [...all].sort((a, b) => a - b);
+}
+
+/**
+ * Whether sources count depends on the words and the whole library, never on the chosen types or
+ * sources. So the number beside a type or a source is what choosing it shows.
+ */
+async function chooseSearch(
+  sql: SqlReader,
+  terms: string[],
+  holding: Map<string, string[]>,
+  searchSources: boolean,
+): Promise<Search> {
+  const inBody = holdsEvery(terms);
+  let blocks = await BlockIndex.of(sql).blocksWith(terms);
+  const check = (limit: number) => blocksWithMatch(sql, { condition: inBody, blocks }, limit);
+  // Few blocks are checked at once. If none has a match, there is no page or count to ask for.
+  const areFew = blocks.length <= MOST_BLOCKS_CHECKED;
+  if (areFew) blocks = await check(MOST_BLOCKS_CHECKED);
+
+  const sources = [...holding.keys()];
+  const inBodyOrSource = sources.length > 0 ? holdsEvery(terms, holding) : inBody;
+  const inSources =
+    sources.length > 0 && (searchSources || (areFew ? blocks : await check(1)).length === 0);
+  if (inSources) blocks = await withBlocksOf(sql, sources, blocks);
+
+  const mayMatch = new Uint8Array(1 + (blocks.at(-1) ?? 0));
+  for (const block of blocks) mayMatch[block] = 1;
+  const condition = inSources ? inBodyOrSource : inBody;
+  return { condition, blocks, mayMatch, inSources, sources, inBodyOrSource };
+}
+
+interface LastSearch {
+  writes: number;
+  sources: FoldedSources;
+  query: string;
+  searchSources: boolean;
+  search: Search;
+}
+
+/** Pages and counts share one search, which holds until the words or the library change. */
+const lastSearches = new WeakMap<SqlReader, LastSearch>();
+
+/** The search of live notes that `filters` ask for, or null when they have no words. */
+export async function searchOf(sql: SqlReader, filters: Filters): Promise<Search | null> {
+  const { search: query, searchSources = false } = filters;
+  if (!query) return null;
+  const writes = writeCount(sql);
+  const last = lastSearches.get(sql);
+  const unchanged = last?.writes === writes;
+  if (unchanged && last.query === query && last.searchSources === searchSources) return last.search;
+  const terms = searchTerms(query);
+  if (terms.length === 0) return null;
+
+  if (!unchanged) await requireRefolded(sql);
+  const sources = unchanged ? last.sources : await readSources(sql, "tally", last?.sources);
+  const search = await chooseSearch(sql, terms, sourcesHolding(sources, terms), searchSources);
+  lastSearches.set(sql, { writes, sources, query, searchSources, search });
+  return search;
 }
 
 /** `condition`, for a statement that reads `notes` alone. */
@@ -140,5 +215,6 @@ export async function deletedNoteHolds(sql: SqlReader, query: string): Promise<C
   const terms = searchTerms(query);
   if (terms.length === 0) return allOf();
   await requireRefolded(sql);
-  return onNote(holdsEvery(terms, sourcesHolding(await deletedSources(sql), terms)));
+  const deleted = "notes INDEXED BY notes_in_trash WHERE deleted_at IS NOT NULL";
+  return onNote(holdsEvery(terms, sourcesHolding(await readSources(sql, deleted), terms)));
 }
