@@ -8,6 +8,7 @@ import { SAVED_DRAFTS } from "./migrations/saved-drafts";
 import { SEARCH_INDEX } from "./migrations/search-index";
 import { SYNC_PROTOCOL_3 } from "./migrations/sync-protocol-3";
 import { UNDONE_NOTES } from "./migrations/undone-notes";
+import { WORD_EDGES } from "./migrations/word-edges";
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS: readonly string[] = [
@@ -21,4 +22,5 @@ export const MIGRATIONS: readonly string[] = [
   OWED_SCRUB,
   DROP_UNDONE_NOTES,
   SYNC_PROTOCOL_3,
+  WORD_EDGES,
 ];
