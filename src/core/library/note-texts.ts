@@ -1,5 +1,5 @@
 import type { SqlDriver, SqlValue } from "../storage/sql";
-import { fold } from "../text/fold";
+import { storedFold } from "../text/fold";
 
 export interface NoteText {
   seq: number;
@@ -16,7 +16,7 @@ export async function writeTexts(sql: SqlDriver, texts: readonly NoteText[]): Pr
     const folded: SqlValue[] = [];
     for (const { seq, body } of texts.slice(done, done + count)) {
       bodies.push(seq, body);
-      folded.push(seq, fold(body));
+      folded.push(seq, storedFold(body));
     }
     const rows = `VALUES (?, ?)${", (?, ?)".repeat(count - 1)}`;
     await sql.run(`INSERT OR REPLACE INTO note_texts ${rows}`, bodies);
