@@ -1,7 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { CancelledError, type OnProgress } from "@/core/library/progress";
+import type { Undoable } from "@/core/library/undo";
 import { reportFailedWrite } from "@/lib/failures";
 import { showSnack } from "@/lib/snackbar";
+import { rememberFilters } from "@/stores/list-store";
 import { withProgress } from "@/stores/work-store";
 
 type Command<Result> = (onProgress: OnProgress) => Promise<Result>;
@@ -25,4 +27,20 @@ export async function attempt<Result>(
 
 export function offerUndo(message: string, undo: Command<unknown>): void {
   showSnack(message, { label: t`Undo`, run: () => void attempt("undo", undo) });
+}
+
+/**
+ * `attempt`, followed by a message with Undo. The Undo also brings back the filters that the
+ * command dropped or moved. Gives whether the command was done.
+ */
+export async function attemptWithUndo(
+  place: string,
+  command: Command<Undoable>,
+  describe: (count: number) => string,
+): Promise<boolean> {
+  const restoreFilters = rememberFilters();
+  const done = await attempt(place, command);
+  if (!done) return false;
+  offerUndo(describe(done.count), (onProgress) => done.undo(onProgress).then(restoreFilters));
+  return true;
 }

@@ -1,26 +1,66 @@
 import { plural, t } from "@lingui/core/macro";
+import { create } from "zustand";
 import type { Label } from "@/core/library/note-parts";
 import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
 import { RETENTION_DAYS } from "@/core/notes/trash";
 import { changedCount } from "@/lib/phrases";
 import { useNoteStore } from "@/providers/library-provider";
-import { ask } from "@/stores/question-store";
-import { attempt, offerUndo } from "./attempt";
+import type { Question } from "@/stores/question-store";
+import { rememberTypeChoice } from "@/stores/types-store";
+import { attemptWithUndo } from "./attempt";
+import { useOwnScreen } from "./use-own-screen";
 
-/** Each gives whether it was done. */
+/** Each gives whether it was done. `hidden` is how many of the notes are out of view. */
 interface NoteActions {
-  remove(ids: string[]): Promise<boolean>;
-  relabel(ids: string[], label: Label): Promise<boolean>;
+  remove(ids: readonly string[], hidden?: number): Promise<boolean>;
+  relabel(ids: readonly string[], label: Label, hidden?: number): Promise<boolean>;
 }
 
-function confirmDelete(count: number): Promise<boolean> {
+interface WaitingChange {
+  kind: "delete" | "type" | "source";
+  ids: ReadonlySet<string>;
+}
+
+const useWaitingChanges = create<{ changes: WaitingChange[] }>(() => ({ changes: [] }));
+
+/** The change to a note that was asked for, on any screen, and that the library has not made yet. */
+export function useWaitingChange(id: string): WaitingChange["kind"] | undefined {
+  return useWaitingChanges(({ changes }) => changes.find(({ ids }) => ids.has(id))?.kind);
+}
+
+async function waitFor(change: WaitingChange, command: Promise<boolean>): Promise<boolean> {
+  useWaitingChanges.setState(({ changes }) => ({ changes: [change, ...changes] }));
+  const isDone = await command;
+  useWaitingChanges.setState(({ changes }) => ({
+    changes: changes.filter((other) => other !== change),
+  }));
+  return isDone;
+}
+
+function hiddenWarning(hidden: number): string {
+  return plural(hidden, {
+    one: "# selected note is out of view.",
+    other: "# selected notes are out of view.",
+  });
+}
+
+function deleteQuestion(count: number, hidden: number): Question {
   const days = RETENTION_DAYS;
-  return ask({
+  const restorable = t`Deleted notes can be restored from Settings for ${days} days.`;
+  return {
     title: plural(count, { one: "Delete this note?", other: "Delete # notes?" }),
-    detail: t`Deleted notes can be restored from Settings for ${days} days.`,
+    detail: hidden > 0 ? `${hiddenWarning(hidden)}\n${restorable}` : restorable,
     action: t`Delete`,
     destructive: true,
-  });
+  };
+}
+
+function relabelQuestion(count: number, hidden: number): Question {
+  return {
+    title: plural(count, { one: "Change this note?", other: "Change # notes?" }),
+    detail: hiddenWarning(hidden),
+    action: t`Change`,
+  };
 }
 
 function deletedMessage(count: number): string {
@@ -29,21 +69,27 @@ function deletedMessage(count: number): string {
 
 export function useNoteActions(): NoteActions {
   const store = useNoteStore();
+  const { ask } = useOwnScreen();
   return {
-    async remove(ids) {
-      if (!(await confirmDelete(ids.length))) return false;
-      const done = await attempt("delete notes", (onProgress) =>
-        deleteNotes(store, ids, onProgress),
+    async remove(ids, hidden = 0) {
+      if (!(await ask(deleteQuestion(ids.length, hidden)))) return false;
+      const deleting = attemptWithUndo(
+        "delete notes",
+        (onProgress) => deleteNotes(store, ids, onProgress),
+        deletedMessage,
       );
-      if (done) offerUndo(deletedMessage(done.count), done.undo);
-      return done !== undefined;
+      return waitFor({ kind: "delete", ids: new Set(ids) }, deleting);
     },
-    async relabel(ids, label) {
-      const done = await attempt("relabel notes", (onProgress) =>
-        relabelNotes(store, ids, label, onProgress),
+    async relabel(ids, label, hidden = 0) {
+      if (hidden > 0 && !(await ask(relabelQuestion(ids.length, hidden)))) return false;
+      const isType = "typeId" in label;
+      if (isType) rememberTypeChoice(label.typeId);
+      const changing = attemptWithUndo(
+        "relabel notes",
+        (onProgress) => relabelNotes(store, ids, label, onProgress),
+        changedCount,
       );
-      if (done) offerUndo(changedCount(done.count), done.undo);
-      return done !== undefined;
+      return waitFor({ kind: isType ? "type" : "source", ids: new Set(ids) }, changing);
     },
   };
 }

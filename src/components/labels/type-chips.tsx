@@ -21,14 +21,20 @@ interface TypeChipsProps {
   chipTestID?: string;
   /** Leaves out the button for the sheet, whose room the chips then have. */
   allFit?: boolean;
+  /** A tap on a row of the sheet, which then closes. Also a tap on a chip, if there is no `onToggle`. */
   onPick(value: string): void;
+  /** A tap on a chip, or on a box in the sheet, which stays open. */
+  onToggle?(value: string): void;
+  /** "All N matching" in the sheet, which then closes. */
+  onPickAll?(values: string[]): void;
   /** A button that stays in view at the end of the row. */
   children?: ReactNode;
 }
 
 /** A row of types that keeps the chosen one in view, with all of them one tap away. */
 export function TypeChips(props: TypeChipsProps): ReactElement {
-  const { role, options, chosen, chipTestID, allFit, onPick, children } = props;
+  const { role, options, chosen, chipTestID, allFit, onPick, onToggle, onPickAll, children } =
+    props;
   const { t, i18n } = useLingui();
   const [sheetOpen, setSheetOpen] = useState(false);
   // A chip that came from the sheet stays when it is turned off, or the row would move.
@@ -70,7 +76,7 @@ export function TypeChips(props: TypeChipsProps): ReactElement {
               chosen={chosen.includes(value)}
               onPress={() => {
                 noteTap(value);
-                onPick(value);
+                (onToggle ?? onPick)(value);
               }}
             />
           ))}
@@ -89,7 +95,18 @@ export function TypeChips(props: TypeChipsProps): ReactElement {
       {sheetOpen && (
         <Sheet title={t`All types`} onClose={() => setSheetOpen(false)}>
           <TypeSearch
-            options={options}
+            options={[
+              ...options.filter(({ standsFor }) => standsFor),
+              ...options.filter(({ standsFor }) => !standsFor),
+            ]}
+            onToggle={onToggle}
+            onPickAll={
+              onPickAll &&
+              ((values) => {
+                setSheetOpen(false);
+                onPickAll(values);
+              })
+            }
             {...(role === "radio" ? { chosen: chosen[0] } : { ticked: chosen })}
             onPick={(value) => {
               setSheetOpen(false);

@@ -4,17 +4,25 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import type { Option } from "@/components/ui/option-list";
 import { createType, type TypeStyle } from "@/core/labels/type-commands";
+import type { NoteType } from "@/core/library/records";
 import { attempt } from "@/hooks/attempt";
 import { useNoteStore } from "@/providers/library-provider";
 import { useTypes } from "@/stores/types-store";
 import { NewTypePanel } from "./new-type-panel";
 import { TypeSearch } from "./type-search";
 
+interface TypeChoiceProps {
+  types?: NoteType[];
+  /** Leaves out "No type". */
+  withoutNone?: boolean;
+  onPick(typeId: string | null): void;
+}
+
 /** A sheet's list of the types, with a way to make one more. */
-export function TypeChoice({ onPick }: { onPick(typeId: string | null): void }): ReactElement {
+export function TypeChoice({ types: given, withoutNone, onPick }: TypeChoiceProps): ReactElement {
   const { t } = useLingui();
   const store = useNoteStore();
-  const types = useTypes((state) => state.types);
+  const types = useTypes((state) => given ?? state.types);
   const [naming, setNaming] = useState(false);
 
   async function create(style: TypeStyle): Promise<void> {
@@ -30,7 +38,14 @@ export function TypeChoice({ onPick }: { onPick(typeId: string | null): void }):
   }));
   return (
     <>
-      <TypeSearch options={[...options, { value: null, label: t`No type` }]} onPick={onPick} />
+      <TypeSearch
+        options={
+          withoutNone
+            ? options
+            : [...options.slice(0, 3), { value: null, label: t`No type` }, ...options.slice(3)]
+        }
+        onPick={onPick}
+      />
       <Button
         look="text"
         icon={Plus}

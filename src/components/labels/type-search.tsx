@@ -1,11 +1,15 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
-import type { Option, OptionListProps } from "@/components/ui/option-list";
-import { SearchList } from "@/components/ui/search-list";
+import type { Option } from "@/components/ui/option-list";
+import { type PickingProps, SearchList } from "@/components/ui/search-list";
 import { fold, holdsAll, searchTerms } from "@/core/text/fold";
 
+interface TypeSearchProps<Value> extends PickingProps<Value> {
+  options: Option<Value>[];
+}
+
 /** A search field over a list of types. */
-export function TypeSearch<Value>({ options, ...list }: OptionListProps<Value>): ReactElement {
+export function TypeSearch<Value>({ options, ...list }: TypeSearchProps<Value>): ReactElement {
   const { t } = useLingui();
 
   function optionsFor(typed: string): Option<Value>[] {

@@ -1,11 +1,24 @@
+import { useLingui } from "@lingui/react/macro";
+import CheckCheck from "lucide-react-native/icons/check-check";
 import Search from "lucide-react-native/icons/search";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { isBlank } from "@/core/text/characters";
 import { Field } from "./field";
+import { Icon } from "./icon";
 import { type Option, OptionList, type OptionListProps } from "./option-list";
 import { Text } from "./text";
+import { Touch } from "./touch";
 
-interface SearchListProps<Value> extends Omit<OptionListProps<Value>, "options"> {
+/** What a caller decides about a list of labels. */
+export interface PickingProps<Value> extends Omit<OptionListProps<Value>, "options"> {
+  /** Makes a search offer "All N matching". */
+  onPickAll?(values: Value[]): void;
+  /** Starts with the caret in the search field. */
+  autoFocus?: boolean;
+}
+
+interface SearchListProps<Value> extends PickingProps<Value> {
   /** The name of the field. */
   label: string;
   noMatch: string;
@@ -18,11 +31,27 @@ interface SearchListProps<Value> extends Omit<OptionListProps<Value>, "options">
   children?: ReactNode;
 }
 
+function AllMatching({ matches, onPress }: { matches: number; onPress(): void }): ReactElement {
+  const { t, i18n } = useLingui();
+  const count = i18n.number(matches);
+  return (
+    <Touch
+      className="min-h-13 flex-row items-center gap-3 border-hairline border-b px-4"
+      onPress={onPress}
+    >
+      <Text className="flex-1 font-medium text-accent-ink">{t`All ${count} matching`}</Text>
+      <Icon glyph={CheckCheck} tone="accentInk" />
+    </Touch>
+  );
+}
+
 /** A search field over rows to pick from. */
 export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
-  const { label, noMatch, optionsFor, check, order, children, ...list } = props;
+  const { label, noMatch, optionsFor, check, order, onPickAll, autoFocus, children, ...list } =
+    props;
   const [typed, setTyped] = useState("");
   const options = optionsFor(typed);
+  const matches = isBlank(typed) ? [] : options.filter(({ standsFor }) => !standsFor);
   // When the last match is renamed or removed, "no match" would read as a failure.
   const [lastMatched, setLastMatched] = useState("");
   if (options.length > 0 && lastMatched !== typed) setLastMatched(typed);
@@ -33,6 +62,7 @@ export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
         <Field
           label={label}
           icon={Search}
+          autoFocus={autoFocus}
           value={typed}
           error={check?.(typed)}
           onChangeText={setTyped}
@@ -40,6 +70,12 @@ export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
         {children}
         {options.length === 0 && <Text kind="hint">{noMatch}</Text>}
       </View>
+      {onPickAll && matches.length > 1 && (
+        <AllMatching
+          matches={matches.length}
+          onPress={() => onPickAll(matches.map(({ value }) => value))}
+        />
+      )}
       <OptionList key={`${order} ${typed}`} options={options} {...list} />
     </>
   );
