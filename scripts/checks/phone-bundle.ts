@@ -14,7 +14,7 @@ const HERMES_COMPILERS: Record<string, string> = {
 };
 
 /** With the command that Gradle and Xcode run for a release. */
-function bundleFor(platform: string, bundle: string, sharedTransforms: string): void {
+export function bundleFor(platform: string, bundle: string, sharedTransforms = ""): void {
   const release = ["--dev", "false", "--minify", "false", "--entry-file", "index.ts"];
   run("expo", ["export:embed", "--platform", platform, "--bundle-output", bundle, ...release], {
     env: { SHARED_TRANSFORMS: sharedTransforms },

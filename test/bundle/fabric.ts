@@ -1,14 +1,20 @@
 // Stands in for Fabric, React Native's renderer: it keeps the tree of views, and lays nothing out.
 export const WINDOW = { width: 390, height: 844 };
-const ROW_HEIGHT = 100;
+export const ROW_HEIGHT = 100;
 
 export const descendants = (view) => view.children.flatMap((each) => [each, ...descendants(each)]);
 
+const holdsList = (view) => view.name.endsWith("ScrollView") || view.children.some(holdsList);
+
 /** A list fills the window, and anything else is one row high. */
-function frameOf(view) {
-  const isList = [view, ...descendants(view)].some(({ name }) => name.endsWith("ScrollView"));
-  return [0, 0, WINDOW.width, isList ? WINDOW.height : ROW_HEIGHT];
-}
+const frameOf = (view) => [0, 0, WINDOW.width, holdsList(view) ? WINDOW.height : ROW_HEIGHT];
+
+/** React Native asks both the renderer and its DOM module. With no answer, a list draws every row. */
+export const measuring = {
+  measure: (view, done) => done(...frameOf(view), 0, 0),
+  measureInWindow: (view, done) => done(...frameOf(view)),
+  measureLayout: (view, _relativeTo, _fail, done) => done(...frameOf(view)),
+};
 
 /** Reanimated copies any other object, and knows a native one by its claim to have every key. */
 const asNative = (view) => new Proxy(view, { has: () => true });
@@ -35,9 +41,7 @@ export function createFabric() {
     registerEventHandler(handler) {
       sendEvent = handler;
     },
-    measure: (view, done) => done(...frameOf(view), 0, 0),
-    measureInWindow: (view, done) => done(...frameOf(view)),
-    measureLayout: (view, _relativeTo, _fail, done) => done(...frameOf(view)),
+    ...measuring,
     findShadowNodeByTag_DEPRECATED: (tag) => descendants(root).find((view) => view.tag === tag),
     dispatchCommand() {},
     setNativeProps() {},

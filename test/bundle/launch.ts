@@ -2,7 +2,7 @@
 import { readFileSync } from "node:fs";
 import { createContext, runInContext } from "node:vm";
 import { expoGlobal } from "./expo-modules";
-import { createFabric } from "./fabric";
+import { createFabric, measuring } from "./fabric";
 import { nativeModules, quiet, reanimatedProxy, workletsProxy } from "./native-modules";
 
 const ERROR_LEVEL = 3;
@@ -45,6 +45,8 @@ export function launch(phone, link = null) {
   const app = createProcess();
   const { uiManager, root, send } = createFabric();
   const expo = expoGlobal(phone, app, link);
+  const modules = nativeModules(phone, app, link);
+  Object.assign(modules.NativeDOMCxx, measuring);
   const callable = {};
   const { global } = app;
   Object.assign(global, {
@@ -62,7 +64,7 @@ export function launch(phone, link = null) {
     nativeLoggingHook: (message, level) => level >= ERROR_LEVEL && phone.logError(message),
     nativePerformanceNow: () => performance.now(),
     nativeFabricUIManager: uiManager,
-    nativeModuleProxy: nativeModules(phone, app, link),
+    nativeModuleProxy: modules,
     RN$LegacyInterop_UIManager_getConstants: () => ({}),
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     __nativeComponentRegistry__hasComponent: () => true,

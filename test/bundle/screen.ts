@@ -44,12 +44,15 @@ export function screenOf({ root, send }) {
     });
   const field = (name) => find(name, (view) => view.name.includes("TextInput"));
 
-  async function tap(name) {
+  /** Finds a control, and gives the function that taps it. */
+  async function aimAt(name) {
     const view = await find(name, canBeTapped);
     // With no place, as from a screen reader: two quick taps in one place count as a double tap.
     const touch = { pageX: 0, pageY: 0, identifier: 0, target: view.tag, timestamp: Date.now() };
-    send(view, "topTouchStart", { ...touch, touches: [touch], changedTouches: [touch] });
-    send(view, "topTouchEnd", { ...touch, touches: [], changedTouches: [touch] });
+    return () => {
+      send(view, "topTouchStart", { ...touch, touches: [touch], changedTouches: [touch] });
+      send(view, "topTouchEnd", { ...touch, touches: [], changedTouches: [touch] });
+    };
   }
 
   async function type(name, text) {
@@ -65,7 +68,8 @@ export function screenOf({ root, send }) {
   }
 
   return {
-    tap,
+    aimAt,
+    tap: async (name) => (await aimAt(name))(),
     type,
     valueOf: async (name) => (await field(name)).props.text,
     showsText: (testId, text) =>
