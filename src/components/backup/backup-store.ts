@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import type { FileProblem } from "@/core/backup/export-file";
 import type { ImportSummary } from "@/core/backup/import-notes";
+import type { PickedFile } from "@/core/files/picked-file";
 import type { Cause } from "@/core/problems/cause";
 
 export type BackupState =
@@ -8,7 +9,8 @@ export type BackupState =
   | { status: "export-failed" | "import-failed"; cause: Cause }
   | { status: "exporting" | "importing" }
   | { status: "imported"; summary: ImportSummary }
-  | { status: "refused"; problem: FileProblem; fromOtherApp: boolean };
+  /** `otherAppFile` is the file itself, if Bring in notes can read it. */
+  | { status: "refused"; problem: FileProblem; otherAppFile: PickedFile | null };
 
 /** Outlives Settings, since an import goes on when the screen is left. */
 export const useBackupState = create<BackupState>(() => ({ status: "idle" }));

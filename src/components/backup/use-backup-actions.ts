@@ -14,11 +14,13 @@ import { recordProblem } from "@/platform/problem-log";
 import { useNoteStore } from "@/providers/library-provider";
 import { withProgress } from "@/stores/work-store";
 import { type BackupState, setBackupState } from "./backup-store";
-import { describeOutcome } from "./describe-outcome";
+import { describeOutcome } from "./phrases";
 
 interface BackupActions {
   exportFile(): Promise<void>;
   importFile(): Promise<void>;
+  /** For a file that was picked elsewhere. Settings shows the result. */
+  importPicked(file: PickedFile): Promise<void>;
 }
 
 async function runExport(store: NoteStore): Promise<BackupState> {
@@ -40,7 +42,7 @@ async function runExport(store: NoteStore): Promise<BackupState> {
   return { status: "idle" };
 }
 
-async function importPicked(store: NoteStore, file: PickedFile): Promise<BackupState> {
+async function readIn(store: NoteStore, file: PickedFile): Promise<BackupState> {
   setBackupState({ status: "importing" });
   try {
     const summary = await withProgress(t`Importing…`, (onProgress) =>
@@ -52,15 +54,15 @@ async function importPicked(store: NoteStore, file: PickedFile): Promise<BackupS
     return {
       status: "refused",
       problem: error.problem,
-      fromOtherApp: await isFromAnotherApp(file),
+      otherAppFile: (await isFromAnotherApp(file)) ? file : null,
     };
   }
 }
 
 /** Null when no file was chosen. */
-async function runImport(store: NoteStore): Promise<BackupState | null> {
+async function runImport(importing: Promise<BackupState | null>): Promise<BackupState | null> {
   try {
-    return await withPickedFile((file) => importPicked(store, file));
+    return await importing;
   } catch (error) {
     if (!(error instanceof CancelledError)) {
       return { status: "import-failed", cause: recordProblem("import", error) };
@@ -78,11 +80,13 @@ export function useBackupActions(): BackupActions {
     if (!outcome) return;
     setBackupState(outcome);
     const message = describeOutcome(outcome);
-    if (message && !navigation.isFocused()) showSnack(message);
+    const isInView = navigation.getState()?.routes.at(-1)?.name === "Settings";
+    if (message && !isInView) showSnack(message);
   }
 
   return {
     exportFile: () => runExport(store).then(finish),
-    importFile: () => runImport(store).then(finish),
+    importFile: () => runImport(withPickedFile((file) => readIn(store, file))).then(finish),
+    importPicked: (file) => runImport(readIn(store, file)).then(finish),
   };
 }

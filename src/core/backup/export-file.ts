@@ -36,8 +36,16 @@ function checkFormat({ format, version }: Record<string, unknown>): void {
   }
 }
 
-function problemOf(error: unknown): FileProblem | null {
+/** In any encoding, so that only an export is told to be saved as UTF-8, and never a photo. */
+async function startsLikeJson(file: PickedFile): Promise<boolean> {
+  const start = new TextDecoder().decode(await file.read(0, 200));
+  return start.replace(/[\s\0\ufffd]/g, "").startsWith('{"');
+}
+
+async function problemOf(error: unknown, file: PickedFile): Promise<FileProblem | null> {
   if (error instanceof JsonError) {
+    if (error.kind === "not-utf8" && !(await startsLikeJson(file)))
+      return { kind: "not-an-export" };
     return { kind: error.kind === "not-an-object" ? "not-an-export" : error.kind };
   }
   if (error instanceof InvalidFieldError) {
@@ -61,7 +69,7 @@ export async function readExport<Result>(
   try {
     return await take(await readRecords(file, exportSchema, { onProgress, onField: checkFormat }));
   } catch (error) {
-    const problem = problemOf(error);
+    const problem = await problemOf(error, file);
     throw problem ? new InvalidExportError(problem) : error;
   }
 }

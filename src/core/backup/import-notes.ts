@@ -4,13 +4,20 @@ import type { Note } from "../library/records";
 import { mergeRecords } from "../merge/merge";
 import type { NoteStore } from "../note-store";
 import { readExport } from "./export-file";
-import { forgetPassedOver, keepPassedOver, type Offers, selectOffers } from "./passed-over";
+import {
+  type Differences,
+  forgetPassedOver,
+  keepPassedOver,
+  selectDifferences,
+} from "./passed-over";
 import type { ArrivingRecords } from "./read-records";
 
-export interface ImportSummary extends Offers {
+export interface ImportSummary extends Differences {
   added: number;
   updated: number;
   skipped: number;
+  /** Notes in which the file replaced a change made here, which Conflicts now lists. */
+  conflicts: number;
 }
 
 function mergeFile(store: NoteStore, { types, notes }: ArrivingRecords): Promise<ImportSummary> {
@@ -23,12 +30,13 @@ function mergeFile(store: NoteStore, { types, notes }: ArrivingRecords): Promise
   }
   return store.write(async (tx) => {
     await forgetPassedOver(tx.sql);
-    const { added, updated } = await mergeRecords(
+    const { added, updated, lostHere } = await mergeRecords(
       tx,
       { types, notes: counted() },
       { onPassedOver: (passedOver) => keepPassedOver(tx, passedOver) },
     );
-    return { added, updated, skipped: inFile - added - updated, ...(await selectOffers(tx.sql)) };
+    const counts = { added, updated, skipped: inFile - added - updated };
+    return { ...counts, conflicts: lostHere.length, ...(await selectDifferences(tx.sql)) };
   }, "largeTransaction");
 }
 

@@ -12,13 +12,18 @@ import { type Label, selectGroups, WITH_SEQS } from "../library/note-parts";
 import { readNotes, writeNotes } from "../library/note-rows";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { type Note, type NoteType, toInstant } from "../library/records";
-import { isErased } from "../library/stamps";
+import { isErased, stampOf, withStamps } from "../library/stamps";
 import { actTime, edited, type Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
 import type { Undoable } from "../library/undo";
 import type { NoteStore } from "../note-store";
 import { inBatches } from "../storage/sql";
-import { FILED_AND_STORED, selectOffers } from "./passed-over";
+import {
+  CAN_BE_RESTORED,
+  IN_FILE_AND_HERE,
+  readPassedOver,
+  selectDifferences,
+} from "./passed-over";
 
 /** Gives a live type for each id, bringing back once each that was deleted or merged. */
 function typeReviver(tx: Transaction): (typeId: string | null) => Promise<string | null> {
@@ -29,40 +34,40 @@ function typeReviver(tx: Transaction): (typeId: string | null) => Promise<string
   };
 }
 
-type Filed = Pick<Note, "id" | "typeId" | "source" | "createdAt"> & { body: string | null };
+/**
+ * An erased note, filled in again from the file. Its text and labels keep the file's stamps, so
+ * that they do not replace newer ones on another device.
+ */
+function refilled(erased: Note, inFile: Note): Note {
+  return withStamps({ ...inFile, deleted: true }, (part) =>
+    stampOf(part === "deleted" ? erased : inFile, part),
+  );
+}
 
 /**
  * Brings back the last import's notes that were deleted here, with their types, and gives how many.
- * It is a new act, so that it outlives the next sync. What is still in Recently deleted is
- * preferred, and the file's text then becomes an earlier version.
+ * What is still in Recently deleted is preferred, and the file's text then becomes an earlier version.
  */
 export function restoreFromFile(store: NoteStore, onProgress?: OnProgress): Promise<number> {
   return store.write(async (tx) => {
     const spellings = await selectSpellings(tx.sql);
     const liveType = typeReviver(tx);
     const rows = await tx.sql.all<{ id: string }>(
-      `SELECT id FROM ${FILED_AND_STORED}
-       WHERE deleted = 1 AND (deleted_at IS NOT NULL OR filed.body IS NOT NULL)`,
+      `SELECT id FROM ${IN_FILE_AND_HERE} WHERE ${CAN_BE_RESTORED}`,
     );
     let done = 0;
     for (const batch of inBatches(rows.map((row) => row.id))) {
-      const filedNotes = await tx.sql.all<Filed>(
-        `SELECT id, type_id AS typeId, source, created_at AS createdAt, body FROM passed_over
-         WHERE id IN (SELECT value FROM json_each(?))`,
-        [JSON.stringify(batch)],
-      );
-      const inFile = new Map(filedNotes.map((note) => [note.id, note]));
+      const passedOver = await readPassedOver(tx.sql, batch);
       const restored: Note[] = [];
       const replaced: ReplacedVersion[] = [];
       for (const stored of await readNotes(tx.sql, batch)) {
-        const found = inFile.get(stored.id);
-        const filed = { ...stored, ...found, body: found?.body ?? stored.body };
-        const note = isErased(stored) ? filed : stored;
+        const inFile = passedOver.get(stored.id) ?? stored;
+        const note = isErased(stored) ? refilled(stored, inFile) : stored;
         // Deleting a type leaves its notes with none.
-        const typeId = await liveType(note.typeId ?? filed.typeId);
-        restored.push(edited(tx, stored, { ...note, typeId, deleted: false }));
-        if (note.body !== filed.body) {
-          replaced.push({ note: filed, parts: ["body"], lostConflict: false });
+        const typeId = await liveType(note.typeId ?? inFile.typeId);
+        restored.push(edited(tx, note, { typeId, deleted: false }));
+        if (note.body !== inFile.body) {
+          replaced.push({ note: inFile, parts: ["body"], lostConflict: false });
         }
       }
       await writeNotes(tx, restored);
@@ -77,18 +82,18 @@ export function restoreFromFile(store: NoteStore, onProgress?: OnProgress): Prom
 }
 
 /** The moves that give live notes the file's label in `column`. */
-async function planFiledLabels(
+async function planFileLabels(
   tx: Transaction,
   column: "type_id" | "source",
-  labelFor: (filed: string) => Promise<Label>,
+  labelFor: (inFile: string) => Promise<Label>,
 ): Promise<Move[]> {
-  const rows = await tx.sql.all<{ filed: string; seqs: string }>(
-    `SELECT filed.${column} AS filed, json_group_array(seq) AS seqs FROM ${FILED_AND_STORED}
-     WHERE deleted = 0 AND filed.${column} <> notes.${column} GROUP BY 1`,
+  const rows = await tx.sql.all<{ inFile: string; seqs: string }>(
+    `SELECT file.${column} AS inFile, json_group_array(seq) AS seqs FROM ${IN_FILE_AND_HERE}
+     WHERE deleted = 0 AND file.${column} <> notes.${column} GROUP BY 1`,
   );
   const moves: Move[] = [];
-  for (const { filed, seqs } of rows) {
-    const to = await labelFor(filed);
+  for (const { inFile, seqs } of rows) {
+    const to = await labelFor(inFile);
     const groups = await selectGroups(tx.sql, { text: `WHERE ${WITH_SEQS}`, params: [seqs] });
     moves.push(...planMoves(groups, () => to));
   }
@@ -111,14 +116,14 @@ async function removeUnusedAgain(tx: Transaction, tombstones: NoteType[]): Promi
 /** Gives the last import's notes the types and sources that the file has, as a person's act. */
 export function takeFileLabels(store: NoteStore, onProgress?: OnProgress): Promise<Undoable> {
   return store.write(async (tx) => {
-    const { otherLabels } = await selectOffers(tx.sql);
+    const { otherLabels } = await selectDifferences(tx.sql);
     const tombstones = await selectTypes(tx.sql, "WHERE deleted = 1");
     const spellings = await selectSpellings(tx.sql);
-    const types = await planFiledLabels(tx, "type_id", async (filed) => ({
-      typeId: await reviveType(tx, filed),
+    const types = await planFileLabels(tx, "type_id", async (inFile) => ({
+      typeId: await reviveType(tx, inFile),
     }));
     await makeMoves(tx, types, "act", progressBetween(onProgress, 0, 0.5));
-    const sources = await planFiledLabels(tx, "source", async (source) => ({
+    const sources = await planFileLabels(tx, "source", async (source) => ({
       source: await spellingInUse(tx.sql, source),
     }));
     await makeMoves(tx, sources, "act", progressBetween(onProgress, 0.5, 1));

@@ -1,10 +1,31 @@
 import { t } from "@lingui/core/macro";
 import type { FileProblem } from "@/core/backup/export-file";
+import { describeCause } from "@/lib/failures";
+import type { BackupState } from "./backup-store";
+
+/** How an export or an import ended, in one line. Null when there is nothing to say. */
+export function describeOutcome(state: BackupState): string | null {
+  const reason = "cause" in state ? describeCause(state.cause) : "";
+  switch (state.status) {
+    case "imported": {
+      const { added, updated, skipped } = state.summary;
+      return t`Import done: added ${added}, updated ${updated}, skipped ${skipped}`;
+    }
+    case "refused":
+      return t`This file is not a valid notes export`;
+    case "export-failed":
+      return t`Could not export. ${reason}`;
+    case "import-failed":
+      return t`Could not import, and nothing changed. ${reason}`;
+    default:
+      return null;
+  }
+}
 
 function badRecord({ record, position, field }: FileProblem & { kind: "bad-record" }): string {
   const entry = record === "note" ? t`Note ${position}` : t`Type ${position}`;
   return field === null
-    ? t`${entry} is not a record.`
+    ? t`${entry} cannot be read.`
     : t`${entry}: “${field}” is missing or not valid.`;
 }
 
@@ -20,7 +41,7 @@ export function describeFileProblem(problem: FileProblem): string {
     case "not-json":
       return t`It is not JSON, or it was cut short.`;
     case "not-an-export":
-      return t`It has no “format” of “notes-export”. Choose a file that Export made.`;
+      return t`It is another kind of file. Choose an .echonotes file that Export made.`;
     case "newer-version": {
       const { version } = problem;
       return t`It has a newer version (${version}). Update the app to import it.`;
