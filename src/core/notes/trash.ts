@@ -10,6 +10,15 @@ export const RETENTION_DAYS = 90;
 
 const DAY = 86_400_000;
 
+/**
+ * The `deviceId` of rescued text: words from a damaged file whose note was lost. They are stored as
+ * a deleted note, whose text no sync or export carries, until the person keeps them by restoring it.
+ */
+export const RESCUED_TEXT = "rescued-text";
+
+/** Of a note in Recently deleted. One that was kept, and deleted later, has a stamp for that. */
+export const IS_RESCUED_TEXT = `(stamp_by = '${RESCUED_TEXT}' AND deleted_stamp IS NULL)`;
+
 export async function selectDeletedIds(
   sql: SqlReader,
   condition = "true",
@@ -56,6 +65,23 @@ export async function erase(
   });
   tx.change.notes += seqs.length;
   tx.change.erasedText = true;
+}
+
+export async function countRescuedTexts(sql: SqlReader): Promise<number> {
+  return (await selectDeletedIds(sql, IS_RESCUED_TEXT)).length;
+}
+
+/** Removes each rescued text whose words have just come in as a whole note. */
+export async function dropRescuedTwins(tx: Transaction): Promise<void> {
+  if ((await countRescuedTexts(tx.sql)) === 0) return;
+  const twins = await selectDeletedIds(
+    tx.sql,
+    `${IS_RESCUED_TEXT} AND (SELECT folded FROM note_search WHERE seq = notes.seq) IN (
+       SELECT folded FROM notes CROSS JOIN note_search USING (seq)
+       WHERE changed_at = ? AND NOT ${IS_RESCUED_TEXT})`,
+    [tx.changedAt],
+  );
+  await erase(tx, withIds(twins));
 }
 
 /**
