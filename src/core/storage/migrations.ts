@@ -4,6 +4,7 @@ import { LAST_COPY } from "./migrations/last-copy";
 import { LINK_INDEX } from "./migrations/link-index";
 import { NOTE_PARTS } from "./migrations/note-parts";
 import { OWED_SCRUB } from "./migrations/owed-scrub";
+import { SAFETY_NETS } from "./migrations/safety-nets";
 import { SAVED_DRAFTS } from "./migrations/saved-drafts";
 import { SEARCH_INDEX } from "./migrations/search-index";
 import { SYNC_PROTOCOL_3 } from "./migrations/sync-protocol-3";
@@ -23,4 +24,5 @@ export const MIGRATIONS: readonly string[] = [
   DROP_UNDONE_NOTES,
   SYNC_PROTOCOL_3,
   WORD_EDGES,
+  SAFETY_NETS,
 ];
