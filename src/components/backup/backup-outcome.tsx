@@ -8,7 +8,7 @@ import { useBringInFile } from "@/components/importers/use-pick-file";
 import { Button, IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { ImportSummary } from "@/core/backup/import-notes";
-import { restoreFromFile, takeFileLabels } from "@/core/backup/take-offers";
+import { restoreFromFile, takeFileLabels } from "@/core/backup/take-from-file";
 import { attempt, offerUndo } from "@/hooks/attempt";
 import { useFileDifferences } from "@/hooks/queries/backup";
 import { changedCount } from "@/lib/phrases";

@@ -14,7 +14,7 @@ import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { exportFileName, exportNotes } from "./export-notes";
 import { importNotes } from "./import-notes";
-import { restoreFromFile } from "./take-offers";
+import { restoreFromFile } from "./take-from-file";
 
 afterEach(stopServers);
 

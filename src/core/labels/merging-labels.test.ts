@@ -1,7 +1,7 @@
 import { openDevices, shown, syncEqual, typeNamesOn } from "../../../test/support/devices";
 import { exportText, fileOf } from "../../../test/support/sync";
 import { importNotes } from "../backup/import-notes";
-import { restoreFromFile, takeFileLabels } from "../backup/take-offers";
+import { restoreFromFile, takeFileLabels } from "../backup/take-from-file";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
 import { moveSource, selectSources } from "./sources";
 import { deleteType, mergeType } from "./type-commands";

@@ -3,7 +3,7 @@ import { openLibrary } from "../../../test/support/library";
 import { exportText, fileOf } from "../../../test/support/sync";
 import { watchedDriver } from "../../../test/support/watched-driver";
 import { importNotes } from "../backup/import-notes";
-import { restoreFromFile, takeFileLabels } from "../backup/take-offers";
+import { restoreFromFile, takeFileLabels } from "../backup/take-from-file";
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType } from "../labels/type-commands";
 import { CancelledError } from "../library/progress";

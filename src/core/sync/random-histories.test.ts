@@ -8,7 +8,7 @@ import {
   versionsIn,
 } from "../../../test/support/sync";
 import { importNotes } from "../backup/import-notes";
-import { takeFileLabels } from "../backup/take-offers";
+import { takeFileLabels } from "../backup/take-from-file";
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType, typeNamed } from "../labels/type-commands";
 import { selectEarlierVersions } from "../library/earlier-version-rows";
