@@ -94,7 +94,9 @@ export async function answer(name) {
 /** The text of each card, from the top. */
 export function cardTexts() {
   return screen.queryAllByTestId("note-card").map((card) => {
-    const text = within(card).UNSAFE_getAllByProps({ numberOfLines: 4 })[0];
+    const text =
+      within(card).queryAllByTestId("card-text")[0] ??
+      within(card).UNSAFE_getAllByProps({ numberOfLines: 4 })[0];
     const read = (node) => (typeof node === "string" ? node : node.children.map(read).join(""));
     return read(text);
   });
