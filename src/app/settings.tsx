@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
+import { BackupOutcome } from "@/components/backup/backup-outcome";
 import { BackupSection } from "@/components/backup/backup-section";
 import { SetAsideSection } from "@/components/rescue/set-aside-section";
 import { AboutSection } from "@/components/settings/about-section";
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
         <WidgetSection />
         <AboutSection />
       </Page>
+      <BackupOutcome />
     </Screen>
   );
 }

@@ -23,3 +23,6 @@ export const shareNewFile: typeof Files.shareNewFile = async (name, fill) => {
   download(new Blob(pieces, { type: "application/octet-stream" }), name);
   return result;
 };
+
+/** A browser does not say what became of a download, so it counts as saved. */
+export const saveNewFile: typeof Files.saveNewFile = shareNewFile;

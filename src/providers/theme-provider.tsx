@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from "react";
 import { useColorScheme } from "react-native";
@@ -18,9 +19,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const system = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = choice === "system" ? system : choice;
   const palette = useMemo(() => wallpaperPalette(scheme) ?? WARM_PALETTES[scheme], [scheme]);
+  const barIcons = scheme === "dark" ? "light" : "dark";
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
       <ThemeScope choice={choice} scheme={scheme} palette={palette}>
         {children}
       </ThemeScope>

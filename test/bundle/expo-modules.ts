@@ -93,6 +93,7 @@ export function expoGlobal(phone, app, link) {
     }),
     ExpoClipboard: expoModule({ hasStringAsync: async () => false }),
     ExpoLinking: expoModule({ getLinkingURL: () => link }),
+    ExpoNavigationBar: expoModule({ setStyle: async () => {}, setHidden: async () => {} }),
     ExpoSpeech: expoModule({ getVoices: async () => [], stop: async () => {} }),
     ExpoSystemUI: expoModule({ setBackgroundColorAsync: async () => {} }),
     FileSystem: expoModule({
@@ -101,7 +102,7 @@ export function expoGlobal(phone, app, link) {
       FileSystemDirectory: Path,
     }),
     ...Object.fromEntries(
-      ["Asset", "DocumentPicker", "MailComposer", "Sharing", "UI"].map((name) => [
+      ["Asset", "DocumentPicker", "KeepAwake", "MailComposer", "Sharing", "UI"].map((name) => [
         `Expo${name}`,
         expoModule(),
       ]),

@@ -2,6 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 import "./styles";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 import { resetClipboard } from "../native/expo-clipboard";
 import { setDeviceLanguages } from "../native/expo-localization";
@@ -38,6 +39,13 @@ jest.mock("expo-localization", () => require("../native/expo-localization"));
 jest.mock("@react-native-community/netinfo", () => require("../native/netinfo"));
 jest.mock("expo-document-picker", () => require("../native/files").pickerModule);
 jest.mock("expo-file-system", () => require("../native/files").fileSystemModule);
+jest.mock("expo-file-system/legacy", () => require("../native/files").legacyFileSystemModule);
+jest.mock("react-native/Libraries/ActionSheetIOS/NativeActionSheetManager", () => ({
+  __esModule: true,
+  default: require("../native/files").actionSheetModule,
+}));
+jest.mock("expo-keep-awake", () => require("../native/system-ui").keepAwakeModule);
+jest.mock("expo-navigation-bar", () => require("../native/system-ui").navigationBarModule);
 jest.mock("expo-sharing", () => require("../native/files").sharingModule);
 jest.mock("expo-sqlite", () => require("../native/expo-sqlite"));
 
@@ -51,6 +59,7 @@ beforeEach(async () => {
   resetClipboard();
   resetShares();
   resetFiles();
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   resetSockets();
   allowLocalNetwork();
   setWifiAddress(null);

@@ -120,7 +120,7 @@ test("a hardware keyboard saves and cancels", async () => {
 test("a file that its provider gives only as a stream is imported", async () => {
   const other = await openLibrary();
   await other.add("low tide");
-  chooseFile(await exportText(other), { asStream: true });
+  chooseFile(await exportText(other), "stream");
   await renderApp("notecapture://settings");
   await tap("Import");
   expect(await find(/added 1/)).toBeOnTheScreen();

@@ -29,11 +29,11 @@ async function send(way: Way, pieces: string[]): Promise<void> {
   });
 }
 
-/** Copies or shares notes with their sources, in the list's order. */
-export function useSendNotes(): (way: Way, ids: readonly string[]) => Promise<void> {
+/** Copies or shares notes with their sources: in the list's order, or in that of the ids. */
+export function useSendNotes(order?: "given"): (way: Way, ids: readonly string[]) => Promise<void> {
   const store = useNoteStore();
   return async (way, ids) => {
-    const options = { sort: useSettings.getState().sortOrder, noSource: t`No source` };
+    const options = { sort: order ?? useSettings.getState().sortOrder, noSource: t`No source` };
     try {
       const pieces = await withProgress(t`Working…`, (onProgress) =>
         store.read(selectAsText, ids, { ...options, onProgress }),

@@ -1,16 +1,16 @@
 import { useLingui } from "@lingui/react/macro";
-import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { formatAddress } from "@/core/sync/address";
 import type { Host } from "@/core/sync/host";
+import { useScreenOn } from "@/platform/keep-awake";
 
 /** What the other device has to type. */
 export function PairingCard({ address, code }: Host): ReactElement {
   const { t } = useLingui();
   // A screen that locks would stop the host.
-  useKeepAwake();
+  useScreenOn();
   return (
     <View className="items-center gap-1 rounded-xl border border-accent bg-card p-4">
       <Text kind="caps">{t`Address`}</Text>

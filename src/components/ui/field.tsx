@@ -4,8 +4,8 @@ import { TextInput, View } from "react-native";
 import { classes } from "@/lib/class-names";
 import { usePalette } from "@/providers/theme-provider";
 import { Icon } from "./icon";
+import { Message } from "./message";
 import { SheetInput } from "./sheet-input";
-import { Text } from "./text";
 import { forgetLastTap } from "./use-press";
 
 export const InSheet = createContext(false);
@@ -63,7 +63,7 @@ export function Field({ icon, error, trailing, ...props }: FieldProps): ReactEle
         <Input {...props} />
         {trailing}
       </View>
-      {error && <Text kind="error">{error}</Text>}
+      {error && <Message kind="error">{error}</Message>}
     </View>
   );
 }

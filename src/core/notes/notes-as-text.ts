@@ -4,7 +4,8 @@ import type { SortOrder } from "../query/filters";
 import { inBatches, type SqlReader } from "../storage/sql";
 
 export interface TextOptions {
-  sort: SortOrder;
+  /** By age, or in the order of the ids. */
+  sort: SortOrder | "given";
   /** The heading for notes with no source, which would else seem to be from the source above. */
   noSource: string;
   onProgress?: OnProgress;
@@ -19,10 +20,10 @@ export async function selectAsText(
   ids: readonly string[],
   { sort, noSource, onProgress }: TextOptions,
 ): Promise<string[]> {
-  const direction = sort === "asc" ? "ASC" : "DESC";
+  const order = sort === "given" ? "chosen.key" : `created_at ${sort}, notes.id ${sort}`;
   const [row] = await sql.all<{ ids: string }>(
-    `SELECT json_group_array(notes.id ORDER BY created_at ${direction}, notes.id ${direction}) AS ids
-     FROM json_each(?) CROSS JOIN notes ON notes.id = value WHERE deleted = 0`,
+    `SELECT json_group_array(notes.id ORDER BY ${order}) AS ids
+     FROM json_each(?) AS chosen CROSS JOIN notes ON notes.id = value WHERE deleted = 0`,
     [JSON.stringify(ids)],
   );
   const sorted: string[] = JSON.parse(row?.ids ?? "[]");

@@ -128,6 +128,8 @@ export class HostRoutes implements RequestHandler {
     if (path === "/hello") {
       const hello = orMalformed(() => decodeMessage(helloSchema, body));
       this.checkCode(hello.code);
+      // A hello that confirms a reply closes a sync, and starts none.
+      if (!("received" in hello)) session.onConnected();
       this.greeted.add(sender);
       return encodeMessage(await answerHello(session.store, hello));
     }
@@ -136,6 +138,7 @@ export class HostRoutes implements RequestHandler {
         onProgress: progressBetween(onProgress, 0, MERGING),
       });
       this.checkCode(request.code);
+      session.onConnected();
       const onWriting = progressBetween(onProgress, MERGING, 1);
       const { reply, merged } = await answerSync(session.store, request, onWriting);
       session.onMerged(merged, pairing);
@@ -145,7 +148,6 @@ export class HostRoutes implements RequestHandler {
 
   private checkCode(code: string): void {
     if (code !== this.session.code) this.refuseCode();
-    this.session.onConnected();
   }
 
   private refuseCode(): never {
