@@ -9,9 +9,9 @@ import { updateSettings, useSettings } from "./settings-store";
 /** Changes at every keystroke, so select no more from it than is drawn. */
 export const useDrafts = create<DraftsState>(() => ({
   unsaved: [],
-  outbox: [],
+  saves: [],
+  delivered: new Map(),
   storeFailure: null,
-  deliveryFailure: null,
 }));
 
 let opened: DraftStore | undefined;
@@ -36,8 +36,22 @@ export async function closeDraftStore(): Promise<void> {
   await opened?.close();
 }
 
+let openForms = 0;
+
+/** Counts a form as open until the function that this gives is called. */
+export function countOpenForm(): () => void {
+  openForms++;
+  return () => {
+    openForms--;
+  };
+}
+
+export function isFormOpen(): boolean {
+  return openForms > 0;
+}
+
 /** The type of the last new note, also while that note is still in the outbox. */
 export function lastUsedType(): DraftFields["type"] {
-  const waiting = useDrafts.getState().outbox.findLast(({ draft }) => draft.kind !== "edit");
+  const waiting = useDrafts.getState().saves.findLast(({ draft }) => draft.kind !== "edit");
   return waiting ? waiting.draft.fields.type : useSettings.getState().lastTypeId;
 }

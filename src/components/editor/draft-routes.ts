@@ -1,7 +1,9 @@
 import { CommonActions, type NavigationState, type Route } from "@react-navigation/native";
 import type { Draft } from "@/core/capture/drafts";
 
-type FormRoute = Pick<Route<string>, "name"> & { params?: { id?: string; draftId?: string } };
+type FormRoute = Pick<Route<string>, "name"> & {
+  params?: { id?: string; draftId?: string; comment?: boolean };
+};
 type Rearrangement = (state: NavigationState) => CommonActions.Action;
 type FormOf = Pick<Draft, "kind" | "id">;
 
@@ -24,15 +26,16 @@ function resetTo(state: NavigationState, routes: FormRoute[]): CommonActions.Act
 
 /**
  * Opens a draft's form on top. An older form for it closes, since two would share one draft, and
- * every other screen stays where it is.
+ * every other screen stays where it is. With `comment`, the caret starts on a comment line.
  */
-export function showForm(draft: FormOf): Rearrangement {
+export function showForm(draft: FormOf, options?: { comment: boolean }): Rearrangement {
   return (state) => {
     const routes = state.routes as FormRoute[];
     const older = routes.find((route) => draftIdOf(route) === draft.id);
     if (older === routes.at(-1)) return CommonActions.reset(state);
     const { name, params } = older ?? routeFor(draft);
-    return resetTo(state, [...routes.filter((route) => route !== older), { name, params }]);
+    const others = routes.filter((route) => route !== older);
+    return resetTo(state, [...others, { name, params: { ...params, ...options } }]);
   };
 }
 

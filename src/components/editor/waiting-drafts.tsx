@@ -82,8 +82,13 @@ export function DraftsButton({ except }: { except: string }): ReactElement | nul
 
 function OutboxLine(): ReactElement | null {
   const { t } = useLingui();
-  const count = useDrafts(({ outbox }) => outbox.length);
-  const failure = useDrafts(({ deliveryFailure }) => deliveryFailure);
+  // A tick shows in its box, and a line here would move the list under the finger.
+  const count = useDrafts(
+    ({ saves }) =>
+      saves.filter(({ status, isTick, failure }) => status === "waiting" && (failure || !isTick))
+        .length,
+  );
+  const failure = useDrafts(({ saves }) => saves.find((save) => save.failure)?.failure);
   if (count === 0) return null;
   const waiting = plural(count, {
     one: "# saved note is waiting to join the list.",

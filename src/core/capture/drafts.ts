@@ -31,6 +31,8 @@ export const draftSchema = z.object({
 export type DraftFields = z.output<typeof fieldsSchema>;
 export type Draft = z.output<typeof draftSchema>;
 
+export const EMPTY_FIELDS: DraftFields = { body: "", source: "", type: null };
+
 export function fieldsOf(note: Note): DraftFields {
   return { body: note.body, source: note.source, type: note.typeId };
 }

@@ -1,3 +1,4 @@
+import { sharedEnds } from "../text/todos";
 import { readForm } from "./read-form";
 import { asShared, parseShare, type SharedText } from "./shared-text";
 
@@ -24,10 +25,7 @@ const SHORTEST_PASTE = 20;
 
 /** What may have been put into `before`. A letter that both texts have can belong to either. */
 function newTexts(before: string, after: string): string[] {
-  const shorter = Math.min(before.length, after.length);
-  let [sameStart, sameEnd] = [0, 0];
-  while (sameStart < shorter && before[sameStart] === after[sameStart]) sameStart++;
-  while (sameEnd < shorter && before.at(-1 - sameEnd) === after.at(-1 - sameEnd)) sameEnd++;
+  const [sameStart, sameEnd] = sharedEnds(before, after);
   const hasReplaced = sameStart + sameEnd < before.length;
   if (hasReplaced) return [after.slice(sameStart, after.length - sameEnd), after];
   const added = after.length - before.length;

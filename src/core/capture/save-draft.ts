@@ -2,12 +2,13 @@ import { z } from "zod";
 import { meansNoType } from "../labels/no-type";
 import { selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
-import { ensureType } from "../labels/type-commands";
-import { keepLosingText } from "../library/earlier-version-rows";
+import { ensureType, reviveType } from "../labels/type-commands";
+import { keepEarlierVersions } from "../library/earlier-version-rows";
 import { addNote, readNote, writeNotes } from "../library/note-rows";
 import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
-import { isErased } from "../library/stamps";
+import { FILE_DEVICE_ID, isErased, stampOf } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
+import { isSameButForTicks, repeatTicks } from "../text/todos";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 
 const textsSchema = z.compile(z.object({ body: bodySchema, source: sourceSchema }));
@@ -17,16 +18,46 @@ async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<st
   if (typeof type !== "string") {
     return meansNoType(type.name) ? null : (await ensureType(tx, type)).id;
   }
-  // Only a type that was merged or deleted while the form was open needs the others read.
+  // Only a type that was merged or deleted while the Save waited needs the others read.
   const live = await tx.sql.all("SELECT 1 FROM types WHERE id = ? AND deleted = 0", [type]);
-  return live.length > 0 ? type : (await selectTypeResolver(tx.sql))(type);
+  if (live.length > 0) return type;
+  return (await selectTypeResolver(tx.sql))(type) ?? reviveType(tx, type);
 }
 
-/** A field that the person left alone follows the note, which a sync may have changed since. */
+/** Ticks never compete with typing: the text has one side's words, and the ticks of both. */
+function textOnto(stored: string, initial: string, typed: string): string {
+  return isSameButForTicks(initial, typed) && stored !== initial
+    ? repeatTicks(initial, typed, stored)
+    : repeatTicks(initial, stored, typed);
+}
+
+/** A field that the person left alone follows the note, which may have changed since. */
 export function changesOnto(note: Note, { initial, fields }: Draft): DraftFields {
-  const pick = <Key extends keyof DraftFields>(key: Key): DraftFields[Key] =>
-    fields[key] === initial[key] && !isErased(note) ? fieldsOf(note)[key] : fields[key];
-  return { body: pick("body"), source: pick("source"), type: pick("type") };
+  if (isErased(note)) return fields;
+  const touched = Object.entries(fields).filter(
+    ([name, value]) => value !== initial[name as keyof DraftFields],
+  );
+  return {
+    ...fieldsOf(note),
+    ...Object.fromEntries(touched),
+    body: textOnto(note.body, initial.body, fields.body),
+  };
+}
+
+/** Whether the note and its draft were each given other words, so that one must give way. */
+export function bothReworded(note: Note, { initial, fields }: Draft): boolean {
+  return !(
+    isErased(note) ||
+    isSameButForTicks(note.body, initial.body) ||
+    isSameButForTicks(fields.body, initial.body) ||
+    isSameButForTicks(fields.body, note.body)
+  );
+}
+
+/** Keeps the text that gives way. It is a conflict only if `stored` was written on another device. */
+export function keepReplacedText(tx: Transaction, stored: Note, body: string): Promise<void> {
+  const lostConflict = ![tx.deviceId, FILE_DEVICE_ID].includes(stampOf(stored, "body").by);
+  return keepEarlierVersions(tx, [{ note: { ...stored, body }, parts: ["body"], lostConflict }]);
 }
 
 /** Makes the note that a draft describes, or changes it if it exists. */
@@ -57,9 +88,7 @@ export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
   const sameLabels = source === stored.source && typeId === stored.typeId;
   if (!stored.deleted && body === stored.body && sameLabels) return stored;
   // Text that arrived while the form was open was never seen by the person replacing it.
-  if (draft.kind === "edit" && ![draft.initial.body, body, ""].includes(stored.body)) {
-    await keepLosingText(tx, stored);
-  }
+  if (bothReworded(stored, draft)) await keepReplacedText(tx, stored, stored.body);
   const note = edited(tx, stored, content);
   await writeNotes(tx, [note]);
   return note;

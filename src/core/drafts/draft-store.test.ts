@@ -39,7 +39,7 @@ test("Save in a free library needs nothing of the drafts' database", async () =>
   await drafts.keep(draft);
   draftsFile.watcher = refuseWrites;
   expect(await drafts.save(draft)).toMatchObject({ note: { body: "once" } });
-  expect((await start()).state()).toMatchObject({ unsaved: [], outbox: [] });
+  expect((await start()).state()).toMatchObject({ unsaved: [], saves: [] });
   expect(await bodies()).toEqual(["once"]);
 });
 
@@ -55,7 +55,7 @@ test.each(["finish", "cancel"])(
     await drafts.save(recipe);
     await drafts.save(typed(editDraft(door), { body: "green door" }));
     await drafts.save(typed(editDraft({ ...door, body: "green door" }), { body: "red door" }));
-    expect(drafts.state().outbox).toHaveLength(3);
+    expect(drafts.state().saves).toHaveLength(3);
 
     clock.time += 60_000;
     await work[end]();
@@ -63,7 +63,7 @@ test.each(["finish", "cancel"])(
     const [type] = await store.read(selectLiveTypes);
     expect(await store.get(recipe.id)).toMatchObject({ createdAt: savedAt, typeId: type.id });
     expect(await store.read(selectEarlierVersions, door.id)).toEqual([]);
-    expect(drafts.state().outbox).toEqual([]);
+    expect(drafts.state().saves).toEqual([]);
   },
 );
 
@@ -88,7 +88,7 @@ describe("an edit that the library could not take from the outbox", () => {
     both.libraryFile.watcher = refuseWrites;
     await work.cancel();
     both.libraryFile.watcher = () => {};
-    expect(both.drafts.state()).toMatchObject({ outbox: [{}], deliveryFailure: "disk-full" });
+    expect(both.drafts.state()).toMatchObject({ saves: [{ failure: "disk-full" }] });
     return { ...both, door };
   }
 
@@ -96,14 +96,14 @@ describe("an edit that the library could not take from the outbox", () => {
     const { drafts, bodies } = await leaveInOutbox();
     await drafts.save(draftOf({ body: "next" }));
     expect(await bodies()).toEqual(["next", "green door"]);
-    expect(drafts.state()).toMatchObject({ outbox: [], deliveryFailure: null });
+    expect(drafts.state()).toMatchObject({ saves: [] });
   });
 
   test("does not bring back a note deleted since, and is a draft again", async () => {
     const { store, door, start, bodies } = await leaveInOutbox();
     await deleteNotes(store, [door.id]);
     expect((await start()).state()).toMatchObject({
-      outbox: [],
+      saves: [],
       unsaved: [{ fields: { body: "green door" } }],
     });
     expect(await bodies()).toEqual([]);
@@ -151,7 +151,7 @@ test("whichever statement of either database fails, the next Save works and make
     failed = steps >= failing;
     steps = failing;
     expect(await drafts.save(draftOf({ body: "next" }))).toHaveProperty("note");
-    expect((await start()).state()).toMatchObject({ unsaved: [], outbox: [] });
+    expect((await start()).state()).toMatchObject({ unsaved: [], saves: [] });
     expect(await bodies()).toEqual(["next", "precious"]);
   }
 });

@@ -9,18 +9,23 @@ export interface Entry {
   draft: Draft;
   /** When Save was tapped. An entry with this time is in the outbox. */
   savedAt?: number;
+  /** True for the Save of a box that was tapped, which has no form to go back to. */
+  isTick?: boolean;
 }
 
-export type SavedEntry = Required<Entry>;
+export type SavedEntry = Entry & { savedAt: number };
 
 export function isSaved(entry: Entry): entry is SavedEntry {
   return entry.savedAt !== undefined;
 }
 
-const storedSchema = draftSchema.extend({ savedAt: z.number().optional() });
+const storedSchema = draftSchema.extend({
+  savedAt: z.number().optional(),
+  isTick: z.boolean().optional(),
+});
 
-export function entryText({ draft, savedAt }: Entry): string {
-  return JSON.stringify({ ...draft, savedAt });
+export function entryText({ draft, savedAt, isTick }: Entry): string {
+  return JSON.stringify({ ...draft, savedAt, isTick });
 }
 
 function parseJson(text: string): unknown {
@@ -35,8 +40,8 @@ function parseJson(text: string): unknown {
 export function parseEntry(key: string, text: string, newId: () => string): Entry | null {
   const stored = storedSchema.safeParse(parseJson(text)).data;
   if (stored) {
-    const { savedAt, ...draft } = stored;
-    return { key, draft, savedAt };
+    const { savedAt, isTick, ...draft } = stored;
+    return { key, draft, savedAt, isTick };
   }
   const words = salvageWords(text);
   if (!words) return null;

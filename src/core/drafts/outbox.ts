@@ -1,5 +1,4 @@
-import { applyDraft, changesOnto } from "../capture/save-draft";
-import { keepLosingText } from "../library/earlier-version-rows";
+import { applyDraft, bothReworded, changesOnto, keepReplacedText } from "../capture/save-draft";
 import { readNote, readNotes } from "../library/note-rows";
 import { type Note, sourceSchema, toInstant } from "../library/records";
 import { isErased, stampOf } from "../library/stamps";
@@ -42,38 +41,33 @@ export async function savedAmong(library: NoteStore, keys: string[]): Promise<Se
   return new Set(receipts);
 }
 
-async function enter(tx: Transaction, { key, draft, savedAt }: SavedEntry): Promise<Note> {
-  await writeReceipt(tx, key);
-  return applyDraft({ ...tx, now: savedAt }, draft);
-}
-
-/** Takes its place in the library's queue at once, so that no later change can overtake it. */
-export function deliver(library: NoteStore, entry: SavedEntry): Promise<Note> {
-  return library.write((tx) => enter(tx, entry));
-}
-
 /**
- * For a Save that a kill or a failure kept out, and that other changes may have overtaken.
- * Gives null, and changes nothing, if the note has been deleted.
+ * Writes a Save into the library. It takes its place in the queue at once, so that no later change
+ * can overtake it, unless it `isLate`: kept out by a kill or a failure. A tick or a late Save does
+ * not bring a deleted note back, and gives null.
  */
-export function deliverLate(library: NoteStore, entry: SavedEntry): Promise<Note | null> {
-  const { key, draft, savedAt } = entry;
+export function deliver(
+  library: NoteStore,
+  { key, draft, savedAt, isTick }: SavedEntry,
+  isLate: boolean,
+): Promise<Note | null> {
   return library.write(async (tx) => {
-    const stored = await readNote(tx.sql, draft.id);
-    if (stored && (await selectReceipts(tx.sql)).includes(key)) return stored;
-    if (stored?.deleted) return null;
-    const overtaken =
-      stored && stored.body !== draft.initial.body && stampOf(stored, "body").at > savedAt;
-    if (!overtaken || draft.fields.body === draft.initial.body) return enter(tx, entry);
+    const stored = isLate || isTick ? await readNote(tx.sql, draft.id) : null;
+    if (stored && isLate && (await selectReceipts(tx.sql)).includes(key)) return stored;
+    if (stored ? stored.deleted : isTick) return null;
     await writeReceipt(tx, key);
-    await keepLosingText(tx, { id: draft.id, body: tidy(draft.fields.body) });
-    tx.change.notes++;
-    return stored;
+    const fields = { ...draft.fields };
+    if (stored && stampOf(stored, "body").at > savedAt && bothReworded(stored, draft)) {
+      await keepReplacedText(tx, stored, tidy(fields.body));
+      tx.change.notes++;
+      fields.body = draft.initial.body;
+    }
+    return applyDraft({ ...tx, now: savedAt }, { ...draft, fields });
   });
 }
 
 /** What a note will say once its Save is delivered. A type that is yet to be made is left out. */
-export function expectedNote({ draft, savedAt }: SavedEntry, stored: Note | null): Note {
+export function noteAfter({ draft, savedAt }: SavedEntry, stored: Note | null): Note {
   const { body, source, type } = stored ? changesOnto(stored, draft) : draft.fields;
   const updatedAt = toInstant(savedAt);
   return {

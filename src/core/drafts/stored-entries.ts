@@ -33,15 +33,10 @@ export class StoredEntries {
     return [...this.entries.values()];
   }
 
-  /** Changes memory alone. */
-  remember(entry: Entry): void {
-    this.entries.set(entry.key, entry);
-    this.onChange();
-  }
-
   set(entry: Entry): Promise<boolean> {
     this.unwritten.add(entry.key);
-    this.remember(entry);
+    this.entries.set(entry.key, entry);
+    this.onChange();
     return this.write();
   }
 
@@ -52,6 +47,7 @@ export class StoredEntries {
 
   /** For an entry that is in the library now. Its row waits, so that the list is read first. */
   deleteSoon(key: string): void {
+    if (!this.entries.has(key)) return;
     this.forget(key);
     setTimeout(() => this.write(), SOON_MS);
   }

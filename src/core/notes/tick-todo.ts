@@ -7,7 +7,7 @@ import { findTodos, setTicked, type TodoLine } from "../text/todos";
 export function tickTodo(
   store: Library,
   noteId: string,
-  seen: TodoLine,
+  seen: Pick<TodoLine, "start" | "end" | "text" | "ticked">,
   ticked: boolean,
 ): Promise<void> {
   return store.write(async (tx) => {
