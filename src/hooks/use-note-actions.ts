@@ -17,7 +17,7 @@ interface NoteActions {
 }
 
 interface WaitingChange {
-  kind: "delete" | "type" | "source";
+  kind: "delete" | "restore" | "erase" | "type" | "source";
   ids: ReadonlySet<string>;
 }
 
@@ -28,7 +28,8 @@ export function useWaitingChange(id: string): WaitingChange["kind"] | undefined 
   return useWaitingChanges(({ changes }) => changes.find(({ ids }) => ids.has(id))?.kind);
 }
 
-async function waitFor(change: WaitingChange, command: Promise<boolean>): Promise<boolean> {
+/** Shows `change` on its notes until `command`, which must not reject, has ended. */
+export async function waitFor(change: WaitingChange, command: Promise<boolean>): Promise<boolean> {
   useWaitingChanges.setState(({ changes }) => ({ changes: [change, ...changes] }));
   const isDone = await command;
   useWaitingChanges.setState(({ changes }) => ({

@@ -1,5 +1,6 @@
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 import { hideMessage, showMessage } from "react-native-flash-message";
+import { announce } from "@/platform/announce";
 
 export interface Snack {
   message: string;
@@ -32,7 +33,7 @@ export function showSnack(message: string, action?: Snack["action"]): void {
   // The keyboard would cover it.
   Keyboard.dismiss();
   draw({ message, action });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 export function hideSnack(): void {

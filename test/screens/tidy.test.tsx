@@ -124,7 +124,7 @@ describe("multi-select", () => {
     await tap("Change source");
     await type("Search sources", "Radio");
     await tap("Use “Radio”");
-    expect(await withLibrary((library) => library.bodies({ source: "Radio" }))).toEqual([
+    expect(await withLibrary((library) => library.bodies({ sources: ["Radio"] }))).toEqual([
       "Quote 0",
     ]);
   });
