@@ -1,9 +1,9 @@
+import type { Reason } from "../library/next-stamp";
 import {
   countIn,
   inBulk,
   type Label,
   type NoteGroup,
-  type Reason,
   selectGroups,
   seqsIn,
   setPart,

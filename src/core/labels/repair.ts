@@ -67,7 +67,7 @@ async function selectStrays(sql: SqlReader): Promise<string[]> {
   return rows.map((row) => row.type_id);
 }
 
-async function wasFiledUnderSince(sql: SqlReader, typeId: string, since: string): Promise<boolean> {
+async function wasChosenSince(sql: SqlReader, typeId: string, since: string): Promise<boolean> {
   const rows = await sql.all(
     `SELECT 1 FROM notes INDEXED BY notes_by_type
      WHERE deleted = 0 AND type_id = ? AND ${stampTimeSql("typeId")} > ? LIMIT 1`,
@@ -76,7 +76,7 @@ async function wasFiledUnderSince(sql: SqlReader, typeId: string, since: string)
   return rows.length > 0;
 }
 
-/** Brings back the head of each loop of merges, and a deleted type that a note was filed under since. */
+/** Brings back the head of each loop of merges, and a deleted type that was chosen for a note since. */
 async function reviveTypes(tx: Transaction): Promise<void> {
   const types = await selectTypes(tx.sql);
   const afterMerges = mergeFollower(types);
@@ -85,8 +85,7 @@ async function reviveTypes(tx: Transaction): Promise<void> {
   );
   for (const stray of await selectStrays(tx.sql)) {
     const type = afterMerges(stray);
-    if (type?.deleted && (await wasFiledUnderSince(tx.sql, stray, type.updatedAt)))
-      wanted.add(type);
+    if (type?.deleted && (await wasChosenSince(tx.sql, stray, type.updatedAt))) wanted.add(type);
   }
   await writeTypes(
     tx,
@@ -131,6 +130,6 @@ export async function repairLabels(
 ): Promise<void> {
   await reviveTypes(tx);
   await mergeTypesOfOneName(tx);
-  await makeMoves(tx, await planLiveTypes(tx.sql), "housekeeping");
-  await makeMoves(tx, await planOneSpelling(tx.sql, spellings), "housekeeping");
+  await makeMoves(tx, await planLiveTypes(tx.sql), "repair");
+  await makeMoves(tx, await planOneSpelling(tx.sql, spellings), "repair");
 }

@@ -1,8 +1,17 @@
 import type { SqlReader } from "../storage/sql";
-import { NO_TYPE, type Note, type Part, toInstant } from "./records";
+import {
+  CONTENT,
+  CONTENT_FIELDS,
+  type Content,
+  contentOf,
+  EMPTY_CONTENT,
+  type Note,
+  type Part,
+  toInstant,
+} from "./records";
 import type { Transaction } from "./transaction";
 
-type Content = Pick<Note, "body" | "typeId" | "source">;
+const FIELDS = CONTENT_FIELDS.map((field) => ({ field, ...CONTENT[field] }));
 
 /** What a note once was on this device. It is never synced or exported. */
 export interface EarlierVersion extends Content {
@@ -26,36 +35,37 @@ export async function keepEarlierVersions(
   versions: readonly ReplacedVersion[],
 ): Promise<void> {
   if (versions.length === 0) return;
-  const rows = versions.map(({ note: { id, body, typeId, source }, ...version }) => ({
+  const rows = versions.map(({ note, ...version }) => ({
     ...version,
-    id,
-    body,
-    typeId,
-    source,
+    ...contentOf(note),
+    id: note.id,
   }));
   await tx.sql.run(
-    `INSERT INTO earlier_versions (note_id, body, type_id, source, parts, lost_conflict, replaced_at)
-     SELECT value->>'id', value->>'body', value->>'typeId', value->>'source', value->'parts',
-            value->>'lostConflict', coalesce(value->>'replacedAt', ?) FROM json_each(?)`,
+    `INSERT INTO earlier_versions
+       (note_id, parts, lost_conflict, replaced_at, ${FIELDS.map(({ column }) => column)})
+     SELECT value->>'id', value->'parts', value->>'lostConflict', coalesce(value->>'replacedAt', ?),
+            ${FIELDS.map(({ field }) => `value->>'${field}'`)} FROM json_each(?)`,
     [tx.now, JSON.stringify(rows)],
   );
 }
 
 /** Keeps the one of two texts that does not become the note, when neither was typed over the other. */
 export function keepLosingText(tx: Transaction, text: Pick<Note, "id" | "body">): Promise<void> {
-  const note = { typeId: null, source: "", ...text };
+  const note = { ...EMPTY_CONTENT, ...text };
   return keepEarlierVersions(tx, [{ note, parts: ["body"], lostConflict: true }]);
 }
 
 const holds = (part: Part): string => `instr(version.parts, '"${part}"')`;
 
-/** Whether restoring `version` would change the row of `notes`. */
-export const WOULD_CHANGE = `(
-  (${holds("deleted")} AND notes.deleted = 1) OR
-  (${holds("source")} AND version.source <> notes.source) OR
-  (${holds("typeId")} AND coalesce(version.type_id, '${NO_TYPE}') <> notes.type_id) OR
-  (${holds("body")} AND version.body IS NOT (SELECT body FROM note_texts WHERE seq = notes.seq))
-)`;
+function differsFromNote({ field, column, storedEmpty }: (typeof FIELDS)[number]): string {
+  return field === "body"
+    ? "version.body IS NOT (SELECT body FROM note_texts WHERE seq = notes.seq)"
+    : `coalesce(version.${column}, '${storedEmpty}') <> notes.${column}`;
+}
+
+/** The condition that restoring `version` would change its row of `notes`. */
+export const WOULD_CHANGE = `((${holds("deleted")} AND notes.deleted = 1) OR
+  ${FIELDS.map((each) => `(${holds(each.field)} AND ${differsFromNote(each)})`).join(" OR ")})`;
 
 /** Drops the losing versions that their notes have become again, as by Restore after a deletion won. */
 export function forgetMootVersions(tx: Transaction): Promise<void> {
@@ -66,12 +76,8 @@ export function forgetMootVersions(tx: Transaction): Promise<void> {
 }
 
 /** Equal for versions that restore to the same thing. */
-export const VERSION_CONTENT = `json_array(
-  parts,
-  iif(${holds("body")}, version.body, NULL),
-  iif(${holds("typeId")}, version.type_id, NULL),
-  iif(${holds("source")}, version.source, NULL)
-)`;
+export const VERSION_CONTENT = `json_array(parts,
+  ${FIELDS.map(({ field, column }) => `iif(${holds(field)}, version.${column}, NULL)`)})`;
 
 interface VersionRow extends Content {
   id: number;
@@ -86,8 +92,8 @@ export async function selectEarlierVersions(
   noteId: string,
 ): Promise<EarlierVersion[]> {
   const rows = await sql.all<VersionRow>(
-    `SELECT max(version.id) AS id, version.body, version.type_id AS typeId, version.source, parts,
-            replaced_at, sum(lost_conflict) AS lost
+    `SELECT max(version.id) AS id, parts, replaced_at, sum(lost_conflict) AS lost,
+            ${FIELDS.map(({ field, column }) => `version.${column} AS ${field}`)}
      FROM earlier_versions AS version CROSS JOIN notes ON notes.id = note_id
      WHERE note_id = ? AND ${WOULD_CHANGE} GROUP BY ${VERSION_CONTENT} ORDER BY 1 DESC`,
     [noteId],

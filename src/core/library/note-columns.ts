@@ -1,61 +1,78 @@
 import { DamageError, isZeroed } from "../storage/damage";
 import { type SqlReader, type SqlValue, toRow } from "../storage/sql";
-import { NO_TYPE, type Note, type Part, type Stamp, toInstant } from "./records";
+import {
+  CONTENT,
+  CONTENT_FIELDS,
+  type Note,
+  PARTS,
+  type Part,
+  STAMP_COLUMNS,
+  type Stamp,
+  toInstant,
+} from "./records";
 import { addsNothing, stampOf, withStamps } from "./stamps";
 import { hashText } from "./versions";
 
-export const STAMP_COLUMNS = {
-  body: "body_stamp",
-  typeId: "type_stamp",
-  source: "source_stamp",
-  deleted: "deleted_stamp",
-} as const satisfies Record<Part, string>;
+export { STAMP_COLUMNS };
 
-/** `shared` is the stamp in `stamp_at` and `stamp_by`, which most notes have on every part. */
-type Column = (note: Note, shared: Stamp) => SqlValue;
+/** The content that a row of `notes` holds itself: all but the body. */
+const ROW_CONTENT = CONTENT_FIELDS.flatMap((field) =>
+  field === "body" ? [] : { field, ...CONTENT[field] },
+);
+const OWN_STAMP_COLUMNS = Object.values(STAMP_COLUMNS);
 
-function ownStamp(part: Part): (note: Note, shared: Stamp) => string | null {
-  return (note, shared) => {
-    if (!note.stamps) return null;
-    const stamp = stampOf(note, part);
-    return addsNothing(stamp, shared) ? null : JSON.stringify(stamp);
-  };
+/** A row of `notes`, with its text. A part has no stamp of its own if it has the shared one. */
+export interface NoteRow
+  extends Record<(typeof ROW_CONTENT)[number]["column"], string>,
+    Record<(typeof STAMP_COLUMNS)[Part], string | null> {
+  id: string;
+  body: string;
+  created_at: number;
+  deleted: number;
+  /** The shared stamp, which most notes have on every part. */
+  stamp_at: number;
+  stamp_by: string;
 }
 
-/** Each column that holds a field of a note, and its value. The statements are made from this. */
-const FIELD_COLUMNS = {
-  id: (note) => note.id,
-  type_id: (note) => note.typeId ?? NO_TYPE,
-  source: (note) => note.source,
-  created_at: (note) => Date.parse(note.createdAt),
-  deleted: (note) => Number(note.deleted),
-  stamp_at: (_, shared) => shared.at,
-  stamp_by: (_, shared) => shared.by,
-  [STAMP_COLUMNS.body]: ownStamp("body"),
-  [STAMP_COLUMNS.typeId]: ownStamp("typeId"),
-  [STAMP_COLUMNS.source]: ownStamp("source"),
-  [STAMP_COLUMNS.deleted]: ownStamp("deleted"),
-} satisfies Record<string, Column>;
+type Column = [name: string, valueIn: (note: Note, shared: Stamp) => SqlValue];
 
-/** Written to find notes by, and never read back. */
-const LOOKUP_COLUMNS = {
-  body_hash: (note) => hashText(note.body),
-} satisfies Record<string, Column>;
+function ownStamp(note: Note, part: Part, shared: Stamp): string | null {
+  const stamp = stampOf(note, part);
+  return addsNothing(stamp, shared) ? null : JSON.stringify(stamp);
+}
 
-const COLUMNS: Record<string, Column> = { ...FIELD_COLUMNS, ...LOOKUP_COLUMNS };
-const COLUMN_VALUES = Object.values(COLUMNS);
+const READ_COLUMNS: Column[] = [
+  ["id", (note) => note.id],
+  ...ROW_CONTENT.map(
+    ({ field, column, storedEmpty }): Column => [column, (note) => note[field] || storedEmpty],
+  ),
+  ["created_at", (note) => Date.parse(note.createdAt)],
+  ["deleted", (note) => Number(note.deleted)],
+  ["stamp_at", (_, shared) => shared.at],
+  ["stamp_by", (_, shared) => shared.by],
+  ...PARTS.map(
+    (part): Column => [
+      STAMP_COLUMNS[part],
+      (note, shared) => (note.stamps ? ownStamp(note, part, shared) : null),
+    ],
+  ),
+];
+const COLUMNS: Column[] = [...READ_COLUMNS, ["body_hash", (note) => hashText(note.body)]];
+const COLUMN_VALUES = COLUMNS.map(([, valueIn]) => valueIn);
 
-export const WRITTEN_COLUMNS: readonly string[] = Object.keys(COLUMNS);
+export const WRITTEN_COLUMNS: readonly string[] = COLUMNS.map(([name]) => name);
 
 /** In the order of `WRITTEN_COLUMNS`. */
 export function toValues(note: Note): SqlValue[] {
   const shared = stampOf(note, "typeId");
-  return COLUMN_VALUES.map((column) => column(note, shared));
+  return COLUMN_VALUES.map((valueIn) => valueIn(note, shared));
 }
 
-export type NoteRow = { body: string } & {
-  [Name in keyof typeof FIELD_COLUMNS]: ReturnType<(typeof FIELD_COLUMNS)[Name]>;
-};
+/** The assignments that empty a row of `notes` when its note is erased. */
+export const SET_ERASED: string = [
+  ...ROW_CONTENT.map(({ column, storedEmpty }) => `${column} = '${storedEmpty}'`),
+  `body_hash = ${hashText("")}`,
+].join();
 
 /**
  * Only damage puts zero bytes in a text. SQLite looks for them, since on iOS the text would arrive
@@ -72,7 +89,7 @@ export function noteRowReader<More extends object = object>(
   more: (keyof More & string)[] = [],
   body: string = BODY,
 ): (sql: SqlReader, from: string, params: SqlValue[]) => Promise<(NoteRow & More)[]> {
-  const columns = [...Object.keys(FIELD_COLUMNS), ...more];
+  const columns = [...READ_COLUMNS.map(([name]) => name), ...more];
   const select = `SELECT json_array(${columns}) AS packed, ${body} AS body FROM`;
   function unpack({ packed, body }: { packed: string; body: string }): NoteRow & More {
     const row = toRow(columns, parseStored<SqlValue[]>(packed));
@@ -94,18 +111,16 @@ function parseStored<Value>(json: string): Value {
 /** Refuses a damaged row, which an export or a sync would else pass on as the person's own words. */
 export function toNote(row: NoteRow): Note {
   if (isZeroed(row.stamp_by) || (row.deleted === 0 && row.body === "")) throw new DamageError();
-  const createdAt = toInstant(row.created_at);
-  const note = {
-    id: row.id,
-    body: row.body,
-    typeId: row.type_id === NO_TYPE ? null : row.type_id,
-    source: row.source,
-    createdAt,
-    updatedAt: row.stamp_at === row.created_at ? createdAt : toInstant(row.stamp_at),
-    deleted: row.deleted === 1,
-    deviceId: row.stamp_by,
-  };
-  if (!(row.body_stamp ?? row.type_stamp ?? row.source_stamp ?? row.deleted_stamp)) return note;
+  // Field by field, in the order that an export has them.
+  const note = { id: row.id, body: row.body } as Note;
+  for (const { field, column, empty, storedEmpty } of ROW_CONTENT) {
+    (note[field] as string | null) = row[column] === storedEmpty ? empty : row[column];
+  }
+  note.createdAt = toInstant(row.created_at);
+  note.updatedAt = row.stamp_at === row.created_at ? note.createdAt : toInstant(row.stamp_at);
+  note.deleted = row.deleted === 1;
+  note.deviceId = row.stamp_by;
+  if (!OWN_STAMP_COLUMNS.some((column) => row[column])) return note;
   return withStamps(note, (part) => {
     const own = row[STAMP_COLUMNS[part]];
     return own === null ? { at: row.stamp_at, by: row.stamp_by } : parseStored<Stamp>(own);

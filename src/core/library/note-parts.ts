@@ -1,20 +1,15 @@
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
-import { STAMP_COLUMNS } from "./note-columns";
+import { nextStampSql, type Reason } from "./next-stamp";
 import { lastSeq } from "./note-rows";
 import type { OnProgress } from "./progress";
-import { NO_TYPE, type Note, PARTS, type Part } from "./records";
-import { ANY_DEVICE } from "./stamps";
+import { NO_TYPE, type Note, type Part, STAMP_COLUMNS } from "./records";
 import { type LabelPair, TallyChanges } from "./tally";
 import type { Transaction } from "./transaction";
 
 export type Label = Pick<Note, "typeId"> | Pick<Note, "source">;
 
-/**
- * An "act" is a person's choice for these notes, stamped now. "Housekeeping" follows from a change
- * to the label itself, and adds 1 ms, so that it never beats a choice made on another device.
- */
-export type Reason = "act" | "housekeeping";
+export { stampTimeSql } from "./next-stamp";
 
 /** Notes that share their labels, and whether they are deleted. */
 export interface NoteGroup extends LabelPair {
@@ -82,25 +77,6 @@ export function seqsIn(groups: readonly NoteGroup[]): number[] {
   return Array.from(Uint32Array.from(groups.flatMap((group) => group.seqs)).sort());
 }
 
-export function stampTimeSql(part: Part): string {
-  return `coalesce(${STAMP_COLUMNS[part]}->>'at', stamp_at)`;
-}
-
-/** What `edited` does to one note's stamp, for SQLite to do without handing the notes over. */
-function nextStampSql(tx: Transaction, part: Part, reason: Reason): Clause {
-  const column = STAMP_COLUMNS[part];
-  const [lastAt, lastBy] = [stampTimeSql(part), `coalesce(${column}->>'by', stamp_by)`];
-  const seen = `iif(${column}->'seen' IS NULL, json_object('${ANY_DEVICE}', ${lastAt}),
-                    json_patch(${column}->'seen', json_object(${lastBy}, ${lastAt})))`;
-  const [at, by, params]: [string, string, SqlValue[]] =
-    reason === "act"
-      ? [`max(CAST(? AS INTEGER), max(${PARTS.map(stampTimeSql)}) + 1)`, "?", [tx.now, tx.deviceId]]
-      : [`${lastAt} + 1`, lastBy, []];
-  // Written out, since json_object() would parse `seen` again.
-  const text = `format('{"at":%d,"by":%s,"seen":%s}', ${at}, json_quote(${by}), ${seen})`;
-  return { text, params };
-}
-
 type PartValue = Label | Pick<Note, "deleted">;
 
 function columnsFor(tx: Transaction, value: PartValue): [Part, Record<string, SqlValue>] {
@@ -143,7 +119,7 @@ export async function setPart(
   onProgress?: OnProgress,
 ): Promise<void> {
   const [part, columns] = columnsFor(tx, value);
-  const stamp = nextStampSql(tx, part, reason);
+  const stamp = nextStampSql(part, reason, tx.now, tx.deviceId);
   const statement = `
     UPDATE notes SET ${Object.keys(columns).map((column) => `${column} = ?`)},
       ${STAMP_COLUMNS[part]} = ${stamp.text}, changed_at = ?, origin = NULL

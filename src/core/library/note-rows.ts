@@ -30,7 +30,7 @@ export async function readNote(sql: SqlReader, id: string): Promise<Note | null>
   return (await selectNotes(sql, "WHERE id = ?", [id]))[0] ?? null;
 }
 
-/** Rows are never removed, so this is also how many there are, tombstones included. */
+/** Rows are seldom removed, so this is also about how many there are, tombstones included. */
 export async function lastSeq(sql: SqlReader): Promise<number> {
   const [row] = await sql.all<{ seq: number | null }>("SELECT max(seq) AS seq FROM notes");
   return row?.seq ?? 0;
@@ -131,6 +131,35 @@ export async function writeNotes(tx: Transaction, notes: readonly Note[]): Promi
     );
     const writes = batch.map((note) => ({ note, stored: stored.get(note.id), origin: null }));
     await storeNotes(tx, writes, tally);
+  }
+  await tally.store(tx.sql);
+}
+
+/** Takes notes away and leaves no tombstone. It is only for notes that no sync has passed on. */
+export async function removeNotes(tx: Transaction, ids: readonly string[]): Promise<void> {
+  const tally = new TallyChanges();
+  for (const batch of inBatches(ids)) {
+    const list = [JSON.stringify(batch)];
+    await tx.sql.run(
+      "DELETE FROM earlier_versions WHERE note_id IN (SELECT value FROM json_each(?))",
+      list,
+    );
+    await tx.sql.run(
+      `DELETE FROM note_hashes WHERE seq IN (SELECT seq FROM notes WHERE ${WITH_IDS})`,
+      list,
+    );
+    const rows = await tx.sql.all<LabelPair & { seq: number; deleted: number }>(
+      `SELECT seq, source, type_id, deleted FROM notes WHERE ${WITH_IDS}`,
+      list,
+    );
+    await tx.sql.run(`DELETE FROM notes WHERE ${WITH_IDS}`, list);
+    await eraseTexts(
+      tx.sql,
+      rows.map((row) => row.seq),
+    );
+    for (const row of rows) if (!row.deleted) tally.add(row, -1);
+    tx.change.notes += rows.length;
+    tx.change.erasedText = true;
   }
   await tally.store(tx.sql);
 }

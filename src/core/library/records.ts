@@ -37,7 +37,7 @@ const overflowedInstant = z
   .regex(/^(\+010000|-000001)-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/)
   .refine((text) => !Number.isNaN(Date.parse(text)));
 
-/** As long as the app's own form, which is the only one of this length that ends in Z. */
+/** Whether a valid instant has the app's own form already. No other has this length and ends in Z. */
 const isAsWritten = (text: string): boolean => text.length === 24 && text.endsWith("Z");
 
 /** Accepts any offset and gives UTC, so that equal instants are equal strings. */
@@ -50,25 +50,79 @@ export const instantSchema = z
 
 export const deviceIdSchema = z.string().overwrite(tidy).min(1).max(100);
 
-/** What is set, stamped and merged apart from the rest of a note. */
-export const PARTS = ["body", "typeId", "source", "deleted"] as const;
-export type Part = (typeof PARTS)[number];
+/**
+ * What a person puts into a note. The schema, the columns, the stamps, the checksum, earlier
+ * versions, erasing and the empty draft all follow from this table.
+ *
+ * `column` names the field in `notes` and in `earlier_versions`, and `storedEmpty` is how `notes`
+ * holds the empty value. The body alone is kept apart from its row, in `note_texts`.
+ */
+export const CONTENT = {
+  body: {
+    schema: textUpTo(LIMITS.body),
+    empty: "",
+    column: "body",
+    storedEmpty: "",
+    stampColumn: "body_stamp",
+  },
+  typeId: {
+    schema: z.guid().nullable(),
+    empty: null,
+    column: "type_id",
+    storedEmpty: NO_TYPE,
+    stampColumn: "type_stamp",
+  },
+  source: {
+    schema: sourceSchema,
+    empty: "",
+    column: "source",
+    storedEmpty: "",
+    stampColumn: "source_stamp",
+  },
+} as const;
 
-const stampSchema = z.object({
-  /** Milliseconds since 1970. */
-  at: z.int().min(Date.UTC(-1, 0)).max(Date.UTC(10_001, 0)),
+export type ContentField = keyof typeof CONTENT;
+export const CONTENT_FIELDS = Object.keys(CONTENT) as readonly ContentField[];
+
+type FieldFact = keyof (typeof CONTENT)[ContentField];
+type ByField<Fact extends FieldFact> = { [Field in ContentField]: (typeof CONTENT)[Field][Fact] };
+
+function byField<Fact extends FieldFact>(fact: Fact): ByField<Fact> {
+  const entries = CONTENT_FIELDS.map((field) => [field, CONTENT[field][fact]]);
+  return Object.fromEntries(entries);
+}
+
+export const contentSchema = z.object(byField("schema"));
+export type Content = z.output<typeof contentSchema>;
+export const EMPTY_CONTENT: Content = byField("empty");
+
+export function contentOf(note: Content): Content {
+  return Object.fromEntries(CONTENT_FIELDS.map((field) => [field, note[field]])) as Content;
+}
+
+/** What is set, stamped and merged apart from the rest of a note. */
+export type Part = ContentField | "deleted";
+export const PARTS: readonly Part[] = [...CONTENT_FIELDS, "deleted"];
+export const STAMP_COLUMNS = { ...byField("stampColumn"), deleted: "deleted_stamp" } as const;
+
+/** Milliseconds since 1970. */
+const timeSchema = z.int().min(Date.UTC(-1, 0)).max(Date.UTC(10_001, 0));
+
+export const stampSchema = z.object({
+  /** When the value was chosen. */
+  at: timeSchema,
   by: deviceIdSchema,
   /** For each device, the time of its latest version among those that this one replaced. */
   seen: z.record(z.string(), z.int()).optional(),
+  /** When a rename, a merge or a removal of the label, or the Undo of one, last changed the value. */
+  carried: timeSchema.optional(),
 });
 export type Stamp = z.output<typeof stampSchema>;
 
 const noteFields = z
   .object({
     id: z.guid(),
-    body: textUpTo(LIMITS.body),
-    typeId: z.guid().nullable(),
-    source: sourceSchema,
+    ...contentSchema.shape,
     createdAt: instantSchema,
     updatedAt: instantSchema,
     deleted: z.boolean(),

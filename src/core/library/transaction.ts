@@ -1,6 +1,7 @@
 import type { SqlDriver, SqlReader } from "../storage/sql";
-import type { Note, NoteType, Part } from "./records";
-import { ANY_DEVICE, isErased, stampOf, withStamps } from "./stamps";
+import { actStamp } from "./next-stamp";
+import { type Note, type NoteType, type Part, toInstant } from "./records";
+import { isErased, stampOf, withStamps } from "./stamps";
 
 /** What one write did. Lists, counts, settings and the widget all follow from it. */
 export interface Change {
@@ -9,6 +10,10 @@ export interface Change {
   typeIds: string[];
   /** Text went for good, so no file may keep a copy of it. */
   erasedText?: boolean;
+  /** It was the automatic purge that erased it, and not a person. */
+  byPurge?: boolean;
+  /** Sources that were renamed or merged, or removed from their notes (`to` is then ""). */
+  movedSources?: { from: readonly string[]; to: string };
   /** A source that was renamed, or removed from its notes (`to` is then ""). */
   movedSource?: { from: string; to: string };
 }
@@ -16,7 +21,10 @@ export interface Change {
 export interface Transaction {
   sql: SqlDriver;
   now: number;
-  /** The arrival mark of every row written here, above that of any earlier transaction. */
+  /**
+   * The change time of every row written here. It is above that of any earlier transaction, even if
+   * the clock went back, so a sync can send just the rows that changed since the last one.
+   */
   changedAt: number;
   deviceId: string;
   newId(): string;
@@ -24,13 +32,28 @@ export interface Transaction {
   change: Change;
 }
 
-/** The highest arrival mark on this device. */
+/** The latest change time on this device. */
 export async function lastChangedAt(sql: SqlReader): Promise<number> {
-  const [row] = await sql.all<{ mark: number }>(
+  const [row] = await sql.all<{ latest: number }>(
     `SELECT max((SELECT coalesce(max(changed_at), 0) FROM notes),
-                (SELECT coalesce(max(changed_at), 0) FROM types)) AS mark`,
+                (SELECT coalesce(max(changed_at), 0) FROM types)) AS latest`,
   );
-  return row?.mark ?? 0;
+  return row?.latest ?? 0;
+}
+
+/** By connection, and in memory, since the Undos that ask for it do not outlast the app either. */
+const lastSent = new WeakMap<SqlReader, number>();
+
+/** Notes that all changes so far are about to leave in a sync, and gives the time of the last. */
+export async function startSending(sql: SqlReader): Promise<string> {
+  const changedAt = await lastChangedAt(sql);
+  lastSent.set(sql, changedAt);
+  return toInstant(changedAt);
+}
+
+/** The latest change time that a sync, even a failed one, has sent since the library was opened. */
+export async function selectLastSent(sql: SqlReader): Promise<number> {
+  return lastSent.get(sql) ?? -1;
 }
 
 /** The time of a person's act: it moves forward even when the clock went back. */
@@ -40,7 +63,7 @@ export function actTime(tx: Transaction, previous: Note | NoteType): number {
 
 /**
  * The next version of a note, as a person's act on this device. Only the parts that differ are
- * stamped. `nextStampSql` does the same to many notes at once.
+ * stamped. `setPart` does the same to many notes at once.
  */
 export function edited(tx: Transaction, note: Note, fields: Partial<Note>): Note {
   const next = { ...note, ...fields };
@@ -50,8 +73,6 @@ export function edited(tx: Transaction, note: Note, fields: Partial<Note>): Note
     isErased(note) || next[part] !== note[part] || (part === "deleted" && next.body !== note.body);
   return withStamps(next, (part) => {
     const last = stampOf(note, part);
-    if (!isSet(part)) return last;
-    const seen = last.seen ? { ...last.seen, [last.by]: last.at } : { [ANY_DEVICE]: last.at };
-    return { at, by: tx.deviceId, seen };
+    return isSet(part) ? actStamp(last, at, tx.deviceId) : last;
   });
 }

@@ -1,5 +1,5 @@
 import { selectNotes } from "../library/note-rows";
-import type { Note, NoteType } from "../library/records";
+import { EMPTY_CONTENT, type Note, type NoteType } from "../library/records";
 import { stampOf, withStamps } from "../library/stamps";
 import { selectTypes } from "../library/type-rows";
 import type { SqlReader, SqlValue } from "../storage/sql";
@@ -9,11 +9,11 @@ export interface Records {
   notes: Note[];
 }
 
-/** The rows that reached this device after the mark `since`, from anywhere but `peerId`. */
+/** The rows that reached this device after the change time `since`, from anywhere but `peerId`. */
 export interface Unseen {
   since: string | null;
   peerId: string | null;
-  /** The peer's own rows are unseen too below this mark, since it may have lost them. */
+  /** Rows that came from the peer before this change time count too, since it may have lost them. */
   lostBefore?: number;
 }
 
@@ -29,7 +29,7 @@ export const EVERYTHING: Unseen = { since: null, peerId: null };
 /** A note as other devices get it: a deleted note's text and labels stay where they are. */
 export function withoutDeletedText(note: Note): Note {
   if (!note.deleted) return note;
-  return withStamps({ ...note, body: "", source: "", typeId: null }, (part) => stampOf(note, part));
+  return withStamps({ ...note, ...EMPTY_CONTENT }, (part) => stampOf(note, part));
 }
 
 export async function selectChanges(sql: SqlReader, unseen: Unseen): Promise<Records> {

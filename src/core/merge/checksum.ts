@@ -1,6 +1,7 @@
 import { type NoteRow, noteRowReader, toNote } from "../library/note-columns";
 import { WITH_SEQS } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
+import { CONTENT_FIELDS, PARTS } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { hashText } from "../library/versions";
 import { rowInserter } from "../storage/bulk";
@@ -14,10 +15,14 @@ const selectRows = noteRowReader<{ seq: number; changed_at: number }>(
 );
 const insertHashes = rowInserter("note_hashes", ["seq", "changed_at", "hash"]);
 
-/** Of a deleted note, devices share the id and the deletion's stamp alone. */
+/** Hashes what devices share of a note. Of a deleted one, that is its id and the deletion's stamp. */
 function versionHash(row: NoteRow): number {
   const note = withoutDeletedText(toNote(row));
-  return hashText(JSON.stringify(Object.values(note.deleted ? { ...note, createdAt: "" } : note)));
+  const { id, createdAt, updatedAt, deviceId, stamps } = note;
+  const values = note.deleted ? [] : [createdAt, ...CONTENT_FIELDS.map((field) => note[field])];
+  const times =
+    stamps && PARTS.map((part) => [stamps[part]?.at, stamps[part]?.by, stamps[part]?.carried]);
+  return hashText(JSON.stringify([id, updatedAt, deviceId, values, times]));
 }
 
 /**

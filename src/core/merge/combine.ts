@@ -1,9 +1,16 @@
-import { type Note, PARTS, type Part, type Stamp } from "../library/records";
-import { ANY_DEVICE, compareStamps, isErased, stampOf, withStamps } from "../library/stamps";
+import { type Note, PARTS, type Part } from "../library/records";
+import {
+  compareStamps,
+  isErased,
+  isGuess,
+  lastTimeOf,
+  stampOf,
+  withStamps,
+} from "../library/stamps";
 import { compareText } from "../text/compare";
 
-/** What breaks a tie of stamps. A live note beats a deleted one. */
-function contentOf(note: Note, part: Part): string {
+/** What decides between equal stamps. A live note beats a deleted one. */
+function tieBreaker(note: Note, part: Part): string {
   return part === "deleted" ? String(Number(!note.deleted)) : (note[part] ?? "");
 }
 
@@ -11,17 +18,31 @@ function contentOf(note: Note, part: Part): string {
 function comparePart(a: Note, b: Note, part: Part): number {
   const [ofA, ofB] = [stampOf(a, part), stampOf(b, part)];
   return (
-    compareStamps(ofA, ofB) ||
-    compareText(contentOf(a, part), contentOf(b, part)) ||
+    compareStamps(ofA, ofB, part) ||
+    compareText(tieBreaker(a, part), tieBreaker(b, part)) ||
     compareText(JSON.stringify(ofA.seen ?? 0), JSON.stringify(ofB.seen ?? 0))
   );
 }
 
-/** Whether `plain` is `stamped`, or an older version of it, passed on by a client that drops stamps. */
+/**
+ * Whether `plain` is an echo: a version of `stamped` that came back from a client that drops stamps.
+ * All of its parts then seem as new as the latest one was. A tombstone is never an echo.
+ */
 function isEcho(plain: Note, stamped: Note): boolean {
-  if (plain.stamps || !stamped.stamps) return false;
-  const own = stampOf(plain, "body");
-  return Object.values(stamped.stamps).some((stamp) => compareStamps(stamp, own) === 0);
+  if (plain.stamps || plain.deleted || !stamped.stamps) return false;
+  const { at, by } = stampOf(plain, "body");
+  return Object.values(stamped.stamps).some(
+    (stamp) => stamp.by === by && (stamp.at === at || lastTimeOf(stamp) === at),
+  );
+}
+
+/**
+ * Whether a part stands against its note's echo whatever the times say. A guess does not, since the
+ * echo may be the whole copy. Nor does a deletion: a tombstone travels without the stamps that show
+ * an echo, so the other device would decide otherwise, and the two would never agree.
+ */
+function resistsEcho(note: Note, part: Part): boolean {
+  return !isGuess(stampOf(note, part)) && !(part === "deleted" && note.deleted);
 }
 
 export interface Combined {
@@ -32,13 +53,16 @@ export interface Combined {
 }
 
 function pickParts(mine: Note, theirs: Note): Omit<Combined, "note"> {
-  if (isEcho(theirs, mine)) return { fromMine: [], fromTheirs: [] };
-  const bothHaveText = !isErased(mine) && !isErased(theirs);
-  if (bothHaveText && isEcho(mine, theirs)) return { fromMine: [], fromTheirs: PARTS };
+  const [theirsEchoes, mineEchoes] = [isEcho(theirs, mine), isEcho(mine, theirs)];
+  function orderOf(part: Part): number {
+    if (theirsEchoes && resistsEcho(mine, part)) return 0;
+    if (mineEchoes && resistsEcho(theirs, part)) return -1;
+    return comparePart(mine, theirs, part);
+  }
   const fromMine: Part[] = [];
   const fromTheirs: Part[] = [];
-  for (const part of bothHaveText ? PARTS : (["deleted"] as const)) {
-    const order = comparePart(mine, theirs, part);
+  for (const part of isErased(mine) || isErased(theirs) ? (["deleted"] as const) : PARTS) {
+    const order = orderOf(part);
     if (order !== 0) (order > 0 ? fromMine : fromTheirs).push(part);
   }
   // An erased note takes text and labels only by coming back.
@@ -46,11 +70,19 @@ function pickParts(mine: Note, theirs: Note): Omit<Combined, "note"> {
   return { fromMine, fromTheirs: comesBack ? PARTS : fromTheirs };
 }
 
+const hasGuess = (note: Note): boolean => PARTS.some((part) => isGuess(stampOf(note, part)));
+
+/** The earlier `createdAt` stands, unless only that one was read from a damaged note. */
+function hasBetterDate(theirs: Note, mine: Note): boolean {
+  if (theirs.deleted || theirs.createdAt === mine.createdAt) return false;
+  const trust = Number(hasGuess(mine)) - Number(hasGuess(theirs));
+  return (trust || Date.parse(mine.createdAt) - Date.parse(theirs.createdAt)) > 0;
+}
+
 /** Two versions of a note as one, part by part. The note is `mine` itself if nothing changes. */
 export function combine(mine: Note, theirs: Note): Combined {
   const { fromMine, fromTheirs } = pickParts(mine, theirs);
-  const isOlder = !theirs.deleted && Date.parse(theirs.createdAt) < Date.parse(mine.createdAt);
-  const takesDate = isErased(mine) ? fromTheirs.length > 0 : isOlder && !isEcho(theirs, mine);
+  const takesDate = isErased(mine) ? fromTheirs.length > 0 : hasBetterDate(theirs, mine);
   if (fromTheirs.length === 0 && !takesDate) return { note: mine, fromMine, fromTheirs };
   const fields = Object.fromEntries(fromTheirs.map((part) => [part, theirs[part]]));
   const note = withStamps(
@@ -58,12 +90,4 @@ export function combine(mine: Note, theirs: Note): Combined {
     (part) => stampOf(fromTheirs.includes(part) ? theirs : mine, part),
   );
   return { note, fromMine, fromTheirs };
-}
-
-/** Whether `winner` was set by someone who had seen `loser`. Undefined if its history is unknown. */
-export function hadSeen(winner: Stamp, loser: Stamp): boolean | undefined {
-  const unknownBefore = winner.seen?.[ANY_DEVICE];
-  if (unknownBefore === undefined) return undefined;
-  if (loser.at === unknownBefore || loser.at <= (winner.seen?.[loser.by] ?? -Infinity)) return true;
-  return loser.at > unknownBefore ? false : undefined;
 }

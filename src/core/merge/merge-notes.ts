@@ -1,7 +1,7 @@
 import { keepEarlierVersions, type ReplacedVersion } from "../library/earlier-version-rows";
 import { type NoteWrite, readStored, type StoredNote, storeNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
-import { isErased, stampOf, withStamps } from "../library/stamps";
+import { isErased, lastTimeOf, stampOf, withStamps } from "../library/stamps";
 import type { TallyChanges } from "../library/tally";
 import type { Transaction } from "../library/transaction";
 import { UNSEEN_CONDITION, type Unseen, unseenParams, withoutDeletedText } from "./changes";
@@ -39,7 +39,7 @@ interface Batch {
 /** A script that edits a record moves `updatedAt` and leaves the stamps, which then no longer hold. */
 function withTrueStamps(note: Note): Note {
   if (!note.stamps) return note;
-  const newest = Math.max(...Object.values(note.stamps).map((stamp) => stamp.at));
+  const newest = Math.max(...Object.values(note.stamps).map(lastTimeOf));
   const read = newest === Date.parse(note.updatedAt) ? note : { ...note, stamps: undefined };
   return withStamps(note, (part) => stampOf(read, part));
 }
@@ -54,7 +54,10 @@ function onePerId(notes: readonly Note[]): Map<string, Note> {
   return byId;
 }
 
-/** Those of `ids` whose version here the sender was never sent. One from a file may be its own. */
+/**
+ * Those of `ids` that changed here since this device last met the sender. A note that came by Import
+ * does not count, since the file may have been the sender's own export.
+ */
 async function unsentAmong({ tx, from }: Merge, ids: string[]): Promise<Set<string>> {
   if (!from || ids.length === 0) return new Set();
   const rows = await tx.sql.all<{ id: string }>(

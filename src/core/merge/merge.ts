@@ -75,12 +75,12 @@ async function* oldestFirst(
 
 /** A note that damage took out of the index of ids seems new, and would be stored a second time. */
 async function checkAddedOnce(sql: SqlReader, lastSeqBefore: number): Promise<void> {
-  const rows = await lastSeq(sql);
-  if (lastSeqBefore === 0 || rows === lastSeqBefore) return;
-  const [index] = await sql.all<{ ids: number }>(
-    "SELECT count(id) AS ids FROM notes INDEXED BY sqlite_autoindex_notes_1 WHERE id > ''",
+  if (lastSeqBefore === 0 || (await lastSeq(sql)) === lastSeqBefore) return;
+  const [row] = await sql.all<{ missing: number }>(
+    `SELECT (SELECT count(*) FROM notes NOT INDEXED) -
+            (SELECT count(id) FROM notes INDEXED BY sqlite_autoindex_notes_1 WHERE id > '') AS missing`,
   );
-  if (index?.ids !== rows) await checkForDamage(sql);
+  if (row?.missing !== 0) await checkForDamage(sql);
 }
 
 /** The one merge behind sync and import. The records have passed their schemas. */

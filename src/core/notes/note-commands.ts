@@ -21,7 +21,7 @@ import { lastSeq } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
 import { NO_TYPE, sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
-import type { Undoable } from "../library/undo";
+import { type Undoable, writeUndoable } from "../library/undo";
 import { isWorthRebuilding } from "../storage/bulk";
 import { erase } from "./trash";
 
@@ -58,14 +58,15 @@ export async function setDeleted(
 function commandToSetDeleted(
   deleted: boolean,
 ): (store: Library, ids: readonly string[], onProgress?: OnProgress) => Promise<Undoable> {
-  return async (store, ids, onProgress) => {
-    const seqs = await store.write((tx) => setDeleted(tx, withIds(ids), deleted, onProgress));
-    return {
-      count: seqs.length,
-      undo: (onUndoProgress) =>
-        store.write((tx) => setDeleted(tx, withSeqs(seqs), !deleted, onUndoProgress)),
-    };
-  };
+  return (store, ids, onProgress) =>
+    writeUndoable(store, async (tx) => {
+      const seqs = await setDeleted(tx, withIds(ids), deleted, onProgress);
+      return {
+        count: seqs.length,
+        undo: (later, onUndoProgress) =>
+          setDeleted(later, withSeqs(seqs), !deleted, onUndoProgress),
+      };
+    });
 }
 
 export const deleteNotes = commandToSetDeleted(true);
@@ -88,30 +89,26 @@ async function inUse(tx: Transaction, label: Label): Promise<Label> {
 }
 
 /** Changes the type or the source of many notes. Undo puts back that label alone. */
-export async function relabelNotes(
+export function relabelNotes(
   store: Library,
   ids: readonly string[],
   label: Label,
   onProgress?: OnProgress,
 ): Promise<Undoable> {
-  const moves = await store.write(async (tx) => {
+  return writeUndoable(store, async (tx) => {
     const to = await inUse(tx, label);
-    const planned = planMoves(await selectLive(tx, withIds(ids)), () => to);
-    await makeMoves(tx, planned, "act", onProgress);
-    return planned;
-  });
+    const moves = planMoves(await selectLive(tx, withIds(ids)), () => to);
+    await makeMoves(tx, moves, "act", onProgress);
 
-  async function undo(tx: Transaction, onUndoProgress?: OnProgress): Promise<void> {
-    const resolve = await selectTypeResolver(tx.sql);
-    // A type that has gone since is not brought back.
-    for (const group of moves.flatMap((move) => move.groups)) {
-      group.type_id = resolve(group.type_id) ?? NO_TYPE;
+    async function undo(later: Transaction, onUndoProgress?: OnProgress): Promise<void> {
+      const resolve = await selectTypeResolver(later.sql);
+      // A type that has gone since is not brought back.
+      for (const group of moves.flatMap((move) => move.groups)) {
+        group.type_id = resolve(group.type_id) ?? NO_TYPE;
+      }
+      await undoMoves(later, moves, "act", onUndoProgress);
+      await repairLabels(later);
     }
-    await undoMoves(tx, moves, "act", onUndoProgress);
-    await repairLabels(tx);
-  }
-  return {
-    count: countMoved(moves),
-    undo: (onUndoProgress) => store.write((tx) => undo(tx, onUndoProgress)),
-  };
+    return { count: countMoved(moves), undo };
+  });
 }

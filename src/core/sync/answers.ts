@@ -1,17 +1,18 @@
 import { writeLastCopy } from "../backup/last-copy";
 import { type OnProgress, progressBetween } from "../library/progress";
+import { startSending } from "../library/transaction";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
 import type { NoteStore } from "../note-store";
 import type { Bytes } from "./cryptography";
 import type { Hello, HelloReply, SyncRequest } from "./messages";
-import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
+import { selectLastExchange, unseenBy, writeLastExchange } from "./peers";
 import { checkFits, encodeChanges } from "./record-messages";
 
 export function answerHello(store: NoteStore, { deviceId }: Hello): Promise<HelloReply> {
   return store.read(async (sql) => {
-    const marks = await selectMarks(sql, deviceId);
-    const since = marks?.receivedUntil ?? null;
+    const last = await selectLastExchange(sql, deviceId);
+    const since = last?.receivedUntil ?? null;
     const [file] = await sql.all<{ size: number }>(
       "SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size",
     );
@@ -27,15 +28,15 @@ export function answerSync(
 ): Promise<{ reply: Bytes; merged: MergeResult }> {
   const peerId = request.deviceId;
   return store.write(async (tx) => {
-    const marks = await selectMarks(tx.sql, peerId);
-    const from = unseenBy(peerId, request.since, marks?.sentUntil ?? request.since);
+    const last = await selectLastExchange(tx.sql, peerId);
+    const from = unseenBy(peerId, request.since, last?.sentUntil ?? request.since);
     const whole = request.everything || request.since === null;
     const toSend = whole ? { since: null, peerId, lostBefore: tx.changedAt } : from;
     await checkFits(tx.sql, toSend);
     const merged = await mergeRecords(tx, request, { from });
 
-    const until = await selectOwnMark(tx.sql);
-    await writeMarks(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
+    const until = await startSending(tx.sql);
+    await writeLastExchange(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
     await writeLastCopy(tx, "sync", Date.parse(until));
     const fields = {
       deviceId: tx.deviceId,

@@ -2,7 +2,7 @@ import { writeLastCopy } from "../backup/last-copy";
 import { isUnreadable, readRecords } from "../backup/read-records";
 import { fileInMemory } from "../files/picked-file";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { lastChangedAt } from "../library/transaction";
+import { lastChangedAt, startSending } from "../library/transaction";
 import { EVERYTHING } from "../merge/changes";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, mergeRecords } from "../merge/merge";
@@ -16,7 +16,7 @@ import {
   type MessagePath,
   syncReplySchema,
 } from "./messages";
-import { selectMarks, selectOwnMark, unseenBy, writeMarks } from "./peers";
+import { selectLastExchange, unseenBy, writeLastExchange } from "./peers";
 import { checkFits, encodeChanges, MAX_SYNC_BYTES } from "./record-messages";
 import { orBadReply, SyncError } from "./sync-error";
 
@@ -55,13 +55,13 @@ async function round(
 ): Promise<boolean> {
   const peerId = host.deviceId;
   const toSend = everything || host.since === null ? EVERYTHING : { since: host.since, peerId };
-  const { marks, until, request } = await store.read(async (sql) => {
+  const { last, until, request } = await store.read(async (sql) => {
     await checkFits(sql, toSend);
-    const marks = await selectMarks(sql, peerId);
-    const [since, until] = [marks?.receivedUntil ?? null, await selectOwnMark(sql)];
+    const last = await selectLastExchange(sql, peerId);
+    const [since, until] = [last?.receivedUntil ?? null, await startSending(sql)];
     const fields = { code, deviceId: store.deviceId, since, until, everything };
     const onWriting = progressBetween(onProgress, 0, WRITTEN);
-    return { marks, until, request: await encodeChanges(sql, fields, toSend, onWriting) };
+    return { last, until, request: await encodeChanges(sql, fields, toSend, onWriting) };
   });
 
   const bytes = await call("/sync", request, request.length + Math.min(host.size, MAX_SYNC_BYTES));
@@ -69,11 +69,11 @@ async function round(
     onProgress: progressBetween(onProgress, ANSWERED, MERGED),
   });
 
-  const sentUntil = marks?.sentUntil ?? null;
+  const sentUntil = last?.sentUntil ?? null;
   const from = unseenBy(peerId, everything ? sentUntil : host.since, sentUntil);
   const { merged, isEqual } = await store.write(async (tx) => {
     const merged = await mergeRecords(tx, reply, { from });
-    await writeMarks(tx.sql, peerId, { receivedUntil: reply.until, sentUntil: until });
+    await writeLastExchange(tx.sql, peerId, { receivedUntil: reply.until, sentUntil: until });
     const checksum = await updateChecksum(tx, progressBetween(onProgress, MERGED, 1));
     const isEqual = checksum === reply.checksum;
     await writeLastCopy(tx, "sync", isEqual ? await lastChangedAt(tx.sql) : Date.parse(until));

@@ -6,13 +6,13 @@ import { decodeText, encodeText } from "../text/utf8";
 import type { Bytes } from "./cryptography";
 
 /** Raised whenever two versions of the app would misunderstand each other. */
-export const PROTOCOL_VERSION = 2;
+export const PROTOCOL_VERSION = 3;
 /** Of every message but those of `/sync`. */
 export const MAX_SMALL_MESSAGE = 64 * 1024;
 
 export type MessagePath = "/hello" | "/sync";
 
-const markSchema = instantSchema.nullable().default(null);
+const changeTimeSchema = instantSchema.nullable().default(null);
 const countSchema = z.int().nonnegative();
 
 /** Read before the rest of a `/pair` or of its reply, which another version may shape otherwise. */
@@ -22,21 +22,26 @@ export const pairReplySchema = z.object({ share: z.hex().length(64) });
 /** `pairing` is CPace's session id, and names the pairing in the requests that follow. */
 export const pairSchema = pairReplySchema.extend({ pairing: z.hex().length(32) });
 
-export const helloSchema = z.object({ code: z.string(), deviceId: deviceIdSchema });
+const senderSchema = z.object({ code: z.string(), deviceId: deviceIdSchema });
+
+export const helloSchema = senderSchema.extend({
+  /** In the `/hello` that ends a sync: the `until` of the last reply that the joiner has saved. */
+  received: instantSchema.optional(),
+});
 
 export const helloReplySchema = z.object({
   deviceId: deviceIdSchema,
-  /** The joiner's mark up to which the host has its changes. */
-  since: markSchema,
+  /** The joiner's change time up to which the host has its changes. */
+  since: changeTimeSchema,
   /** Of the host's database in bytes, which the joiner's deadline allows for. */
   size: countSchema,
 });
 
 /** The fields that stand beside the records. */
-export const syncSchema = helloSchema.extend({
-  /** The host's mark up to which the joiner has its changes. */
-  since: markSchema,
-  until: markSchema,
+export const syncSchema = senderSchema.extend({
+  /** The host's change time up to which the joiner has its changes. */
+  since: changeTimeSchema,
+  until: changeTimeSchema,
   /** Asks for every record whatever `since` says, after two checksums differed. */
   everything: z.boolean().default(false),
 });

@@ -1,33 +1,34 @@
-import { toInstant } from "../library/records";
-import { lastChangedAt } from "../library/transaction";
 import type { Unseen } from "../merge/changes";
 import type { SqlDriver, SqlReader } from "../storage/sql";
 
-/** Where the last exchange with a peer ended. A mark is on the clock of the device that made it. */
-export interface Marks {
-  /** The peer's mark. A client that knows only the plain `/sync` gives none. */
+/** Where the last exchange with a peer ended, as a change time of each device. */
+export interface LastExchange {
+  /** The peer's. A client that knows only the plain `/sync` gives none. */
   receivedUntil: string | null;
-  /** This device's mark. */
+  /** This device's. */
   sentUntil: string;
 }
 
-export async function selectMarks(sql: SqlReader, peerId: string): Promise<Marks | undefined> {
-  const [marks] = await sql.all<Marks>(
+export async function selectLastExchange(
+  sql: SqlReader,
+  peerId: string,
+): Promise<LastExchange | undefined> {
+  const [last] = await sql.all<LastExchange>(
     "SELECT received_until AS receivedUntil, sent_until AS sentUntil FROM peers WHERE device_id = ?",
     [peerId],
   );
-  return marks;
+  return last;
 }
 
-export function writeMarks(sql: SqlDriver, peerId: string, marks: Marks): Promise<void> {
+export function writeLastExchange(
+  sql: SqlDriver,
+  peerId: string,
+  { receivedUntil, sentUntil }: LastExchange,
+): Promise<void> {
   return sql.run(
     "INSERT OR REPLACE INTO peers (device_id, received_until, sent_until) VALUES (?, ?, ?)",
-    [peerId, marks.receivedUntil, marks.sentUntil],
+    [peerId, receivedUntil, sentUntil],
   );
-}
-
-export async function selectOwnMark(sql: SqlReader): Promise<string> {
-  return toInstant(await lastChangedAt(sql));
 }
 
 /**

@@ -1,9 +1,9 @@
 import type { Note } from "@/core/library/records";
 import { countConflicts, selectConflicts } from "@/core/notes/conflict-list";
-import { useLiveQuery } from "./use-live-query";
+import { useLiveQuery, useRefreshedQuery } from "./use-live-query";
 
 export function useConflicts(limit: number): Note[] | undefined {
-  return useLiveQuery(selectConflicts, limit);
+  return useRefreshedQuery((sql) => selectConflicts(sql, limit), limit);
 }
 
 export function useConflictCount(): number | undefined {
