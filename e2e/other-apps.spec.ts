@@ -16,11 +16,11 @@ test("a zip comes in, and a browser that cannot share downloads the note", async
   await button(page, "Bring in notes").click();
   const buffer = Buffer.from(zipSync(files, { level: 0 }));
   await (await chooser).setFiles({ name: "takeout.zip", mimeType: "application/zip", buffer });
-  await expect(page.getByText("1 note from 1 source")).toBeVisible();
+  await expect(page.getByText("1 new note")).toBeVisible();
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations).toEqual([]);
   await button(page, "Add notes").click();
-  await expect(page.getByText("added 1,")).toBeVisible();
+  await expect(page.getByText("added 1 ")).toBeVisible();
   await button(page, "Show notes").click();
 
   await cards(page).getByText("Tides").click();

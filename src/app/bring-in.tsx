@@ -1,35 +1,75 @@
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
+import { useIsFocused } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import FileInput from "lucide-react-native/icons/file-input";
 import FileX from "lucide-react-native/icons/file-x";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
-import { goTo, useBringIn } from "@/components/importers/bring-in-store";
+import { useBackupActions } from "@/components/backup/use-backup-actions";
+import { type BringIn, goTo, useBringIn } from "@/components/importers/bring-in-store";
 import { FilePreview } from "@/components/importers/file-preview";
-import { describeReadableFiles, describeRefusal } from "@/components/importers/phrases";
-import { describeAdded, useAddNotes } from "@/components/importers/use-add-notes";
+import {
+  describeAdded,
+  describeAddedDetails,
+  describeReadableFiles,
+  describeRefusal,
+} from "@/components/importers/phrases";
+import { useAddNotes } from "@/components/importers/use-add-notes";
 import { usePickFile } from "@/components/importers/use-pick-file";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Header, Page, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import type { PickedFile } from "@/core/files/picked-file";
+import type { AddedSummary } from "@/core/importers/add-notes";
 import { openQuestion } from "@/core/importers/preview";
 import { describeCause } from "@/lib/failures";
 import type { ScreenProps } from "@/lib/routes";
+import { useAnnouncement } from "@/platform/announce";
 import { clearFilters } from "@/stores/list-store";
+
+/** A link can open Sync over this screen, and after a sync the Undo is no longer on offer. */
+function useCanUndo(summary: AddedSummary | undefined): boolean {
+  const isFocused = useIsFocused();
+  const [synced, setSynced] = useState<AddedSummary>();
+  useEffect(() => {
+    // If this read fails, Undo stays on offer and makes the same check itself.
+    if (isFocused)
+      summary?.canUndo().then(
+        (can) => can || setSynced(summary),
+        () => {},
+      );
+  }, [summary, isFocused]);
+  return summary !== synced;
+}
+
+/** What a step has to tell, for a screen reader too. */
+function newsOf(state: BringIn): string | undefined {
+  if (state.step === "refused") return describeRefusal(state.refusal);
+  if (state.step === "failed") return describeCause(state.cause);
+  return state.step === "added" ? describeAdded(state.summary) : undefined;
+}
 
 function Step({ navigation }: Pick<ScreenProps<"BringIn">, "navigation">): ReactElement {
   const { t } = useLingui();
   const state = useBringIn();
   const pickFile = usePickFile();
   const { busy, add, undo } = useAddNotes();
+  const { importPicked } = useBackupActions();
+  const canUndo = useCanUndo(state.step === "added" ? state.summary : undefined);
+  const news = newsOf(state);
+  useAnnouncement(news);
   const choose = <Button look="tonal" label={t`Choose a file`} onPress={pickFile} />;
 
   function showNotes(): void {
     clearFilters();
     navigation.popTo("Notes");
+  }
+
+  function importInstead(file: PickedFile): void {
+    void importPicked(file);
+    navigation.popTo("Settings");
   }
 
   switch (state.step) {
@@ -52,14 +92,17 @@ function Step({ navigation }: Pick<ScreenProps<"BringIn">, "navigation">): React
       );
     case "refused":
     case "failed": {
-      const hint = "cause" in state ? describeCause(state.cause) : describeRefusal(state.refusal);
+      const ownExport = "refusal" in state && state.refusal.kind === "own-export" && state.picked;
       return (
         <View role="alert" className="flex-1">
           <EmptyState
             icon={FileX}
             title={t`Could not read this file. Nothing was changed.`}
-            hint={hint}
+            hint={news}
           >
+            {ownExport && (
+              <Button label={t`Import this file`} onPress={() => importInstead(ownExport)} />
+            )}
             {choose}
           </EmptyState>
         </View>
@@ -67,7 +110,8 @@ function Step({ navigation }: Pick<ScreenProps<"BringIn">, "navigation">): React
     }
     case "preview": {
       const question = openQuestion(state.preview);
-      const isReady = state.preview.notes.length > 0 && !question;
+      const { added, updated } = state.outlook;
+      const isReady = added + updated > 0 && !question && !state.isStale;
       return (
         <>
           <Page>
@@ -77,7 +121,7 @@ function Step({ navigation }: Pick<ScreenProps<"BringIn">, "navigation">): React
             {question && (
               <Text kind="label" className="text-center">
                 {question === "text-column"
-                  ? t`Which column holds the notes? Choose it under “Text”.`
+                  ? t`Choose the notes’ column under “Text”.`
                   : t`Does the day or the month come first? Choose under “Dates”.`}
               </Text>
             )}
@@ -88,19 +132,15 @@ function Step({ navigation }: Pick<ScreenProps<"BringIn">, "navigation">): React
     }
     case "added": {
       const { summary, from } = state;
-      const deleted = plural(summary.deletedHere, {
-        one: "# note in this file was deleted here, and stays deleted.",
-        other: "# notes in this file were deleted here, and stay deleted.",
-      });
       return (
         <View role="status" aria-live="polite" className="flex-1">
           <EmptyState
             icon={Check}
             title={describeAdded(summary)}
-            hint={summary.deletedHere > 0 ? deleted : undefined}
+            hint={describeAddedDetails(summary).join(" ") || undefined}
           >
             <Button label={t`Show notes`} disabled={busy} onPress={showNotes} />
-            {summary.added + summary.updated > 0 && (
+            {canUndo && (
               <Button
                 look="text"
                 label={t`Undo`}

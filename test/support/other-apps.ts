@@ -1,5 +1,6 @@
 // Files as other apps write them. The words are our own.
 import { strToU8, zipSync } from "fflate";
+import { addNotes } from "@/core/importers/add-notes";
 import { openFile } from "@/core/importers/open-file";
 import { previewFile } from "@/core/importers/preview";
 import { fileOf } from "./sync";
@@ -17,6 +18,21 @@ export function highlight(location: string, text: string, added = ADDED) {
 
 export function kindleNote(location: string, text: string, added = ADDED) {
   return clipping(`- Your Note on Location ${location} | ${added}`, text);
+}
+
+/** The phone app's export. A heading that starts with "Highlight" gets its colour. */
+export function notebookPage(...annotations: [heading: string, text: string][]) {
+  const html = annotations.map(
+    ([heading, text]) => `<div class="noteHeading">
+      ${heading.replace(/^Highlight/, '$& (<span class="highlight_yellow">yellow</span>)')}
+    </div><div class="noteText">
+      ${text}
+    </div>`,
+  );
+  return `<?xml version="1.0"?><html><body><div class="notebookFor">Notebook for</div>
+    <div class="bookTitle">Salt Roads</div><div class="authors">Reed, Ann</div>
+    <div class="citation">Citation: Reed, A.</div><div class="sectionHeading">One</div>
+    ${html.join("")}</body></html>`;
 }
 
 export function keepNote(fields: object) {
@@ -63,6 +79,15 @@ export async function previewOf(content: string | Buffer, answer = (layout) => l
     bodies: preview.notes.map((note) => note.body),
     omitted: Object.fromEntries(preview.leftOut),
   };
+}
+
+export const OWN_TYPES = {
+  quote: { name: "Quote", color: "#2563eb" },
+  idea: { name: "Idea", color: "#d97706" },
+};
+
+export async function bringIn(store, content: string | Buffer, options = {}) {
+  return addNotes(store, await previewOf(content), { ...OWN_TYPES, ...options });
 }
 
 export function localTime(text: string) {

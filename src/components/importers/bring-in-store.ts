@@ -1,25 +1,32 @@
 import { create } from "zustand";
 import type { PickedFile } from "@/core/files/picked-file";
-import type { AddedSummary } from "@/core/importers/add-notes";
+import { type AddedSummary, lookAhead, type Outlook } from "@/core/importers/add-notes";
 import { type OpenedFile, openFile } from "@/core/importers/open-file";
 import { type Preview, previewFile } from "@/core/importers/preview";
 import { type Refusal, RefusedFileError } from "@/core/importers/refusal";
 import type { Layout } from "@/core/importers/table/table";
 import { CancelledError, type OnProgress, progressBetween } from "@/core/library/progress";
+import type { NoteStore } from "@/core/note-store";
 import type { Cause } from "@/core/problems/cause";
 import { paintProgress } from "@/lib/paint-progress";
 import { recordProblem } from "@/platform/problem-log";
+import { ownTypes } from "./phrases";
 
 export interface PreviewStep {
   step: "preview";
   file: OpenedFile;
   preview: Preview;
+  /** The person's choice to add anew the notes that they deleted. */
+  addsDeleted: boolean;
+  outlook: Outlook;
+  /** An answer has changed, and the preview that follows from it is not ready yet. */
+  isStale?: boolean;
 }
 
 export type BringIn =
   | { step: "none" }
   | { step: "reading"; done: number }
-  | { step: "refused"; refusal: Refusal }
+  | { step: "refused"; refusal: Refusal; picked?: PickedFile }
   | { step: "failed"; cause: Cause }
   | PreviewStep
   | { step: "added"; summary: AddedSummary; from: PreviewStep };
@@ -35,13 +42,16 @@ export function goTo(state: BringIn): void {
   useBringIn.setState(state, true);
 }
 
-export function showFailure(error: unknown): void {
-  if (error instanceof RefusedFileError) goTo({ step: "refused", refusal: error.refusal });
+export function showFailure(error: unknown, picked?: PickedFile): void {
+  if (error instanceof RefusedFileError) goTo({ step: "refused", refusal: error.refusal, picked });
   else goTo({ step: "failed", cause: recordProblem("read another app’s file", error) });
 }
 
 /** Shows the progress of `read` and then its preview. Any other step cancels it. */
-async function showReading(read: (onProgress: OnProgress) => Promise<PreviewStep>): Promise<void> {
+async function showReading(
+  read: (onProgress: OnProgress) => Promise<PreviewStep>,
+  picked?: PickedFile,
+): Promise<void> {
   const step = ++stepsTaken;
   const startedAt = performance.now();
   const paint = paintProgress((done) => {
@@ -60,21 +70,40 @@ async function showReading(read: (onProgress: OnProgress) => Promise<PreviewStep
     stopIfOvertaken();
     goTo(preview);
   } catch (error) {
-    if (step === stepsTaken) showFailure(error);
+    if (step === stepsTaken) showFailure(error, picked);
   }
 }
 
-export function readFile(picked: PickedFile): Promise<void> {
-  goTo({ step: "reading", done: 0 });
-  return showReading(async (onProgress) => {
-    const file = await openFile(picked, progressBetween(onProgress, 0, 0.5));
-    const preview = await previewFile(file, undefined, progressBetween(onProgress, 0.5, 1));
-    return { step: "preview", file, preview };
-  });
+async function compareWithLibrary(
+  store: NoteStore,
+  { file, preview, addsDeleted }: Pick<PreviewStep, "file" | "preview" | "addsDeleted">,
+  onProgress: OnProgress,
+): Promise<PreviewStep> {
+  const options = { ...ownTypes(), addsDeleted };
+  const outlook = await lookAhead(store, preview, options, progressBetween(onProgress, 0.8, 1));
+  return { step: "preview", file, preview, addsDeleted, outlook };
 }
 
-export function readAgain(file: OpenedFile, layout: Layout): Promise<void> {
+export function readFile(store: NoteStore, picked: PickedFile): Promise<void> {
+  goTo({ step: "reading", done: 0 });
   return showReading(async (onProgress) => {
-    return { step: "preview", file, preview: await previewFile(file, layout, onProgress) };
+    const file = await openFile(picked, progressBetween(onProgress, 0, 0.4));
+    const preview = await previewFile(file, undefined, progressBetween(onProgress, 0.4, 0.8));
+    return compareWithLibrary(store, { file, preview, addsDeleted: false }, onProgress);
+  }, picked);
+}
+
+/** Shows the preview for other answers, or for a library that has changed. */
+export function previewAgain(
+  store: NoteStore,
+  from: PreviewStep,
+  { layout, addsDeleted = from.addsDeleted }: { layout?: Layout; addsDeleted?: boolean } = {},
+): Promise<void> {
+  const { file } = from;
+  goTo({ ...from, addsDeleted, isStale: true });
+  return showReading(async (onProgress) => {
+    const reading = progressBetween(onProgress, 0, 0.8);
+    const preview = layout ? await previewFile(file, layout, reading) : from.preview;
+    return compareWithLibrary(store, { file, preview, addsDeleted }, onProgress);
   });
 }

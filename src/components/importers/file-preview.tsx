@@ -1,17 +1,25 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Group } from "@/components/ui/group";
+import { Group, Row } from "@/components/ui/group";
+import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { openQuestion } from "@/core/importers/preview";
 import type { Layout } from "@/core/importers/table/table";
-import { noteCount } from "@/lib/phrases";
-import { type PreviewStep, readAgain } from "./bring-in-store";
-import { describeAdjustments, describeKind, describeOmission } from "./phrases";
+import { useAnnouncement } from "@/platform/announce";
+import { useNoteStore } from "@/providers/library-provider";
+import { type PreviewStep, previewAgain } from "./bring-in-store";
+import {
+  describeAdjustments,
+  describeKind,
+  describeOmission,
+  describeOutlook,
+  describeOutlookDetails,
+} from "./phrases";
 import { PreviewCard } from "./preview-card";
 import { ColumnQuestions, columnName, DateQuestion } from "./table-questions";
-
-const CARDS = 3;
 
 function Lines({ label, lines }: { label: string; lines: string[] }): ReactElement | null {
   if (lines.length === 0) return null;
@@ -26,18 +34,54 @@ function Lines({ label, lines }: { label: string; lines: string[] }): ReactEleme
   );
 }
 
-export function FilePreview({ file, preview }: PreviewStep): ReactElement {
-  const { t } = useLingui();
-  const { sources, table: read } = preview;
-  const table = "table" in file ? file.table : undefined;
-  const notes = noteCount(preview.notes.length);
-  const onChange = (layout: Layout): void => void readAgain(file, layout);
+interface DeletedQuestionProps {
+  count: number;
+  addsDeleted: boolean;
+  onChange(addsDeleted: boolean): void;
+}
 
+function DeletedQuestion({ count, addsDeleted, onChange }: DeletedQuestionProps): ReactElement {
+  const { t } = useLingui();
+  const label = plural(count, {
+    one: "You deleted # of this file’s notes",
+    other: "You deleted # of this file’s notes",
+  });
+  return (
+    <Group>
+      <Row icon={Trash} label={label}>
+        <Segmented<"leave" | "add">
+          label={label}
+          options={[
+            { value: "leave", label: t`Leave out` },
+            { value: "add", label: t`Add anew` },
+          ]}
+          value={addsDeleted ? "add" : "leave"}
+          onChange={(choice) => onChange(choice === "add")}
+        />
+      </Row>
+    </Group>
+  );
+}
+
+export function FilePreview(step: PreviewStep): ReactElement {
+  const { t } = useLingui();
+  const store = useNoteStore();
+  const { file, preview, outlook } = step;
+  const read = preview.table;
+  const table = "table" in file ? file.table : undefined;
+  const onChange = (layout: Layout): void => void previewAgain(store, step, { layout });
+  const namesOf = (columns: number[] = []): string =>
+    table && read ? columns.map((at) => columnName(table, read.layout, at)).join(", ") : "";
+
+  const title =
+    openQuestion(preview) === "text-column"
+      ? t`Which column holds the notes?`
+      : describeOutlook(outlook);
+  useAnnouncement(title);
+  const details = describeOutlookDetails(outlook).join(" · ");
   const leftOut = [...preview.leftOut].map(([reason, count]) => describeOmission(reason, count));
-  if (table && read?.unusedColumns.length) {
-    const names = read.unusedColumns.map((at) => columnName(table, read.layout, at)).join(", ");
-    leftOut.push(t`Other columns: ${names}`);
-  }
+  const names = namesOf(read?.unusedColumns);
+  if (names) leftOut.push(t`Other columns: ${names}`);
   const columns = file.kind === "spreadsheet" && read && (
     <ColumnQuestions table={file.table} layout={read.layout} onChange={onChange} />
   );
@@ -48,24 +92,31 @@ export function FilePreview({ file, preview }: PreviewStep): ReactElement {
     <>
       <View role="status" className="gap-0.5 px-1">
         <Text kind="hint">{describeKind(file.kind)}</Text>
-        <Text kind="title">
-          {sources === 0
-            ? notes
-            : plural(sources, { one: `${notes} from # source`, other: `${notes} from # sources` })}
-        </Text>
+        <Text kind="title">{title}</Text>
+        {details !== "" && <Text className="text-sm">{details}</Text>}
       </View>
       {asksForColumns && columns}
       {read?.unclearDate && (
         <DateQuestion example={read.unclearDate} layout={read.layout} onChange={onChange} />
       )}
+      {outlook.deletedHere > 0 && (
+        <DeletedQuestion
+          count={outlook.deletedHere}
+          addsDeleted={step.addsDeleted}
+          onChange={(addsDeleted) => void previewAgain(store, step, { addsDeleted })}
+        />
+      )}
       <View className="gap-1.5">
-        {preview.notes.slice(0, CARDS).map((note) => (
-          <PreviewCard key={note.id} note={note} />
+        {outlook.samples.map((sample) => (
+          <PreviewCard key={sample.note.id} {...sample} />
         ))}
       </View>
       <Lines label={t`Left out`} lines={leftOut} />
       <Lines label={t`Kept, with a change`} lines={describeAdjustments(preview.adjusted)} />
       {!asksForColumns && columns}
+      {file.kind === "readwise" && (
+        <Lines label={t`Columns`} lines={[namesOf(read?.usedColumns)]} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { i18n } from "@lingui/core";
 import { plural, t } from "@lingui/core/macro";
+import type { AddCounts } from "@/core/importers/add-notes";
 import type { OwnTypes } from "@/core/importers/incoming-types";
 import type { OpenedFile } from "@/core/importers/open-file";
 import type { Omission } from "@/core/importers/plain-note";
@@ -17,11 +18,47 @@ export function ownTypes(): OwnTypes {
 export function describeKind(kind: OpenedFile["kind"]): string {
   return {
     kindle: t`Kindle clippings`,
+    notebook: t`Kindle notebook`,
     readwise: t`Readwise highlights`,
     spreadsheet: t`Spreadsheet (CSV)`,
     keep: t`Google Keep notes`,
     flomo: t`flomo memos`,
   }[kind];
+}
+
+const present = (lines: (string | false)[]): string[] => lines.filter((line) => line !== false);
+
+export function describeOutlook({ added, updated }: AddCounts): string {
+  if (added > 0) return plural(added, { one: "# new note", other: "# new notes" });
+  return updated > 0 ? t`No new notes` : t`Nothing to add`;
+}
+
+export function describeOutlookDetails(counts: AddCounts): string[] {
+  const { updated, alreadyHere, newTypes, newSources } = counts;
+  return present([
+    updated > 0 &&
+      plural(updated, { one: "# note will be changed", other: "# notes will be changed" }),
+    alreadyHere > 0 &&
+      plural(alreadyHere, { one: "# note is already here", other: "# notes are already here" }),
+    newTypes > 0 && plural(newTypes, { one: "# new type", other: "# new types" }),
+    newSources > 0 && plural(newSources, { one: "# new source", other: "# new sources" }),
+  ]);
+}
+
+export function describeAdded({ added }: AddCounts): string {
+  return plural(added, { one: `You added ${added} note`, other: `You added ${added} notes` });
+}
+
+export function describeAddedDetails({ updated, alreadyHere }: AddCounts): string[] {
+  return present([
+    updated > 0 &&
+      plural(updated, {
+        one: "# note was changed to match the file.",
+        other: "# notes were changed to match the file.",
+      }),
+    alreadyHere > 0 &&
+      plural(alreadyHere, { one: "# was already here.", other: "# were already here." }),
+  ]);
 }
 
 export function describeOmission(reason: Omission, count: number): string {
@@ -68,7 +105,7 @@ export function describeOmission(reason: Omission, count: number): string {
 export function describeAdjustments(adjusted: Preview["adjusted"]): string[] {
   const { split, undated, "cut-label": cut } = adjusted;
   const day = i18n.date(new Date(EARLY_DATE), { dateStyle: "long", timeZone: "UTC" });
-  const lines = [
+  return present([
     split > 0 &&
       plural(split, {
         one: "# text is too long for one note, and becomes several",
@@ -81,15 +118,14 @@ export function describeAdjustments(adjusted: Preview["adjusted"]): string[] {
       }),
     undated > 0 &&
       plural(undated, {
-        one: `# note has no date that can be read, and is filed under ${day}`,
-        other: `# notes have no date that can be read, and are filed under ${day}`,
+        one: `# note has no date that can be read, and gets the date ${day}`,
+        other: `# notes have no date that can be read, and get the date ${day}`,
       }),
-  ];
-  return lines.filter((line) => line !== false);
+  ]);
 }
 
 export function describeReadableFiles(): string {
-  return t`The app reads a Kindle’s “My Clippings.txt”, Readwise’s CSV, a spreadsheet’s CSV or TSV with a header such as “Text”, Keep’s zip from Google Takeout, and flomo’s zip or HTML.`;
+  return t`The app reads a Kindle’s “My Clippings.txt” or exported notebook, Readwise’s CSV, a spreadsheet’s CSV or TSV with a header such as “Text”, Keep’s zip from Google Takeout, and flomo’s zip or HTML.`;
 }
 
 export function describeRefusal(refusal: Refusal): string {
@@ -100,7 +136,7 @@ export function describeRefusal(refusal: Refusal): string {
   const readable = describeReadableFiles();
   return {
     empty: t`It is empty. Export it again.`,
-    "own-export": t`It is an export from this app. Open it with Import, in Settings.`,
+    "own-export": t`It is an export from this app, which Import reads.`,
     unknown: t`It is not of a kind that the app knows. ${readable}`,
     "not-utf8": t`It is neither a zip nor UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”. In a text editor, save it as UTF-8.`,
     "too-much-text": t`It is larger than ${textMegabytes} MB. Split it into smaller files.`,
@@ -110,7 +146,9 @@ export function describeRefusal(refusal: Refusal): string {
     "zip-too-much-text": t`The zip holds more than ${textMegabytes} MB of text. Export the notes alone.`,
     "zip-damaged": t`The zip is damaged or was cut short. Download it again.`,
     "zip-unsupported": t`The zip has a password, or is packed in a way that the app cannot unpack. Use the zip as it was exported.`,
-    "zip-without-notes": t`It holds no notes from Keep or flomo. If it is a spreadsheet, save it as “CSV UTF-8” first.`,
+    "zip-without-notes": t`The zip holds no notes from Keep or flomo. If it holds a file from another app, unpack that first.`,
+    workbook: t`It is a spreadsheet’s own file. Save it as CSV first: in Excel, choose Save As and “CSV UTF-8”; in Google Sheets, File, Download and CSV.`,
+    "old-takeout": t`It is an old export from Google Keep, with its notes only as web pages. Export them again at takeout.google.com.`,
     "bad-quotes": t`Row ${row} has a quotation mark that is not closed, or has text after it. Correct the row, or save the file again from a spreadsheet.`,
     "too-many-cells": t`Row ${row} has more cells than the first. Put quotation marks around text that has a comma or a semicolon in it.`,
   }[refusal.kind];

@@ -1,15 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
-import { EARLY_DATE, type IncomingNote } from "@/core/importers/preview";
-import { toInstant } from "@/core/library/records";
+import type { Outlook } from "@/core/importers/add-notes";
 import { previewText } from "@/core/text/preview";
 import { fullTime } from "@/lib/times";
-import { ownTypes } from "./phrases";
 
-export function PreviewCard({ note }: { note: IncomingNote }): ReactElement {
-  const type = typeof note.type === "string" ? ownTypes()[note.type] : note.type;
-  const date = note.stamp !== EARLY_DATE && fullTime(toInstant(note.createdAt));
+export function PreviewCard({ note, type }: Outlook["samples"][number]): ReactElement {
+  const date = fullTime(note.createdAt);
   const labels = [type?.name, note.source, date].filter(Boolean).join(" · ");
   return (
     <View

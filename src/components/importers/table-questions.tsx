@@ -2,9 +2,13 @@ import { t } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Calendar from "lucide-react-native/icons/calendar";
+import Hash from "lucide-react-native/icons/hash";
+import MapPin from "lucide-react-native/icons/map-pin";
 import PanelTop from "lucide-react-native/icons/panel-top";
+import Pencil from "lucide-react-native/icons/pencil";
 import Tag from "lucide-react-native/icons/tag";
 import TextIcon from "lucide-react-native/icons/type";
+import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { Group, Row } from "@/components/ui/group";
@@ -18,7 +22,7 @@ const NO_COLUMN = -1;
 
 /** A column's name in the header, or else its number and its first cell. */
 export function columnName(table: Table, { hasHeader }: Layout, column: number): string {
-  const cell = cutTo(table.rows[0]?.[column] ?? "", 40);
+  const cell = cutTo(table.rows[table.headerAt]?.[column] ?? "", 40);
   const number = column + 1;
   if (hasHeader && cell) return cell;
   return cell ? t`Column ${number}: ${cell}` : t`Column ${number}`;
@@ -33,7 +37,7 @@ export function ColumnQuestions(props: QuestionProps & { table: Table }): ReactE
   const { table, layout, onChange } = props;
   const { t } = useLingui();
   const options = [
-    ...(table.rows[0] ?? []).map((_, value) => ({
+    ...(table.rows[table.headerAt] ?? []).map((_, value) => ({
       value,
       label: columnName(table, layout, value),
     })),
@@ -47,13 +51,29 @@ export function ColumnQuestions(props: QuestionProps & { table: Table }): ReactE
       onChange({ ...layout, columns });
     },
   });
-  const typeRole = layout.columns.type === undefined && "tags" in layout.columns ? "tags" : "type";
+  const { columns } = layout;
+  const hasFreeColumn = Object.keys(columns).length < options.length - 1;
+  const rarer = [
+    { role: "author", icon: User, label: t`Author` },
+    { role: "comment", icon: Pencil, label: t`Your comment` },
+    {
+      role: "tags",
+      icon: Hash,
+      label: "type" in columns ? t`Tags` : t`Tags, the first as the type`,
+    },
+    { role: "place", icon: MapPin, label: t`Page or location` },
+  ] as const;
   return (
     <Group label={t`Columns`}>
       <ChoiceRow icon={TextIcon} label={t`Text`} {...choice("text")} />
-      <ChoiceRow icon={Tag} label={t`Type`} {...choice(typeRole)} />
+      <ChoiceRow icon={Tag} label={t`Type`} {...choice("type")} />
       <ChoiceRow icon={BookOpen} label={t`Source`} {...choice("source")} />
       <ChoiceRow icon={Calendar} label={t`Date`} {...choice("date")} />
+      {rarer
+        .filter(({ role }) => role in columns || (hasFreeColumn && "text" in columns))
+        .map(({ role, icon, label }) => (
+          <ChoiceRow key={role} icon={icon} label={label} {...choice(role)} />
+        ))}
       <ChoiceRow
         icon={PanelTop}
         label={t`First row`}

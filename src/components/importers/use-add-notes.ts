@@ -1,47 +1,50 @@
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
 import { type AddedSummary, addNotes } from "@/core/importers/add-notes";
-import { attempt, offerUndo } from "@/hooks/attempt";
+import { attempt } from "@/hooks/attempt";
+import { useWaiting } from "@/hooks/use-waiting";
 import { showSnack } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
-import { goTo, type PreviewStep, useBringIn } from "./bring-in-store";
-import { ownTypes } from "./phrases";
-
-export function describeAdded({ added, updated, alreadyHere }: AddedSummary): string {
-  return t`Done: added ${added}, updated ${updated}, already here ${alreadyHere}`;
-}
+import { goTo, type PreviewStep, previewAgain, useBringIn } from "./bring-in-store";
+import { describeAdded, ownTypes } from "./phrases";
 
 interface AddActions {
   busy: boolean;
-  add(from: PreviewStep): Promise<void>;
-  undo(summary: AddedSummary, from: PreviewStep): Promise<void>;
+  add(from: PreviewStep): void;
+  undo(summary: AddedSummary, from: PreviewStep): void;
 }
 
 export function useAddNotes(): AddActions {
   const store = useNoteStore();
-  const [busy, setBusy] = useState(false);
+  const [busy, run] = useWaiting();
+
+  async function undo(summary: AddedSummary, from?: PreviewStep): Promise<void> {
+    const step = useBringIn.getState();
+    const isUndone = await attempt("undo", summary.undo);
+    if (isUndone !== undefined) {
+      showSnack(
+        isUndone
+          ? t`Undone. Any notes that you changed meanwhile stay.`
+          : t`A sync has passed these notes on, so this can no longer be undone.`,
+      );
+    }
+    if (isUndone && from && useBringIn.getState() === step) await previewAgain(store, from);
+  }
+
+  async function add(from: PreviewStep): Promise<void> {
+    const options = { ...ownTypes(), addsDeleted: from.addsDeleted };
+    const summary = await attempt("bring in notes", (onProgress) =>
+      addNotes(store, from.preview, options, onProgress),
+    );
+    if (!summary) return;
+    // The work goes on if the screen is left meanwhile, and by now it may show another file.
+    const shown = useBringIn.getState();
+    if ("file" in shown && shown.file === from.file) goTo({ step: "added", summary, from });
+    else showSnack(describeAdded(summary), { label: t`Undo`, run: () => void undo(summary) });
+  }
+
   return {
     busy,
-    async add(from) {
-      setBusy(true);
-      const summary = await attempt("bring in notes", (onProgress) =>
-        addNotes(store, from.preview, ownTypes(), onProgress),
-      );
-      setBusy(false);
-      if (!summary) return;
-      // The work goes on if the screen is left meanwhile.
-      if (useBringIn.getState().step === "preview") goTo({ step: "added", summary, from });
-      else offerUndo(describeAdded(summary), summary.undo);
-    },
-    async undo(summary, from) {
-      setBusy(true);
-      const isUndone = await attempt("undo", (onProgress) =>
-        summary.undo(onProgress).then(() => true),
-      );
-      setBusy(false);
-      if (!isUndone) return;
-      showSnack(t`Undone. The file’s notes were taken out again.`);
-      if (useBringIn.getState().step === "added") goTo(from);
-    },
+    add: (from) => run(() => add(from)),
+    undo: (summary, from) => run(() => undo(summary, from)),
   };
 }

@@ -1,5 +1,15 @@
+import { openNodeSqlite } from "@/platform/node/sqlite";
+import { syncEqual } from "../../../test/support/devices";
 import { DAY, openLibrary } from "../../../test/support/library";
-import { highlight, keepNote, kindleNote, previewOf } from "../../../test/support/other-apps";
+import {
+  highlight,
+  keepNote,
+  kindleNote,
+  notebookPage,
+  OWN_TYPES,
+  previewOf,
+} from "../../../test/support/other-apps";
+import { moveSource } from "../labels/sources";
 import { deleteType, restyleType } from "../labels/type-commands";
 import { CancelledError } from "../library/progress";
 import { noteSchema, noteTypeSchema } from "../library/records";
@@ -8,7 +18,10 @@ import { selectLiveTypes } from "../library/type-rows";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
 import { selectDeletedIds } from "../notes/trash";
 import { NO_FILTERS } from "../query/filters";
-import { addNotes } from "./add-notes";
+import { MIGRATIONS } from "../storage/migrations";
+import { DROP_UNDONE_NOTES } from "../storage/migrations/drop-undone-notes";
+import { addNotes, lookAhead } from "./add-notes";
+import { EARLY_DATE } from "./preview";
 
 const named = (quote, idea) => ({
   quote: { name: quote, color: "#2563eb" },
@@ -87,7 +100,7 @@ test("a file that has grown adds what is new, and replaces a changed highlight",
   expect(await a.firstLines()).toEqual(latest);
 });
 
-test("a file cut at any entry, and then read whole, gives what the whole file gives", async () => {
+test("a file cut at any entry, and then read whole, gives what the whole file gives, in either order", async () => {
   const entries = [
     highlight("1-2", "Tides keep no diary."),
     highlight("3-4", "The salt remembers for them."),
@@ -107,6 +120,8 @@ test("a file cut at any entry, and then read whole, gives what the whole file gi
     expect((await a.bodies()).sort()).toEqual((await whole.bodies()).sort());
     await grown.undo();
     expect((await a.bodies()).sort()).toEqual(before);
+    const older = await whole.bringIn(entries.slice(0, cut).join(""));
+    expect(older).toMatchObject({ added: 0, updated: 0 });
   }
 });
 
@@ -147,29 +162,56 @@ test.each([
   },
 );
 
-test("Undo reaches other devices, and only the notes that it took out come back", async () => {
+test("an Undo on one device takes nothing from another that has the same file's notes", async () => {
   const [a, b] = [await device(), await device()];
-  const added = await a.bringIn(FILE + NEW);
-  const [edited, deleted] = await a.notes();
-  await a.edit(edited, { body: "Mine" });
-  await deleteNotes(a.store, [deleted.id]);
-  await b.takeFrom(a);
-  await added.undo();
-  expect(await a.bodies()).toEqual(["Mine"]);
-  expect(await a.typeNames()).toEqual(["Quote"]);
-  expect(await a.store.read(selectDeletedIds)).toEqual([deleted.id]);
-
-  await b.takeFrom(a);
-  expect(await b.bringIn(FILE + NEW)).toMatchObject({ added: 0, deletedHere: 3 });
-  expect(await a.bringIn(FILE + NEW)).toMatchObject({ added: 2, deletedHere: 1 });
-  await b.takeFrom(a);
+  await a.bringIn(FILE);
+  await a.edit((await a.notes())[0], { body: "Mine" });
+  b.clock.time += 30 * DAY;
+  expect(await (await b.bringIn(FILE)).undo()).toBe(true);
+  expect(await b.store.changedSince(null)).toEqual({ types: [], notes: [] });
+  await syncEqual(a, b);
   for (const each of [a, b]) {
-    expect(await each.firstLines()).toEqual(["Bread", "Buy salt", "Mine"]);
+    expect(await each.firstLines()).toEqual(["Buy salt", "Dig deep", "Mine"]);
     expect(await each.typeNames()).toEqual(["Idea", "Quote"]);
   }
+});
 
-  await deleteNotes(a.store, [(await a.notes())[2].id]);
-  expect(await a.bringIn(FILE + NEW)).toMatchObject({ added: 0, deletedHere: 2 });
+test("a note that was relabelled, edited or deleted outlasts the Undo", async () => {
+  const a = await device();
+  const added = await a.bringIn(FILE + NEW);
+  const [edited, deleted, , relabelled] = await a.notes();
+  await a.edit(edited, { body: "Mine" });
+  await deleteNotes(a.store, [deleted.id]);
+  await relabelNotes(a.store, [relabelled.id], { source: "Kitchen" });
+  await added.undo();
+  expect(await a.firstLines()).toEqual(["Bread", "Mine"]);
+  expect(await a.typeNames()).toEqual(["Quote"]);
+  expect(await a.store.read(selectDeletedIds)).toEqual([deleted.id]);
+  expect(await a.bringIn(FILE + NEW)).toMatchObject({ added: 1, deletedHere: 1 });
+});
+
+test.each(["host", "joiner"])("a sync ends the Undo, on the %s", async (role) => {
+  const [a, b] = [await device(), await device()];
+  await syncEqual(a, b);
+  const added = await a.bringIn(FILE);
+  expect(await added.canUndo()).toBe(true);
+  await (role === "host" ? syncEqual(a, b) : syncEqual(b, a));
+  expect([await added.canUndo(), await added.undo()]).toEqual([false, false]);
+  expect(await a.notes()).toHaveLength(3);
+});
+
+test("the upgrade removes what 0.2.0's Undo left, and no deletion by a person", async () => {
+  const sql = openNodeSqlite(":memory:");
+  for (const step of MIGRATIONS.slice(0, MIGRATIONS.indexOf(DROP_UNDONE_NOTES)))
+    await sql.exec(step);
+  await sql.exec(`
+    INSERT INTO notes (id, type_id, source, created_at, deleted, changed_at, body_hash, stamp_at, stamp_by, deleted_stamp)
+    VALUES ('undone', 'none', '', 1, 1, 1, 0, 1, 'file', '{"at":5}'), ('deleted since', 'none', '', 1, 1, 1, 0, 1, 'file', '{"at":9}');
+    INSERT INTO undone_notes VALUES ('undone', 5), ('deleted since', 5);
+    INSERT INTO types VALUES ('undone', 'Idea', '#000', 1, ${EARLY_DATE + 1}, 1, NULL, 1, NULL, 0);
+    ${DROP_UNDONE_NOTES}`);
+  const left = await sql.all("SELECT id FROM notes UNION ALL SELECT id FROM types");
+  expect(left).toEqual([{ id: "deleted since" }]);
 });
 
 test("after an Undo, a table can come in with other answers", async () => {
@@ -208,4 +250,99 @@ test("a note that was added to a spreadsheet's row since reaches the library", a
   await a.bringIn("Text,Note\nTides keep,");
   expect(await a.bringIn("Text,Note\nTides keep,Do they?")).toMatchObject({ added: 0, updated: 1 });
   expect(await a.bodies()).toEqual(["Tides keep\n\n✎ Do they?"]);
+});
+
+test("the preview says what Add notes then does, and its samples are new notes", async () => {
+  const a = await device();
+  await a.bringIn(highlight("1-2", "Tides keep", on("1 July 2024")) + NEW);
+  const file = FILE + CHANGED + NEW;
+  const { samples, ...counts } = await lookAhead(a.store, await previewOf(file), OWN_TYPES);
+  expect(counts).toMatchObject({
+    added: 2,
+    updated: 1,
+    alreadyHere: 1,
+    newTypes: 1,
+    newSources: 0,
+  });
+  expect(samples.map(({ type }) => type.name)).toEqual(["Quote", "Idea"]);
+  expect(await a.bringIn(file)).toMatchObject(counts);
+  for (const { note } of samples) expect(await a.store.get(note.id)).toEqual(note);
+});
+
+test("new entries join a renamed book, also after a sync with a device that has the old name", async () => {
+  const [a, b] = [await device(), await device()];
+  await a.bringIn(FILE);
+  await moveSource(a.store, "Salt Roads, Ann Reed", "Salt");
+  await relabelNotes(a.store, [(await a.notes())[0].id], { source: "Stray" });
+  expect(await a.bringIn(FILE + NEW)).toMatchObject({ added: 1, newSources: 0 });
+  await b.bringIn(FILE + NEW);
+  await syncEqual(a, b);
+  expect((await b.notes()).map((note) => note.source)).toEqual(["Stray", "Salt", "Salt", "Salt"]);
+});
+
+test("a sheet that was saved again adds only its new rows", async () => {
+  const a = await device();
+  await a.bringIn("Text,Source,Date\nRan,Log,2024-03-05\nRead,Desk,2024-03-05 10:30:15");
+  await moveSource(a.store, "Desk", "Study");
+  const saved =
+    "Text,Source,Date\nRan,Log,3/5/2024\nRead,Desk,3/5/2024 10:30\nRan,Log,3/14/2024\nRan,Race,3/5/2024";
+  expect(await a.bringIn(saved)).toMatchObject({ added: 2, updated: 0, alreadyHere: 2 });
+  expect(await a.bringIn(saved)).toMatchObject({ added: 0, alreadyHere: 4 });
+});
+
+test("deleted notes come in anew by choice, as now read, and then the file adds nothing", async () => {
+  const a = await device();
+  const bring = async (dateOrder, addsDeleted) => {
+    const preview = await previewOf("Text,Date\nDig,04/03/2024", (l) => ({ ...l, dateOrder }));
+    return addNotes(a.store, preview, { ...OWN_TYPES, addsDeleted });
+  };
+  await bring("day-first", false);
+  for (let round = 0; round < 2; round++) {
+    await deleteNotes(a.store, [(await a.notes())[0].id]);
+    expect(await bring("month-first", false)).toMatchObject({ added: 0, deletedHere: 1 });
+    expect(await bring("month-first", true)).toMatchObject({ added: 1 });
+    expect(await bring("month-first", true)).toMatchObject({ added: 0, deletedHere: 0 });
+    expect(await a.notes()).toMatchObject([{ createdAt: new Date(2024, 3, 3).toISOString() }]);
+  }
+});
+
+test("a text that 0.2.0 lost comes back, and doubles nothing", async () => {
+  const a = await device();
+  const file = highlight("8", "ebb") + highlight("8", "The pebbles.") + kindleNote("8", "Warm");
+  const preview = await previewOf(file);
+  const [first, second] = preview.notes;
+  // 0.2.0 took the second highlight for a change of the first.
+  const notes = [{ ...first, body: second.body, revision: 2000 }];
+  await addNotes(a.store, { ...preview, notes }, OWN_TYPES);
+  expect(await a.bringIn(file)).toMatchObject({ added: 1, updated: 1 });
+  expect(await a.firstLines()).toEqual(["The pebbles.", "ebb"]);
+});
+
+test("a notebook skips what is here from clippings or a share, and keeps every new comment", async () => {
+  const a = await device();
+  const [tides, salt, ferry] = [
+    "Tides keep no diary.",
+    "The salt remembers for them.",
+    "The ferry left without us.",
+  ];
+  await a.bringIn(highlight("1-2", tides) + highlight("5-6", salt));
+  await moveSource(a.store, "Salt Roads, Ann Reed", "My book");
+  await a.add(`“${ferry}”\n\n— Salt Roads by Ann Reed\nhttps://a.co/0abc`, { source: "a.co" });
+  const file = notebookPage(
+    ["Highlight - Location 1", tides],
+    ["Highlight - Location 5", salt],
+    ["Note - Location 6", "True"],
+    ["Highlight - Location 9", ferry],
+    ["Highlight - Location 20", "Rye"],
+    ["Highlight - Location 30", "Oats"],
+  );
+  a.clock.time += DAY;
+  expect(await a.bringIn(file)).toMatchObject({ added: 2, updated: 1, alreadyHere: 2 });
+  expect((await a.notes()).slice(1)).toMatchObject([
+    { body: `${salt}\n\n✎ True\n\nLocation 5` },
+    { source: "a.co" },
+    { body: "Rye\n\nLocation 20", source: "My book" },
+    { body: "Oats\n\nLocation 30", source: "My book" },
+  ]);
+  expect(await a.bringIn(file)).toMatchObject({ added: 0, updated: 0 });
 });

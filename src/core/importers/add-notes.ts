@@ -1,150 +1,186 @@
-import { readNotes } from "../library/note-rows";
+import { removeNotes, writeNotes } from "../library/note-rows";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { type Note, PARTS, toInstant } from "../library/records";
-import { FILE_DEVICE_ID, stampOf } from "../library/stamps";
-import type { Transaction } from "../library/transaction";
-import { selectTypes } from "../library/type-rows";
+import { type Note, type NoteType, toInstant } from "../library/records";
+import { FILE_DEVICE_ID } from "../library/stamps";
+import { selectLastSent, type Transaction } from "../library/transaction";
+import { writeTypes } from "../library/type-rows";
 import { mergeRecords } from "../merge/merge";
 import type { NoteStore } from "../note-store";
-import { inBatches } from "../storage/sql";
-import { isFromFile, nudged, stampedAsFile } from "./file-stamps";
-import { IncomingTypes, type OwnTypes } from "./incoming-types";
-import { EARLY_DATE, type IncomingNote, type Preview } from "./preview";
-import { type Additions, selectUndone, undoAdditions } from "./undo";
+import { inBatches, type SqlReader } from "../storage/sql";
+import { stampedAsFile } from "./file-stamps";
+import type { IncomingTypes } from "./incoming-types";
+import { type AddOptions, type Plan, selectPlan, stampTimeOf } from "./plan";
+import type { IncomingNote, Preview } from "./preview";
 
-export interface AddedSummary {
+export interface AddCounts extends Pick<Plan, "alreadyHere" | "deletedHere" | "newSources"> {
   added: number;
-  /** Notes from an earlier copy of the file that have changed there, and not here. */
   updated: number;
-  alreadyHere: number;
-  /** Notes that a person deleted, and that stay so. */
-  deletedHere: number;
-  undo(onProgress?: OnProgress): Promise<void>;
+  newTypes: number;
 }
 
+/** What Add notes would do. */
+export interface Outlook extends AddCounts {
+  /** The first few of the notes that are new, as they will be stored. */
+  samples: { note: Note; type: NoteType | null }[];
+}
+
+export interface AddedSummary extends AddCounts {
+  /** False once a sync has passed the notes on. */
+  canUndo(): Promise<boolean>;
+  /** Gives false, and changes nothing, if it is too late. */
+  undo(onProgress?: OnProgress): Promise<boolean>;
+}
+
+const SAMPLES = 3;
 /** The share of the time that goes to comparing the file with the library. */
 const COMPARING = 0.2;
 
-/** A date in the future would stand above every edit made until then. */
-function stampFor(tx: Transaction, { stamp }: IncomingNote): number {
-  return stamp > tx.now ? EARLY_DATE : stamp;
+function countsOf({
+  added,
+  changed,
+  types,
+  alreadyHere,
+  deletedHere,
+  newSources,
+}: Plan): AddCounts {
+  const newTypes = types.made.length;
+  return {
+    added: added.length,
+    updated: changed.length,
+    alreadyHere,
+    deletedHere,
+    newTypes,
+    newSources,
+  };
 }
 
-function toRecord(tx: Transaction, incoming: IncomingNote, types: IncomingTypes): Note {
-  const { id, body, source, type, revision } = incoming;
-  const stamp = stampFor(tx, incoming);
-  const note = {
-    id,
-    body,
-    source,
-    typeId: type && types.typeFor(type).id,
-    createdAt: toInstant(incoming.createdAt),
-    updatedAt: toInstant(stamp),
+function toRecord(entry: IncomingNote, { types, books }: Plan, now: number): Note {
+  const at = stampTimeOf(entry, now);
+  const book = books.nameOf(entry.source);
+  let note: Note = {
+    id: entry.id,
+    body: entry.body,
+    typeId: entry.type && types.typeFor(entry.type).id,
+    source: books.sourceFor(entry.source),
+    createdAt: toInstant(entry.createdAt),
+    updatedAt: toInstant(at),
     deleted: false,
     deviceId: FILE_DEVICE_ID,
   };
-  return revision > 0 ? stampedAsFile(note, "body", stamp + revision) : note;
+  // As if the rename had carried it along, so it wins over another device's copy of the entry.
+  if (book && book.source !== entry.source) {
+    note = stampedAsFile(note, "source", { at, carried: Math.max(book.since, at + 1) });
+  }
+  return entry.revision > 0 ? stampedAsFile(note, "body", { at: at + entry.revision }) : note;
 }
 
-/** The file's text in place of the stored one, if it is newer and no person has touched that. */
-function withNewerText(mine: Note, body: string, at: number, wasUndone: boolean): Note | null {
-  if (mine.body === body || !isFromFile(mine, "body")) return null;
-  if (at > stampOf(mine, "body").at) return stampedAsFile({ ...mine, body }, "body", at);
-  return wasUndone ? nudged(mine, { body }) : null;
+export async function lookAhead(
+  store: NoteStore,
+  preview: Preview,
+  options: AddOptions,
+  onProgress?: OnProgress,
+): Promise<Outlook> {
+  const now = store.services.now();
+  const plan = await store.read(selectPlan, preview, { ...options, now }, onProgress);
+  const samples = plan.added.slice(0, SAMPLES).map((entry) => ({
+    note: toRecord(entry, plan, now),
+    type: entry.type && plan.types.typeFor(entry.type),
+  }));
+  return { ...countsOf(plan), samples };
 }
 
-/** What a file changes in the library, and what it leaves. */
-interface Plan {
-  added: Note[];
-  updated: Note[];
-  earlierTexts: Map<string, string>;
-  alreadyHere: number;
-  deletedHere: number;
-}
-
-async function planBatch(
-  tx: Transaction,
-  plan: Plan,
-  batch: IncomingNote[],
-  types: IncomingTypes,
-): Promise<void> {
-  const ids = batch.map((note) => note.id);
-  const stored = new Map((await readNotes(tx.sql, ids)).map((note) => [note.id, note]));
-  const undone = await selectUndone(tx, [...stored.keys()]);
-  for (const incoming of batch) {
-    const { id, body, revision } = incoming;
-    const mine = stored.get(id);
-    if (!mine) {
-      plan.added.push(toRecord(tx, incoming, types));
-    } else if (mine.deleted && undone.has(id)) {
-      const afterUndo = stampOf(mine, "deleted").at + 1;
-      plan.added.push(stampedAsFile(toRecord(tx, incoming, types), "deleted", afterUndo));
-    } else if (mine.deleted) {
-      plan[isFromFile(mine, "deleted") ? "alreadyHere" : "deletedHere"]++;
-    } else {
-      const textStamp = stampFor(tx, incoming) + revision;
-      const newer = withNewerText(mine, body, textStamp, undone.has(id));
-      if (newer) {
-        plan.updated.push(newer);
-        plan.earlierTexts.set(id, mine.body);
-      } else plan.alreadyHere++;
-    }
+/** Oldest first, so that notes that are listed together lie together in the library's file. */
+async function* recordsOf(plan: Plan, now: number, onProgress: OnProgress): AsyncIterable<Note[]> {
+  const added = [...plan.added].sort((a, b) => a.createdAt - b.createdAt);
+  const all = [...plan.changed, ...added];
+  let merged = 0;
+  for (const batch of inBatches(all)) {
+    yield batch.map((item) => ("after" in item ? item.after : toRecord(item, plan, now)));
+    merged += batch.length;
+    await onProgress(merged / all.length);
   }
 }
 
-/** Notes that no person has touched, and whose words now arrive as part of another note. */
-async function selectAbsorbed(
+/** What one Add notes wrote. */
+interface Written {
+  changedAt: number;
+  addedIds: string[];
+  notesBefore: Note[];
+  types: IncomingTypes;
+}
+
+async function isUnsent(sql: SqlReader, { changedAt }: Written): Promise<boolean> {
+  return (await selectLastSent(sql)) < changedAt;
+}
+
+/** Takes away the types that were made, unless a note has them or they were changed since. */
+async function takeBackTypes(tx: Transaction, { changedAt, types }: Written): Promise<void> {
+  const removed = await tx.sql.all<{ id: string }>(
+    `SELECT id FROM types WHERE changed_at = ? AND id IN (SELECT value FROM json_each(?))
+     AND id NOT IN (SELECT type_id FROM notes UNION SELECT coalesce(merged_into, '') FROM types)`,
+    [changedAt, JSON.stringify(types.made.map((type) => type.id))],
+  );
+  for (const { id } of removed) {
+    const tombstone = types.stored.get(id);
+    if (tombstone) await writeTypes(tx, [tombstone]);
+    else await tx.sql.run("DELETE FROM types WHERE id = ?", [id]);
+    tx.change.typeIds.push(id);
+  }
+}
+
+/**
+ * No other device has seen these rows, so they can simply go. A tombstone would delete the same
+ * notes on a device that has them from its own copy of the file. A row written since then stays.
+ */
+async function takeBack(
   tx: Transaction,
-  { absorbed }: Preview,
-  arriving: Note[],
-): Promise<Note[]> {
-  const arrivingIds = new Set(arriving.map((note) => note.id));
-  const ids = absorbed.filter(({ intoId }) => arrivingIds.has(intoId)).map(({ id }) => id);
-  const notes = await readNotes(tx.sql, ids);
-  return notes.filter((note) => !note.deleted && PARTS.every((part) => isFromFile(note, part)));
+  written: Written,
+  onProgress?: OnProgress,
+): Promise<boolean> {
+  if (!(await isUnsent(tx.sql, written))) return false;
+  const [row] = await tx.sql.all<{ ids: string }>(
+    "SELECT json_group_array(id) AS ids FROM notes WHERE changed_at = ?",
+    [written.changedAt],
+  );
+  const untouched = new Set<string>(JSON.parse(row?.ids ?? "[]"));
+  await writeNotes(
+    tx,
+    written.notesBefore.filter((note) => untouched.has(note.id)),
+  );
+  const ids = written.addedIds.filter((id) => untouched.has(id));
+  let removed = 0;
+  for (const batch of inBatches(ids)) {
+    await removeNotes(tx, batch);
+    removed += batch.length;
+    await onProgress?.(removed / ids.length);
+  }
+  await takeBackTypes(tx, written);
+  return true;
 }
 
 /** Adds a previewed file's notes in one transaction. */
 export function addNotes(
   store: NoteStore,
   preview: Preview,
-  ownTypes: OwnTypes,
+  options: AddOptions,
   onProgress?: OnProgress,
 ): Promise<AddedSummary> {
   return store.write(async (tx) => {
-    const types = new IncomingTypes(await selectTypes(tx.sql), ownTypes);
-    const plan: Plan = {
-      added: [],
-      updated: [],
-      earlierTexts: new Map(),
-      alreadyHere: 0,
-      deletedHere: 0,
-    };
-    let compared = 0;
-    for (const batch of inBatches(preview.notes)) {
-      await planBatch(tx, plan, batch, types);
-      compared += batch.length;
-      await onProgress?.((COMPARING * compared) / preview.notes.length);
-    }
-    const { added, updated, earlierTexts, ...counts } = plan;
-    const arriving = [...added, ...updated];
-    const absorbed = await selectAbsorbed(tx, preview, arriving);
-    const notes = [...arriving, ...absorbed.map((note) => nudged(note, { deleted: true }))];
-    const merging = progressBetween(onProgress, COMPARING, 1);
-    await mergeRecords(tx, { types: types.made, notes }, { onProgress: merging });
-
-    const additions: Additions = {
-      addedIds: added.map((note) => note.id),
-      earlierTexts,
-      absorbedIds: absorbed.map((note) => note.id),
-      types: types.made,
+    const { sql, now, changedAt } = tx;
+    const comparing = progressBetween(onProgress, 0, COMPARING);
+    const plan = await selectPlan(sql, preview, { ...options, now }, comparing);
+    const notes = recordsOf(plan, now, progressBetween(onProgress, COMPARING, 1));
+    await mergeRecords(tx, { types: plan.types.made, notes });
+    const written: Written = {
+      changedAt,
+      addedIds: plan.added.map((entry) => entry.id),
+      notesBefore: plan.changed.map(({ before }) => before),
+      types: plan.types,
     };
     return {
-      added: added.length,
-      updated: updated.length + absorbed.length,
-      ...counts,
-      undo: (onUndoProgress) =>
-        store.write((next) => undoAdditions(next, additions, onUndoProgress)),
+      ...countsOf(plan),
+      canUndo: () => store.read(isUnsent, written),
+      undo: (onUndoProgress) => store.write((next) => takeBack(next, written, onUndoProgress)),
     };
   }, "largeTransaction");
 }

@@ -31,7 +31,13 @@ const YEAR_FIRST = /\b(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)(?!\d)|^(\d{4
 const YEAR_LAST = /\b(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)\b/;
 const DAY_THEN_NAME =
   /\b(\d\d?)(?:\.|º|er|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,12})\.?,?[ -](?:de )?(\d{4}|\d\d)\b/u;
-const NAME_THEN_DAY = /\b([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/i;
+const NAME_THEN_DAY =
+  /\b([a-z]{3,9})\.?[ -](\d\d?)(?:st|nd|rd|th)?(?:(?:, ?|[ -])(\d{4})|, '?(\d\d))\b/i;
+/** "March 2024", "3/2024", "2024-03" or "2024年3月", with nothing else. */
+const MONTH_ALONE =
+  /^(?:(\p{L}{3,12})\.?,?(?: de)?|(\d\d?))[ /.-](\d{4})$|^(\d{4}) ?[-/.年] ?(\d\d?)月?$/u;
+/** A time with its zone, whose digits must not be taken for a day or a year. */
+const CLOCK = /\d\d?:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[+-]\d{4}\b(?![-/.]))?/;
 const TIME = /(\d\d?)(?:[:.h点时時]|시 )(\d\d)(?:(?:[:.分]|min)(\d\d)(\.\d+)?)?/;
 const HOUR_ALONE = /\b(\d\d?)(?= ?[ap]\.? ?m\b|[点時时시])/i;
 const MORNING = /\d ?a\.? ?m\b|上午|凌晨|午前|오전/i;
@@ -49,9 +55,11 @@ function monthNamed(name = ""): number {
   return MONTHS.findIndex((start) => start.test(name)) + 1;
 }
 
+/** A year of two digits is in the past, or next year for a clock that is ahead. */
 function fullYear(digits = ""): number {
   const year = Number(digits);
-  return digits.length > 2 ? year : year + (year < 70 ? 2000 : 1900);
+  if (digits.length > 2) return year;
+  return year + (2000 + year <= new Date().getFullYear() + 1 ? 2000 : 1900);
 }
 
 /** The one order that a date such as 25/03/2024 can have, or "either" for 04/03/2024. */
@@ -65,10 +73,19 @@ export function orderShownBy(text: string): DateOrder | "either" | null {
 function findDay(text: string, order: DateOrder): [Day, RegExpExecArray] | null {
   let found = YEAR_FIRST.exec(text);
   if (found) return [found.slice(1).filter(Boolean).map(Number) as Day, found];
-  found = DAY_THEN_NAME.exec(text);
+  const dayFirst = DAY_THEN_NAME.exec(text);
+  // In "10.30 Mar 05, 2024", what looks like a short year is the day.
+  found = dayFirst?.[3]?.length === 4 ? null : NAME_THEN_DAY.exec(text);
+  if (found && monthNamed(found[1]) && (found[3] || !dayFirst)) {
+    return [[fullYear(found[3] ?? found[4]), monthNamed(found[1]), Number(found[2])], found];
+  }
+  found = dayFirst;
   if (found) return [[fullYear(found[3]), monthNamed(found[2]), Number(found[1])], found];
-  found = NAME_THEN_DAY.exec(text);
-  if (found) return [[fullYear(found[3]), monthNamed(found[1]), Number(found[2])], found];
+  found = MONTH_ALONE.exec(text);
+  if (found) {
+    const month = monthNamed(found[1]) || Number(found[2] ?? found[5]);
+    return [[Number(found[3] ?? found[4]), month, 1], found];
+  }
   found = YEAR_LAST.exec(text);
   if (!found) return null;
   const [year, first, second] = [fullYear(found[3]), Number(found[1]), Number(found[2])];
@@ -110,9 +127,9 @@ export function readNumberAsDate(text: string): WrittenDate | null {
 
 /** Finds the date among other words. `order` settles only dates that could have either. */
 export function readDate(written: string, order: DateOrder = "day-first"): WrittenDate | null {
-  if (written.length > LONGEST_DATE) return null;
+  if (written === "" || written.length > LONGEST_DATE) return null;
   const text = written.replace(/\s+/g, " ").trim();
-  const found = findDay(text, order);
+  const found = findDay(text.replace(CLOCK, "").replace("  ", " "), order);
   if (!found) return readNumberAsDate(text);
   const [[year, month, day], match] = found;
   const midnight = new Date(Date.UTC(year, month - 1, day));
@@ -130,7 +147,10 @@ export function momentOf({ clock, offset }: WrittenDate): number {
   return local.setHours(shown.getUTCHours(), minutes, seconds, shown.getUTCMilliseconds());
 }
 
-/** The earliest moment that a date can stand for, whichever zone a device is in. */
+/**
+ * The earliest moment that a date can stand for. It is the same in every zone, so devices agree on
+ * it, and it lies before any deletion of the note.
+ */
 export function earliestMomentOf({ clock, offset }: WrittenDate): number {
   return clock - (offset ?? 14 * 60) * MINUTE;
 }

@@ -1,13 +1,13 @@
-import { bookSource } from "../labels/book-source";
 import { meansNoType } from "../labels/no-type";
 import { LIMITS } from "../library/records";
 import { cutTo, fitsIn, isBlank, oneLine, tidy } from "../text/characters";
+import { PENCIL } from "../text/sections";
 import type { PlainNote, PlainType } from "./plain-note";
 
-/** An entry within the library's limits. */
+/** An entry with its labels within the library's limits. */
 export interface FittedNote {
-  /** More than one if the text is too long for a note. */
-  bodies: string[];
+  /** It can be too long for one note. */
+  body: string;
   type: PlainType | null;
   source: string;
   hasCutLabel: boolean;
@@ -19,8 +19,7 @@ interface Label {
   whole?: string;
 }
 
-/** Sets the person's own words apart from the author's, in no language. */
-const COMMENT_MARK = "✎ ";
+type SpellSource = (title: string, author: string) => string;
 
 function typeLabel(written: string): Label {
   const whole = oneLine(written);
@@ -32,15 +31,15 @@ function typeCalled(name: string): PlainType | null {
   return isBlank(name) || meansNoType(name) ? null : { name };
 }
 
-function sourceLabel(written: string, writtenAuthor: string): Label {
+function sourceLabel(written: string, writtenAuthor: string, spell: SpellSource): Label {
   const [title, author] = [oneLine(written), oneLine(writtenAuthor)];
-  const name = bookSource(title, author);
+  const name = spell(title, author);
   const isWhole = name.startsWith(title) && fitsIn(author, LIMITS.source / 2);
   return isWhole ? { name } : { name, whole: [title, author].filter(Boolean).join(", ") };
 }
 
 /** Ends each piece at a paragraph, a line, a sentence or a word, where one is near. */
-function splitText(text: string): string[] {
+export async function splitText(text: string, pause: () => unknown): Promise<string[]> {
   const pieces: string[] = [];
   let start = 0;
   while (start < text.length) {
@@ -48,7 +47,7 @@ function splitText(text: string): string[] {
     const ahead = text.slice(start, start + LIMITS.body * 2 + 1);
     let piece = cutTo(ahead, LIMITS.body) || [...ahead].slice(0, LIMITS.body).join("");
     if (start + piece.length < text.length) {
-      const ends = ["\n\n", "\n", ". ", "。", " "].map((mark) => piece.lastIndexOf(mark) + 1);
+      const ends = ["\n\n", "\n", ". ", "。", " "].map((gap) => piece.lastIndexOf(gap) + 1);
       piece = piece.slice(
         0,
         ends.find((end) => end > piece.length * 0.8),
@@ -56,27 +55,32 @@ function splitText(text: string): string[] {
     }
     start += piece.length;
     if (!isBlank(piece)) pieces.push(piece.trim());
+    await pause();
   }
   return pieces;
 }
 
+/** Those of `tags` that `text` does not have already, as "#a #b". */
+function tagLine(tags: readonly string[], text: string): string {
+  if (tags.length === 0) return "";
+  const words = text.includes("#") ? `${text.slice(0, LIMITS.body).replaceAll("\n", " ")} ` : "";
+  const hashTags = [...new Set(tags)].map((tag) => `#${tag}`);
+  return hashTags.filter((tag) => !words.includes(`${tag} `)).join(" ");
+}
+
 /** Fits entries one by one. A book's source is spelled once, however many highlights it has. */
-export function noteFitter(): (note: PlainNote) => FittedNote {
+export function noteFitter(spell: SpellSource): (note: PlainNote) => FittedNote {
   const sources = new Map<string, Label>();
   return ({ text, comment, tags = [], place, type, source: title, author = "" }) => {
     const key = `${title}\n${author}`;
-    const source = sources.get(key) ?? sourceLabel(title, author);
+    const source = sources.get(key) ?? sourceLabel(title, author, spell);
     sources.set(key, source);
     const named = type && typeof type === "object" ? typeLabel(type.name) : undefined;
-    const hashTags = [...new Set([named?.whole ?? [], tags].flat())]
-      .map((tag) => `#${tag}`)
-      .filter((tag) => !`${text} `.includes(`${tag} `) && !text.includes(`${tag}\n`));
-    const lastLines = [hashTags.join(" "), source.whole, place].filter(Boolean).join("\n");
-    const body = tidy(
-      [text.trim(), comment && COMMENT_MARK + comment, lastLines].filter(Boolean).join("\n\n"),
-    );
+    const allTags = named?.whole ? [named.whole, ...tags] : tags;
+    const references = [tagLine(allTags, text), source.whole, place].filter(Boolean).join("\n");
+    const paragraphs = [text.trim(), comment && `${PENCIL} ${comment}`, references];
     return {
-      bodies: fitsIn(body, LIMITS.body) ? [body] : splitText(body),
+      body: tidy(paragraphs.filter(Boolean).join("\n\n")),
       type: named ? typeCalled(named.name) : type,
       source: source.name,
       hasCutLabel: Boolean(named?.whole ?? source.whole),

@@ -16,7 +16,8 @@ function colorFor(id: string): string {
 /** Finds the library's type for each type in a file, and makes those that it lacks. */
 export class IncomingTypes {
   readonly made: NoteType[] = [];
-  private readonly byId: Map<string, NoteType>;
+  /** The types that the library had, by id. */
+  readonly stored: Map<string, NoteType>;
   private readonly liveByName: Map<string, NoteType>;
   private readonly resolve: (id: string) => string | null;
   private readonly found = new Map<string, NoteType>();
@@ -25,7 +26,7 @@ export class IncomingTypes {
     stored: readonly NoteType[],
     private readonly ownTypes: OwnTypes,
   ) {
-    this.byId = new Map(stored.map((type) => [type.id, type]));
+    this.stored = new Map(stored.map((type) => [type.id, type]));
     const live = stored.filter((type) => !type.deleted);
     this.liveByName = new Map(live.map((type) => [labelKey(type.name), type]));
     this.resolve = typeResolver(stored);
@@ -47,9 +48,9 @@ export class IncomingTypes {
     const known =
       this.liveByName.get(labelKey(style.name)) ??
       this.liveByName.get(key) ??
-      this.byId.get(this.resolve(id) ?? "");
+      this.stored.get(this.resolve(id) ?? "");
     if (known) return known;
-    const deleted = this.byId.get(id);
+    const deleted = this.stored.get(id);
     const early = toInstant(EARLY_DATE);
     const type = deleted
       ? { ...revived(deleted, Date.parse(deleted.updatedAt) + 1), ...style }

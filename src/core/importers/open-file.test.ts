@@ -61,6 +61,12 @@ test("a Keep note's link is kept although a longer one in the text starts with i
   expect(bodies).toEqual(["See example.org/12.\nhttps://example.org/1\nhttps://example.org/"]);
 });
 
+test("a Keep note that is only a link gets its page's title", async () => {
+  const annotations = [{ url: "https://example.org/tides", title: "On tides" }];
+  const { bodies } = await previewOf(keepNote({ textContent: annotations[0].url, annotations }));
+  expect(bodies).toEqual(["On tides\nhttps://example.org/tides"]);
+});
+
 test("in flomo's zip, an attached page is passed over, and a link's # starts no tag", async () => {
   const page = flomoPage(["2024-10-22 13:13:53", "<p>https://example.org/盐#潮水 #海</p>"]);
   const { notes } = await previewOf(zipOf({ "a.html": page, "file/b.html": Uint8Array.of(0xff) }));
@@ -109,7 +115,7 @@ const FLOMO = flomoPage(
     "2024-10-22 13:13:53",
     '<p>C# &lt;b&gt;&amp;<br><a href="https://example.org/#top">a page</a></p><script>x()</script>',
   ],
-  ["2024-10-23 08:00:00", "", '<audio src="file/a.m4a">No player</audio>'],
+  ["2024-10-23 08:00:00", "null", '<audio src="file/a.m4a">No player</audio>'],
 );
 
 test.each([
@@ -122,7 +128,7 @@ test.each([
   expect(notes).toMatchObject([
     {
       body: "#读书/盐 潮水不写日记 #sea\n\n1. One\n  - Inner\n2. Two",
-      type: { name: "读书/盐" },
+      type: { name: "读书" },
       source: "",
       createdAt: localTime("2024-10-22T13:13:53"),
     },
@@ -159,8 +165,14 @@ function zipClaiming(offset, value) {
   return zip;
 }
 
+function withOneByteChanged() {
+  const zip = zipOf({ "a.json": keepNote({ textContent: "100 euros" }) }, 0);
+  zip.write("9", zip.indexOf("100 euros"));
+  return zip;
+}
+
 const OWN_EXPORT = '{"notes": [], "format": "notes-export"}';
-const PROSE = "Dear Ann, how are you?\nWell, I hope.\n";
+const PROSE = "Dear Ann, how are you?\n\nWell, I hope.\n";
 
 test.each([
   ["empty", " \n"],
@@ -171,7 +183,11 @@ test.each([
   ["own-export", OWN_EXPORT],
   ["not-utf8", Buffer.from("Text\ncafé", "latin1")],
   ["not-utf8", Buffer.from("\ufeffText\nDig", "utf16le")],
-  ["zip-without-notes", zipOf({ "xl/workbook.xml": "<workbook/>" })],
+  ["unknown", "%PDF-1.7\n1 0 obj"],
+  ["workbook", zipOf({ "xl/workbook.xml": "<workbook/>" })],
+  ["old-takeout", zipOf({ "Takeout/Keep/Market.html": "<html>Salt</html>" })],
+  ["zip-without-notes", zipOf({ "book/one.html": "<html>Salt</html>" })],
+  ["zip-damaged", withOneByteChanged()],
   ["zip-damaged", zipOf(TAKEOUT).subarray(0, -30)],
   ["zip-damaged", zipClaiming(24, 10)],
   ["zip-too-much-text", zipClaiming(24, MAX_TEXT_BYTES + 1)],
@@ -203,5 +219,9 @@ test("every reader can be cancelled", async () => {
 test("another app's file is told from any other", async () => {
   const told = (contents) => Promise.all(contents.map((c) => isFromAnotherApp(fileOf(c))));
   expect(await told(OTHER_APPS)).toEqual([true, true, true, true]);
-  expect(await told([OWN_EXPORT, PROSE, zipOf({ "a.png": "" })])).toEqual([false, false, false]);
+  expect(await told([OWN_EXPORT, PROSE, zipOf({ "a.html": "<p>" })])).toEqual([
+    false,
+    false,
+    false,
+  ]);
 });

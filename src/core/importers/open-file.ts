@@ -6,21 +6,36 @@ import { Reading } from "./plain-note";
 import { looksLikeFlomo, readFlomo } from "./readers/flomo";
 import { looksLikeKeepNote, readKeepNote } from "./readers/keep";
 import { looksLikeClippings, readKindle } from "./readers/kindle";
+import {
+  isNotebookTable,
+  looksLikeNotebookPage,
+  readNotebookPage,
+  readNotebookTable,
+} from "./readers/kindle-notebook";
 import { isReadwise } from "./readers/readwise";
 import { checkEntryCount, MAX_TEXT_BYTES, RefusedFileError } from "./refusal";
-import { looksLikeTable, readTable, type Table } from "./table/table";
+import { namesTextColumn, readTable, type Table } from "./table/table";
 import { listZip, startsLikeZip, unpackEach, type ZipEntry } from "./zip";
 
 /** A table is read only once it is settled which column is which. */
 export type OpenedFile =
-  | { kind: "kindle" | "keep" | "flomo"; reading: Reading }
+  | { kind: "kindle" | "notebook" | "keep" | "flomo"; reading: Reading }
   | { kind: "readwise" | "spreadsheet"; table: Table };
 
 /** Enough to tell a file's kind, also past the styles at the top of flomo's page. */
 const HEAD_BYTES = 2 ** 18;
 const OWN_EXPORT = /"format"\s*:\s*"notes-export"/;
+/** Pictures, PDFs and the like, for which no way of saving as text would help. */
+const NOT_TEXT = /^(?:%PDF|\{\\rtf)|^[^\0]{0,200}\0\0|^.{0,12}(?:JFIF|Exif|GIF8|WEBP)/s;
+/** How an Excel file from before 2007 starts. */
+const OLD_WORKBOOK = [0xd0, 0xcf, 0x11, 0xe0];
+/** A file inside a workbook of Excel, LibreOffice or Numbers. */
+const WORKBOOK_PART = /^(?:xl\/workbook\.|content\.xml$|Index\/Tables\/)/;
 
-function kindOfText(text: string): "own-export" | "kindle" | "keep" | "flomo" | "table" | null {
+type TextKind = "own-export" | "kindle" | "notebook" | "keep" | "flomo" | "table";
+
+/** "table" is any text that is neither JSON nor a page. */
+function kindOfText(text: string): TextKind | null {
   const head = text.slice(0, HEAD_BYTES);
   if (looksLikeClippings(head)) return "kindle";
   if (/^\s*(?:\{\s*"|\[\s*[{"])/.test(head)) {
@@ -28,7 +43,8 @@ function kindOfText(text: string): "own-export" | "kindle" | "keep" | "flomo" | 
     return looksLikeKeepNote(head) ? "keep" : null;
   }
   if (looksLikeFlomo(text)) return "flomo";
-  return !/^\s*<(?:[!?]|html)/i.test(head) && looksLikeTable(head) ? "table" : null;
+  if (looksLikeNotebookPage(head)) return "notebook";
+  return /^\s*<(?:[!?]|html)/i.test(head) ? null : "table";
 }
 
 function decode(bytes: Uint8Array): string {
@@ -49,6 +65,8 @@ function withExtension(entries: readonly ZipEntry[], extension: RegExp): ZipEntr
 }
 
 const KEEP_FILE = /\.json$/i;
+/** Takeout once gave each note as a page alone. */
+const KEEP_PAGE = /(?:keep|notizen)\/[^/]+\.html$/i;
 const FLOMO_FILE = /\.html?$/i;
 const folderOf = ({ name }: ZipEntry): string => name.slice(0, name.lastIndexOf("/") + 1);
 
@@ -79,6 +97,8 @@ async function openKeepZip(
 
 async function openZip(file: PickedFile, onProgress?: OnProgress): Promise<OpenedFile> {
   const entries = await listZip(file);
+  const holds = (name: RegExp): boolean => entries.some((entry) => name.test(entry.name));
+  if (holds(WORKBOOK_PART)) throw new RefusedFileError({ kind: "workbook" });
   const keep = await openKeepZip(file, withExtension(entries, KEEP_FILE), onProgress);
   if (keep) return { kind: "keep", reading: keep };
   const pages: string[] = [];
@@ -87,7 +107,9 @@ async function openZip(file: PickedFile, onProgress?: OnProgress): Promise<Opene
     // An attached page need not be UTF-8, so only flomo's own is held to that.
     if (looksLikeFlomo(roughText(content))) pages.push(decode(content));
   });
-  if (pages.length === 0) throw new RefusedFileError({ kind: "zip-without-notes" });
+  if (pages.length === 0) {
+    throw new RefusedFileError({ kind: holds(KEEP_PAGE) ? "old-takeout" : "zip-without-notes" });
+  }
   const reading = new Reading();
   await readFlomo(pages.join(""), reading, progressBetween(onProgress, 0.2, 1));
   return { kind: "flomo", reading };
@@ -97,6 +119,11 @@ async function openZip(file: PickedFile, onProgress?: OnProgress): Promise<Opene
 export async function openFile(file: PickedFile, onProgress?: OnProgress): Promise<OpenedFile> {
   const head = await file.read(0, HEAD_BYTES);
   if (startsLikeZip(head)) return openZip(file, onProgress);
+  if (OLD_WORKBOOK.every((byte, at) => head[at] === byte)) {
+    throw new RefusedFileError({ kind: "workbook" });
+  }
+  if (NOT_TEXT.test(roughText(head.subarray(0, 256))))
+    throw new RefusedFileError({ kind: "unknown" });
   if (file.size > MAX_TEXT_BYTES) {
     const isOwn = kindOfText(roughText(head)) === "own-export";
     throw new RefusedFileError({ kind: isOwn ? "own-export" : "too-much-text" });
@@ -107,8 +134,13 @@ export async function openFile(file: PickedFile, onProgress?: OnProgress): Promi
   if (kind === null || kind === "own-export")
     throw new RefusedFileError({ kind: kind ?? "unknown" });
   if (kind === "kindle") return { kind, reading: await readKindle(text, onProgress) };
+  if (kind === "notebook") return { kind, reading: await readNotebookPage(text, onProgress) };
   if (kind === "table") {
-    const table = await readTable(text, onProgress);
+    const table = await readTable(text, progressBetween(onProgress, 0, 0.8));
+    if (isNotebookTable(table)) {
+      const reading = await readNotebookTable(table, progressBetween(onProgress, 0.8, 1));
+      return { kind: "notebook", reading };
+    }
     return { kind: isReadwise(table) ? "readwise" : "spreadsheet", table };
   }
   const reading = new Reading();
@@ -117,15 +149,32 @@ export async function openFile(file: PickedFile, onProgress?: OnProgress): Promi
   return { kind, reading };
 }
 
-/** Reads only a file's start or a zip's list, for Import to say where the file belongs. */
+/** Of a zip, one file in each of so many folders is looked at. */
+const FOLDERS_TRIED = 50;
+
+async function zipHoldsNotes(file: PickedFile): Promise<boolean> {
+  const entries = await listZip(file);
+  let found = false;
+  for (const extension of [KEEP_FILE, FLOMO_FILE]) {
+    const byFolder = new Map(withExtension(entries, extension).map((e) => [folderOf(e), e]));
+    await unpackEach(file, [...byFolder.values()].slice(0, FOLDERS_TRIED), undefined, (content) => {
+      const kind = kindOfText(roughText(content.subarray(0, HEAD_BYTES)));
+      found ||= kind === "keep" || kind === "flomo";
+    });
+  }
+  return found || withExtension(entries, KEEP_PAGE).length > 0;
+}
+
+/** Reads only a file's start or a few files of a zip, for Import to say where the file belongs. */
 export async function isFromAnotherApp(file: PickedFile): Promise<boolean> {
   const head = await file.read(0, HEAD_BYTES);
-  if (!startsLikeZip(head)) return ![null, "own-export"].includes(kindOfText(roughText(head)));
-  try {
-    const entries = await listZip(file);
-    return [KEEP_FILE, FLOMO_FILE].some((name) => withExtension(entries, name).length > 0);
-  } catch (error) {
-    if (error instanceof RefusedFileError) return false;
-    throw error;
+  if (startsLikeZip(head)) {
+    return zipHoldsNotes(file).catch((error: unknown) => {
+      if (error instanceof RefusedFileError) return false;
+      throw error;
+    });
   }
+  const text = roughText(head);
+  const kind = kindOfText(text);
+  return kind === "table" ? namesTextColumn(text) : kind !== null && kind !== "own-export";
 }

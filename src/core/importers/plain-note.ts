@@ -5,6 +5,11 @@ import type { WrittenDate } from "./dates";
 /** A type that a reader picks itself, or one that the file names. */
 export type PlainType = "quote" | "idea" | { name: string };
 
+/** Of a nested tag such as "books/sea", only the root is a type, so that there are few. */
+export function typeOfTag(tag: string | undefined): { name: string } | null {
+  return tag === undefined ? null : { name: /[^/]+/.exec(tag)?.[0] ?? tag };
+}
+
 /** What a reader makes of one entry. It knows nothing of the library or of its limits. */
 export interface PlainNote {
   /** Raw fields that are the same in every copy of the file. The note's id follows from them. */
@@ -15,6 +20,8 @@ export interface PlainNote {
   tags?: string[];
   /** The page or location, in the file's own words. */
   place?: string;
+  /** How far into its book it is, in any unit. It orders entries that have one time. */
+  position?: number;
   type: PlainType | null;
   source: string;
   author?: string;
@@ -42,6 +49,8 @@ export class Reading {
   readonly notes: PlainNote[] = [];
   /** Notes that an earlier copy of the file gave, and that have since become part of another. */
   readonly absorbed: { identity: string[]; into: string[] }[] = [];
+  /** For a file that keeps the earlier versions of its entries: the text of every version. */
+  history: readonly string[] = [];
   readonly leftOut = new Map<Omission, number>();
 
   leaveOut(reason: Omission, count = 1): void {

@@ -1,14 +1,17 @@
-import { v5 } from "uuid";
+import { parse, v5 } from "uuid";
+import { bookSource, typedBookSource } from "../labels/book-source";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { labelKey } from "../text/fold";
+import { LIMITS } from "../library/records";
+import { inBatches } from "../storage/sql";
+import { fitsIn } from "../text/characters";
 import { encodeText } from "../text/utf8";
 import { earliestMomentOf, momentOf } from "./dates";
-import { noteFitter } from "./fit-note";
+import { noteFitter, splitText } from "./fit-note";
 import type { OpenedFile } from "./open-file";
-import { type Omission, type PlainType, Reading, visitEach } from "./plain-note";
-import { readReadwise } from "./readers/readwise";
+import { type Omission, type PlainType, Reading } from "./plain-note";
+import { readReadwise, readwiseColumns } from "./readers/readwise";
 import { readSpreadsheet } from "./readers/spreadsheet";
-import { dateOrderOf, type Layout, type Table, unusedColumns } from "./table/table";
+import { dateOrderOf, filledColumns, type Layout, type Table } from "./table/table";
 
 /** A note as the file gives it. Only `createdAt` can differ between devices, with their zone. */
 export interface IncomingNote {
@@ -17,80 +20,111 @@ export interface IncomingNote {
   type: PlainType | null;
   source: string;
   createdAt: number;
+  position: number | undefined;
   /** When its labels count as set. Its text counts as set `revision` ms later. */
   stamp: number;
   revision: number;
 }
 
+/** The notes of a file, before they are compared with any library. */
 export interface Preview {
+  kind: OpenedFile["kind"];
   notes: IncomingNote[];
   /** Notes from an earlier copy of the file that are now part of another. */
   absorbed: { id: string; intoId: string }[];
-  sources: number;
+  history: Reading["history"];
   leftOut: Map<Omission, number>;
   /** Entries that are kept, but not quite as the file has them. */
   adjusted: Record<"split" | "cut-label" | "undated", number>;
   /** For a table: how it was read, and what the person may have to settle. */
-  table?: { layout: Layout; unusedColumns: number[]; unclearDate?: string };
+  table?: { layout: Layout; usedColumns: number[]; unusedColumns: number[]; unclearDate?: string };
 }
 
 /** Stands in for a date that is missing. At noon, it is the same day nearly everywhere. */
 export const EARLY_DATE = Date.UTC(2000, 0, 1, 12);
 
 /** With another value, every file that was brought in would come in a second time. */
-const ID_NAMESPACE = "5d0c7a52-8f4b-4e0e-9a51-6b1f3c2e7d94";
+const ID_NAMESPACE = parse("5d0c7a52-8f4b-4e0e-9a51-6b1f3c2e7d94");
 
 export function idFor(identity: readonly (string | number)[]): string {
   return v5(encodeText(JSON.stringify(identity)), ID_NAMESPACE);
 }
 
-async function previewReading(reading: Reading, onProgress?: OnProgress): Promise<Preview> {
-  const fit = noteFitter();
-  const notes: IncomingNote[] = [];
-  const adjusted = { split: 0, "cut-label": 0, undated: 0 };
-  const contents = new Map<string, string>();
-  let repeated = 0;
-  await visitEach(reading.notes, onProgress, (entry, index) => {
-    const { bodies, type, source, hasCutLabel } = fit(entry);
-    const content = JSON.stringify([bodies, type]);
-    let id = idFor(entry.identity);
-    // Two entries can agree in their raw fields and still be different notes.
-    if ((contents.get(id) ?? content) !== content) id = idFor([id, content]);
-    if (contents.has(id)) {
-      repeated++;
-      return;
-    }
-    contents.set(id, content);
-    const { date, revision = 0 } = entry;
-    if (!date) adjusted.undated++;
-    if (hasCutLabel) adjusted["cut-label"]++;
-    if (bodies.length > 1) adjusted.split++;
-    // The added milliseconds keep undated entries, and the pieces of a text, in the file's order.
-    const createdAt = date ? momentOf(date) : EARLY_DATE + index * 10;
-    const stamp = date ? earliestMomentOf(date) : EARLY_DATE;
-    for (const [piece, body] of bodies.entries()) {
-      const pieceId = piece === 0 ? id : idFor([id, piece]);
-      notes.push({
-        id: pieceId,
-        body,
-        type,
-        source,
-        createdAt: createdAt + piece,
-        stamp,
-        revision,
+/** Adds `item` to the list that `groups` has for `key`. */
+export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
+/**
+ * The list breaks a tie of times by id, so notes with one time are set a millisecond apart: in the
+ * file's order, and within one book by their positions.
+ */
+function separateEqualTimes(notes: readonly IncomingNote[]): void {
+  const byTime = new Map<number, IncomingNote[]>();
+  for (const note of notes) addToGroup(byTime, note.createdAt, note);
+  for (const tied of byTime.values()) {
+    if (tied.length === 1) continue;
+    const books = new Map<string, IncomingNote[]>();
+    tied.forEach((note, rank) => {
+      note.createdAt += rank;
+      if (note.position !== undefined) addToGroup(books, note.source, note);
+    });
+    for (const book of books.values()) {
+      const times = book.map((note) => note.createdAt);
+      book.sort((a, b) => (a.position ?? 0) - (b.position ?? 0));
+      book.forEach((note, rank) => {
+        note.createdAt = times[rank] ?? note.createdAt;
       });
     }
-  });
-  const sources = [...new Set(notes.map((note) => note.source))].filter(Boolean);
-  return {
-    notes,
-    absorbed: reading.absorbed
-      .map(({ identity, into }) => ({ id: idFor(identity), intoId: idFor(into) }))
-      .filter(({ id }) => !contents.has(id)),
-    sources: new Set(sources.map(labelKey)).size,
-    leftOut: new Map(repeated > 0 ? [...reading.leftOut, ["repeated", repeated]] : reading.leftOut),
-    adjusted,
-  };
+  }
+}
+
+async function previewReading(
+  kind: Preview["kind"],
+  reading: Reading,
+  onProgress?: OnProgress,
+): Promise<Preview> {
+  const fit = noteFitter(kind === "spreadsheet" ? typedBookSource : bookSource);
+  const notes: IncomingNote[] = [];
+  const adjusted = { split: 0, "cut-label": 0, undated: 0 };
+  const leftOut = new Map(reading.leftOut);
+  const contents = new Map<string, [bodies: string[], type: PlainType | null]>();
+  const report = (): ReturnType<OnProgress> => onProgress?.(contents.size / reading.notes.length);
+  for (const batch of inBatches(reading.notes)) {
+    for (const entry of batch) {
+      const { body: whole, type, source, hasCutLabel } = fit(entry);
+      const bodies = fitsIn(whole, LIMITS.body) ? [whole] : await splitText(whole, report);
+      let id = idFor(entry.identity);
+      if (contents.has(id)) {
+        // Two entries can agree in their raw fields and still be different notes.
+        const content = JSON.stringify([bodies, type]);
+        if (content !== JSON.stringify(contents.get(id))) id = idFor([id, content]);
+      }
+      if (contents.has(id)) {
+        leftOut.set("repeated", (leftOut.get("repeated") ?? 0) + 1);
+        continue;
+      }
+      contents.set(id, [bodies, type]);
+      const { date, position, revision = 0 } = entry;
+      if (!date && kind !== "notebook") adjusted.undated++;
+      if (hasCutLabel) adjusted["cut-label"]++;
+      if (bodies.length > 1) adjusted.split++;
+      const createdAt = date ? momentOf(date) : EARLY_DATE;
+      const stamp = date ? earliestMomentOf(date) : EARLY_DATE;
+      bodies.forEach((body, piece) => {
+        const pieceId = piece === 0 ? id : idFor([id, piece]);
+        notes.push({ id: pieceId, body, type, source, createdAt, position, stamp, revision });
+      });
+    }
+    await report();
+  }
+  separateEqualTimes(notes);
+  const absorbed = reading.absorbed
+    .map(({ identity, into }) => ({ id: idFor(identity), intoId: idFor(into) }))
+    .filter(({ id }) => !contents.has(id));
+  return { kind, notes, absorbed, history: reading.history, leftOut, adjusted };
 }
 
 async function previewTable(
@@ -105,17 +139,21 @@ async function previewTable(
   const reading = hasText
     ? await read(table, { ...layout, dateOrder: order }, progressBetween(onProgress, 0, 0.4))
     : new Reading();
+  if (layout.hasHeader) reading.leaveOut("above-header", table.headerAt);
+  const known = kind === "readwise" ? readwiseColumns(table) : Object.values(layout.columns);
+  const filled = hasText ? filledColumns(table, layout) : [];
   return {
-    ...(await previewReading(reading, progressBetween(onProgress, 0.4, 1))),
+    ...(await previewReading(kind, reading, progressBetween(onProgress, 0.4, 1))),
     table: {
       layout,
-      unusedColumns: kind === "spreadsheet" && hasText ? unusedColumns(table, layout) : [],
+      usedColumns: filled.filter((column) => known.includes(column)),
+      unusedColumns: filled.filter((column) => !known.includes(column)),
       unclearDate: unclear,
     },
   };
 }
 
-/** What adding a file would do. `layout` holds the person's answers about a table. */
+/** The notes that a file gives. `layout` holds the person's answers about a table. */
 export function previewFile(
   file: OpenedFile,
   layout?: Layout,
@@ -123,7 +161,7 @@ export function previewFile(
 ): Promise<Preview> {
   return "table" in file
     ? previewTable(file.kind, file.table, layout ?? file.table.suggested, onProgress)
-    : previewReading(file.reading, onProgress);
+    : previewReading(file.kind, file.reading, onProgress);
 }
 
 /** What must be answered before the notes can be added. */

@@ -17,6 +17,8 @@ export type Refusal =
         | "own-export"
         | "unknown"
         | "not-utf8"
+        | "workbook"
+        | "old-takeout"
         | "too-much-text"
         | "too-many-entries"
         | "zip-too-large"

@@ -1,6 +1,6 @@
 // fflate unpacks an entry, but can find one only by reading the whole zip. So the list at the end
 // of the zip is read here, and pictures are never read at all.
-import { inflateSync, strFromU8 } from "fflate";
+import { inflateSync, strFromU8, ZipPassThrough } from "fflate";
 import type { PickedFile } from "../files/picked-file";
 import type { OnProgress } from "../library/progress";
 import { FILE_LIMITS, MAX_TEXT_BYTES, RefusedFileError } from "./refusal";
@@ -10,6 +10,7 @@ export interface ZipEntry {
   name: string;
   size: number;
   packedSize: number;
+  crc: number;
   /** Null for an entry under a password. */
   method: number | null;
   /** Where the entry lies in the zip, with its header. */
@@ -17,7 +18,12 @@ export interface ZipEntry {
   end: number;
 }
 
-const MARKS = { local: 0x04034b50, listed: 0x02014b50, end: 0x06054b50, locator64: 0x07064b50 };
+const SIGNATURES = {
+  local: 0x04034b50,
+  listed: 0x02014b50,
+  end: 0x06054b50,
+  locator64: 0x07064b50,
+};
 const STORED = 0;
 const DEFLATED = 8;
 /** Says that the real number is in a 64-bit field elsewhere. */
@@ -36,15 +42,15 @@ function numberAt(bytes: Uint8Array, at: number, width: 2 | 4 | 8): number {
 }
 
 export function startsLikeZip(head: Uint8Array): boolean {
-  return head.length >= 4 && [MARKS.local, MARKS.end].includes(numberAt(head, 0, 4));
+  return head.length >= 4 && [SIGNATURES.local, SIGNATURES.end].includes(numberAt(head, 0, 4));
 }
 
 async function findList(file: PickedFile): Promise<{ start: number; size: number; count: number }> {
   const tail = await file.read(Math.max(0, file.size - TAIL), file.size);
   let at = tail.length - 22;
-  while (at >= 0 && numberAt(tail, at, 4) !== MARKS.end) at--;
+  while (at >= 0 && numberAt(tail, at, 4) !== SIGNATURES.end) at--;
   if (at < 0) throw damaged();
-  if (at < 20 || numberAt(tail, at - 20, 4) !== MARKS.locator64) {
+  if (at < 20 || numberAt(tail, at - 20, 4) !== SIGNATURES.locator64) {
     const [size, start] = [numberAt(tail, at + 12, 4), numberAt(tail, at + 16, 4)];
     return { start, size, count: numberAt(tail, at + 10, 2) };
   }
@@ -76,7 +82,7 @@ export async function listZip(file: PickedFile): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = [];
   for (let at = 0; at < list.size; ) {
     const field = (offset: number, width: 2 | 4): number => numberAt(bytes, at + offset, width);
-    if (field(0, 4) !== MARKS.listed) throw damaged();
+    if (field(0, 4) !== SIGNATURES.listed) throw damaged();
     const nameEnd = at + 46 + field(28, 2);
     const extraEnd = nameEnd + field(30, 2);
     const numbers = [field(24, 4), field(20, 4), field(42, 4)];
@@ -84,7 +90,7 @@ export async function listZip(file: PickedFile): Promise<ZipEntry[]> {
     if (start >= list.start) throw damaged();
     const name = strFromU8(bytes.subarray(at + 46, nameEnd), true);
     const method = field(8, 2) & 1 ? null : field(10, 2);
-    entries.push({ name, size, packedSize, method, start, end: list.start });
+    entries.push({ name, size, packedSize, crc: field(16, 4), method, start, end: list.start });
     at = extraEnd + field(32, 2);
   }
   entries.sort((a, b) => a.start - b.start);
@@ -100,15 +106,23 @@ function inflate(packed: Uint8Array, size: number): Uint8Array {
   }
 }
 
-function unpack({ method, size, packedSize }: ZipEntry, bytes: Uint8Array): Uint8Array {
+/** fflate offers its CRC only as part of a file that is being packed. */
+function crcOf(content: Uint8Array): number {
+  const packing = new ZipPassThrough("");
+  packing.ondata = () => {};
+  packing.push(content, true);
+  return packing.crc >>> 0;
+}
+
+function unpack({ method, size, packedSize, crc }: ZipEntry, bytes: Uint8Array): Uint8Array {
   if (method !== STORED && method !== DEFLATED) {
     throw new RefusedFileError({ kind: "zip-unsupported" });
   }
-  if (numberAt(bytes, 0, 4) !== MARKS.local) throw damaged();
+  if (numberAt(bytes, 0, 4) !== SIGNATURES.local) throw damaged();
   const start = 30 + numberAt(bytes, 26, 2) + numberAt(bytes, 28, 2);
   const packed = bytes.subarray(start, start + packedSize);
   const content = method === STORED ? packed : inflate(packed, size);
-  if (content.length !== size) throw damaged();
+  if (content.length !== size || crcOf(content) !== crc) throw damaged();
   return content;
 }
 

@@ -59,3 +59,8 @@ export function findPlace(line: string): Place {
 export function isPlaceLine(line: string): boolean {
   return line.length <= LONGEST_PLACE_LINE && PLACE_LINE.test(line);
 }
+
+/** "1,445", "1 445" and "1445.0", as apps and sheets format a page or a location, are all "1445". */
+export function withPlainNumbers(text: string): string {
+  return text.normalize("NFKC").replace(/(\d)(?:[,. ](?=\d{3}\b)|\.0$)/g, "$1");
+}

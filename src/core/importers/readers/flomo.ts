@@ -1,12 +1,12 @@
-import { type Handler, Parser } from "htmlparser2";
+import type { Handler } from "htmlparser2";
 import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
 import { replaceLinks } from "../../text/links";
 import { readDate } from "../dates";
-import type { Reading } from "../plain-note";
+import { type Reading, typeOfTag } from "../plain-note";
 import { checkEntryCount } from "../refusal";
+import { isPageWith, parsePage } from "./html";
 
-const PIECE = 2 ** 16;
 const BLOCKS = /^(?:p|div|li|ul|ol|blockquote|pre|h\d|tr)$/;
 const ATTACHMENTS = /^(?:img|audio|video)$/;
 const NOT_TEXT = /^(?:script|style|audio|video)$/;
@@ -15,9 +15,7 @@ const TAG =
   /(?<![\w/#&?=.-])#([^\s#,.;:!?，。；：！？、)）]+(?:\.[^\s#,.;:!?，。；：！？、)）]+)*)/;
 
 export function looksLikeFlomo(html: string): boolean {
-  const hasClass = (name: string): boolean =>
-    new RegExp(`<div[^<>]{0,200}class=["']?(?:[\\w-]+ )*${name}["' >]`, "i").test(html);
-  return /^\s*</.test(html) && hasClass("memo") && hasClass("time");
+  return isPageWith(html, "memo", "time");
 }
 
 /** What the text inside an element belongs to. */
@@ -45,8 +43,10 @@ class MemoCollector implements Partial<Handler> {
   private lines: string[] = [];
   private line = "";
   private linkText = "";
-  /** A list item's mark, which waits for the item's text. */
+  /** A list item's dash or number, which waits for the item's text. */
   private bullet = "";
+  private hasAttachment = false;
+  private hasParagraph = false;
 
   constructor(private readonly reading: Reading) {}
 
@@ -65,7 +65,11 @@ class MemoCollector implements Partial<Handler> {
     };
     if (outer.part !== "text") return;
     if (name === "a") this.linkText = "";
-    if (ATTACHMENTS.test(name)) this.reading.leaveOut("attachment");
+    if (name === "p") this.hasParagraph = true;
+    if (ATTACHMENTS.test(name)) {
+      this.hasAttachment = true;
+      this.reading.leaveOut("attachment");
+    }
     if (name === "br" || BLOCKS.test(name)) this.endLine(name === "br");
     const list = lists.at(-1);
     if (name === "li") {
@@ -102,14 +106,16 @@ class MemoCollector implements Partial<Handler> {
   }
 
   private endMemo(): void {
+    // flomo writes this as the content of a memo that has only a picture or a recording.
+    if (this.lines[0] === "null" && (this.hasAttachment || !this.hasParagraph)) this.lines.shift();
+    [this.hasAttachment, this.hasParagraph] = [false, false];
     const [text, time] = [this.lines.join("\n").trim(), this.time.trim()];
     [this.lines, this.time, this.bullet] = [[], "", ""];
     if (isBlank(text)) {
       this.reading.leaveOut("empty");
       return;
     }
-    const tag = TAG.exec(replaceLinks(text, () => " "))?.[1];
-    const type = tag === undefined ? null : { name: tag };
+    const type = typeOfTag(TAG.exec(replaceLinks(text, () => " "))?.[1]);
     const identity = ["flomo", time, text];
     checkEntryCount(
       this.reading.notes.push({ identity, text, type, source: "", date: readDate(time) }),
@@ -118,16 +124,6 @@ class MemoCollector implements Partial<Handler> {
 }
 
 /** Adds the memos of one HTML file to `reading`. */
-export async function readFlomo(
-  html: string,
-  reading: Reading,
-  onProgress?: OnProgress,
-): Promise<void> {
-  const parser = new Parser(new MemoCollector(reading));
-  const text = html.replace(/\r\n?/g, "\n");
-  for (let start = 0; start < text.length; start += PIECE) {
-    parser.write(text.slice(start, start + PIECE));
-    await onProgress?.(start / text.length);
-  }
-  parser.end();
+export function readFlomo(html: string, reading: Reading, onProgress?: OnProgress): Promise<void> {
+  return parsePage(html, new MemoCollector(reading), onProgress);
 }

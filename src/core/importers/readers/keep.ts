@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { isBlank } from "../../text/characters";
+import { isBlank, oneLine } from "../../text/characters";
 import { firstSite, siteOf } from "../../text/sites";
 import { readNumberAsDate } from "../dates";
 import type { Reading } from "../plain-note";
@@ -13,7 +13,9 @@ const keepNoteSchema = z.object({
     .array(z.object({ text: z.string().nullish(), isChecked: z.boolean().nullish() }))
     .nullish(),
   labels: z.array(z.object({ name: z.string() })).nullish(),
-  annotations: z.array(z.object({ url: z.string().nullish() })).nullish(),
+  annotations: z
+    .array(z.object({ url: z.string().nullish(), title: z.string().nullish() }))
+    .nullish(),
   attachments: z.array(z.unknown()).nullish(),
   isTrashed: z.boolean().nullish(),
   createdTimestampUsec: microseconds,
@@ -41,9 +43,11 @@ function parse(json: string): KeepNote | null {
 /** What shows that a link goes on: ".../12" is not ".../1". */
 const MORE_OF_LINK = /^[/.?]?[\w%=&-]/;
 
+/** Keep adds "https://" and a last "/" to a link that was typed without them. */
+const asTyped = (link: string): string => link.replace(/^https?:\/\/|\/$/g, "");
+
 function hasLink(text: string, link: string): boolean {
-  // Keep adds "https://" and a last "/" to a link that was typed without them.
-  const [, ...textsAfter] = text.split(link.replace(/^https?:\/\/|\/$/g, ""));
+  const [, ...textsAfter] = text.split(asTyped(link));
   return textsAfter.some((after) => !MORE_OF_LINK.test(after));
 }
 
@@ -53,6 +57,17 @@ function textOf({ title, textContent, listContent }: KeepNote, links: string[]):
     .map((item) => `- [${item.isChecked ? "x" : " "}] ${item.text}`);
   const text = [title?.trim(), textContent?.trimEnd(), ...items].filter(Boolean).join("\n");
   return [text, ...links.filter((link) => !hasLink(text, link))].join("\n");
+}
+
+/** Keep shows a link as its page's title, so a link on a line of its own gets that above it. */
+function withPageTitles(text: string, { annotations }: KeepNote): string {
+  const titles = new Map<string, string>();
+  for (const { url, title } of annotations ?? []) {
+    const name = oneLine(title ?? "");
+    if (url && !text.includes(name)) titles.set(asTyped(url), `${name}\n`);
+  }
+  if (titles.size === 0) return text;
+  return text.replace(/^ *(\S+) *$/gm, (line, link) => (titles.get(asTyped(link)) ?? "") + line);
 }
 
 /** Adds one of Takeout's `NAME.json` files to `reading`. */
@@ -73,6 +88,9 @@ export function readKeepNote(json: string, reading: Reading): void {
   const { createdTimestampUsec: createdText, userEditedTimestampUsec: editedText } = note;
   const created = readNumberAsDate(createdText ?? "");
   const edited = readNumberAsDate(editedText ?? "");
+  const titled = withPageTitles(text, note);
+  // The seconds until the last edit, so that a later export has the higher number.
+  const age = created && edited ? Math.max(0, Math.ceil((edited.clock - created.clock) / 1000)) : 0;
   reading.notes.push({
     // There is no id. Without a creation time, an edit in Keep makes another note.
     identity: [
@@ -80,13 +98,12 @@ export function readKeepNote(json: string, reading: Reading): void {
       note.title ?? "",
       ...(created ? [`${createdText}`] : [`${editedText}`, text]),
     ],
-    text,
+    text: titled,
     tags,
     type: label === undefined ? null : { name: label },
     source: links.map(siteOf).find(Boolean) ?? firstSite(text) ?? "",
     date: created ?? edited,
-    // A thousandth of the time until the edit: a later copy still has the later stamp, and that
-    // stays close to the creation date, so that an edit made in this app wins.
-    revision: created && edited ? Math.max(0, Math.ceil((edited.clock - created.clock) / 1000)) : 0,
+    // One more with titles, to win over the bare link that 0.2.0 stored.
+    revision: age + Number(titled !== text),
   });
 }

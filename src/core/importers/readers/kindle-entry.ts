@@ -1,70 +1,83 @@
-export interface Span {
-  start: number;
-  end: number;
-  /** A PDF has pages only. */
-  unit: "location" | "page";
-}
+import { findPlace, type Place, type Span } from "../../text/places";
 
-/** One entry of a Kindle's clippings. */
-export interface Clipping {
-  kind: "highlight" | "note" | "bookmark";
-  /** The first line, whole. */
+/** Some words, and where they stand in which book. */
+export interface Excerpt {
   book: string;
-  detail: string;
-  dateText: string;
-  place: string;
-  span: Span;
+  /** A PDF has pages only. */
+  span: Span & { unit: "location" | "page" };
   text: string;
 }
 
+/** One entry of a Kindle's clippings. Its `book` is the title and the author, as written. */
+export interface Clipping extends Excerpt {
+  kind: "highlight" | "note" | "bookmark";
+  /** The line under the title, with the kind, the place and the date. */
+  detail: string;
+  dateText: string;
+  place: string;
+}
+
 const DETAIL_LINE = /^[-–—]\s*\S.*\d/;
+/** A document can have no title, or one of several lines, and a title can look like a detail line. */
+const DETAIL_LINE_NUMBERS = [1, 0, 2, 3, 4];
 const BOOKMARK =
   /bookmark|lesezeichen|signet|marcador|segnalibro|bladwijzer|закладк|ブックマーク|书签|書籤/i;
-const NOTE = /\b(?:note|notiz|nota|notitie)\b|заметк|メモ|笔记|筆記/i;
+const NOTE = /\b(?:note|notiz|nota|notitie)\b|заметк|メモ|笔记|筆記|备注|備註/i;
+/** The sentence that stands for text past the publisher's limit, in the device's language. */
+const LIMIT_NOTICE =
+  /<(?=[^<>]*(?:l[ií]mi|grenze|maxim|höchst|лимит|предел|огранич|максим|上限|限制))(?=(?:[^<> ]+ ){4}|[^<>]*[\u0400-\uffff])[^<>="]{8,200}>$/i;
+/** What a personal document's own name has in brackets, as in "paper (final draft)". */
+const NOT_A_NAME = /^[^\p{Lu}\p{Lo}]+$|^[^,\d]*\d[^,]*$/u;
+const VERSION_WORD = /\b(?:copy|draft|edition|final|revised|version)\b/i;
 
-const NUMBERS = String.raw`(\d+)(?: ?(?:[-–]|t/m) ?(\d+))?`;
-const PAGES = String.raw`(\d+|[ivxlcdm]+\b)(?: ?(?:[-–]|t/m) ?(\d+|[ivxlcdm]+\b))?`;
-const LOCATION = new RegExp(
-  String.raw`(?:loc(?:\.|ation|atie)|pos(?:\.|ition|ición|izione|ição)|emplacement|мест[ое]|позици[яи]|位置) ?(?:No\. ?|#)?${NUMBERS}`,
-  "i",
-);
-const PAGE_PATTERNS = [
-  `(?:page|seite|p[áa]gina|(?:на )?страниц[аеы]) ${PAGES}`,
-  `第 ?${PAGES} ?[页頁]`,
-  `${PAGES} ?ページ`,
-].map((pattern) => new RegExp(pattern, "i"));
-
-export function isDetailLine(line: string): boolean {
-  return line.length < 300 && DETAIL_LINE.test(line);
+export function kindNamedIn(words: string): Clipping["kind"] {
+  return BOOKMARK.test(words) ? "bookmark" : NOTE.test(words) ? "note" : "highlight";
 }
 
-function spanOf([, first = "", last = first]: string[], unit: Span["unit"]): Span {
-  // Old devices write 15620-21 for 15620-15621. Roman pages all count as page 0.
-  const start = Number(first) || 0;
-  const end = Number(first.slice(0, Math.max(0, first.length - last.length)) + last) || 0;
-  return { start, end: Math.max(start, end), unit };
+export function spanOf({ location, page }: Place): Excerpt["span"] {
+  const { start = 0, end = 0 } = location ?? page ?? {};
+  return { start, end, unit: location ? "location" : "page" };
 }
 
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+export function withoutLimitNotice(text: string): string {
+  const notice = text.endsWith(">") && LIMIT_NOTICE.exec(text.slice(-210));
+  return notice ? text.slice(0, -notice[0].length).trim() : text;
+}
 
-/** The lines between two separators, or null if they are not an entry. */
-export function readClipping(lines: readonly string[]): Clipping | null {
-  // A document can have no title, and a title can look like a detail line.
-  const detailAt = [1, 0].find((index) => isDetailLine(lines[index] ?? ""));
+function findDetailLine(lines: readonly string[]): number | undefined {
+  const isDetail = (line = ""): boolean => line.length < 300 && DETAIL_LINE.test(line);
+  return (
+    DETAIL_LINE_NUMBERS.find((at) => lines[at]?.includes("|") && isDetail(lines[at])) ??
+    [1, 0].find((at) => isDetail(lines[at]))
+  );
+}
+
+/** Reads the text between two separators, or gives null if it is not an entry. */
+export function readClipping(block: string): Clipping | null {
+  // Trimming takes the usual byte order mark, so that the text is seldom copied.
+  const lines = block
+    .trim()
+    .replaceAll("\ufeff", "")
+    .split(/\r\n?|\n/);
+  const detailAt = findDetailLine(lines);
   if (detailAt === undefined) return null;
-  const detail = (lines[detailAt] ?? "").normalize().replace(/\s+/g, " ").trim();
+  const detail = (lines[detailAt] ?? "")
+    .normalize()
+    .replace(/\s{2,}|[^\S ]/g, " ")
+    .trim();
   const dateAt = detail.lastIndexOf("|");
   const where = dateAt < 0 ? detail : detail.slice(0, dateAt);
-  const location = LOCATION.exec(where);
-  const page = PAGE_PATTERNS.map((pattern) => pattern.exec(where)).find(Boolean);
-  const kind = BOOKMARK.test(where) ? "bookmark" : NOTE.test(where) ? "note" : "highlight";
+  const place = findPlace(where);
   return {
-    kind,
-    book: detailAt === 0 ? "" : (lines[0] ?? "").trim(),
+    kind: kindNamedIn(where),
+    book: lines
+      .slice(0, detailAt)
+      .map((line) => line.trim())
+      .join(" "),
     detail,
     dateText: detail.slice(dateAt + 1),
-    place: [page, location].flatMap((found) => (found ? capitalised(found[0]) : [])).join(" · "),
-    span: location ? spanOf(location, "location") : spanOf(page ?? [], "page"),
+    place: place.words,
+    span: spanOf(place),
     text: lines
       .slice(detailAt + 1)
       .join("\n")
@@ -77,7 +90,10 @@ export function splitBook(book: string): { source: string; author: string } {
   let depth = 0;
   for (let at = book.length - 1; at > 0 && book.endsWith(")"); at--) {
     depth += Number(book[at] === ")") - Number(book[at] === "(");
-    if (depth === 0) return { source: book.slice(0, at).trim(), author: book.slice(at + 1, -1) };
+    if (depth > 0) continue;
+    const author = book.slice(at + 1, -1);
+    if (NOT_A_NAME.test(author) || VERSION_WORD.test(author)) break;
+    return { source: book.slice(0, at).trim(), author };
   }
   return { source: book, author: "" };
 }

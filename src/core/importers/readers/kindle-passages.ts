@@ -1,67 +1,110 @@
+import { holdsWhole } from "../../text/characters";
 import type { Reading } from "../plain-note";
 import type { Clipping } from "./kindle-entry";
-import { isNewVersion, Places, sharePlace } from "./kindle-versions";
+import { corrects, covers, PlaceIndex, sharePlace, shareWords } from "./kindle-versions";
 
 /** A highlight with the notes on it, or a note that stands alone, through all its changes. */
 export interface Passage {
   first: Clipping;
   latest: Clipping;
   comments: Clipping[];
+  /** How many other entries bear on it. A file that has grown never gives a lower number. */
   changes: number;
   absorbedBy?: Passage;
+}
+
+/** The entries before and after one in the file. */
+interface Neighbours {
+  previous: Clipping | undefined;
+  next: Clipping | undefined;
 }
 
 export const isNote = (clipping: Clipping): boolean => clipping.kind === "note";
 const endsAt = ({ span }: Clipping, note: Clipping): boolean =>
   span.unit === "location" && span.end === note.span.start;
 
+/** Typing a note on selected words makes a highlight too, with the same date, in either order. */
+function madeTogether(clipping: Clipping, other: Clipping | undefined): boolean {
+  return (
+    other?.dateText === clipping.dateText &&
+    isNote(other) !== isNote(clipping) &&
+    sharePlace(other, clipping)
+  );
+}
+
+/** A Kindle also saves a note that is half typed. One that was shortened or reworded is kept. */
+function continues(note: Clipping, earlier: Clipping): boolean {
+  return note.text.startsWith(earlier.text) || covers(note, earlier);
+}
+
 /** Takes entries in the file's order, so a file that has grown gives its old passages again. */
 export class Passages {
   readonly all: Passage[] = [];
-  private readonly places = new Places<Passage>();
+  private readonly places = new PlaceIndex<Passage>((passage) => passage.latest);
 
   constructor(private readonly reading: Reading) {}
 
-  addHighlight(highlight: Clipping, previous: Clipping | undefined): void {
+  addHighlight(highlight: Clipping, neighbours: Neighbours): void {
     const near = this.near(highlight);
-    const [kept, ...covered] = near.filter(
-      ({ latest }) => !isNote(latest) && isNewVersion(highlight, latest),
-    );
-    const passage = this.place(highlight, kept);
-    for (const other of covered) {
-      if (!highlight.text.includes(other.latest.text)) continue;
-      this.reading.leaveOut("replaced");
-      this.absorb(passage, other, other.comments);
-    }
+    const highlights = near.filter(({ latest }) => !isNote(latest));
+    const passage = this.passageFor(highlight, highlights, neighbours);
     for (const other of near) {
       const { latest } = other;
-      if (isNote(latest) && (latest === previous || endsAt(highlight, latest))) {
-        this.absorb(passage, other, [latest]);
+      if (other === passage) continue;
+      if (isNote(latest)) {
+        if (latest === neighbours.previous || endsAt(highlight, latest)) {
+          this.absorb(passage, other, [latest]);
+        }
+      } else if (covers(highlight, latest)) {
+        this.reading.leaveOut("replaced");
+        this.absorb(passage, other, other.comments);
+      } else if (shareWords(highlight, latest)) {
+        // 0.2.0 took this for a change, and the text that it stored then has to lose.
+        other.changes++;
       }
     }
   }
 
-  addNote(note: Clipping, previous: Clipping | undefined, next: Clipping | undefined): void {
+  addNote(note: Clipping, { previous, next }: Neighbours): void {
     const near = this.near(note);
     // A page holds much, so there only the entry just before can be the note's highlight.
     const highlights = near.filter(
       ({ latest, comments }) =>
         !isNote(latest) &&
-        (note.span.unit === "location" || latest === previous || comments.at(-1) === previous),
+        (note.span.unit === "location" ||
+          (previous && (comments.at(-1) === previous || latest.text.includes(previous.text)))),
     );
-    const earlierHighlight = highlights.find(({ latest }) => endsAt(latest, note)) ?? highlights[0];
-    // A note that is typed as a highlight is made has its date, and may be written first.
-    const belongsToNext =
-      next?.dateText === note.dateText &&
-      earlierHighlight?.latest.dateText !== note.dateText &&
-      !isNote(next) &&
-      sharePlace(next, note);
-    const highlight = belongsToNext ? undefined : earlierHighlight;
-    if (highlight) this.comment(highlight, note);
+    const earlierHighlight =
+      highlights.find(({ latest }) => latest === previous && madeTogether(note, latest)) ??
+      highlights.find(({ latest }) => endsAt(latest, note)) ??
+      highlights[0];
+    const belongsToNext = madeTogether(note, next) && !madeTogether(note, earlierHighlight?.latest);
+    if (earlierHighlight && !belongsToNext) this.comment(earlierHighlight, note);
     else {
-      const earlier = near.find(({ latest }) => isNote(latest) && isNewVersion(note, latest));
+      const earlier = near.find(({ latest }) => isNote(latest) && continues(note, latest));
       this.place(note, earlier);
     }
+  }
+
+  private passageFor(
+    highlight: Clipping,
+    near: Passage[],
+    { previous, next }: Neighbours,
+  ): Passage {
+    // Words that were selected inside a highlight, only to hang a note on, do not shorten it.
+    const around =
+      (madeTogether(highlight, previous) || madeTogether(highlight, next)) &&
+      near.find(({ latest }) => holdsWhole(latest.text, highlight.text));
+    if (around) {
+      this.reading.leaveOut("replaced");
+      around.changes++;
+      return around;
+    }
+    const earlier = near.find(
+      ({ latest }) =>
+        covers(highlight, latest) || (latest === previous && corrects(highlight, latest)),
+    );
+    return this.place(highlight, earlier);
   }
 
   private near(clipping: Clipping): Passage[] {
@@ -82,7 +125,7 @@ export class Passages {
 
   private comment(passage: Passage, note: Clipping): void {
     const last = passage.comments.at(-1);
-    if (last && (note.text.startsWith(last.text) || isNewVersion(note, last))) {
+    if (last && continues(note, last)) {
       this.reading.leaveOut("replaced");
       passage.comments.pop();
     }

@@ -4,10 +4,12 @@ import {
   highlight,
   kindleNote,
   localTime,
+  notebookPage,
   previewOf,
 } from "../../../../test/support/other-apps";
 
 const LATER = "Added on Friday, August 23, 2024 9:00:00 AM";
+const SOON = "Added on Thursday, August 22, 2024 6:11:02 PM";
 const TIDES = "Tides keep no diary, and the salt remembers for them.";
 
 test.each([
@@ -54,6 +56,9 @@ test.each([
   ["Salt (Book 2) (Reed, Ann;Lin, Bo)", "Salt (Book 2), Ann Reed, Bo Lin"],
   ["盐路（上） ((美)林安)", "盐路（上）, (美)林安"],
   ["- 2 notes on salt", "- 2 notes on salt"],
+  ["paper-2021 (final draft)", "paper-2021 (final draft)"],
+  ["Report (2)", "Report (2)"],
+  ["Salt Roads:\r\nA History (Reed, Ann)", "Salt Roads: A History, Ann Reed"],
   ["(Untitled)", "(Untitled)"],
   ["", ""],
 ])("the book “%s”", async (book, source) => {
@@ -63,20 +68,13 @@ test.each([
 
 test.each([
   ["longer", "10-11", "the salt remembers", "9-12", TIDES],
-  ["shorter", "9-12", TIDES, "9-9", "Tides"],
-  [
-    "shorter at both ends",
-    "9-12",
-    "他说：潮水不写日记，盐替它们记着。于是我们挖。",
-    "10-11",
-    "潮水不写日记，盐替它们记着",
-  ],
-  ["moved", "9-12", TIDES, "10-13", "and the salt remembers for them. So we dig."],
+  ["shorter", "9-12", `${TIDES} So we`, "9-11", TIDES],
+  ["move", "9-12", TIDES, "10-13", `${TIDES.slice(11)} So we dig.`],
 ])(
   "a highlight made %s keeps its id and takes the latest text",
   async (_, at, text, to, latest) => {
     const before = await previewOf(highlight(at, text));
-    const after = await previewOf(highlight(at, text) + highlight(to, latest, LATER));
+    const after = await previewOf(highlight(at, text) + highlight(to, latest, SOON));
     expect(after.omitted).toEqual({ replaced: 1 });
     const { id, createdAt } = before.notes[0];
     expect(after.notes).toMatchObject([{ id, createdAt, body: `${latest}\n\nLocation ${to}` }]);
@@ -147,4 +145,60 @@ test("a detail line is read with its accents as separate characters too", async 
 test("a book's own words in angle brackets are no notice of a limit", async () => {
   const { bodies } = await previewOf(highlight("1", "Type <the maximum value>"));
   expect(bodies).toEqual(["Type <the maximum value>\n\nLocation 1"]);
+});
+
+test.each([
+  ["page 8-8", "ebb", "The pebbles were warm.", SOON],
+  ["Location 8-8", "ebb", "The pebbles were warm.", SOON],
+  ["page 8-8", "working memory", "working memory is small.", LATER],
+  ["Location 8-8", "salt", "The salt was warm.", SOON],
+  ["Location 8-9", `${TIDES} So we dig.`, TIDES, LATER],
+  ["Location 8-9", `${TIDES} So we dig.`, "So we dig.", SOON],
+])("on %s, “%s” and then “%s” are two notes", async (place, first, second, added) => {
+  const entry = (text, date) => clipping(`- Your Highlight on ${place} | ${date}`, text);
+  const { bodies } = await previewOf(entry(first, ADDED) + entry(second, added));
+  expect(bodies.map((body) => body.split("\n")[0])).toEqual([first, second]);
+});
+
+test.each(["Location 9", "Page 9"])(
+  "on %s, words selected for a note do not shorten a highlight",
+  async (place) => {
+    const entry = (kind, text, date) => clipping(`- Your ${kind} on ${place} | ${date}`, text);
+    const pair = [entry("Note", "Mine", SOON), entry("Highlight", "them.", SOON)];
+    for (const entries of [pair, [...pair].reverse()]) {
+      const { bodies } = await previewOf(entry("Highlight", TIDES, ADDED) + entries.join(""));
+      expect(bodies).toEqual([`${TIDES}\n\n✎ Mine\n\n${place}`]);
+    }
+  },
+);
+
+const NOTEBOOK = notebookPage(
+  ["Highlight - A Note on Page 3 > Location 1,150", TIDES],
+  ["Note - Location 1151", "Mine &amp; yours"],
+  ["Bookmark - Location 1200", ""],
+  ["笔记 - Location 1300", "Alone"],
+);
+
+test.each([
+  ["the phone's page", NOTEBOOK],
+  [
+    "the desktop app's page",
+    NOTEBOOK.replace(
+      /<div class="noteHeading">(.*?<\/div>.*?)<\/div>/gs,
+      "<h3 class='noteHeading'>$1</h3>",
+    ),
+  ],
+  [
+    "the e-reader's CSV",
+    `Your Kindle Notes For:,,,\nSalt Roads,,,\nby Ann Reed,,,\nFree Kindle instant preview:,,,\nhttps://a.co/0,,,
+-----,,,\n,,,\nAnnotation Type,Location,Starred?,Annotation\nHighlight (Yellow),Location 1150,,"${TIDES}"
+Note,Location 1151,,Mine & yours\nNote,Location 1300,*,Alone`,
+  ],
+])("a notebook as %s", async (_, file) => {
+  const { kind, notes } = await previewOf(file);
+  expect(kind).toBe("notebook");
+  expect(notes).toMatchObject([
+    { body: `${TIDES}\n\n✎ Mine & yours\n\nLocation 1150`, source: "Salt Roads, Ann Reed" },
+    { body: "Alone\n\nLocation 1300", type: "idea" },
+  ]);
 });

@@ -2,46 +2,32 @@ import { type OnProgress, progressBetween } from "../../library/progress";
 import { isBlank } from "../../text/characters";
 import { readDate } from "../dates";
 import { type PlainNote, Reading, visitEach } from "../plain-note";
-import { checkEntryCount } from "../refusal";
-import { type Clipping, isDetailLine, readClipping, splitBook } from "./kindle-entry";
+import { checkEntryCount, FILE_LIMITS } from "../refusal";
+import { type Clipping, readClipping, splitBook, withoutLimitNotice } from "./kindle-entry";
 import { isNote, type Passage, Passages } from "./kindle-passages";
 
 const SEPARATOR = /^[ \t\ufeff]*={10}[ \t]*$/m;
-/** The sentence that stands for text past the publisher's limit, in the device's language. */
-const LIMIT_NOTICE =
-  /<(?=[^<>]*(?:l[ií]mi|grenze|maxim|höchst|лимит|предел|огранич|максим|上限|限制))(?=(?:[^<> ]+ ){4}|[^<>]*[\u0400-\uffff])[^<>="]{8,200}>$/i;
-/** Leaves room between two revisions for the milliseconds that an Undo adds to a stamp. */
-const REVISION_STEP = 1000;
+/** One more than 0.2.0's, so that this reading of a file wins over that version's in a sync. */
+const REVISION_STEP = 1001;
 
-function linesOf(block: string): string[] {
-  return block
-    .replaceAll("\ufeff", "")
-    .trim()
-    .split(/\r\n?|\n/);
-}
-
-/** An entry whose second line has a bullet and a bar, next to a separator. */
+/** An entry whose detail line has a bullet and a bar, next to a separator. */
 export function looksLikeClippings(head: string): boolean {
-  const blocks = head.split(SEPARATOR, 20).map(linesOf);
-  return blocks.some(
-    ([, line = ""]) =>
-      isDetailLine(line) && line.includes("|") && (blocks.length > 1 || readDate(line) !== null),
-  );
+  const blocks = head.split(SEPARATOR, 20);
+  return blocks.some((block) => {
+    const { detail = "", place } = readClipping(block) ?? {};
+    return detail.includes("|") && (blocks.length > 1 || (place !== "" && readDate(detail)));
+  });
 }
 
-/** Gives the entry if it has text of its own, and else counts it. */
-function withText(clipping: Clipping | null, reading: Reading): Clipping | null {
-  if (!clipping) reading.leaveOut("unreadable");
-  else if (isBlank(clipping.text)) {
-    reading.leaveOut(clipping.kind === "bookmark" ? "bookmark" : "empty");
-  } else {
-    const notice = clipping.kind === "note" ? null : LIMIT_NOTICE.exec(clipping.text.slice(-210));
-    if (!notice) return clipping;
-    const text = clipping.text.slice(0, -notice[0].length).trim();
-    reading.leaveOut(text === "" ? "over-limit" : "cut-by-limit");
-    if (text !== "") return { ...clipping, text };
+/** An entry's own text, which is empty if it has none. What is missing is counted. */
+export function ownText({ kind, text }: Pick<Clipping, "kind" | "text">, reading: Reading): string {
+  if (isBlank(text)) {
+    reading.leaveOut(kind === "bookmark" ? "bookmark" : "empty");
+    return "";
   }
-  return null;
+  const own = kind === "note" ? text : withoutLimitNotice(text);
+  if (own !== text) reading.leaveOut(own === "" ? "over-limit" : "cut-by-limit");
+  return own;
 }
 
 function identityOf({ first }: Passage): string[] {
@@ -50,31 +36,48 @@ function identityOf({ first }: Passage): string[] {
 
 function toPlainNote(passage: Passage): PlainNote {
   const { first, latest, comments, changes } = passage;
+  const { source, author } = splitBook(latest.book);
   return {
     identity: identityOf(passage),
     text: latest.text,
     comment: comments.map((note) => note.text).join("\n"),
     place: latest.place,
+    position: latest.span.start,
     type: isNote(latest) ? "idea" : "quote",
-    ...splitBook(latest.book),
+    source,
+    author,
     date: readDate(first.dateText),
     revision: changes * REVISION_STEP,
   };
 }
 
+async function readClippings(
+  text: string,
+  reading: Reading,
+  onProgress: OnProgress,
+): Promise<Clipping[]> {
+  const blocks = text.split(SEPARATOR, FILE_LIMITS.entries + 2);
+  checkEntryCount(blocks.length - 1);
+  const clippings: Clipping[] = [];
+  await visitEach(blocks, onProgress, (block) => {
+    if (isBlank(block)) return;
+    const clipping = readClipping(block);
+    if (!clipping) return reading.leaveOut("unreadable");
+    clipping.text = ownText(clipping, reading);
+    if (clipping.text !== "") clippings.push(clipping);
+  });
+  return clippings;
+}
+
 export async function readKindle(text: string, onProgress?: OnProgress): Promise<Reading> {
   const reading = new Reading();
-  const blocks = text.split(SEPARATOR).filter((block) => !isBlank(block));
-  checkEntryCount(blocks.length);
-  const clippings: Clipping[] = [];
-  await visitEach(blocks, progressBetween(onProgress, 0, 0.4), (block) => {
-    const clipping = withText(readClipping(linesOf(block)), reading);
-    if (clipping) clippings.push(clipping);
-  });
+  const clippings = await readClippings(text, reading, progressBetween(onProgress, 0, 0.4));
+  reading.history = clippings.map((clipping) => clipping.text);
   const passages = new Passages(reading);
   await visitEach(clippings, progressBetween(onProgress, 0.4, 0.7), (clipping, index) => {
-    if (isNote(clipping)) passages.addNote(clipping, clippings[index - 1], clippings[index + 1]);
-    else passages.addHighlight(clipping, clippings[index - 1]);
+    const neighbours = { previous: clippings[index - 1], next: clippings[index + 1] };
+    if (isNote(clipping)) passages.addNote(clipping, neighbours);
+    else passages.addHighlight(clipping, neighbours);
   });
   await visitEach(passages.all, progressBetween(onProgress, 0.7, 1), (passage) => {
     let holder = passage;

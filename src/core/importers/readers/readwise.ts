@@ -2,9 +2,8 @@ import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
 import { readDate } from "../dates";
 import { Reading, visitEach } from "../plain-note";
-import { nameKey } from "../table/columns";
-import { cellIn, dataRows, type Layout, type Table } from "../table/table";
-import { revisionOfRow, splitTags } from "./spreadsheet";
+import { cellIn, columnNames, dataRows, type Layout, type Table } from "../table/table";
+import { revisionOfRow, rowIdentity, splitTags } from "./spreadsheet";
 
 /** Other kinds of location, such as an offset in a web page, mean nothing to a person. */
 const PLACES = new Map([
@@ -15,11 +14,24 @@ const PLACES = new Map([
 const TAG_COMMANDS = /^(?:\.[^\s.]\S*(?: +|$|(?=\n)))+(?:\n|$)/;
 const HEADING = /^h[1-6]$/i;
 
-const headerOf = (table: Table): string[] => table.rows[0]?.map(nameKey) ?? [];
+const IDENTITY_COLUMNS = [
+  "highlight",
+  "booktitle",
+  "bookauthor",
+  "location",
+  "highlightedat",
+] as const;
+const COLUMNS = [...IDENTITY_COLUMNS, "note", "tags", "documenttags", "locationtype"] as const;
 
 export function isReadwise(table: Table): boolean {
-  const header = headerOf(table);
-  return ["highlight", "booktitle", "highlightedat"].every((name) => header.includes(name));
+  const has = (name: string): boolean => columnNames(table).includes(name);
+  // Early exports have no dates.
+  return has("highlight") && has("booktitle") && (has("highlightedat") || has("locationtype"));
+}
+
+/** The columns that are read, from 0. */
+export function readwiseColumns(table: Table): number[] {
+  return COLUMNS.map((name) => columnNames(table).indexOf(name));
 }
 
 export async function readReadwise(
@@ -28,31 +40,39 @@ export async function readReadwise(
   onProgress?: OnProgress,
 ): Promise<Reading> {
   const reading = new Reading();
-  reading.leaveOut("above-header", table.rowsAbove);
-  const header = headerOf(table);
+  const header = columnNames(table);
+  const hasDates = header.includes("highlightedat");
   await visitEach(dataRows(table, layout), onProgress, (cells) => {
-    const cell = (name: string): string => cellIn(cells, header.indexOf(name));
+    const cell = (name: (typeof COLUMNS)[number]): string => cellIn(cells, header.indexOf(name));
     const commands = TAG_COMMANDS.exec(cell("note"))?.[0] ?? "";
     const comment = cell("note").slice(commands.length).trim();
-    const tags = splitTags(`${cell("tags")},${commands.replace(/(?:^| )\./g, ",")}`);
-    if (tags.includes("discard")) return reading.leaveOut("discarded");
+    const tags = splitTags(cell("tags") + commands.replace(/(?:^| )\./g, ","));
     const isHeading = tags.some((tag) => HEADING.test(tag));
-    const hasQuote = !isHeading && !isBlank(cell("highlight"));
-    if (isHeading) reading.leaveOut("heading");
-    else if (!hasQuote && isBlank(comment)) reading.leaveOut("empty");
-    if (!hasQuote && isBlank(comment)) return;
+    const hasQuote = !isBlank(cell("highlight"));
+    // A row that the reader wrote on always comes in.
+    if (isBlank(comment)) {
+      if (tags.includes("discard")) return reading.leaveOut("discarded");
+      if (isHeading || !hasQuote) return reading.leaveOut(isHeading ? "heading" : "empty");
+    }
+    const text = hasQuote ? cell("highlight") : comment;
+    const [source, author, location] = [cell("booktitle"), cell("bookauthor"), cell("location")];
     const placeName = PLACES.get(cell("locationtype"));
-    const fields = ["highlight", "booktitle", "bookauthor", "location", "highlightedat"].map(cell);
     reading.notes.push({
-      identity: ["readwise", ...fields],
-      ...(hasQuote ? { text: cell("highlight"), comment } : { text: comment }),
-      tags: [...tags.filter((tag) => !HEADING.test(tag)), ...splitTags(cell("documenttags"))],
-      place: placeName && cell("location") && `${placeName} ${cell("location")}`,
+      // 0.2.0 read an export with no dates as a sheet, and its rows keep those ids.
+      identity: hasDates
+        ? ["readwise"].concat(IDENTITY_COLUMNS.map(cell))
+        : rowIdentity(text, source, author),
+      text,
+      comment: hasQuote ? comment : "",
+      tags: tags.filter((tag) => !HEADING.test(tag)).concat(splitTags(cell("documenttags"))),
+      place: placeName && location && `${placeName} ${location}`,
+      position: /^\d/.test(location) ? Number.parseInt(location, 10) : undefined,
       type: hasQuote ? "quote" : "idea",
-      source: cell("booktitle"),
-      author: cell("bookauthor"),
+      source,
+      author,
       date: readDate(cell("highlightedat"), layout.dateOrder),
-      revision: revisionOfRow(comment, tags),
+      // One more for a heading, to win over 0.2.0's text, which left it out.
+      revision: revisionOfRow(comment, tags) + Number(isHeading),
     });
   });
   return reading;

@@ -1,12 +1,14 @@
 import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
+import { findPlace, isPlaceLine, withPlainNumbers } from "../../text/places";
 import { readDate } from "../dates";
-import { Reading, visitEach } from "../plain-note";
+import { Reading, typeOfTag, visitEach } from "../plain-note";
 import type { Role } from "../table/columns";
 import { cellIn, dataRows, type Layout, type Table } from "../table/table";
 
 /** "a, b", "a; b" and "#a #b" are all two tags. */
 export function splitTags(cell: string): string[] {
+  if (cell === "") return [];
   return cell
     .split(/[,;，；、\n]|(?:^|\s)#/)
     .map((tag) => tag.trim())
@@ -18,14 +20,18 @@ export function revisionOfRow(comment: string, tags: string[]): number {
   return (comment.length + tags.length) * 10;
 }
 
+export function rowIdentity(text: string, source = "", author = "", date = ""): string[] {
+  return ["table", text, source, author, date];
+}
+
 export async function readSpreadsheet(
   table: Table,
   layout: Layout,
   onProgress?: OnProgress,
 ): Promise<Reading> {
   const reading = new Reading();
-  reading.leaveOut("above-header", table.rowsAbove);
-  const placeName = cellIn(table.rows[0] ?? [], layout.columns.place);
+  const header = (layout.hasHeader && table.rows[table.headerAt]) || [];
+  const placeName = cellIn(header, layout.columns.place) || "Page";
   await visitEach(dataRows(table, layout), onProgress, (cells) => {
     const cell = (role: Role): string => cellIn(cells, layout.columns[role]);
     const [text, comment] = isBlank(cell("text"))
@@ -33,14 +39,19 @@ export async function readSpreadsheet(
       : [cell("text"), cell("comment")];
     if (isBlank(text)) return reading.leaveOut("empty");
     const tags = splitTags(cell("tags"));
-    const name = cell("type") || tags.shift();
+    const type = cell("type") ? { name: cell("type") } : typeOfTag(tags[0]);
+    if (!cell("type") && type?.name === tags[0]) tags.shift();
+    const written = withPlainNumbers(cell("place"));
+    const place = written && (isPlaceLine(written) ? written : `${placeName} ${written}`);
+    const found = place ? findPlace(place.slice(0, 80)) : undefined;
     reading.notes.push({
-      identity: ["table", text, cell("source"), cell("author"), cell("date")],
+      identity: rowIdentity(text, cell("source"), cell("author"), cell("date")),
       text,
       comment,
       tags,
-      place: cell("place") && `${placeName} ${cell("place")}`,
-      type: name ? { name } : null,
+      place,
+      position: (found?.location ?? found?.page)?.start,
+      type,
       source: cell("source"),
       author: cell("author"),
       date: readDate(cell("date"), layout.dateOrder),

@@ -54,11 +54,18 @@ export function columnsNamedBy(header: readonly string[]): Columns {
 
 const filled = ({ cells }: Row): number => cells.filter(Boolean).length;
 
-/** Names are short, are not dates, and do not come again below as values such as "Quote" do. */
-function couldBeHeader({ cells }: Row, below: readonly Row[]): boolean {
+/** A statement, where a form's header would be a question. */
+const SENTENCE = /\S{4}[.!]$|[。！]$|^(?:\S+ ){5,}\S*[^?)]$/;
+
+/** Names are short, are not dates, and do not come again as values such as "Quote" do. */
+function couldBeHeader({ cells }: Row, others: readonly Row[]): boolean {
   if (cells.some((cell) => cell.length > LONGEST_NAME * 2 || readDate(cell))) return false;
-  const recurring = cells.filter((cell, at) => cell && below.some((row) => row.cells[at] === cell));
-  return recurring.length === 0 || Object.keys(columnsNamedBy(cells)).length > recurring.length + 1;
+  const named = Object.keys(columnsNamedBy(cells)).length;
+  if (named < 3 && cells.some((cell) => SENTENCE.test(cell))) return false;
+  const recurring = cells.filter(
+    (cell, at) => cell && others.some((row) => row.cells[at] === cell),
+  );
+  return recurring.length === 0 || named > recurring.length + 1;
 }
 
 export interface TableStart {
@@ -69,24 +76,37 @@ export interface TableStart {
   named: number;
 }
 
+/**
+ * Whether a row with `named` known names is a header although it has rows above it. A note can end
+ * in "Quote" and "Book" too, but it is no wider than the notes above.
+ */
+function standsOut(row: Row, named: number, above: readonly Row[]): boolean {
+  const isAfterGap = row.number > (above.at(-1)?.number ?? 0) + 1;
+  if (named < 2) return named === row.cells.length && isAfterGap && above.length < 3;
+  const widest = Math.max(0, ...above.map(filled));
+  return named === filled(row) || filled(row) > widest + Number(named === 2 && !isAfterGap);
+}
+
 export function findTableStart(rows: readonly Row[]): TableStart {
   const widths = rows.map(filled).sort((a, b) => a - b);
   const usualWidth = widths[Math.floor(widths.length / 2)] ?? 0;
   const firstFull = rows.findIndex((row) => filled(row) >= Math.min(usualWidth, 2));
-  const isHeader = (row: Row, at: number): boolean => {
-    const below = rows.slice(at + 1).filter(({ cells }) => `${cells}` !== `${row.cells}`);
-    return couldBeHeader(row, below);
+  const isHeader = (row: Row): boolean => {
+    const others = rows.filter(({ cells }) => cells.some((cell, at) => cell !== row.cells[at]));
+    return couldBeHeader(row, others);
   };
   let best: TableStart = { at: Math.max(0, firstFull), hasHeader: false, named: 0 };
   for (const [at, row] of rows.entries()) {
     const named = Object.keys(columnsNamedBy(row.cells)).length;
-    const isLikely = at === firstFull || named > 1 || (usualWidth === 1 && at < 3);
-    if (named > best.named && isLikely && isHeader(row, at)) best = { at, hasHeader: true, named };
+    const isLikely = at === firstFull || standsOut(row, named, rows.slice(0, at));
+    if (named > best.named && isLikely && isHeader(row)) best = { at, hasHeader: true, named };
   }
   const first = rows[best.at];
   if (best.hasHeader || !first) return best;
-  const isShort = first.cells.every((cell) => cell.split(" ").length <= 3);
-  return { ...best, hasHeader: isShort && isHeader(first, best.at) };
+  const isShort = first.cells.every(
+    (cell) => cell.split(" ", 4).length <= 3 && !cell.includes(","),
+  );
+  return { ...best, hasHeader: usualWidth > 1 && isShort && isHeader(first) };
 }
 
 /** Gives `role` another column, or none. A column has one role, so it loses any other. */

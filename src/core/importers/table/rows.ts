@@ -24,7 +24,7 @@ const NO_QUOTES = "\0";
 export const DIALECTS: Dialect[] = [
   { delimiter: "\t", quoteChar: '"' },
   { delimiter: "\t", quoteChar: NO_QUOTES },
-  ...["; ", ";", ", ", ","].map((delimiter) => ({ delimiter, quoteChar: '"' })),
+  ...[";", "; ", ",", ", "].map((delimiter) => ({ delimiter, quoteChar: '"' })),
 ];
 
 /** One kind of line end, and no code fence from a chat around the table. */
@@ -33,8 +33,23 @@ export function asTableText(text: string): string {
   return lines.startsWith("```") ? lines.trimEnd().replace(/^.*|\n```$/g, "") : lines;
 }
 
-function parse(text: string, dialect: Dialect, isWhole: boolean): Papa.ParseResult<string[]> {
-  return new Papa.Parser({ ...dialect, newline: "\n" }).parse(text, 0, !isWhole);
+/**
+ * papaparse takes a quotation mark after a space for text, so `"a", "b"` would keep those of "b".
+ * Each quoted cell is matched whole, so that nothing inside one changes.
+ */
+function withoutSpaceBeforeQuotes(text: string, { delimiter }: Dialect): string {
+  if (!/^[,;]$/.test(delimiter) || !new RegExp(`${delimiter} +"[^"${delimiter}\\n]`).test(text))
+    return text;
+  return text.replace(new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")`, "g"), "$1$2");
+}
+
+function parse(
+  text: string,
+  dialect: Dialect,
+  isWhole: boolean,
+  mostRows = 0,
+): Papa.ParseResult<string[]> {
+  return new Papa.Parser({ ...dialect, newline: "\n", preview: mostRows }).parse(text, 0, !isWhole);
 }
 
 function toRows(data: string[][], before: number): Row[] {
@@ -45,14 +60,22 @@ function toRows(data: string[][], before: number): Row[] {
 
 /** The first rows as `dialect` reads them, whether or not it is the file's. */
 export function sampleRows(text: string, dialect: Dialect): Row[] {
-  return toRows(parse(text.slice(0, PIECE * 4), dialect, true).data.slice(0, SAMPLE_ROWS), 0);
+  const start = withoutSpaceBeforeQuotes(text.slice(0, PIECE * 4), dialect);
+  return toRows(parse(start, dialect, true, SAMPLE_ROWS).data.slice(0, SAMPLE_ROWS), 0);
+}
+
+/** Whether a cell has whole rows in it, as when `"Dig` is closed only by a later `27"`. */
+function holdsRows(cell: string): boolean {
+  return cell.includes("\n") && /[^\n\t]\t/.test(cell);
 }
 
 export async function readRows(
-  text: string,
+  written: string,
   dialect: Dialect,
   onProgress?: OnProgress,
 ): Promise<Row[]> {
+  const text = withoutSpaceBeforeQuotes(written, dialect);
+  const mayNotQuote = dialect.delimiter === "\t" && dialect.quoteChar !== NO_QUOTES;
   const rows: Row[] = [];
   let [start, length, before] = [0, PIECE, 0];
   while (start < text.length) {
@@ -60,7 +83,7 @@ export async function readRows(
     const { data, errors, meta } = parse(text.slice(start, start + length), dialect, isLast);
     // The row that the piece cuts through is read again with the next piece.
     const broken = errors.find(({ row = 0 }) => row < data.length);
-    if (broken && dialect.delimiter === "\t" && dialect.quoteChar !== NO_QUOTES) {
+    if (mayNotQuote && (broken || data.some((cells) => cells.some(holdsRows)))) {
       return readRows(text, { ...dialect, quoteChar: NO_QUOTES }, onProgress);
     }
     if (broken)

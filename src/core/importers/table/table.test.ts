@@ -115,6 +115,8 @@ test("Readwise's CSV", async () => {
       `Dig,${book},.NET digs too,,,offset,2792,,`,
       `Chapter 1,${book},.h2,,,page,1,,`,
       `Chapter 2,${book},,,h1,page,9,,`,
+      `Chapter 3,${book},".h2\nSummed up",,h2,page,20,,`,
+      `Slip,${book},Still mine,,discard,page,21,,`,
       `Oops,${book},,,discard,page,9,,`,
     ].join("\n"),
   );
@@ -128,5 +130,46 @@ test("Readwise's CSV", async () => {
       createdAt: Date.parse("2024-03-04T07:30:00.123Z"),
     },
     { body: "Dig\n\n✎ .NET digs too" },
+    { body: "Chapter 3\n\n✎ Summed up\n\nPage 20" },
+    { body: "Slip\n\n✎ Still mine\n\n#discard\nPage 21" },
   ]);
+});
+
+test("Readwise's early CSV has no dates, and its rows keep the book's order", async () => {
+  const rows = [
+    "C,Salt,favorite,location,900",
+    "X,Rye,,,",
+    "A,Salt,,location,80",
+    "D,Salt,,location,900",
+  ];
+  const { kind, notes } = await previewOf(
+    ["Highlight,Book Title,Tags,Location Type,Location", ...rows].join("\n"),
+  );
+  expect([kind, notes[0].type]).toEqual(["readwise", "quote"]);
+  expect(new Set(notes.map((note) => note.createdAt)).size).toBe(4);
+  notes.sort((a, b) => a.createdAt - b.createdAt);
+  expect(notes.map((note) => note.body[0]).join("")).toBe("AXCD");
+});
+
+test("a space before a quoted cell is no text, and an author stays as written", async () => {
+  const authors = ["Marcus Aurelius, Meditations", "Maya Angelou, poet", "Seneca, Letters"];
+  const rows = authors.map((author) => `"Dig, ""deep""", "${author}"`);
+  const { notes } = await previewOf(["Quote,Author", ...rows].join("\n"));
+  expect(notes).toMatchObject(authors.map((source) => ({ body: 'Dig, "deep"', source })));
+});
+
+test("between tabs, a quotation mark that a later row seems to close swallows nothing", async () => {
+  const { bodies } = await previewOf('Text\tType\n"Dig\tIdea\nSalt\tIdea\nA screen of 27"\tIdea');
+  expect(bodies).toEqual(['"Dig', "Salt", 'A screen of 27"']);
+});
+
+test.each([
+  "One\nTwo\nThree\nFour",
+  "One,Idea,Desk\nTwo,Idea,Walk\nThree,Quote,Book\nFour,Idea,Desk",
+  "One,,\nTwo,Idea,\nThree,Quote,Book\nFour,Idea,Desk",
+  '"One", "Reed, Ann"\n"Two", "Lin, Bo"\n"Three", "Lin, Bo"\n"Four", "Lin, Bo"',
+])("with no header, every row comes in after a question: %j", async (file) => {
+  expect(openQuestion(await previewOf(file))).toBe("text-column");
+  const { bodies } = await previewOf(file, (layout) => ({ ...layout, columns: { text: 0 } }));
+  expect(bodies).toEqual(["One", "Two", "Three", "Four"]);
 });

@@ -1,7 +1,7 @@
 import type { OnProgress } from "../../library/progress";
 import { type DateOrder, orderShownBy } from "../dates";
 import { RefusedFileError } from "../refusal";
-import { type Columns, columnsNamedBy, findTableStart } from "./columns";
+import { type Columns, columnsNamedBy, findTableStart, nameKey } from "./columns";
 import { asTableText, DIALECTS, type Dialect, type Row, readRows, sampleRows } from "./rows";
 
 /** How a table is to be read: first as its header suggests, then as the person says. */
@@ -12,9 +12,9 @@ export interface Layout {
 }
 
 export interface Table {
-  /** From the header on. */
   rows: string[][];
-  rowsAbove: number;
+  /** The row that is the header, if the layout has one. Above it is a title or the like. */
+  headerAt: number;
   suggested: Layout;
 }
 
@@ -31,18 +31,32 @@ function fitOf(text: string, dialect: Dialect): number {
   // Known names count most, then having columns at all, then rows of one width.
   if (named > 0 && (hasText || width > 1)) return 10 * named + Number(width > 1) + even;
   // Prose has commas too, but only with a space after them.
-  const separates = new RegExp(`${dialect.delimiter.charAt(0)}[^ ]`).test(text.slice(0, 10_000));
+  const separates = new RegExp(`${dialect.delimiter.charAt(0)}[^ \\n]|"[,;] |[,;] +"`).test(
+    text.slice(0, 10_000),
+  );
   return separates && width > 1 && rows.length > 1 && even >= 0.8 ? even : 0;
 }
 
 function dialectOf(text: string): Dialect | undefined {
   const fits = DIALECTS.map((dialect) => fitOf(text, dialect));
   const best = Math.max(...fits);
-  return best > 0 ? DIALECTS[fits.indexOf(best)] : undefined;
+  return best > 0 || isList(text.slice(0, 10_000)) ? DIALECTS[fits.indexOf(best)] : undefined;
 }
 
-export function looksLikeTable(head: string): boolean {
-  return dialectOf(asTableText(head)) !== undefined;
+/** Whether text that has no columns is one column. A document has paragraphs, or underlines. */
+function isList(head: string): boolean {
+  const lines = head.trim().split("\n");
+  const withWords = lines.filter((line) => /[\p{L}\p{N}]/u.test(line));
+  return withWords.length > 1 && withWords.length >= lines.length * 0.75;
+}
+
+/** Whether a file that starts with `head` is a table of notes by its own header. */
+export function namesTextColumn(head: string): boolean {
+  const text = asTableText(head);
+  const dialect = dialectOf(text);
+  const rows = dialect ? sampleRows(text, dialect) : [];
+  const { at, hasHeader } = findTableStart(rows);
+  return hasHeader && "text" in columnsNamedBy(rows[at]?.cells ?? []);
 }
 
 /** A cell past the last column means that a separator in some text has moved the rest along. */
@@ -59,20 +73,25 @@ export async function readTable(content: string, onProgress?: OnProgress): Promi
   const all = await readRows(text, dialect, onProgress);
   const { at, hasHeader } = findTableStart(all.slice(0, HEAD_ROWS));
   checkWidths(all.slice(at));
-  const rows = all.slice(at).map(({ cells }) => cells);
-  const columns = hasHeader ? columnsNamedBy(rows[0] ?? []) : {};
-  return { rows, rowsAbove: at, suggested: { hasHeader, columns } };
+  const rows = all.map(({ cells }) => cells);
+  const columns = hasHeader ? columnsNamedBy(rows[at] ?? []) : {};
+  return { rows, headerAt: at, suggested: { hasHeader, columns } };
+}
+
+/** The header's names, without case, spaces or punctuation. */
+export function columnNames({ rows, headerAt }: Table): string[] {
+  return rows[headerAt]?.map(nameKey) ?? [];
 }
 
 /** The rows of data. Files that were joined have the header more than once. */
-export function dataRows({ rows }: Table, { hasHeader }: Layout): string[][] {
-  const [header = []] = rows;
+export function dataRows({ rows, headerAt }: Table, { hasHeader }: Layout): string[][] {
+  const header = rows[headerAt] ?? [];
   const isHeader = (cells: string[]): boolean => header.every((name, at) => cells[at] === name);
-  return hasHeader ? rows.filter((cells) => !isHeader(cells)) : rows;
+  return hasHeader ? rows.filter((cells, at) => at > headerAt && !isHeader(cells)) : rows;
 }
 
 export function cellIn(cells: readonly string[], column: number | undefined): string {
-  return cells[column ?? -1] ?? "";
+  return column === undefined || column < 0 ? "" : (cells[column] ?? "");
 }
 
 /** The order of day and month that the dates prove, or else a date that could have either. */
@@ -88,11 +107,9 @@ export function dateOrderOf(table: Table, layout: Layout): { order?: DateOrder; 
   return { order: layout.dateOrder, unclear: examples.get("either") };
 }
 
-/** The columns that hold something but have no role. */
-export function unusedColumns(table: Table, layout: Layout): number[] {
-  const used = Object.values(layout.columns);
+/** The columns that hold something. */
+export function filledColumns(table: Table, layout: Layout): number[] {
   const rows = dataRows(table, layout);
-  return [...(table.rows[0] ?? []).keys()].filter(
-    (column) => !used.includes(column) && rows.some((cells) => cells[column]),
-  );
+  const columns = [...(table.rows[table.headerAt] ?? []).keys()];
+  return columns.filter((column) => rows.some((cells) => cells[column]));
 }
