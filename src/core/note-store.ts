@@ -9,7 +9,6 @@ import type { Filters, SortOrder } from "./query/filters";
 import { type Page, selectPage } from "./query/note-query";
 import { Database } from "./storage/database";
 import { MIGRATIONS } from "./storage/migrations";
-import { retryScrub } from "./storage/owed-scrub";
 import type { SqlDriver } from "./storage/sql";
 
 /** The core's front door: it opens the library, and has the six calls that any client needs. */
@@ -55,8 +54,10 @@ export class NoteStore extends Library {
     return this.read(selectChanges, { since: iso, peerId: null });
   }
 
+  /** Erases the deleted notes and the earlier versions that have been kept for `days`. */
   async purgeTombstones(days: number = RETENTION_DAYS): Promise<void> {
-    await retryScrub(this.database);
+    // A kill may have come between an erasure and the emptying of the log.
+    await this.database.emptyLog();
     await this.write((tx) => purge(tx, days));
   }
 }

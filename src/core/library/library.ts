@@ -1,6 +1,6 @@
 import { DamageError, isZeroed } from "../storage/damage";
 import type { Database } from "../storage/database";
-import { oweScrub, scrubNow } from "../storage/owed-scrub";
+import { oweScrub, scrubNow, selectDueScrub } from "../storage/owed-scrub";
 import type { SqlReader } from "../storage/sql";
 import { isRefolding, RefoldingError, refoldSome } from "./refold";
 import { type Change, lastChangedAt, type Transaction } from "./transaction";
@@ -52,6 +52,11 @@ export class Library {
     return this.database.isBusy;
   }
 
+  /** Rises with every read and write. */
+  get jobCount(): number {
+    return this.database.jobCount;
+  }
+
   /** For a first start, and for a device that finds its id in use by a copy of itself. */
   async renewDeviceId(): Promise<void> {
     const id = this.services.newId();
@@ -94,7 +99,7 @@ export class Library {
       const changedAt = Math.max(now, (await lastChangedAt(sql)) + 1);
       const { newId } = this.services;
       const done = await command({ sql, now, changedAt, deviceId: this.deviceId, newId, change });
-      if (change.erasedText) await oweScrub(sql);
+      if (change.erasedText) await oweScrub(sql, change.byPurge ? now : null);
       return done;
     });
     if (change.notes + change.typeIds.length > 0) {
@@ -102,8 +107,13 @@ export class Library {
       for (const listener of this.listeners) void Promise.resolve(change).then(listener);
     }
     // The write stands if this fails, as on a full disk. The next start tries again, and reports.
-    if (change.erasedText) await scrubNow(this.database).catch(() => undefined);
+    if (change.erasedText) await this.database.emptyLog().catch(() => undefined);
     return result;
+  }
+
+  /** Writes the file anew if erased text calls for that by now. All other work waits meanwhile. */
+  async scrubIfDue(): Promise<void> {
+    if (await this.read(selectDueScrub, this.services.now())) await scrubNow(this.database);
   }
 
   subscribe(listener: (change: Change) => void): () => void {

@@ -65,12 +65,25 @@ test("a write under a wrong date does not misdate a later deletion", async () =>
   expect(deleted_at).toBe(dayZero + DAY);
 });
 
-test("a note deleted while the date was years behind has its 90 days from the next true start", async () => {
+test.each([
+  ["20 years", 20 * YEAR, 0],
+  ["100 days", 100 * DAY, 0],
+  ["100 days, in a library that is older than that,", 100 * DAY, YEAR],
+  ["40 days", 40 * DAY, YEAR],
+])("a note deleted while the clock was behind by %s has its 90 days", async (_, behind, age) => {
   const { store, clock, live, startOn } = await setUp();
-  clock.time -= 20 * YEAR;
+  await startOn(age);
+  clock.time -= behind;
   await deleteNotes(store, [live.id]);
-  await startOn(DAY, 3 * DAY, 89 * DAY, 90 * DAY);
+  await startOn(age - behind, age + DAY, age + 3 * DAY, age + 89 * DAY, age + 90 * DAY);
   expect((await store.get(live.id)).body).toBe("live");
-  await startOn(92 * DAY, 94 * DAY);
+  await startOn(age + 92 * DAY, age + 94 * DAY);
   expect((await store.get(live.id)).body).toBe("");
+});
+
+test("a late change to a deleted note does not give it more days", async () => {
+  const { store, gone, startOn } = await setUp();
+  await startOn(DAY, 50 * DAY);
+  await store.put({ ...(await store.get(gone.id)), source: "Renamed" });
+  expect(await startOn(90 * DAY, 91 * DAY)).toBe("");
 });

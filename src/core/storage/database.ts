@@ -16,7 +16,7 @@ const CONNECTION_SETUP = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -64000;
-  -- Or the log would stay as large as the largest import.
+  -- Without a limit, the log would stay as large as the largest import.
   PRAGMA journal_size_limit = 8000000;
 `;
 
@@ -24,6 +24,8 @@ const CONNECTION_SETUP = `
 export class Database {
   private readonly inTurn = pLimit(1);
   private rollbackOwed = false;
+  /** How many jobs have been asked for. While it stays the same, nobody is using the database. */
+  jobCount = 0;
 
   private constructor(
     private readonly sql: SqlDriver,
@@ -60,8 +62,9 @@ export class Database {
 
   /** Runs `job` with the connection to itself. A job must not wait for another job. */
   withConnection<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
+    this.jobCount++;
     return this.inTurn(async () => {
-      // Or the job would join the failed transaction, and be lost with it.
+      // A rollback can fail too. The job must not join that transaction, and be lost with it.
       if (this.rollbackOwed) await this.rollBack();
       try {
         return await job(this.sql);
@@ -86,7 +89,7 @@ export class Database {
    */
   largeTransaction<Result>(job: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
     return this.withConnection(async (sql) => {
-      // Only speed depends on it. It fails while another process has the file open.
+      // The switch fails while another process has the file open, which only costs speed.
       const switchTo = (mode: string): Promise<void> =>
         sql.exec(`PRAGMA journal_mode = ${mode}`).catch(() => undefined);
       await switchTo("DELETE");

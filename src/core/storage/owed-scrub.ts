@@ -1,25 +1,44 @@
 import type { Database } from "./database";
-import type { SqlDriver } from "./sql";
+import type { SqlDriver, SqlReader } from "./sql";
 
-/** A scrub copies the library into memory. If that is what ended the app, it must not do so forever. */
-const MOST_RETRIES = 3;
+// A scrub writes the whole file anew, to remove the last fragments of erased text. That takes as
+// long as the library is large, so an erasure only records that one is owed.
 
-/** Belongs in the transaction that erases, so that a kill cannot come between the two. */
-export function oweScrub(sql: SqlDriver): Promise<void> {
-  return sql.run("INSERT OR REPLACE INTO owed_scrub (rowid, retries) VALUES (1, 0)");
+const WEEK = 7 * 86_400_000;
+
+export interface DueScrub {
+  /** Only the automatic purge has erased anything. */
+  byPurge: boolean;
+  /** How often it was begun and did not finish. */
+  retries: number;
+}
+
+/**
+ * Belongs in the transaction that erases, so that a kill cannot come between the two. `purgedAt` is
+ * null for a person's erasure.
+ */
+export function oweScrub(sql: SqlDriver, purgedAt: number | null): Promise<void> {
+  // SQLite's min() is NULL if either value is.
+  return sql.run(
+    `INSERT INTO owed_scrub (rowid, retries, purged_at) VALUES (1, 0, ?)
+     ON CONFLICT DO UPDATE SET retries = 0, purged_at = min(purged_at, excluded.purged_at)`,
+    [purgedAt],
+  );
+}
+
+/** A person's erasure is due at once. The purge's erasures are gathered for a week. */
+export async function selectDueScrub(sql: SqlReader, now: number): Promise<DueScrub | null> {
+  // In either direction, since the date of the purge may have been far ahead.
+  const [row] = await sql.all<{ retries: number; purged_at: number | null }>(
+    `SELECT * FROM owed_scrub WHERE purged_at IS NULL OR abs(? - purged_at) >= ${WEEK}`,
+    [now],
+  );
+  return row ? { byPurge: row.purged_at !== null, retries: row.retries } : null;
 }
 
 export async function scrubNow(database: Database): Promise<void> {
+  await database.transaction((sql) => sql.run("UPDATE owed_scrub SET retries = retries + 1"));
   await database.scrub();
-  await database.transaction((sql) => sql.run("DELETE FROM owed_scrub"));
-}
-
-/** Makes up for a scrub that a kill or a full disk cut short. */
-export async function retryScrub(database: Database): Promise<void> {
-  const owed = await database.transaction((sql) =>
-    sql.all(
-      `UPDATE owed_scrub SET retries = retries + 1 WHERE retries < ${MOST_RETRIES} RETURNING 1`,
-    ),
-  );
-  await (owed.length > 0 ? scrubNow(database) : database.emptyLog());
+  // An erasure that came meanwhile has set the count back, and its scrub stays owed.
+  await database.transaction((sql) => sql.run("DELETE FROM owed_scrub WHERE retries > 0"));
 }
