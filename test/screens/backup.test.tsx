@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { deleteNotes } from "@/core/notes/note-commands";
+import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
 import { deleteDatabases, failNextWrite } from "../native/expo-sqlite";
-import { chooseFile, fillDisk, sharedFiles } from "../native/files";
-import { cardTexts, renderApp, restartApp, tap, withLibrary } from "../support/render-app";
-import { exportText, versionsIn } from "../support/sync";
+import { backOutOfSaving, chooseFile, fillDisk, sharedFiles } from "../native/files";
+import { openLibrary } from "../support/library";
+import { highlight } from "../support/other-apps";
+import { answer, cardTexts, renderApp, restartApp, tap, withLibrary } from "../support/render-app";
+import { exportText, syncDirectly, versionsIn } from "../support/sync";
 
 const SETTINGS = "notecapture://settings";
 
@@ -79,4 +81,47 @@ test("closing the picker does nothing, and a full disk is reported", async () =>
   await tap("Export");
   expect(await screen.findByText(/^Could not export/)).toBeOnTheScreen();
   expect(sharedFiles).toEqual([]);
+});
+
+test("an export whose share sheet or folder picker is dismissed is no copy", async () => {
+  await withLibrary(threeNotes);
+  await renderApp(SETTINGS);
+  backOutOfSaving();
+  await tap("Export");
+  await screen.findByText(/^No file was saved/);
+  expect(screen.getByText("3 notes exist only on this device.")).toBeOnTheScreen();
+  await tap("Export");
+  expect(await screen.findByText("Every note has a copy elsewhere.")).toBeOnTheScreen();
+  expect(screen.queryByText(/^No file was saved/)).toBeNull();
+});
+
+test("Import asks before it changes many labels, and leads to the conflicts that it made", async () => {
+  const text = await withLibrary(async (library) => {
+    const [first, ...others] = await threeNotes(library);
+    const other = await openLibrary({ start: Date.now() });
+    await syncDirectly(library, other);
+    await library.edit(first, { body: "changed here" });
+    await other.edit(first, { body: "changed there" });
+    await relabelNotes(
+      library.store,
+      others.map(({ id }) => id),
+      { source: "Talk" },
+    );
+    return exportText(other);
+  });
+  await renderApp(SETTINGS);
+  await importFile(text, /^1 note was also changed here/);
+  await tap("Use the file’s labels");
+  expect(screen.getByText("Change 2 notes?")).toBeOnTheScreen();
+  await answer("Use the file’s labels");
+  await screen.findByText("2 notes changed");
+  await tap("Show conflicts");
+  expect(await screen.findByText("changed there")).toBeOnTheScreen();
+});
+
+test("another app's file is refused, and goes on to Bring in notes with no second pick", async () => {
+  await renderApp(SETTINGS);
+  await importFile(highlight("10-12", "Salt keeps."), "This file is not a valid notes export");
+  await tap("Bring in notes from this file");
+  expect(await screen.findByRole("button", { name: "Add notes" })).toBeOnTheScreen();
 });

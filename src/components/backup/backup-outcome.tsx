@@ -6,11 +6,14 @@ import { type ReactElement, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useBringInFile } from "@/components/importers/use-pick-file";
 import { Button, IconButton } from "@/components/ui/button";
+import { Message } from "@/components/ui/message";
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import type { ImportSummary } from "@/core/backup/import-notes";
 import { restoreFromFile, takeFileLabels } from "@/core/backup/take-from-file";
-import { attempt, offerUndo } from "@/hooks/attempt";
+import { attempt, attemptWithUndo } from "@/hooks/attempt";
 import { useFileDifferences } from "@/hooks/queries/backup";
+import { useWaiting } from "@/hooks/use-waiting";
 import { changedCount } from "@/lib/phrases";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
@@ -20,14 +23,24 @@ import { describeFileProblem, describeOutcome } from "./phrases";
 interface NextStepProps {
   reason: string;
   action: string;
-  onPress(): unknown;
+  onPress(): void | Promise<void>;
 }
 
 function NextStep({ reason, action, onPress }: NextStepProps): ReactElement {
+  const [waiting, run] = useWaiting();
   return (
     <View className="gap-1.5">
       <Text kind="hint">{reason}</Text>
-      <Button look="tonal" label={action} className="min-h-11 self-start" onPress={onPress} />
+      <View className="flex-row items-center gap-3">
+        <Button
+          look="tonal"
+          label={action}
+          className="min-h-11 shrink"
+          disabled={waiting}
+          onPress={() => run(async () => onPress())}
+        />
+        {waiting && <Spinner />}
+      </View>
     </View>
   );
 }
@@ -55,10 +68,11 @@ function AfterImport({ summary }: { summary: ImportSummary }): ReactElement {
       action: t`Use the file’s labels`,
     };
     if (otherLabels > 1 && !(await ask(question))) return;
-    const done = await attempt("take a file's labels", (onProgress) =>
-      takeFileLabels(store, onProgress),
+    await attemptWithUndo(
+      "take a file's labels",
+      (onProgress) => takeFileLabels(store, onProgress),
+      changedCount,
     );
-    if (done?.count) offerUndo(changedCount(done.count), done.undo);
   }
 
   return (
@@ -84,9 +98,9 @@ function AfterImport({ summary }: { summary: ImportSummary }): ReactElement {
         />
       )}
       {restored > 0 && (
-        <Text kind="hint" role="status">
+        <Message kind="hint">
           {plural(restored, { one: "# deleted note is back.", other: "# deleted notes are back." })}
-        </Text>
+        </Message>
       )}
       {otherLabels > 0 && (
         <NextStep
@@ -131,13 +145,11 @@ function Outcome(): ReactElement | null {
       <ScrollView contentContainerClassName="gap-3 py-3.5 pl-4">
         {state.status === "imported" ? (
           <>
-            <Text kind="label" role="status">
-              {outcome}
-            </Text>
+            <Message kind="label">{outcome}</Message>
             <AfterImport summary={state.summary} />
           </>
         ) : (
-          <Text kind="error">{outcome}</Text>
+          <Message kind="error">{outcome}</Message>
         )}
         {state.status === "refused" && <AfterRefusal {...state} />}
       </ScrollView>

@@ -5,7 +5,9 @@ import type { PickedFile } from "@/core/files/picked-file";
 import type { Cause } from "@/core/problems/cause";
 
 export type BackupState =
-  | { status: "idle" }
+  | { status: "idle" | "not-saved" }
+  /** The system asks where the export goes. That is not "busy", since iOS may never answer. */
+  | { status: "saving" }
   | { status: "export-failed" | "import-failed"; cause: Cause }
   | { status: "exporting" | "importing" }
   | { status: "imported"; summary: ImportSummary }

@@ -13,6 +13,8 @@ export function describeOutcome(state: BackupState): string | null {
     }
     case "refused":
       return t`This file is not a valid notes export`;
+    case "not-saved":
+      return t`No file was saved. Tap Export again, and choose where to keep it.`;
     case "export-failed":
       return t`Could not export. ${reason}`;
     case "import-failed":

@@ -9,7 +9,7 @@ import { isFromAnotherApp } from "@/core/importers/open-file";
 import { CancelledError } from "@/core/library/progress";
 import type { NoteStore } from "@/core/note-store";
 import { showSnack } from "@/lib/snackbar";
-import { shareNewFile, withPickedFile } from "@/platform/files";
+import { saveNewFile, withPickedFile } from "@/platform/files";
 import { recordProblem } from "@/platform/problem-log";
 import { useNoteStore } from "@/providers/library-provider";
 import { withProgress } from "@/stores/work-store";
@@ -26,11 +26,16 @@ interface BackupActions {
 async function runExport(store: NoteStore): Promise<BackupState> {
   setBackupState({ status: "exporting" });
   try {
-    const { mark } = await shareNewFile(exportFileName(new Date()), (write) =>
-      withProgress(t`Exporting…`, (onProgress) => exportNotes(store, write, onProgress)),
-    );
+    const exported = await saveNewFile(exportFileName(new Date()), async (write) => {
+      const written = await withProgress(t`Exporting…`, (onProgress) =>
+        exportNotes(store, write, onProgress),
+      );
+      setBackupState({ status: "saving" });
+      return written;
+    });
+    if (!exported) return { status: "not-saved" };
     // The file is out, so this cannot make the export a failure.
-    await recordExport(store, mark).catch((error: unknown) =>
+    await recordExport(store, exported.until).catch((error: unknown) =>
       recordProblem("note an export", error),
     );
   } catch (error) {

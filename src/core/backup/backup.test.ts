@@ -11,7 +11,7 @@ import {
 } from "../../../test/support/sync";
 import { deleteType } from "../labels/type-commands";
 import { selectEarlierVersions } from "../library/earlier-version-rows";
-import { deleteNotes } from "../notes/note-commands";
+import { deleteForever, deleteNotes } from "../notes/note-commands";
 import { exportFileName, exportNotes } from "./export-notes";
 import { importNotes } from "./import-notes";
 import { restoreFromFile } from "./take-from-file";
@@ -175,7 +175,7 @@ test("a newer note in the file updates, and an older one is skipped", async () =
 });
 
 describe("notes deleted since the export", () => {
-  test("are offered back, and outlive the next sync even after the purge", async () => {
+  test("can be restored, and outlive the next sync even after the purge", async () => {
     const { library, notes, text } = await threeNotes();
     const other = await openLibrary();
     await deleteNotes(library.store, [notes[0].id]);
@@ -190,6 +190,30 @@ describe("notes deleted since the export", () => {
     const stamped = { updatedAt: expect.any(String), stamps: expect.anything() };
     expect(await other.store.get(notes[0].id)).toEqual({ ...notes[0], ...stamped });
   });
+
+  test.each([[true], [false]])(
+    "Restore from an old export leaves another device's newer work (it heard of the deletion: %s)",
+    async (syncsDeletion) => {
+      const { library, notes, text } = await threeNotes();
+      const { id } = notes[0];
+      const other = await openLibrary();
+      await library.edit(notes[0], { body: "newer text", source: "Talk" });
+      await sync(library, other);
+      await deleteNotes(library.store, [id]);
+      await deleteForever(library.store, [id]);
+      if (syncsDeletion) await sync(library, other);
+      await importText(library, text);
+      await restoreFromFile(library.store);
+      await sync(library, other);
+      for (const { store } of [library, other]) {
+        expect(await store.get(id)).toMatchObject({
+          body: "newer text",
+          source: "Talk",
+          deleted: false,
+        });
+      }
+    },
+  );
 
   test("come back with their last text, and the file's as an earlier version", async () => {
     const { library, notes, text } = await threeNotes();

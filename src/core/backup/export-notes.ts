@@ -11,8 +11,8 @@ import { type WriteText, writeRecords } from "./write-records";
 
 export interface Exported {
   count: number;
-  /** The latest mark of the library that the file shows. */
-  mark: number;
+  /** The file has every change up to this `changed_at`. */
+  until: number;
 }
 
 export function exportFileName(now: Date): string {
@@ -40,6 +40,6 @@ export function exportNotes(
     const count = await writeRecords(sql, { head, condition }, write, onProgress);
     // A damaged row can be passed over with no error, and a backup must not lack it in silence.
     if (count !== (await countByType(sql, NO_FILTERS)).total) await checkForDamage(sql);
-    return { count, mark: await lastChangedAt(sql) };
+    return { count, until: await lastChangedAt(sql) };
   });
 }

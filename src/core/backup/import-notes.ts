@@ -4,6 +4,7 @@ import type { Note } from "../library/records";
 import { mergeRecords } from "../merge/merge";
 import type { NoteStore } from "../note-store";
 import { readExport } from "./export-file";
+import { recordImport } from "./last-copy";
 import {
   type Differences,
   forgetPassedOver,
@@ -35,6 +36,7 @@ function mergeFile(store: NoteStore, { types, notes }: ArrivingRecords): Promise
       { types, notes: counted() },
       { onPassedOver: (passedOver) => keepPassedOver(tx, passedOver) },
     );
+    await recordImport(tx);
     const counts = { added, updated, skipped: inFile - added - updated };
     return { ...counts, conflicts: lostHere.length, ...(await selectDifferences(tx.sql)) };
   }, "largeTransaction");

@@ -15,7 +15,7 @@ import { type Note, type NoteType, toInstant } from "../library/records";
 import { isErased, stampOf, withStamps } from "../library/stamps";
 import { actTime, edited, type Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
-import type { Undoable } from "../library/undo";
+import { type Undoable, writeUndoable } from "../library/undo";
 import type { NoteStore } from "../note-store";
 import { inBatches } from "../storage/sql";
 import {
@@ -115,7 +115,7 @@ async function removeUnusedAgain(tx: Transaction, tombstones: NoteType[]): Promi
 
 /** Gives the last import's notes the types and sources that the file has, as a person's act. */
 export function takeFileLabels(store: NoteStore, onProgress?: OnProgress): Promise<Undoable> {
-  return store.write(async (tx) => {
+  return writeUndoable(store, async (tx) => {
     const { otherLabels } = await selectDifferences(tx.sql);
     const tombstones = await selectTypes(tx.sql, "WHERE deleted = 1");
     const spellings = await selectSpellings(tx.sql);
@@ -135,9 +135,6 @@ export function takeFileLabels(store: NoteStore, onProgress?: OnProgress): Promi
       await removeUnusedAgain(later, tombstones);
       await repairLabels(later);
     }
-    return {
-      count: otherLabels,
-      undo: (onUndoProgress) => store.write((later) => undo(later, onUndoProgress)),
-    };
+    return { count: otherLabels, undo };
   });
 }
