@@ -30,6 +30,10 @@ async function blobOf(name: string): Promise<Blob> {
 export const readDatabaseFile: typeof Files.readDatabaseFile = async (name) =>
   new Uint8Array(await (await blobOf(name)).arrayBuffer());
 
+// The browser's SQLite keeps no log.
+export const readDatabaseLog: typeof Files.readDatabaseLog = async () => undefined;
+export const hasOnlyItsLog: typeof Files.hasOnlyItsLog = async () => false;
+
 export const setDatabaseAside: typeof Files.setDatabaseAside = async (name, newName) => {
   const copy = await (await asideFolder()).getFileHandle(newName, { create: true });
   await (await blobOf(name)).stream().pipeTo(await copy.createWritable());
@@ -43,5 +47,7 @@ export const listDatabaseFiles: typeof Files.listDatabaseFiles = async () =>
 export const deleteFileSetAside: typeof Files.deleteFileSetAside = async (name) =>
   (await asideFolder()).removeEntry(name);
 
-export const saveDatabaseFile: typeof Files.saveDatabaseFile = async (name) =>
+export const saveDatabaseFile: typeof Files.saveDatabaseFile = async (name) => {
   download(await blobOf(name), name);
+  return true;
+};

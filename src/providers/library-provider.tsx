@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { NoteStore } from "@/core/note-store";
 import { useRescue } from "@/stores/rescue-store";
-import { closeLibrary, type OpenFailure, openLibrary } from "./open-library";
+import { closeLibrary, DAMAGED, type OpenFailure, openLibrary } from "./open-library";
 
 const StoreContext = createContext<NoteStore | null>(null);
 
@@ -24,7 +24,7 @@ export function LibraryProvider({ renderFailure, children }: LibraryProviderProp
   const request = useRescue((state) => state.opening);
   useEffect(() => {
     const opening = lastClosed.then<NoteStore | OpenFailure>(() =>
-      request.forRescue ? { reason: "damaged" } : openLibrary(),
+      request.forRescue ? DAMAGED : openLibrary(),
     );
     void opening.then(setOpened);
     return () => {

@@ -1,8 +1,8 @@
 import { create } from "zustand";
 
 interface RescueState {
-  /** What to tell the person: that the library is damaged, or how many notes were rescued. */
-  news: "damaged" | number | null;
+  /** What to tell the person: that the library is damaged, or what a rescue has just brought. */
+  news: "damaged" | { notes: number; texts: number } | null;
   /** A new value has the library closed, and then opened again or left closed for a rescue. */
   opening: { forRescue: boolean };
 }
@@ -17,6 +17,6 @@ export function closeForRescue(): void {
   useRescue.setState({ opening: { forRescue: true } });
 }
 
-export function reopenLibrary(): void {
-  useRescue.setState({ opening: { forRescue: false } });
+export function reopenLibrary(news: RescueState["news"] = null): void {
+  useRescue.setState({ news, opening: { forRescue: false } });
 }

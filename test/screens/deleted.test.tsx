@@ -1,10 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { NoteStore } from "@/core/note-store";
 import { deleteNotes } from "@/core/notes/note-commands";
 import { shareNewFile } from "@/platform/files";
 import { isInAnyFile } from "../native/files";
 import {
   answer,
   cardTexts,
+  openLink,
   pressBack,
   renderApp,
   tap,
@@ -64,4 +66,32 @@ test("Restore all can be undone, and during a search takes only what was found",
   expect(deletedCards()).toHaveLength(1);
   await pressBack();
   expect(cardTexts()).toEqual(["Tides keep no diary."]);
+});
+
+test("while the library is busy, Restore and Delete forever wait, and close no other screen", async () => {
+  const opening = jest.spyOn(NoteStore, "open");
+  await renderTrash();
+  await tap(/^Tides/);
+  const store = await opening.mock.results.at(-1).value;
+  let release = () => {};
+  void store.write(
+    () =>
+      new Promise((resolve) => {
+        release = resolve;
+      }),
+  );
+
+  await tap("Delete forever");
+  await answer("Delete forever");
+  expect(screen.getByRole("button", { name: /Delete forever/ })).toBeBusy();
+  expect(screen.getByRole("button", { name: "Restore" })).toBeDisabled();
+  await pressBack();
+  fireEvent.press(screen.getByRole("button", { name: "Restore", disabled: false }));
+  for (const card of deletedCards()) expect(card).toHaveTextContent(/Waiting…/);
+
+  await openLink("notecapture://share?text=Low%20tide");
+  await act(async () => release());
+  await screen.findByText("Note restored");
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Low tide");
+  expect(await withLibrary(({ bodies }) => bodies())).toEqual(["Buy rye"]);
 });

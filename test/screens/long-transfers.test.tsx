@@ -140,7 +140,7 @@ describe("20 notes that have been only here for a week", () => {
     await find("20 notes exist only on this device.");
     await tap("Export");
     await find(/^Last exported /);
-    expect(screen.getByText("No note exists only on this device.")).toBeOnTheScreen();
+    expect(screen.getByText("Every note has a copy elsewhere.")).toBeOnTheScreen();
     await tap("Back");
     expect(screen.queryByText(REMINDER)).toBeNull();
   });

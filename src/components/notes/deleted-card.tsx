@@ -8,8 +8,10 @@ import type { Highlights } from "@/components/list/use-highlights";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
+import { isRescuedText } from "@/core/library/erase";
 import type { DeletedNote } from "@/core/notes/deleted-pages";
 import { cardPreview } from "@/core/text/preview";
+import { useWaitingChange } from "@/hooks/use-note-actions";
 import { fullDate, relativeTime } from "@/lib/times";
 import { useType } from "@/stores/types-store";
 
@@ -27,6 +29,8 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
   const { t } = useLingui();
   const type = useType(note.typeId);
   const when = relativeTime(note.deletedAt, now);
+  const waiting = useWaitingChange(note.id) !== undefined;
+  const origin = isRescuedText(note) ? t`Rescued ${when}` : t`Deleted ${when}`;
   return (
     <View
       testID="deleted-card"
@@ -56,11 +60,23 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
         className="flex-row flex-wrap items-center justify-end border-hairline border-t pl-3.5"
       >
         <Text kind="hint" className="flex-1 basis-16 py-1 text-xs">
-          {t`Deleted ${when}`}
+          {waiting ? t`Waiting…` : origin}
         </Text>
         <View className="shrink flex-row flex-wrap justify-end">
-          <Button look="danger" label={t`Delete forever`} className="min-h-11" onPress={onErase} />
-          <Button look="text" label={t`Restore`} className="min-h-11" onPress={onRestore} />
+          <Button
+            look="danger"
+            label={t`Delete forever`}
+            className="min-h-11"
+            disabled={waiting}
+            onPress={onErase}
+          />
+          <Button
+            look="text"
+            label={isRescuedText(note) ? t`Keep` : t`Restore`}
+            className="min-h-11"
+            disabled={waiting}
+            onPress={onRestore}
+          />
         </View>
       </View>
     </View>

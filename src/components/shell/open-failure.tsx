@@ -12,7 +12,7 @@ import type { OpenFailure } from "@/providers/open-library";
 
 export function OpenFailureScreen(failure: OpenFailure): ReactElement {
   const { t } = useLingui();
-  if (failure.reason === "damaged") return <RescueScreen />;
+  if (failure.reason === "damaged") return <RescueScreen file={failure.file} />;
   const reason = failure.reason === "failed" ? describeCause(failure.cause) : "";
   const { title, hint } = {
     elsewhere: {

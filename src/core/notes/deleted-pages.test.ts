@@ -48,3 +48,9 @@ test("a search starts again from the top, and looks in the text and the source",
   expect(found.sort()).toEqual(ids.filter((_, index) => index % 2).sort());
   expect((await store.read(selectDeletedIdsFound, "walden creme")).sort()).toEqual(found);
 });
+
+test("notes that were deleted together lie newest first", async () => {
+  const { ids, read } = await trashOf(70);
+  await read();
+  expect(await read({ more: true })).toEqual(ids.reverse());
+});

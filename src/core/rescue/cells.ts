@@ -23,7 +23,9 @@ export interface Cell {
 
 export interface Pages {
   size: number;
-  /** Counted from 1. Empty past the end of the file. */
+  /** Of the pages that there are, counted from 1. */
+  numbers: number[];
+  /** Empty for a page that is missing. */
   at(number: number): Uint8Array;
 }
 

@@ -1,100 +1,45 @@
 import { z } from "zod";
 import type { ReplacedVersion } from "../library/earlier-version-rows";
-import { type NoteRow, toNote } from "../library/note-columns";
+import type { StoreServices } from "../library/library";
+import { type OnProgress, progressBetween } from "../library/progress";
 import {
   bodySchema,
-  LIMITS,
-  NO_TYPE,
+  CONTENT,
+  CONTENT_FIELDS,
+  type Content,
+  EMPTY_CONTENT,
   type Note,
   type NoteType,
-  noteSchema,
   noteTypeSchema,
   PARTS,
-  sourceSchema,
   toInstant,
 } from "../library/records";
 import { isErased } from "../library/stamps";
 import { type TypeRow, toType } from "../library/type-rows";
-import { hashText } from "../library/versions";
+import { typeVersionHash } from "../library/versions";
 import type { Records } from "../merge/changes";
-import { cutTo, isBlank } from "../text/characters";
-import { fold } from "../text/fold";
-import type { Layouts, NamedRow } from "./layouts";
-import type { StoredRow } from "./stored-rows";
-import { sortRows, type Traces } from "./traces";
+import { inBatches } from "../storage/sql";
+import { type DatabaseBytes, pagesOf } from "./pages";
+import { bestText, orNull, readBody, rebuildNote } from "./rebuild-note";
+import { type Layouts, type NamedRow, sortRows } from "./sort-rows";
 
 export interface Rescuable extends Records {
   versions: ReplacedVersion[];
-}
-
-interface Services {
-  now(): number;
-  newId(): string;
-}
-
-/** Damage can put anything into a row, so one that makes no record is passed over. */
-function orNull<Result>(make: () => Result): Result | null {
-  try {
-    return make();
-  } catch {
-    return null;
-  }
-}
-
-const DAMAGE = /\0+/g;
-
-/** A copy with nothing missing if there is one, and of those the one that is not folded. */
-function bestText(texts: string[]): string {
-  const rank = (text: string): number =>
-    2 * Number(text.search(DAMAGE) < 0) + Number(fold(text) !== text);
-  const [best = ""] = [...texts].sort((a, b) => rank(b) - rank(a));
-  return isBlank(best) ? "" : cutTo(best.replace(DAMAGE, "…"), LIMITS.body);
-}
-
-function wholeNote(row: NamedRow, texts: string[]): Note | null {
-  const body = ["", ...texts].find((text) => hashText(text) === row.body_hash);
-  // The first version of the database had one stamp for the whole note, under other names.
-  const columns = { stamp_at: row.updated_at, stamp_by: row.device_id, ...row, body } as NoteRow;
-  return body === undefined ? null : orNull(() => noteSchema.parse(toNote(columns)));
-}
-
-/** It is dated before its own creation, so that a whole copy from a backup or a sync replaces it. */
-function piecedNote({ row, texts, indexed }: Traces, { now, newId }: Services): Note | null {
-  const body = bestText(texts);
-  if (body === "") return null;
-  // Only the indexes of live notes have the type.
-  const fromIndexes = indexed && { ...indexed, deleted: Number(indexed.type_id === undefined) };
-  const candidates: NamedRow[] = [
-    { ...row, ...fromIndexes },
-    { ...row },
-    { id: newId(), created_at: now() },
-  ];
-  for (const { id, type_id = NO_TYPE, source = "", created_at, deleted } of candidates) {
-    const note = orNull(() =>
-      noteSchema.parse({
-        id,
-        body,
-        typeId: type_id === NO_TYPE ? null : type_id,
-        source,
-        createdAt: toInstant(Number(created_at)),
-        updatedAt: toInstant(Number(created_at) - 1),
-        deleted: deleted === 1,
-        deviceId: "rescue",
-      }),
-    );
-    if (note) return note;
-  }
-  return null;
+  /** Words whose note is lost. */
+  texts: string[];
 }
 
 /** Version 0.1.0 kept only the text, and zeros take the end of a row, where the rest is. */
 function earlierVersion(row: NamedRow): ReplacedVersion {
+  const fields = CONTENT_FIELDS.map((field) => {
+    const { schema, column } = CONTENT[field];
+    return [field, schema.safeParse(row[column]).data ?? EMPTY_CONTENT[field]];
+  });
   return {
     note: {
-      id: String(row.note_id),
-      body: bodySchema.parse(bestText([String(row.body)])),
-      typeId: z.guid().nullable().catch(null).parse(row.type_id),
-      source: sourceSchema.parse(row.source ?? ""),
+      ...(Object.fromEntries(fields) as Content),
+      id: z.guid().parse(row.note_id),
+      body: bodySchema.parse(bestText([String(row.body)]).value),
     },
     parts: z
       .array(z.enum(PARTS))
@@ -105,32 +50,49 @@ function earlierVersion(row: NamedRow): ReplacedVersion {
   };
 }
 
-function onePerId<Item extends { id: string }>(items: (Item | null)[]): Item[] {
+/** A type that does not match its hash is dated 1970, so that any whole copy replaces it. */
+function rebuildType(row: NamedRow): NoteType {
+  const type = noteTypeSchema.parse(toType(row as unknown as TypeRow));
+  return typeVersionHash(type) === row.version_hash ? type : { ...type, updatedAt: toInstant(0) };
+}
+
+function onePerId<Item extends { id: string }>(items: Item[]): Item[] {
   const byId = new Map<string, Item>();
-  for (const item of items) if (item && !byId.has(item.id)) byId.set(item.id, item);
+  for (const item of items) if (!byId.has(item.id)) byId.set(item.id, item);
   return [...byId.values()];
 }
 
-/** What can be put together from the rows of a damaged library. */
-export function findRecords(
-  rows: Iterable<StoredRow>,
+/** What can be put together from the bytes of a damaged library. */
+export async function findRecords(
+  bytes: DatabaseBytes,
   layouts: Layouts,
-  services: Services,
-): Rescuable {
-  const sorted = sortRows(rows, layouts);
-  const notes = onePerId(
-    sorted.notes.map(({ row, texts: stored, indexed }) => {
-      // Version 0.1.0 had the text in the note's own row.
-      const texts = typeof row?.body === "string" ? [row.body, ...stored] : stored;
-      return (row && wholeNote(row, texts)) ?? piecedNote({ row, texts, indexed }, services);
-    }),
-  );
-  const types = sorted.types.map((row): NoteType | null =>
-    orNull(() => noteTypeSchema.parse(toType(row as unknown as TypeRow))),
-  );
-  const withText = new Set(notes.filter((note) => !isErased(note)).map((note) => note.id));
-  const versions = sorted.versions
-    .filter((row) => withText.has(String(row.note_id)))
-    .flatMap((row) => orNull(() => earlierVersion(row)) ?? []);
-  return { types: onePerId(types), notes, versions };
+  { now, newId }: StoreServices,
+  onProgress?: OnProgress,
+): Promise<Rescuable> {
+  const sorted = await sortRows(pagesOf(bytes), layouts, progressBetween(onProgress, 0, 0.6));
+  const onRebuilding = progressBetween(onProgress, 0.6, 1);
+  const [rescueId, time] = [newId(), now()];
+  const notes: Note[] = [];
+  const texts = new Set<string>();
+  let done = 0;
+  for (const batch of inBatches(sorted.notes)) {
+    for (const pieces of batch) {
+      const note = rebuildNote(pieces, rescueId, time);
+      if (note) notes.push(note);
+      else texts.add(readBody(pieces).value);
+    }
+    done += batch.length;
+    await onRebuilding(done / sorted.notes.length);
+  }
+
+  const notesById = new Map(notes.map((note) => [note.id, note]));
+  const versions: ReplacedVersion[] = [];
+  for (const version of sorted.versions.flatMap((row) => orNull(() => earlierVersion(row)) ?? [])) {
+    const note = notesById.get(version.note.id);
+    if (!note) texts.add(version.note.body);
+    else if (!isErased(note)) versions.push(version);
+  }
+  texts.delete("");
+  const types = sorted.types.flatMap((row) => orNull(() => rebuildType(row)) ?? []);
+  return { types: onePerId(types), notes: onePerId(notes), versions, texts: [...texts] };
 }

@@ -1,20 +1,14 @@
-import { randomUUID } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 import { openLibrary } from "../../../test/support/library";
+import { PAGE, rescue } from "../../../test/support/rescue";
 import { exportText, fileOf, syncDirectly, versionsIn } from "../../../test/support/sync";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { importNotes } from "../backup/import-notes";
-import { selectEarlierVersions } from "../library/earlier-version-rows";
+import { keepLosingText, selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
-import { findRecords } from "./find-records";
-import { readLayouts } from "./layouts";
-import { storeRescued } from "./rescue";
-import { storedRows } from "./stored-rows";
 
 // SQLite reads past zeros in the middle of a page with no error, so the app has to notice them.
-
-const PAGE = 4096;
 
 /** A library and a peer that agree. Rows fill a page from its end, the first row last. */
 async function syncedPair() {
@@ -28,8 +22,7 @@ async function syncedPair() {
     notes.push(await library.add(`Loaf ${index}: ${"Rye. ".repeat(index ? 2 : 300)}`, { type }));
   }
   await deleteNotes(library.store, [notes[1].id]);
-  await library.edit(notes[2], { body: "typed here" });
-  await library.edit(notes[2], { body: "typed in a form that was open meanwhile" });
+  await library.store.write((tx) => keepLosingText(tx, { id: notes[2].id, body: "typed here" }));
   await syncDirectly(peer, library);
   const backup = await exportText(library);
   const roots = await driver.all("SELECT name, rootpage FROM sqlite_schema");
@@ -42,15 +35,6 @@ async function syncedPair() {
     return path;
   }
   return { peer, notes, backup, damage };
-}
-
-async function rescue(path) {
-  const layouts = await readLayouts(openNodeSqlite(":memory:"));
-  const services = { now: () => Date.UTC(2026, 5), newId: randomUUID };
-  const fresh = await openLibrary();
-  const found = findRecords(storedRows(readFileSync(path), PAGE), layouts, services);
-  await storeRescued(fresh.store, found, String);
-  return fresh;
 }
 
 test.each([
@@ -67,7 +51,7 @@ test.each([
   await library.store.close();
 
   const agreed = await versionsIn(peer);
-  const rescued = await rescue(path);
+  const rescued = await rescue(readFileSync(path));
   await syncDirectly(peer, rescued);
   expect(await rescued.bodies()).toEqual(await peer.bodies());
   expect(await peer.bodies()).toHaveLength(19);
@@ -92,7 +76,7 @@ test("a library whose device id is zeroed is refused, and closed for its rescue"
 
 test("a rescue keeps a deleted note deleted, and the losing side of a conflict", async () => {
   const { notes, damage } = await syncedPair();
-  const { store } = await rescue(damage("notes"));
+  const { store } = await rescue(readFileSync(damage("notes")));
   expect(await store.get(notes[1].id)).toMatchObject({ body: notes[1].body, deleted: true });
   expect(await store.read(selectEarlierVersions, notes[2].id)).toMatchObject([
     { body: "typed here", lostConflict: true },

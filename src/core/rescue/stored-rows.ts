@@ -1,4 +1,5 @@
 import { type Cell, type Pages, readCell, readUnsigned } from "./cells";
+import { pagesOf } from "./pages";
 
 export type StoredRow = Pick<Cell, "rowid" | "values">;
 
@@ -35,26 +36,29 @@ function* unlistedCells(pages: Pages, page: Uint8Array): Generator<Cell> {
 }
 
 /**
- * Every row that can be read in a SQLite file, with no help from its header or its schema, so which
- * table a row is from shows only in its shape. Rows that may be outdated copies come last.
+ * Every row that can be read, with no help from the file's header or schema, so which table a row is
+ * from shows only in its shape. Rows that may be outdated copies come last. `done` runs from 0 to 1.
  */
-export function* storedRows(file: Uint8Array, pageSize: number): Generator<StoredRow> {
-  const pages: Pages = {
-    size: pageSize,
-    at: (number) => file.subarray((number - 1) * pageSize, number * pageSize),
-  };
+export function* rowsByPage(pages: Pages): Generator<{ rows: StoredRow[]; done: number }> {
+  // The first page holds only the header and the schema.
+  const numbers = pages.numbers.filter((number) => number > 1);
   const doubtful: number[] = [];
   const overflow = new Set<number>();
-  // The first page holds only the header and the schema.
-  for (let number = 2; pages.at(number).length > 0; number++) {
+  let finished = 0;
+  for (const number of numbers) {
     const cells = listedCells(pages, pages.at(number));
-    if (cells.includes(null)) doubtful.push(number);
-    for (const cell of cells) {
-      for (const page of cell?.overflowPages ?? []) overflow.add(page);
-      if (cell) yield cell;
-    }
+    const rows = cells.filter((cell) => cell !== null);
+    if (rows.length < cells.length) doubtful.push(number);
+    else finished++;
+    for (const page of rows.flatMap((cell) => cell.overflowPages)) overflow.add(page);
+    yield { rows, done: finished / numbers.length };
   }
   for (const number of doubtful) {
-    if (!overflow.has(number)) yield* unlistedCells(pages, pages.at(number));
+    const rows = overflow.has(number) ? [] : [...unlistedCells(pages, pages.at(number))];
+    yield { rows, done: ++finished / numbers.length };
   }
+}
+
+export function* storedRows(file: Uint8Array, pageSize: number): Generator<StoredRow> {
+  for (const { rows } of rowsByPage(pagesOf({ file, pageSize }))) yield* rows;
 }

@@ -1,11 +1,16 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { countRescuedTexts } from "@/core/library/erase";
 import { type Following, followLibrary } from "@/core/library/follow";
 import { type DeletedPages, readDeletedPages } from "@/core/notes/deleted-pages";
 import { reportFailedRead } from "@/lib/failures";
 import { useNoteStore } from "@/providers/library-provider";
+import { useLiveQuery } from "./use-live-query";
 
 /** The pages of Recently deleted that have been read, and the way to add the next. */
-export function useDeletedPages(search: string): [DeletedPages | undefined, () => void] {
+export function useDeletedPages(
+  search: string,
+  wantsRescued: boolean,
+): [DeletedPages | undefined, () => void] {
   const store = useNoteStore();
   const [pages, setPages] = useState<DeletedPages>();
   const latest = useRef<DeletedPages>(undefined);
@@ -14,12 +19,17 @@ export function useDeletedPages(search: string): [DeletedPages | undefined, () =
   const load = useEffectEvent(async (changed: boolean) => {
     const more = wantsMore.current;
     wantsMore.current = false;
-    latest.current = await readDeletedPages(store, latest.current, { search, changed, more });
+    latest.current = await readDeletedPages(store, latest.current, {
+      search,
+      wantsRescued,
+      changed,
+      more,
+    });
     setPages(latest.current);
   });
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: other words give other pages
-  useEffect(() => following.current?.refresh(), [search]);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: another filter gives other pages
+  useEffect(() => following.current?.refresh(), [search, wantsRescued]);
   useEffect(() => {
     following.current = followLibrary(store, (changes) =>
       load(changes.length > 0).catch(reportFailedRead),
@@ -32,4 +42,8 @@ export function useDeletedPages(search: string): [DeletedPages | undefined, () =
     following.current?.refresh();
   }
   return [pages, showMore];
+}
+
+export function useRescuedTextCount(): number {
+  return useLiveQuery(countRescuedTexts) ?? 0;
 }
