@@ -38,7 +38,7 @@
   --text-xs--line-height: 1.35;
   --text-sm--line-height: 1.43;
   --text-base--line-height: 1.5;
-  --text-lg--line-height: 1.5;
+  --text-lg--line-height: 1.6;
   --text-xl--line-height: 1.4;
   --text-2xl--line-height: 1.3;
   --radius-md: 8px;
@@ -47,4 +47,7 @@
   --radius-2xl: 18px;
   --radius-3xl: 28px;
   --container-column: 640px;
+  /* React Native Web's own list, for the plain elements of a card. */
+  --default-font-family:
+    -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
 }

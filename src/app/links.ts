@@ -18,6 +18,11 @@ function actionFor(name: string, params?: { id?: string }): unknown {
   const state = navigation.getRootState();
   if (name === "Edit" && params?.id && state)
     return showForm({ kind: "edit", id: params.id })(state);
+  // Another note gets a screen of its own, which a late command of the first cannot close.
+  const shown = navigation.getCurrentRoute();
+  if (name === "Note" && shown?.name === name && shown.params.id !== params?.id) {
+    return StackActions.replace(name, params);
+  }
   return CommonActions.navigate(name, params, { pop: name === "Notes" });
 }
 

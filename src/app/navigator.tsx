@@ -68,14 +68,14 @@ export function Navigator(): ReactElement {
       linking={links}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
       documentTitle={{ formatter: () => "Note Capture Review" }}
-      // A question is about the screen that asked it, which a share or a link can cover.
-      onStateChange={withdrawQuestion}
       onReady={() => {
         navigation.dispatch(reopenLatest(leftDrafts));
         setReady(true);
       }}
     >
       <Stack.Navigator
+        // A question is about the screen that asked it, which a share or a link can cover.
+        screenListeners={{ focus: withdrawQuestion }}
         screenLayout={({ children, route }) => (
           <ScreenGate>
             <ScreenBoundary name={route.name}>{children}</ScreenBoundary>

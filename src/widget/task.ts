@@ -2,7 +2,7 @@ import {
   registerWidgetTaskHandler,
   type WidgetTaskHandlerProps,
 } from "react-native-android-widget";
-import { afterTick, showAnother } from "@/core/widget/rotation";
+import { afterTick, showAnother } from "@/core/widget/snapshot";
 import { activateLanguage } from "@/i18n/language";
 import { loadSettings } from "@/platform/settings-storage";
 import { updateWidget } from "./update-widget";

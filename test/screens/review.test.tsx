@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { loadSettings } from "@/platform/settings-storage";
 import { pressBack, renderApp, settle, tap, type, withLibrary } from "../support/render-app";
 
 const WORDS = ["alder", "birch", "cedar", "elm", "fir"];
@@ -109,7 +111,7 @@ test("cards come from the list's filters, which are named, and a tap flips one",
   expect(card()).toBeCollapsed();
   await tap("alder");
   expect(card()).toBeExpanded();
-  expect(card()).toHaveTextContent(/^Idea·BookCreated.*\d{4}/);
+  expect(card()).toHaveTextContent(/^IdeaBookCreated.*\d{4}/);
 
   await tap("Next");
   expect(shownWord()).toBe("alder");
@@ -145,4 +147,31 @@ test("a note deleted after Open gives way to another, and the last to the empty 
   await tap("Open");
   await deleteOpenNote();
   expect(screen.getByText(/^No notes yet/)).toBeOnTheScreen();
+});
+
+test("the widget's three settings are stored", async () => {
+  const idea = await withLibrary(({ addType }) => addType("Idea"));
+  await renderApp("notecapture://settings");
+  for (const [row, choice] of [
+    ["Widget shows", "Latest note"],
+    ["Only this type", "Idea"],
+    ["Refresh every", "180 minutes"],
+  ]) {
+    await tap(row);
+    await tap(choice, "radio");
+  }
+  expect(await loadSettings()).toMatchObject({
+    widgetMode: "latest",
+    widgetTypeId: idea.id,
+    widgetRefreshMin: 180,
+  });
+});
+
+test("elsewhere than on Android, Settings says that there is no widget", async () => {
+  await renderApp();
+  const platform = jest.replaceProperty(Platform, "OS", "ios");
+  await tap("Settings");
+  platform.restore();
+  expect(screen.getByText("The home-screen widget is only on Android.")).toBeTruthy();
+  expect(screen.queryByText("Refresh every")).toBeNull();
 });

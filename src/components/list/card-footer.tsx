@@ -1,88 +1,156 @@
 import { useLingui } from "@lingui/react/macro";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { ReactElement, ReactNode } from "react";
-import { PixelRatio, View } from "react-native";
-import { TypeTag } from "@/components/labels/type-tag";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { Text, type TextProps, View } from "react-native";
+import { RelabelSheet } from "@/components/labels/relabel-sheet";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
-import { Touch, type TouchProps } from "@/components/ui/touch";
-import type { Note } from "@/core/library/records";
-import { classes } from "@/lib/class-names";
-import { filterBy } from "@/stores/list-store";
-import { useType } from "@/stores/types-store";
-import { CardSource } from "./card-source";
+import { usePress } from "@/components/ui/use-press";
+import type { TypeStyle } from "@/core/labels/type-commands";
+import { highlight } from "@/core/text/highlight";
+import { useWaitingChange } from "@/hooks/use-note-actions";
+import { useShortSource } from "@/stores/source-names-store";
+import { useTypes } from "@/stores/types-store";
+import { CardText } from "./card-text";
+import { hasMatch, highlighted } from "./highlighted";
+import type { Highlights } from "./use-highlights";
 
-/** In dp at the usual text size. With less room than this for the labels, the age goes below them. */
-const LABELS_WIDTH = 112;
+/** With fewer letters than this on a line, as with large text, the footer takes two lines. */
+const LEAST_COLUMNS = 21;
 
-/** A target of 44 dp on a low line of text. It reaches downwards, away from the note's words. */
-export function FooterButton({ className, ...props }: TouchProps): ReactElement {
+/**
+ * A low line of text in a target of 44 dp, which reaches downwards, away from the note's words. It
+ * is one view, where a `Touch` around a text would be two. With no `onPress`, the card takes the tap.
+ */
+function CardButton({ className, ...props }: TextProps): ReactElement {
+  const [pressed, setPressed] = useState(false);
+  const { onPress } = usePress({ onPress: props.onPress });
   return (
-    <Touch
-      android_ripple={null}
-      className={classes("min-h-11 min-w-11 pt-0.5 pb-6", className)}
+    <Text
       {...props}
+      suppressHighlighting
+      role={onPress ? "button" : undefined}
+      className={`min-w-11 pt-0.5 pb-6.5 text-xs web:active:opacity-70 ${className} ${pressed ? "opacity-70" : ""}`}
+      onPress={onPress ?? undefined}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
     />
   );
 }
 
-interface CardFooterProps {
-  note: Note;
-  age: string;
-  /** The folded words to highlight in the source. */
-  terms: string[];
-  /** Undefined outside multi-select. The mark is here, so that the note's words keep their width. */
-  selected: boolean | undefined;
-  /** Gives a label's handlers, so that a long press on it selects as on the rest of the card. */
-  gestures(tap: () => void): TouchProps;
-  /** A button before the age. */
-  children?: ReactNode;
+interface SetTypeProps {
+  noteId: string;
+  onLongPress(): void;
 }
 
-/** A card's type and source, each of which filters the list, and its age. */
-export function CardFooter(props: CardFooterProps): ReactElement {
-  const { note, age, terms, selected, gestures, children } = props;
+/** For an untyped note, once the library has types to choose from. */
+export function SetType({ noteId, onLongPress }: SetTypeProps): ReactNode {
   const { t } = useLingui();
-  const type = useType(note.typeId);
-  const typeName = type?.name;
-  const { source } = note;
+  const hasTypes = useTypes(({ types }) => types.length > 0);
+  const isWaiting = useWaitingChange(noteId) !== undefined;
+  // The note is kept, since the list can give this card to another while the sheet is open.
+  const [choosingFor, setChoosingFor] = useState<string>();
   return (
-    <View className="-mt-2 -mb-3.5 flex-row flex-wrap items-start justify-end px-3.5">
-      <View
-        className="shrink grow flex-row items-start"
-        style={{ flexBasis: LABELS_WIDTH * PixelRatio.getFontScale() }}
-      >
-        {type && (
-          <FooterButton
-            aria-label={type.name}
-            accessibilityHint={t`Shows only notes of the type ${typeName}`}
-            className="max-w-[55%] flex-row items-start"
-            {...gestures(() => filterBy({ typeIds: [type.id] }))}
-          >
-            <TypeTag name={type.name} color={type.color} />
-            {source !== "" && (
-              <Text aria-hidden kind="hint" className="grow px-1.5 text-center text-xs">
-                ·
-              </Text>
-            )}
-          </FooterButton>
+    hasTypes && (
+      <>
+        <CardButton
+          className="pr-3 text-left font-medium text-faint"
+          onPress={isWaiting ? undefined : () => setChoosingFor(noteId)}
+          onLongPress={onLongPress}
+        >
+          {isWaiting ? t`Waiting…` : t`Set type`}
+        </CardButton>
+        {choosingFor && (
+          <RelabelSheet
+            missing
+            label="type"
+            ids={[choosingFor]}
+            onClose={() => setChoosingFor(undefined)}
+          />
         )}
-        {source !== "" && (
-          <FooterButton
-            accessibilityHint={t`Shows only notes from ${source}`}
-            className="shrink"
-            {...gestures(() => filterBy({ sources: [source] }))}
+      </>
+    )
+  );
+}
+
+interface CardFooterProps {
+  type: TypeStyle | null | undefined;
+  /** Shown in the place of a missing type. */
+  noType?: ReactNode;
+  source: string;
+  age: string;
+  highlights: Highlights;
+  /** Undefined outside multi-select. The tick is here, so that the note's words keep their width. */
+  selected?: boolean;
+  expanded?: boolean;
+  onType?(): void;
+  onSource?(): void;
+  /** Given when words are hidden, or were until the card was expanded. */
+  onMore?(): void;
+  onLongPress?(): void;
+}
+
+/** A card's type, source and age, on one quiet line. */
+export function CardFooter(props: CardFooterProps): ReactElement {
+  const { type, noType, source, age, highlights, selected, expanded } = props;
+  const { onType, onSource, onMore, onLongPress } = props;
+  const { t } = useLingui();
+  const shortSource = useShortSource(source);
+  const sourcePieces = highlight(source, highlights.sourceTerms);
+  // The short name may lack what a search found.
+  const isSourceWhole = hasMatch(sourcePieces);
+  const labels = (
+    <>
+      {type && (
+        <View className="mt-1.5 -mr-2 size-2 rounded-md" style={{ backgroundColor: type.color }} />
+      )}
+      {type ? (
+        <CardButton
+          accessibilityHint={onType && t`Shows only notes of this type`}
+          numberOfLines={1}
+          className="max-w-[45%] shrink-0 pr-2.5 pl-3 text-left font-medium text-faint"
+          onPress={onType}
+          onLongPress={onType && onLongPress}
+        >
+          {type.name}
+        </CardButton>
+      ) : (
+        noType
+      )}
+      {source !== "" && (
+        <CardButton
+          accessibilityHint={onSource && t`Shows only notes from this source`}
+          numberOfLines={isSourceWhole ? undefined : 1}
+          className="shrink text-left text-faint"
+          onPress={onSource}
+          onLongPress={onSource && onLongPress}
+        >
+          {isSourceWhole ? highlighted(sourcePieces) : shortSource}
+        </CardButton>
+      )}
+    </>
+  );
+  const isNarrow = highlights.columns < LEAST_COLUMNS && source !== "";
+  return (
+    <>
+      {isNarrow && <View className="mt-0.5 -mb-5 flex-row items-start px-3.5">{labels}</View>}
+      <View pointerEvents="box-none" className="mt-0.5 -mb-4 flex-row items-start px-3.5">
+        {!isNarrow && labels}
+        {onMore && (
+          <CardButton
+            aria-expanded={expanded}
+            className="ml-auto shrink-0 pl-2 text-right font-semibold text-accent-ink"
+            onPress={onMore}
+            onLongPress={onLongPress}
           >
-            <CardSource source={source} terms={terms} />
-          </FooterButton>
+            {expanded ? t`Less` : t`More`}
+          </CardButton>
         )}
-      </View>
-      <View className="max-w-full flex-row items-start">
-        {children}
-        <Text kind="hint" className="min-h-11 shrink pt-0.5 pb-6 pl-3 text-xs">
+        <CardText
+          className={`max-w-[50%] shrink-0 pt-0.5 pb-6.5 pl-2 text-faint text-xs ${onMore ? "" : "ml-auto"}`}
+        >
           {age}
-        </Text>
+        </CardText>
         {selected !== undefined && (
           <View className="pl-2">
             <Icon
@@ -92,6 +160,6 @@ export function CardFooter(props: CardFooterProps): ReactElement {
           </View>
         )}
       </View>
-    </View>
+    </>
   );
 }

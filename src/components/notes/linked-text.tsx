@@ -1,42 +1,47 @@
-import { useLingui } from "@lingui/react/macro";
+import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 import { Linking, Platform, Text as Span, type TextProps } from "react-native";
 import { Text } from "@/components/ui/text";
 import { shortLink } from "@/core/text/glance";
-import { findWebLinks } from "@/core/text/links";
+import { findTargets } from "@/core/text/tags";
 import { copyText } from "@/hooks/copy-text";
-import { classes } from "@/lib/class-names";
 import { showSnack } from "@/lib/snackbar";
 
-/** Selectable text whose web links are shown short. A tap opens one, and a long press copies it. */
-export function LinkedText({
-  text,
-  className,
-  ...props
-}: TextProps & { text: string }): ReactElement {
-  const { t } = useLingui();
-  const open = (href: string): void =>
-    void Linking.openURL(href).catch(() => showSnack(t`No app could open this link.`));
+/** A tap opens a web link, and a long press copies it. */
+export function linkGestures(href: string): { onPress(): void; onLongPress?(): void } {
+  return {
+    onPress: () =>
+      void Linking.openURL(href).catch(() => showSnack(t`No app could open this link.`)),
+    onLongPress: Platform.OS === "web" ? undefined : () => void copyText(href),
+  };
+}
 
+interface LinkedTextProps extends TextProps {
+  text: string;
+  onTag(tag: string): void;
+}
+
+/** Selectable text in which web links, shown short, and #tags can be tapped. */
+export function LinkedText({ text, onTag, ...props }: LinkedTextProps): ReactElement {
   const parts: ReactNode[] = [];
   let done = 0;
-  for (const { href, start, end } of findWebLinks(text)) {
+  for (const { kind, value, start, end } of findTargets(text)) {
+    const isLink = kind === "link";
     parts.push(
       text.slice(done, start),
       <Span
         key={start}
         role="link"
-        className="text-accent-ink underline"
-        onPress={() => open(href)}
-        onLongPress={Platform.OS === "web" ? undefined : () => copyText(href)}
+        className={isLink ? "text-accent-ink underline" : "font-medium text-accent-ink"}
+        {...(isLink ? linkGestures(value) : { onPress: () => onTag(value) })}
       >
-        {shortLink(href)}
+        {isLink ? shortLink(value) : value}
       </Span>,
     );
     done = end;
   }
   return (
-    <Text selectable className={classes("text-lg", className)} {...props}>
+    <Text selectable {...props}>
       {parts}
       {text.slice(done)}
     </Text>

@@ -1,74 +1,93 @@
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
-import type { ReactElement } from "react";
+import { useLingui } from "@lingui/react/macro";
+import { memo, type ReactElement, useCallback, useEffect, useRef } from "react";
 import { View } from "react-native";
-import { Icon } from "@/components/ui/icon";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
-import { tickTodo } from "@/core/notes/tick-todo";
+import { type Block, commentBlocks, passageBlocks } from "@/core/text/blocks";
 import { shortenLinks } from "@/core/text/glance";
-import { findTodos, type TodoLine } from "@/core/text/todos";
-import { attempt } from "@/hooks/attempt";
+import { readSections } from "@/core/text/sections";
+import { findTargets } from "@/core/text/tags";
+import type { TodoLine } from "@/core/text/todos";
+import { tickBox } from "@/hooks/queries/notes";
 import { classes } from "@/lib/class-names";
-import { useNoteStore } from "@/providers/library-provider";
 import { LinkedText } from "./linked-text";
+import { COMMENT_FRAME, COMMENT_TEXT } from "./note-text";
+import { TodoBox, todoIndent } from "./todo-box";
 
-/** The props are plain values, so that a tick draws only its own line again. */
-function Todo({ noteId, start, end, text, ticked }: TodoLine & { noteId: string }): ReactElement {
-  const store = useNoteStore();
-  const name = shortenLinks(text);
-  const hasLink = name !== text;
+interface TodoProps extends TodoLine {
+  look: string;
+  disabled: boolean;
+  onTick(todo: TodoLine): void;
+  onTag(tag: string): void;
+}
+
+/** The to-do comes as plain values, so that a tick draws only its own line again. */
+const Todo = memo(function Todo(props: TodoProps): ReactElement {
+  const { look, disabled, onTick, onTag, ...todo } = props;
+  const { t } = useLingui();
+  const hasLink = findTargets(todo.text).length > 0;
   const words = (
     <LinkedText
-      text={text}
+      text={todo.text}
       selectable={hasLink}
-      className={classes("flex-1 py-2.5", ticked && "text-faint line-through")}
+      className={classes(look, "flex-1 py-2", todo.ticked && "text-faint line-through")}
+      onTag={onTag}
     />
   );
   return (
-    <View className="-ml-3 flex-row items-start">
+    <View className="-ml-3 flex-row items-start" style={{ paddingLeft: todoIndent(todo) }}>
       <Touch
         role="checkbox"
-        aria-label={name}
-        aria-checked={ticked}
-        className={classes("flex-row rounded-xl", !hasLink && "flex-1")}
-        onPress={() =>
-          attempt("tick a box", () =>
-            tickTodo(store, noteId, { start, end, text, ticked }, !ticked),
-          )
-        }
+        aria-label={shortenLinks(todo.text) || t`Empty item`}
+        aria-checked={todo.ticked}
+        disabled={disabled}
+        className={classes("flex-row items-start rounded-xl", !hasLink && "flex-1")}
+        onPress={() => onTick(todo)}
       >
-        <View className="size-12 items-center justify-center">
-          <Icon
-            glyph={ticked ? SquareCheck : Square}
-            tone={ticked ? "accentInk" : "faint"}
-            size={22}
-          />
-        </View>
+        <TodoBox todo={todo} />
         {!hasLink && words}
       </Touch>
       {/* A link inside the box's own target could not be reached by a screen reader. */}
       {hasLink && words}
     </View>
   );
+});
+
+interface NoteBodyProps {
+  note: Note;
+  /** The boxes cannot be ticked. */
+  disabled: boolean;
+  onTag(tag: string): void;
 }
 
-function Prose({ text }: { text: string }): ReactElement | null {
-  const lines = text.replace(/^\r?\n/, "").replace(/\r?\n$/, "");
-  return lines === "" ? null : <LinkedText text={lines} className="py-1" />;
-}
+/** A note's passage and comment, with a box to tick on each to-do line. */
+export function NoteBody({ note, disabled, onTag }: NoteBodyProps): ReactElement {
+  const sections = readSections(note.body, note.source);
+  const comment = commentBlocks(sections);
+  const shown = useRef(note);
+  useEffect(() => {
+    shown.current = note;
+  }, [note]);
+  const onTick = useCallback((todo: TodoLine) => void tickBox(shown.current, todo), []);
 
-/** A note's whole text, with a box to tick on each to-do line. */
-export function NoteBody({ note: { id, body } }: { note: Note }): ReactElement {
-  const todos = findTodos(body);
-  if (todos.length === 0) return <LinkedText testID="note-body" text={body} />;
+  const draw = (blocks: Block[], look: string): ReactElement[] =>
+    blocks.map(({ text, todo }, index) =>
+      todo ? (
+        <Todo key={`box ${todo.start}`} {...todo} {...{ look, disabled, onTick, onTag }} />
+      ) : (
+        // biome-ignore lint/suspicious/noArrayIndexKey: prose has no identity but its place
+        <LinkedText key={index} text={text} className={look} onTag={onTag} />
+      ),
+    );
+
   return (
-    <View testID="note-body">
-      {todos.flatMap((todo, index) => [
-        <Prose key={`before ${todo.start}`} text={body.slice(todos[index - 1]?.end, todo.start)} />,
-        <Todo key={todo.start} noteId={id} {...todo} />,
-      ])}
-      <Prose text={body.slice(todos.at(-1)?.end)} />
-    </View>
+    <>
+      <View testID="note-body">{draw(passageBlocks(sections), "text-lg")}</View>
+      {comment.length > 0 && (
+        <View testID="note-comment" className={COMMENT_FRAME}>
+          {draw(comment, COMMENT_TEXT)}
+        </View>
+      )}
+    </>
   );
 }

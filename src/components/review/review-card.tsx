@@ -4,11 +4,13 @@ import { ScrollView } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { Byline } from "@/components/notes/byline";
+import { NoteText } from "@/components/notes/note-text";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Note } from "@/core/library/records";
 import { fitsIn } from "@/core/text/characters";
-import { atAGlance } from "@/core/text/glance";
+import { shortenLinks } from "@/core/text/glance";
+import { withoutReferences } from "@/core/text/sections";
 import { useCardMotion } from "./use-card-motion";
 
 /** Up to this many characters, a note is set large. */
@@ -24,7 +26,7 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
   const { t } = useLingui();
   const [flipped, setFlipped] = useState(false);
   const { swipe, style, turnOver } = useCardMotion(onSwipe);
-  const text = atAGlance(note.body);
+  const isShort = fitsIn(shortenLinks(withoutReferences(note.body, note.source)), SHORT_NOTE);
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
   // The back is short, so turning to it scrolls a long card to its top.
@@ -62,7 +64,11 @@ export function ReviewCard({ note, onSwipe }: ReviewCardProps): ReactElement {
             {flipped ? (
               <Byline note={note} />
             ) : (
-              <Text className={fitsIn(text, SHORT_NOTE) ? "text-xl" : "text-lg"}>{text}</Text>
+              <NoteText
+                note={note}
+                look={isShort ? "text-xl" : "text-lg"}
+                commentTestID="note-comment"
+              />
             )}
           </Touch>
         </Animated.View>

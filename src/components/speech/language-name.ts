@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { splitTag } from "@/core/speech/language-tag";
+import { splitTag } from "@/core/speech/voices";
 
 // Hermes has no Intl.DisplayNames. Each language is named in itself, as in the Unicode CLDR.
 const NAMES: Record<string, string> = {

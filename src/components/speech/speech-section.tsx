@@ -1,15 +1,28 @@
 import { useLingui } from "@lingui/react/macro";
 import Gauge from "lucide-react-native/icons/gauge";
 import Speech from "lucide-react-native/icons/speech";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { Group } from "@/components/ui/group";
 import { SPEECH_RATE } from "@/core/settings/settings";
+import { voiceLanguages } from "@/core/speech/voices";
+import { speechEngine } from "@/platform/speech";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { languageName } from "./language-name";
-import { useVoiceLanguages } from "./use-voice-languages";
 
 const RATES = [SPEECH_RATE.min, 0.75, 1, 1.25, 1.5, 1.75, SPEECH_RATE.max];
+
+/** The languages that this device can read in. Empty until the engine answers, if it ever does. */
+function useVoiceLanguages(): string[] {
+  const [languages, setLanguages] = useState<string[]>([]);
+  useEffect(() => {
+    speechEngine.voices().then(
+      (voices) => setLanguages(voiceLanguages(voices)),
+      () => setLanguages([]),
+    );
+  }, []);
+  return languages;
+}
 
 export function SpeechSection(): ReactElement {
   const { t, i18n } = useLingui();

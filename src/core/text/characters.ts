@@ -19,9 +19,17 @@ export function fitsIn(text: string, limit: number): boolean {
 /** Longer than any emoji. A pile of marks beyond it is cut like text, so that something is left. */
 const LONGEST_LETTER = 50;
 
+/** Latin, Cyrillic and Chinese characters that never join their neighbours into one letter. */
+const TWO_LETTERS = /^[ -\u02ff\u0400-\u0482\u3400-\u9fff]{2}$/;
+
 /** The longest start of `text` within `limit` that splits no emoji or accented letter. */
 export function cutTo(text: string, limit: number): string {
   if (fitsIn(text, limit)) return text;
+  // Every long card is cut, and walking its letters would be most of the card's work.
+  const start = text.slice(0, limit);
+  if (TWO_LETTERS.test(text.slice(limit - 1, limit + 1)) && !NUL_OR_SURROGATE.test(start)) {
+    return start;
+  }
   let characters = 0;
   let end = 0;
   for (const cluster of splitGraphemes(text)) {

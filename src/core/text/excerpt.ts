@@ -1,7 +1,8 @@
-import type { Piece, Span } from "./highlight";
+import { fold } from "./fold";
+import { joinPieces, lettersOf, matchesOf, matchTest, type Piece, type Span } from "./highlight";
 import { widthOf } from "./width";
 
-export interface MatchedText {
+interface MatchedText {
   /** One piece for each letter. */
   letters: Piece[];
   /** The letters of each term's first match. */
@@ -82,7 +83,7 @@ function joinSpans(letters: Piece[], spans: Span[], end: number): Piece[] {
  * The `letters` to show so that `matches` are in a card's first lines, each about `columns` Latin
  * letters long. It skips as little as it can. If they cannot all be seen, the longest is.
  */
-export function excerpt({ letters, matches }: MatchedText, columns: number): Piece[] {
+function bringIntoView({ letters, matches }: MatchedText, columns: number): Piece[] {
   const inOrder = [...matches].sort((a, b) => a.start - b.start);
   const end = Math.max(0, ...matches.map((match) => match.end));
   const longest = [...matches].sort((a, b) => b.end - b.start - (a.end - a.start)).slice(0, 1);
@@ -98,4 +99,29 @@ export function excerpt({ letters, matches }: MatchedText, columns: number): Pie
     widest([1, 0.5, 0.25], end) ??
     around(letters, longest, columns / 2);
   return joinSpans(letters, spans, letters.length);
+}
+
+/** The letters of `text` up to `beyond` past the first match of each term, and those matches. */
+function readToMatches(text: string, terms: string[], beyond: number): MatchedText {
+  const folded = fold(text);
+  const found = terms.flatMap((term) => matchesOf(folded, term).slice(0, 1));
+  const limit = Math.max(0, ...found.map(({ start }) => start)) + beyond;
+  const isMatched = matchTest(folded, terms);
+  const letters: Piece[] = [];
+  const letterAt: number[] = [];
+  for (const letter of lettersOf(text)) {
+    if (letter.start > limit) break;
+    while (letterAt.length < letter.end) letterAt.push(letters.length);
+    letters.push({ text: letter.text, matched: isMatched(letter) });
+  }
+  const matches = found.map(({ start, end }) => ({
+    start: letterAt[start] ?? 0,
+    end: (letterAt[end - 1] ?? letters.length - 1) + 1,
+  }));
+  return { letters, matches };
+}
+
+/** At most `length` letters of `text`, with what `terms` find highlighted in the first lines. */
+export function excerpt(text: string, terms: string[], columns: number, length: number): Piece[] {
+  return joinPieces(bringIntoView(readToMatches(text, terms, length), columns).slice(0, length));
 }

@@ -1,12 +1,18 @@
-import { cutTo, withoutMarkPiles } from "./characters";
-import { excerpt, type MatchedText } from "./excerpt";
-import { fold } from "./fold";
-import { atAGlance, shortLink } from "./glance";
-import { highlight, joinPieces, lettersOf, matchTest, type Piece } from "./highlight";
-import { replaceLinks } from "./links";
-import { drawBoxes } from "./todos";
+// What a card shows of a note. It is worked out before anything is drawn, so that a card is right
+// in its first commit.
 
-const CARD_LINES = 4;
+import { type Block, commentBlocks, passageBlocks } from "./blocks";
+import { cutTo, withoutMarkPiles } from "./characters";
+import { excerpt } from "./excerpt";
+import { fold, holdsAll } from "./fold";
+import { atAGlance, shortenLinks, shortLink } from "./glance";
+import { highlight, type Piece } from "./highlight";
+import { replaceLinks } from "./links";
+import { type Reference, readSections } from "./sections";
+import type { TodoLine } from "./todos";
+import { countLines } from "./width";
+
+const [PASSAGE_LINES, COMMENT_LINES] = [4, 2];
 
 /** More than four lines of the widest card can show. */
 const PREVIEW_CHARACTERS = 400;
@@ -14,82 +20,181 @@ const PREVIEW_CHARACTERS = 400;
 /** How much of a note is read for those characters, since links and blank lines shrink. */
 const CHARACTERS_READ = 2000;
 
-export interface Preview {
+/** A column is 10 px. A passage is set in 16 px, and a comment in 14 px after an indent. */
+const [PASSAGE_EMS, COMMENT_EMS] = [0.625, 0.685];
+
+/** What a to-do's box and number take of its line. Each level of nesting takes one more. */
+const BOX_EMS = 3;
+
+export interface CardBlock {
   pieces: Piece[];
-  /** Some of the note is surely not seen. Only layout knows whether long lines hide more. */
-  cut: boolean;
+  todo?: TodoLine;
+  /** The most lines that it may take. Undefined shows all of it. */
+  lines?: number;
+  /** Whether its words go on past those lines. */
+  overflows: boolean;
+  /** It is so near the limit that `overflows` is a guess, which layout should check. */
+  isGuess: boolean;
+}
+
+export interface CardContent {
+  passage: CardBlock[];
+  comment: CardBlock[];
+  /** The note's links, and any other reference that a search found. */
+  references: Piece[];
+  /** Some words are in no block. */
+  omitsWords: boolean;
+  /** The card is expanded, and nothing on it may be cut. */
+  isWhole?: boolean;
+}
+
+export interface CardOptions {
+  /** The folded words of a search. */
+  terms: string[];
+  /** About how many wide Latin letters fit on a line. */
+  columns: number;
+  /** All of the note, with its blank lines. */
+  expanded?: boolean;
 }
 
 const textOf = (pieces: Piece[]): string => pieces.map((piece) => piece.text).join("");
 
-function closeUp(body: string): string {
-  return withoutMarkPiles(body)
+function termsIn(text: string, terms: string[]): string[] {
+  if (terms.length === 0) return terms;
+  const folded = fold(text);
+  return terms.filter((term) => holdsAll(folded, [term]));
+}
+
+function withoutBlankLines(text: string): string {
+  return text
     .split(/[\n-\r\u0085\u2028\u2029]/)
     .filter((line) => line.trim() !== "")
     .join("\n");
 }
 
-/** `text` with its links short and its boxes drawn, except where that would hide a match. */
-function cardText(text: string, terms: string[]): string {
-  const short = atAGlance(text);
-  if (short === text || terms.length === 0) return short;
-
-  const holds = (shown: string, wanted: string[]): string[] => {
-    const folded = fold(shown);
-    return wanted.filter((term) => folded.includes(term));
-  };
-  const seen = holds(short, terms);
-  const hidden = holds(text, terms).filter((term) => !seen.includes(term));
+/** `text` with its links short, except where that would hide a match. */
+function withShortLinks(text: string, terms: string[]): string {
+  const short = shortenLinks(text);
+  if (short === text) return text;
+  const seen = termsIn(short, terms);
+  const hidden = termsIn(text, terms).filter((term) => !seen.includes(term));
   if (hidden.length === 0) return short;
-  const withLinks = drawBoxes(
-    replaceLinks(text, (href) => (holds(href, hidden).length > 0 ? href : shortLink(href))),
+  const mixed = replaceLinks(text, (href) =>
+    termsIn(href, hidden).length > 0 ? href : shortLink(href),
   );
-  return holds(withLinks, hidden).length === hidden.length ? withLinks : text;
+  return termsIn(mixed, hidden).length === hidden.length ? mixed : text;
 }
 
-/** The letters of `text` up to a card's worth past the first match of each term, and those matches. */
-function readToMatches(text: string, terms: string[]): MatchedText {
-  const folded = fold(text);
-  const found = terms
-    .map((term) => ({ start: folded.indexOf(term), length: term.length }))
-    .filter(({ start }) => start >= 0);
-  const limit = Math.max(0, ...found.map(({ start }) => start)) + PREVIEW_CHARACTERS;
-  const isMatched = matchTest(folded, terms);
-  const letters: Piece[] = [];
-  const letterAt: number[] = [];
-  for (const letter of lettersOf(text)) {
-    if (letter.start > limit) break;
-    while (letterAt.length < letter.end) letterAt.push(letters.length);
-    letters.push({ text: letter.text, matched: isMatched(letter) });
+/** A card's worth of `text`: its start, or the words around what was found in it. */
+function shorten(text: string, terms: string[], columns: number): [Piece[], isCut: boolean] {
+  const read = terms.length > 0 ? text : cutTo(text, CHARACTERS_READ);
+  const whole = withShortLinks(withoutBlankLines(read), terms);
+  const pieces =
+    terms.length > 0
+      ? excerpt(whole, terms, columns, PREVIEW_CHARACTERS)
+      : [{ text: cutTo(whole, PREVIEW_CHARACTERS), matched: false }];
+  return [pieces, read !== text || textOf(pieces) !== whole];
+}
+
+/** Shares `room` lines among `all` the blocks of a section. Those in `found` are always shown. */
+function fitBlocks(
+  all: Block[],
+  found: Set<Block | Reference>,
+  { terms, columns }: CardOptions,
+  [room, emsPerColumn]: [number, number],
+): [CardBlock[], omitsWords: boolean] {
+  const blocks = all.filter(({ text, todo }) => todo || text.trim() !== "");
+  const shown: CardBlock[] = [];
+  let foundAhead = blocks.filter((block) => found.has(block)).length;
+  let isAnyCut = false;
+  // A match further down starts the card, after one line that leads up to it.
+  const firstFound = blocks.findIndex((block) => found.has(block));
+  for (const block of blocks.slice(firstFound < room ? 0 : firstFound - 1)) {
+    const isFound = found.has(block);
+    if (isFound) foundAhead--;
+    const left = room - foundAhead;
+    if (left <= 0 && !isFound) continue;
+    const [pieces, isCut] = shorten(block.text, termsIn(block.text, terms), columns);
+    const ems = columns * emsPerColumn - (block.todo ? BOX_EMS + block.todo.depth : 0);
+    const { least, likely, most } = countLines(textOf(pieces), Math.max(ems, 1));
+    const lines = isFound ? PASSAGE_LINES : left;
+    const isGuess = !isCut && least <= lines && most > lines;
+    shown.push({ pieces, todo: block.todo, lines, overflows: likely > lines, isGuess });
+    isAnyCut ||= isCut;
+    // A to-do that only may wrap counts as if it did not, or it could hide the next for nothing.
+    room -= Math.max(least, likely - 1);
   }
-  const matches = found.map(({ start, length }) => ({
-    start: letterAt[start] ?? 0,
-    end: (letterAt[start + length - 1] ?? letters.length - 1) + 1,
-  }));
-  return { letters, matches };
+  return [shown, isAnyCut || shown.length < blocks.length];
 }
 
-/** What a card shows of a note, on lines of about `columns` Latin letters. */
-export function cardPreview(body: string, terms: string[], columns: number): Preview {
-  const searching = terms.length > 0;
-  const whole = closeUp(body);
-  const read = searching ? whole : cutTo(whole, CHARACTERS_READ);
-  const text = cardText(read, terms);
-  const pieces = searching
-    ? joinPieces(excerpt(readToMatches(text, terms), columns).slice(0, PREVIEW_CHARACTERS))
-    : [{ text: cutTo(text, PREVIEW_CHARACTERS), matched: false }];
-  return {
-    pieces,
-    cut: read !== whole || textOf(pieces) !== text || text.split("\n").length > CARD_LINES,
-  };
+function wholeBlock({ text, todo }: Block, terms: string[]): CardBlock {
+  const pieces = highlight(withShortLinks(text, terms), terms);
+  return { pieces, todo, overflows: false, isGuess: false };
 }
 
-/** The start of a note, for a card that highlights nothing. */
+interface SearchedNote {
+  passage: Block[];
+  comment: Block[];
+  references: Reference[];
+  /** Where each term occurs first. */
+  found: Set<Block | Reference>;
+}
+
+function searchNote(body: string, source: string, terms: string[]): SearchedNote {
+  const sections = readSections(body, source);
+  const tame = (block: Block): Block => ({ ...block, text: withoutMarkPiles(block.text) });
+  const passage = passageBlocks(sections).map(tame);
+  const comment = commentBlocks(sections).map(tame);
+  const { references } = sections;
+  const found = new Set<Block | Reference>();
+  let wanted = termsIn(body, terms);
+  for (const part of wanted.length > 0 ? [...passage, ...comment, ...references] : []) {
+    const here = termsIn(part.text, wanted);
+    if (here.length > 0) found.add(part);
+    wanted = wanted.filter((term) => !here.includes(term));
+  }
+  if (wanted.length === 0) return { passage, comment, references, found };
+  // The match is on a pencil or a box, or runs across two sections. Only the plain text shows it.
+  const plain = tame({ text: body });
+  return { passage: [plain], comment: [], references: [], found: new Set([plain]) };
+}
+
+export function cardContent(body: string, source: string, options: CardOptions): CardContent {
+  const { terms, expanded } = options;
+  const note = searchNote(body, source, terms);
+  const line = note.references
+    .filter(({ kind, text }) => expanded || kind === "link" || termsIn(text, terms).length > 0)
+    .map(({ text }) => withShortLinks(withoutMarkPiles(text), terms))
+    .join(" · ");
+  const references = line === "" ? [] : highlight(line, terms);
+  if (expanded) {
+    const whole = (blocks: Block[]): CardBlock[] => blocks.map((block) => wholeBlock(block, terms));
+    return {
+      passage: whole(note.passage),
+      comment: whole(note.comment),
+      references,
+      omitsWords: false,
+      isWhole: true,
+    };
+  }
+  const commentLines = note.passage.length > 0 ? COMMENT_LINES : PASSAGE_LINES;
+  const [passage, isPassageCut] = fitBlocks(note.passage, note.found, options, [
+    PASSAGE_LINES,
+    PASSAGE_EMS,
+  ]);
+  const [comment, isCommentCut] = fitBlocks(note.comment, note.found, options, [
+    commentLines,
+    COMMENT_EMS,
+  ]);
+  return { passage, comment, references, omitsWords: isPassageCut || isCommentCut };
+}
+
+/** The start of a note as one text, references and all, for comparing it with another version. */
 export function previewText(body: string): string {
-  return textOf(cardPreview(body, [], 0).pieces);
+  const start = cutTo(withoutBlankLines(withoutMarkPiles(body)), CHARACTERS_READ);
+  return cutTo(atAGlance(start), PREVIEW_CHARACTERS);
 }
 
-/** All of a note, for a card that was opened in place. */
-export function wholeText(body: string, terms: string[]): Piece[] {
-  return highlight(cardText(closeUp(body), terms), terms);
+export function cardPreview(body: string, terms: string[], columns: number): { pieces: Piece[] } {
+  return { pieces: shorten(body, terms, columns)[0] };
 }

@@ -95,6 +95,11 @@ export function withoutPencils(comment: string): string {
   return comment.replace(COMMENT_START, "").trim();
 }
 
+/** The passage and the comment, as they are stored. */
+export function withoutReferences(body: string, source = ""): string {
+  return body.slice(0, readReferences(body, source).end).trimEnd();
+}
+
 const asParagraphs = (...texts: string[]): string => texts.filter(Boolean).join("\n\n");
 
 /** A note's words, without comment lines that are empty, and the text of its references. */

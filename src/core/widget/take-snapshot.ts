@@ -3,8 +3,9 @@ import { type Filters, NO_FILTERS } from "../query/filters";
 import { keepPassing, selectPage } from "../query/note-query";
 import type { Settings } from "../settings/settings";
 import type { SqlReader } from "../storage/sql";
-import { cutTo, fitsIn } from "../text/characters";
+import { cutTo } from "../text/characters";
 import { atAGlance } from "../text/glance";
+import { withoutReferences } from "../text/sections";
 import { sampleIds } from "./sample";
 import type { Snapshot, WidgetNote } from "./snapshot";
 
@@ -18,7 +19,8 @@ export type WidgetSettings = Pick<Settings, "widgetMode" | "widgetTypeId" | "wid
 
 interface Row {
   id: string;
-  start: string;
+  body: string;
+  source: string;
   name: string | null;
   color: string;
 }
@@ -30,17 +32,19 @@ async function readWidgetNotes(
   filters: Filters,
 ): Promise<WidgetNote[]> {
   const rows = await sql.all<Row>(
-    `SELECT notes.id, substr(body, 1, ${READ_LENGTH}) AS start, name, color
+    `SELECT notes.id, body, source, name, color
      FROM json_each(?) AS wanted CROSS JOIN notes ON notes.id = wanted.value
      CROSS JOIN note_texts USING (seq)
      LEFT JOIN types ON types.id = type_id AND types.deleted = 0
      ORDER BY wanted.key`,
     [JSON.stringify(await keepPassing(sql, ids, filters))],
   );
-  return rows.map(({ id, start, name, color }) => {
+  return rows.map(({ id, body, source, name, color }) => {
+    const words = withoutReferences(body, source);
+    const start = cutTo(words, READ_LENGTH);
     const shown = atAGlance(start);
     const kept = cutTo(shown, TEXT_LENGTH);
-    const text = kept === shown && fitsIn(start, READ_LENGTH - 1) ? kept : `${kept}…`;
+    const text = kept === shown && start === words ? kept : `${kept}…`;
     return { id, text, type: name === null ? null : { name, color } };
   });
 }

@@ -6,9 +6,8 @@ import { NO_TYPE } from "../library/records";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
 import { NO_FILTERS } from "../query/filters";
 import { DEFAULT_SETTINGS } from "../settings/settings";
-import { afterTick, showAnother } from "./rotation";
 import { MOST_ROWS_READ, sampleIds } from "./sample";
-import { parseSnapshot } from "./snapshot";
+import { afterTick, parseSnapshot, showAnother } from "./snapshot";
 import { SAMPLE_SIZE, takeSnapshot } from "./take-snapshot";
 
 const MINUTE = 60_000;
@@ -38,6 +37,11 @@ async function fill(library, count, fields = () => ({})) {
 
 test.each([null, "", "{", '{"notes":[{"id":1}]}'])("the stored snapshot %j is empty", (stored) => {
   expect(parseSnapshot(stored).notes).toEqual([]);
+});
+
+test("the widget shows a passage and its comment, without the references", async () => {
+  const library = await libraryOf("Tides.\n\n✎ So true.\n\n#sea\nPage 3\nhttps://example.org/");
+  expect(shown(await take(library))).toBe("Tides.\n\n✎ So true.");
 });
 
 test("the note on show stays through other changes, and follows its own edit", async () => {

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from "react";
+import type { TextProps } from "react-native";
+import { Text } from "@/components/ui/text";
+
+type ForScreenReaders = Pick<
+  TextProps,
+  "aria-label" | "aria-checked" | "accessibilityActions" | "onAccessibilityAction"
+>;
+
+export interface CardTextProps extends ForScreenReaders {
+  children: ReactNode;
+  /** It must name a size and a colour. */
+  className: string;
+  numberOfLines?: number;
+  testID?: string;
+  /** Makes it the control that stands for the card, which takes its taps. */
+  role?: "button" | "checkbox";
+  /** Told, after layout, whether the text goes on past its lines. It must be as wide as its parent. */
+  onOverflow?(overflows: boolean): void;
+}
+
+/** A text on a card. A phone does not say whether it cut a text, so an unseen copy is measured. */
+export function CardText({ onOverflow, ...props }: CardTextProps): ReactElement {
+  const { className, numberOfLines = 0, children } = props;
+  return (
+    <>
+      <Text accessible {...props} />
+      {onOverflow && (
+        <Text
+          aria-hidden
+          pointerEvents="none"
+          className={`${className} absolute w-full`}
+          style={{ opacity: 0 }}
+          onTextLayout={({ nativeEvent }) => onOverflow(nativeEvent.lines.length > numberOfLines)}
+        >
+          {children}
+        </Text>
+      )}
+    </>
+  );
+}
