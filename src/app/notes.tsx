@@ -1,10 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BackupReminder } from "@/components/backup/backup-reminder";
 import { WaitingDrafts } from "@/components/editor/waiting-drafts";
 import { FilterBar } from "@/components/filters/filter-bar";
-import { DateBar } from "@/components/list/date-bar";
+import { ListSummary } from "@/components/list/list-summary";
 import { NewNoteButton } from "@/components/list/new-note-button";
 import { NoNotes } from "@/components/list/no-notes";
 import { NoteList } from "@/components/list/note-list";
@@ -12,48 +13,99 @@ import { NotesHeader } from "@/components/list/notes-header";
 import { SearchBar } from "@/components/list/search-bar";
 import { SelectionActions } from "@/components/list/selection-actions";
 import { SelectionHeader } from "@/components/list/selection-header";
-import { SourcesOffer } from "@/components/list/sources-offer";
 import { useNoteFeed } from "@/components/list/use-note-feed";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import type { FeedState, NoteFeed } from "@/core/feed/note-feed";
 import { isFiltering, NO_FILTERS } from "@/core/query/filters";
-import { useTypeCounts } from "@/hooks/queries/labels";
-import { searchFor, useFilters, useList } from "@/stores/list-store";
+import { searchFor, useList } from "@/stores/list-store";
 
-export function NotesScreen(): ReactElement {
-  const { t, i18n } = useLingui();
-  const filters = useFilters();
-  const [state, feed] = useNoteFeed(filters);
+/** What is in the search field, if that is on the screen. */
+function useShownSearch(): string | undefined {
+  return useList(({ filters, shownSelection }) => (shownSelection ? undefined : filters.search));
+}
+
+function Top(): ReactElement {
+  const { t } = useLingui();
+  const search = useShownSearch();
   const selecting = useList(({ selection }) => selection !== null);
-  const libraryIsEmpty = useTypeCounts(NO_FILTERS)?.total === 0;
-  const { search } = filters;
-  const hasCards = state !== undefined && state.window.notes.length > 0;
-  const allFilteredOut = state && !hasCards && isFiltering(state.window.filters) && !libraryIsEmpty;
-  const selectionHeader = selecting && <SelectionHeader filters={filters} />;
-
+  const header = selecting ? <SelectionHeader /> : <NotesHeader />;
   return (
-    // Counts and dates are memoized as text, which a new language must not inherit.
-    <Screen key={i18n.locale}>
+    <>
       {search === undefined ? (
-        selectionHeader || <NotesHeader />
+        header
       ) : (
         <SearchBar label={t`Search notes`} search={search} onChange={searchFor} />
       )}
       <WaitingDrafts />
       {search === undefined && <BackupReminder />}
-      {(hasCards || allFilteredOut) && (
-        <FilterBar filters={filters} counts={state.counts} counting={state.counting} />
-      )}
-      {hasCards && state.moreInSources > 0 && <SourcesOffer more={state.moreInSources} />}
-      {/* The search stays in view, so a selection made in it takes the date's row. */}
-      {(search !== undefined && selectionHeader) ||
-        (hasCards && <DateBar state={state} feed={feed} />)}
+    </>
+  );
+}
+
+function Cards({ state, feed }: { state: FeedState; feed: NoteFeed }): ReactElement {
+  const { t } = useLingui();
+  const { window, failed, moreInSources } = state;
+  if (window.notes.length > 0) return <NoteList state={state} feed={feed} />;
+  if (failed) {
+    return (
+      <EmptyState icon={CircleAlert} title={t`The list could not be shown`}>
+        <Button look="tonal" label={t`Try again`} onPress={() => feed.request("refresh")} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <ListSummary total={0} counting={false} moreInSources={moreInSources} />
+      <NoNotes filters={window.filters} />
+    </>
+  );
+}
+
+function Middle(): ReactElement {
+  const [state, feed] = useNoteFeed();
+  const libraryIsEmpty = useList((list) => list.libraryIsEmpty);
+  if (!state) return <View className="flex-1" />;
+  const { notes, filters, only } = state.window;
+  if (notes.length === 0 && !state.failed && (libraryIsEmpty || !isFiltering(filters))) {
+    return <NoNotes filters={NO_FILTERS} />;
+  }
+  return (
+    <>
+      {!only && <FilterBar state={state} feed={feed} />}
       <View className="min-h-[33%] flex-1">
-        {hasCards && <NoteList state={state} feed={feed} />}
-        {state && !hasCards && (
-          <NoNotes filters={allFilteredOut ? state.window.filters : NO_FILTERS} />
-        )}
+        <Cards state={state} feed={feed} />
       </View>
-      {selecting ? <SelectionActions /> : <NewNoteButton />}
+    </>
+  );
+}
+
+function Bottom(): ReactElement {
+  const selection = useList((list) => list.selection);
+  const searching = useShownSearch() !== undefined;
+  if (!selection) return <NewNoteButton />;
+  return (
+    <>
+      {/* The search has the header's place. Down here, the selection's header moves no card. */}
+      {searching && (
+        <View className="border-hairline border-t">
+          <SelectionHeader />
+        </View>
+      )}
+      <SelectionActions selection={selection} />
+    </>
+  );
+}
+
+export function NotesScreen(): ReactElement {
+  const { i18n } = useLingui();
+  return (
+    // Counts and dates are memoized as text, which a new language must not inherit.
+    <Screen key={i18n.locale}>
+      <Top />
+      <Middle />
+      <Bottom />
     </Screen>
   );
 }

@@ -3,16 +3,19 @@ import type { NoteType } from "@/core/library/records";
 import type { Change } from "@/core/library/transaction";
 import { selectTypes } from "@/core/library/type-rows";
 import type { NoteStore } from "@/core/note-store";
-import { countByType } from "@/core/query/counts";
+import { countBySource, countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { followSource, followTypes } from "@/core/settings/settings";
 import { reportFailedRead } from "@/lib/failures";
-import { currentFilters, moveFilters } from "@/stores/list-store";
+import { currentFilters, moveFilters, useList } from "@/stores/list-store";
 import { updateSettings, useSettings } from "@/stores/settings-store";
+import { setSourceNames } from "@/stores/source-names-store";
 import { setTypes, useTypes } from "@/stores/types-store";
 
 async function orderByUse(store: NoteStore, types: NoteType[]): Promise<void> {
-  setTypes(types, (await store.read(countByType, NO_FILTERS)).byType);
+  const { byType, total } = await store.read(countByType, NO_FILTERS);
+  setTypes(types, byType);
+  useList.setState({ libraryIsEmpty: total === 0 });
 }
 
 async function loadTypes(store: NoteStore): Promise<void> {
@@ -26,25 +29,32 @@ async function loadTypes(store: NoteStore): Promise<void> {
   updateSettings(chosenTypes);
 }
 
-async function dropVanishedSource(store: NoteStore): Promise<void> {
-  const [source] = currentFilters().sources;
-  if (!source) return;
-  const { total } = await store.read(countByType, { ...NO_FILTERS, sources: [source] });
-  if (total === 0 && currentFilters().sources[0] === source)
-    moveFilters({ ...currentFilters(), sources: [] });
+/** A source leaves the filter with its last note. "No source" stays, as a type with no notes does. */
+async function loadSources(store: NoteStore): Promise<void> {
+  // One that joins the filter during the read may be newer than the answer.
+  const chosen = new Set(currentFilters().sources);
+  const counts = await store.read(countBySource, NO_FILTERS);
+  setSourceNames([...counts.keys()].filter(Boolean));
+  const isGone = (source: string): boolean =>
+    source !== "" && chosen.has(source) && !counts.has(source);
+  const filters = currentFilters();
+  moveFilters({ ...filters, sources: filters.sources.filter((source) => !isGone(source)) });
 }
 
 async function follow(store: NoteStore, changes: Change[]): Promise<void> {
-  for (const { movedSource } of changes) {
-    if (movedSource) moveFilters(followSource(currentFilters(), movedSource.from, movedSource.to));
-  }
+  if (changes.length === 0) return;
   if (changes.some(({ typeIds }) => typeIds.length > 0)) await loadTypes(store);
-  else if (changes.length > 0) await orderByUse(store, useTypes.getState().stored);
-  await dropVanishedSource(store);
+  else await orderByUse(store, useTypes.getState().stored);
+  await loadSources(store);
 }
 
-/** Loads the types, then keeps them, the filter and the settings true to the library's labels. */
+/** Loads the labels, then keeps them, the filter and the settings true to the library. */
 export async function followLabels(store: NoteStore): Promise<void> {
-  await loadTypes(store);
+  // At once, so that no read can find the old name gone before the filter has the new one.
+  store.subscribe(({ movedSource }) => {
+    if (movedSource) moveFilters(followSource(currentFilters(), movedSource.from, movedSource.to));
+  });
   followLibrary(store, (changes) => follow(store, changes).catch(reportFailedRead));
+  await loadTypes(store);
+  await loadSources(store);
 }

@@ -4,10 +4,15 @@ import { type Filters, NO_FILTERS } from "@/core/query/filters";
 interface ListState {
   /** What the list, random review and "Select all" show. `search` is absent while it is closed. */
   filters: Filters;
-  /** The notes chosen in multi-select, or null outside it. */
+  /** The notes chosen in multi-select, or null outside it. It lasts through searches and filters. */
   selection: ReadonlySet<string> | null;
   /** A selection begun with Select goes on when its last note is unticked. */
   begunWithSelect: boolean;
+  /** How many of the selected notes the filters hide. */
+  hiddenSelected: number;
+  /** After "Show selected", the notes that were selected then. One that is unticked stays in view. */
+  shownSelection?: string[];
+  libraryIsEmpty: boolean;
   /** Goes up each time the list should return to its top. */
   topRequests: number;
 }
@@ -16,6 +21,8 @@ export const useList = create<ListState>(() => ({
   filters: NO_FILTERS,
   selection: null,
   begunWithSelect: false,
+  hiddenSelected: 0,
+  libraryIsEmpty: false,
   topRequests: 0,
 }));
 
@@ -30,19 +37,21 @@ export function currentFilters(): Filters {
 const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 const LABEL_FILTERS = ["typeIds", "sources"] as const;
+type LabelFilter = (typeof LABEL_FILTERS)[number];
 
 /** How often the person has changed each of them. */
 const choices = { typeIds: 0, sources: 0 };
 
 /** Changes the filters because a label was merged, renamed or has gone, and not by a choice. */
 export function moveFilters(filters: Filters): void {
-  if (!isSame(filters, currentFilters())) useList.setState({ filters, selection: null });
+  if (!isSame(filters, currentFilters())) useList.setState({ filters });
 }
 
 export function setFilters(filters: Filters): void {
   for (const label of LABEL_FILTERS) {
     if (!isSame(filters[label], currentFilters()[label])) choices[label]++;
   }
+  leaveShownSelection();
   moveFilters(filters);
 }
 
@@ -70,10 +79,14 @@ export function searchFor(search: string | undefined): void {
   filterBy(search ? { search } : { search, searchSources: undefined });
 }
 
-export function toggleTypeFilter(typeId: string): void {
-  const typeIds = new Set(currentFilters().typeIds);
-  if (!typeIds.delete(typeId)) typeIds.add(typeId);
-  filterBy({ typeIds: [...typeIds] });
+export function toggleFilter(label: LabelFilter, value: string): void {
+  const chosen = new Set(currentFilters()[label]);
+  if (!chosen.delete(value)) chosen.add(value);
+  filterBy({ [label]: [...chosen] });
+}
+
+export function addToFilter(label: LabelFilter, values: string[]): void {
+  filterBy({ [label]: [...new Set([...currentFilters()[label], ...values])] });
 }
 
 export function clearFilters(): void {
@@ -88,19 +101,50 @@ export function startSelection(): void {
   useList.setState({ selection: new Set(), begunWithSelect: true });
 }
 
-export function select(ids: Iterable<string>): void {
-  useList.setState({ selection: new Set(ids) });
-}
+/** Tells one selection from the next, for work that ends late. */
+let selectionsEnded = 0;
 
-export function toggleSelected(id: string): void {
-  useList.setState((list) => {
-    const begunWithSelect = list.selection !== null && list.begunWithSelect;
-    const ids = new Set(list.selection);
-    if (!ids.delete(id)) ids.add(id);
-    return { selection: ids.size > 0 || begunWithSelect ? ids : null, begunWithSelect };
+export function endSelection(): void {
+  selectionsEnded++;
+  useList.setState({
+    selection: null,
+    begunWithSelect: false,
+    hiddenSelected: 0,
+    shownSelection: undefined,
   });
 }
 
-export function endSelection(): void {
-  useList.setState({ selection: null });
+export function toggleSelected(id: string): void {
+  const { selection, begunWithSelect } = useList.getState();
+  const ids = new Set(selection);
+  if (!ids.delete(id)) ids.add(id);
+  if (ids.size > 0 || begunWithSelect) useList.setState({ selection: ids });
+  else endSelection();
+}
+
+/** Adds notes to the selection once they have been read, unless it has been ended by then. */
+export async function addToSelection(reading: Promise<string[]>): Promise<void> {
+  const ended = selectionsEnded;
+  const ids = await reading;
+  const { selection } = useList.getState();
+  if (selection && ended === selectionsEnded) {
+    useList.setState({ selection: new Set([...selection, ...ids]) });
+  }
+}
+
+/** Takes deleted notes out of the selection, which ends with the last of them. */
+export function unselect(gone: string[]): void {
+  if (gone.length === 0) return;
+  const ids = new Set(useList.getState().selection);
+  if (gone.filter((id) => ids.delete(id)).length === 0) return;
+  if (ids.size > 0) useList.setState({ selection: ids });
+  else endSelection();
+}
+
+export function showSelection(): void {
+  useList.setState(({ selection }) => ({ shownSelection: [...(selection ?? [])] }));
+}
+
+export function leaveShownSelection(): void {
+  useList.setState({ shownSelection: undefined });
 }

@@ -40,7 +40,7 @@ export async function restoreSettings(): Promise<void> {
   const { activeFilters, ...preferences } = await loadSettings();
   stopStoringFilters?.();
   useSettings.setState(preferences);
-  useList.setState({ filters: activeFilters, selection: null });
+  useList.setState({ ...useList.getInitialState(), filters: activeFilters }, true);
   stored = JSON.stringify(currentRecord());
   stopStoringFilters = useList.subscribe(({ filters }, before) => {
     if (filters.typeIds !== before.filters.typeIds || filters.sources !== before.filters.sources) {

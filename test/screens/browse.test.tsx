@@ -1,8 +1,11 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { NoteStore } from "@/core/note-store";
 import { deleteNotes } from "@/core/notes/note-commands";
+import { getStringAsync } from "../native/expo-clipboard";
 import {
   answer,
   cardTexts,
+  pressBack,
   renderApp,
   restartApp,
   settle,
@@ -56,7 +59,7 @@ test("the months follow the filters and the order", async () => {
 });
 
 test("the source list keeps the order that was chosen for it", async () => {
-  const sources = () => namesOf("radio", /^(Walden|Émile|Zola)/);
+  const sources = () => namesOf("button", /^(Walden|Émile|Zola) \d/);
   await renderShelf();
   await tap("Filter by source");
   expect(sources()).toEqual(["Zola 1", "Émile 1", "Walden 2"]);
@@ -97,7 +100,88 @@ test("a selection keeps the search in view, and ends with its last untick only a
   expect(screen.queryByText(/selected/)).toBeNull();
 });
 
-test("a filter on a source drops with its last note, also when that went before the start", async () => {
+test("several sources are chosen by boxes or by a search, and last through a restart", async () => {
+  await renderShelf();
+  await tap("Filter by source");
+  await tap("Zola", "checkbox");
+  await tap("Émile", "checkbox");
+  await restartApp();
+  expect(sourceControl()).toHaveTextContent("2 sources");
+  expect(screen.getByTestId("note-count")).toHaveTextContent("2 notes");
+  await tap("Go to month");
+  expect(namesOf("button", /^\w+ 20\d\d \d/)).toEqual(["May 2025 1", "March 2025 1"]);
+  await tap("Close");
+
+  await tap("Clear source filter");
+  await tap("Filter by source");
+  await type("Search sources", "a");
+  await tap("All 2 matching");
+  await tap("Select");
+  await tap("Select all");
+  expect(screen.getByText("3 selected")).toBeOnTheScreen();
+  await tap(/^Read Walden/, "checkbox");
+  await tap("Delete");
+  await answer("Delete");
+  expect(sourceControl()).toHaveTextContent("Zola");
+  await tap("Undo");
+  expect(sourceControl()).toHaveTextContent("2 sources");
+});
+
+test("a selection gathers notes from several searches, and says how many are out of view", async () => {
+  await renderShelf();
+  await tap("Select");
+  await tap("Search");
+  for (const word of ["tides", "woods", "heron"]) {
+    await type("Search notes", word);
+    await tap("Select all");
+  }
+  expect(screen.getByText("3 selected")).toBeOnTheScreen();
+  expect(screen.getByText("2 out of view")).toBeOnTheScreen();
+  await tap("Copy");
+  expect(await getStringAsync()).toMatch(/^(?=.*Tides)(?=.*woods)(?=.*heron)/s);
+  await tap("Delete");
+  expect(screen.getByText(/2 selected notes are out of view/)).toBeOnTheScreen();
+  await answer("Cancel");
+
+  await tap("Show selected");
+  await tap(/^Tides/, "checkbox");
+  expect(cardTexts()).toHaveLength(3);
+  await pressBack();
+  expect(screen.getByText("1 out of view")).toBeOnTheScreen();
+  await pressBack();
+  expect(cardTexts()).toHaveLength(4);
+  expect(screen.getByText("2 selected")).toBeOnTheScreen();
+  await pressBack();
+  expect(screen.queryByText(/selected/)).toBeNull();
+});
+
+test("a deletion that ends late leaves a newer selection, less the notes that it deleted", async () => {
+  await renderShelf();
+  const { write } = NoteStore.prototype;
+  let release = () => {};
+  const held = jest.spyOn(NoteStore.prototype, "write").mockImplementation(async function (...job) {
+    await gate;
+    return write.apply(this, job);
+  });
+  const gate = new Promise((resolve) => {
+    release = resolve;
+  });
+  await tap("Select");
+  await tap(/^Tides/, "checkbox");
+  await tap("Delete");
+  await answer("Delete");
+  await tap("End selection");
+  await tap("Select");
+  await tap("Select all");
+  release();
+  await settle();
+  await settle();
+  expect(cardTexts()).toHaveLength(3);
+  expect(screen.getByText("3 selected")).toBeOnTheScreen();
+  held.mockRestore();
+});
+
+test("a filter on a source drops with its last note, also before the start, and comes back with Undo", async () => {
   await renderShelf();
   await tap("Zola");
   await tap("Read Walden again.");
@@ -105,10 +189,13 @@ test("a filter on a source drops with its last note, also when that went before 
   await answer("Delete");
   expect(sourceControl()).toHaveTextContent("All sources");
   expect(cardTexts()).toHaveLength(3);
+  await tap("Undo");
+  expect(cardTexts()).toEqual(["Read Walden again."]);
 
+  await tap("Clear source filter");
   await tap("Émile");
   await withLibrary(async ({ store }) => {
-    const [note] = await store.list({ typeIds: [], source: "Émile" }, "desc");
+    const [note] = await store.list({ typeIds: [], sources: ["Émile"] }, "desc");
     await deleteNotes(store, [note.id]);
   });
   await restartApp();

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { AppState, Platform } from "react-native";
+import { NoteStore } from "@/core/note-store";
 import { DAY } from "../support/library";
 import { cardTexts, pressBack, renderApp, tap, type, withLibrary } from "../support/render-app";
 
@@ -28,10 +29,12 @@ test("chips combine with the source, and each count is what choosing it would gi
   expect(cardTexts()).toEqual(["Crème brûlée", "axb", "a_b"]);
 
   await tap("Filter by source");
-  expect(await screen.findByRole("radio", { name: /^No source/ })).toHaveTextContent("No source 1");
+  expect(await screen.findByRole("button", { name: /^No source/ })).toHaveTextContent(
+    "No source 1",
+  );
   await type("Search sources", "OO");
-  expect(screen.getAllByRole("radio", { name: /\d$/ })).toHaveLength(1);
-  await tap("Book 1", "radio");
+  expect(screen.getAllByRole("button", { name: /\d$/ })).toHaveLength(1);
+  await tap("Book 1");
   expect(cardTexts()).toEqual(["a_b"]);
   expectChips("All 2", "Quote 1", "Idea 1", "No type 0");
   expect(screen.getByRole("button", { name: "Filter by source" })).toHaveTextContent("Book");
@@ -41,9 +44,32 @@ test("chips combine with the source, and each count is what choosing it would gi
   expect(cardTexts()).toHaveLength(4);
 });
 
+test("in the sheet of types, a box adds one and a row shows it alone", async () => {
+  await renderShelf();
+  await tap("All types");
+  await tap("No type", "checkbox");
+  await tap("Idea", "checkbox");
+  await tap("Close");
+  expect(cardTexts()).toEqual(["Crème brûlée", "40% rye"]);
+  await tap("All types");
+  await tap("Quote 2");
+  expect(cardTexts()).toEqual(["axb", "a_b"]);
+});
+
+test("a failed read shows no cards of the filter before, and can be tried again", async () => {
+  await renderShelf();
+  const list = jest.spyOn(NoteStore.prototype, "list").mockRejectedValueOnce(new Error("disk"));
+  await tap(/^Idea/, "checkbox");
+  expect(cardTexts()).toEqual([]);
+  await tap("Try again");
+  expect(cardTexts()).toEqual(["40% rye"]);
+  list.mockRestore();
+});
+
 test("punctuation in a search is literal, and matches are highlighted", async () => {
   await renderShelf();
   await tap("Search");
+  expect(screen.getByText(/“quotes” for a whole word/)).toBeOnTheScreen();
   await type("Search notes", "%");
   expect(cardTexts()).toEqual(["40% rye"]);
   await type("Search notes", "a_b");

@@ -5,37 +5,46 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { SourceSearch } from "@/components/labels/source-search";
 import { Icon } from "@/components/ui/icon";
+import type { Option } from "@/components/ui/option-list";
 import { Sheet } from "@/components/ui/sheet";
 import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
-import type { Filters } from "@/core/query/filters";
 import { useSourceCounts, useSources } from "@/hooks/queries/labels";
+import { useSourcesName } from "@/hooks/use-filter-names";
 import { classes } from "@/lib/class-names";
-import { filterBy } from "@/stores/list-store";
+import { addToFilter, filterBy, toggleFilter, useFilters, useList } from "@/stores/list-store";
 
-function SourceFilterSheet({
-  filters,
-  onClose,
-}: {
-  filters: Filters;
-  onClose(): void;
-}): ReactElement | null {
+function SourceFilterSheet({ onClose }: { onClose(): void }): ReactElement | null {
   const { t } = useLingui();
   const sources = useSources();
-  const counts = useSourceCounts(filters);
+  const filters = useFilters();
+  const counts = useSourceCounts({ ...filters, sources: [] });
   if (!sources || !counts) return null;
 
   const counted = sources.map((source) => ({ ...source, notes: counts.get(source.name) ?? 0 }));
-  const everything = [
-    { value: null, label: t`All sources`, count: [...counts.values()].reduce((a, b) => a + b, 0) },
-    { value: "", label: t`No source`, count: counts.get("") ?? 0 },
+  const everything: Option<string | null>[] = [
+    {
+      value: null,
+      label: t`All sources`,
+      count: [...counts.values()].reduce((a, b) => a + b, 0),
+      standsFor: "all",
+    },
+    { value: "", label: t`No source`, count: counts.get("") ?? 0, standsFor: "none" },
   ];
   return (
     <Sheet title={t`Sources`} onClose={onClose}>
       <SourceSearch
         sources={counted}
         leading={(typed) => (typed === "" ? everything : [])}
-        chosen={filters.sources[0] ?? null}
+        ticked={filters.sources.length > 0 ? filters.sources : [null]}
+        onToggle={(source) => toggleFilter("sources", source ?? "")}
+        onPickAll={(matches) => {
+          addToFilter(
+            "sources",
+            matches.filter((source) => source !== null),
+          );
+          onClose();
+        }}
         onPick={(source) => {
           filterBy({ sources: source === null ? [] : [source] });
           onClose();
@@ -45,11 +54,12 @@ function SourceFilterSheet({
   );
 }
 
-export function SourceFilter({ filters }: { filters: Filters }): ReactElement {
+export function SourceFilter(): ReactElement {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
-  const active = filters.sources.length > 0;
-  const value = active ? filters.sources[0] || t`No source` : t`All sources`;
+  const sources = useList(({ filters }) => filters.sources);
+  const active = sources.length > 0;
+  const value = useSourcesName(sources) || t`All sources`;
   return (
     <>
       <View className={classes("max-w-full flex-row items-center self-start", active && "pl-3")}>
@@ -83,7 +93,7 @@ export function SourceFilter({ filters }: { filters: Filters }): ReactElement {
           </Touch>
         )}
       </View>
-      {open && <SourceFilterSheet filters={filters} onClose={() => setOpen(false)} />}
+      {open && <SourceFilterSheet onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -6,14 +6,17 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
-import type { Filters, SortOrder } from "@/core/query/filters";
 import { byYear, type Month, type Year } from "@/core/query/months";
-import { useMonths } from "@/hooks/queries/months";
+import { useMonths } from "@/hooks/queries/list";
 import { classes } from "@/lib/class-names";
 import { noteCount } from "@/lib/phrases";
 import { monthName } from "@/lib/times";
+import { useFilters } from "@/stores/list-store";
+import { useSettings } from "@/stores/settings-store";
 
 const ROW_HEIGHT = 44;
+/** The sheet opens with this many rows above the month that the list is at. */
+const ROWS_ABOVE = 3;
 
 interface MonthChoice {
   /** A time in the month that the list is at. */
@@ -21,45 +24,46 @@ interface MonthChoice {
   onPick(month: Month): void;
 }
 
-function YearRows({ year, shownTime, onPick }: MonthChoice & { year: Year }): ReactElement {
-  const { i18n } = useLingui();
+function YearRow({ year, notes }: Year): ReactElement {
   return (
-    <>
-      <View className="min-h-11 flex-row items-center justify-between border-hairline border-t px-4">
-        <Text role="heading" aria-level={2} className="font-semibold">
-          {year.year}
-        </Text>
-        <Text kind="hint">{noteCount(year.notes)}</Text>
-      </View>
-      {year.months.map((month) => {
-        const name = monthName(month.start);
-        const count = i18n.number(month.notes);
-        return (
-          <Touch
-            key={month.start}
-            aria-label={`${name} ${count}`}
-            className={classes(
-              "min-h-11 flex-row items-center gap-3 py-1 pr-4 pl-8",
-              month.start <= shownTime && shownTime < month.end && "bg-tonal",
-            )}
-            onPress={() => onPick(month)}
-          >
-            <Text className="flex-1">{name}</Text>
-            <Text kind="hint">{` ${count}`}</Text>
-          </Touch>
-        );
-      })}
-    </>
+    <View className="min-h-11 flex-row items-center justify-between border-hairline border-t px-4">
+      <Text role="heading" aria-level={2} className="font-semibold">
+        {year}
+      </Text>
+      <Text kind="hint">{noteCount(notes)}</Text>
+    </View>
+  );
+}
+
+const isYear = (row: Year | Month): row is Year => "months" in row;
+const includes = ({ start, end }: Month, time: number): boolean => start <= time && time < end;
+
+function MonthRow({ month, shownTime, onPick }: MonthChoice & { month: Month }): ReactElement {
+  const { i18n } = useLingui();
+  const name = monthName(month.start);
+  const count = i18n.number(month.notes);
+  return (
+    <Touch
+      aria-label={`${name} ${count}`}
+      className={classes(
+        "min-h-11 flex-row items-center gap-3 py-1 pr-4 pl-8",
+        includes(month, shownTime) && "bg-tonal",
+      )}
+      onPress={() => onPick(month)}
+    >
+      <Text className="flex-1">{name}</Text>
+      <Text kind="hint">{` ${count}`}</Text>
+    </Touch>
   );
 }
 
 function MonthList({ months, ...choice }: MonthChoice & { months: Month[] }): ReactElement {
-  const list = useRef<FlashListRef<Year>>(null);
+  const list = useRef<FlashListRef<Year | Month>>(null);
   const { fontScale } = useWindowDimensions();
   const years = byYear(months);
-  const shownYear = new Date(choice.shownTime).getFullYear();
-  const shownIndex = years.findIndex(({ year }) => year === shownYear);
-  const height = (months.length + years.length) * Math.max(ROW_HEIGHT, 24 * fontScale + 8);
+  const rows = years.flatMap((year) => [year, ...year.months]);
+  const shownRow = rows.findIndex((row) => !isYear(row) && includes(row, choice.shownTime));
+  const height = rows.length * Math.max(ROW_HEIGHT, 24 * fontScale + 8);
   return (
     <>
       {years.length > 1 && (
@@ -67,12 +71,14 @@ function MonthList({ months, ...choice }: MonthChoice & { months: Month[] }): Re
           className="max-h-24 shrink-0 grow-0"
           contentContainerClassName="flex-row flex-wrap px-1"
         >
-          {years.map(({ year }, index) => (
+          {years.map((year) => (
             <Button
               look="text"
-              key={year}
-              label={String(year)}
-              onPress={() => list.current?.scrollToIndex({ index, animated: false })}
+              key={year.year}
+              label={String(year.year)}
+              onPress={() =>
+                list.current?.scrollToIndex({ index: rows.indexOf(year), animated: false })
+              }
             />
           ))}
         </ScrollView>
@@ -80,9 +86,11 @@ function MonthList({ months, ...choice }: MonthChoice & { months: Month[] }): Re
       <View className="shrink" style={{ height }}>
         <FlashList
           ref={list}
-          data={years}
-          renderItem={({ item }) => <YearRows year={item} {...choice} />}
-          initialScrollIndex={shownIndex > 0 ? shownIndex : undefined}
+          data={rows}
+          renderItem={({ item }) =>
+            isYear(item) ? <YearRow {...item} /> : <MonthRow month={item} {...choice} />
+          }
+          initialScrollIndex={shownRow > ROWS_ABOVE ? shownRow - ROWS_ABOVE : undefined}
           // A screen reader can reach only the rows that are drawn.
           drawDistance={6 * 13 * ROW_HEIGHT}
         />
@@ -92,16 +100,17 @@ function MonthList({ months, ...choice }: MonthChoice & { months: Month[] }): Re
 }
 
 interface MonthSheetProps extends MonthChoice {
-  filters: Filters;
-  sort: SortOrder;
   onClose(): void;
 }
 
 /** The years and months that have notes under the filters. */
 export function MonthSheet(props: MonthSheetProps): ReactElement | null {
-  const { filters, sort, onClose, ...choice } = props;
+  const { onClose, ...choice } = props;
   const { t } = useLingui();
-  const months = useMonths(filters, sort);
+  const months = useMonths(
+    useFilters(),
+    useSettings(({ sortOrder }) => sortOrder),
+  );
   if (!months) return null;
   return (
     <Sheet title={t`Go to month`} onClose={onClose}>

@@ -7,23 +7,43 @@ import type { FeedState, NoteFeed } from "@/core/feed/note-feed";
 import type { Note } from "@/core/library/records";
 import { useNow } from "@/hooks/use-now";
 import { dateHeading, relativeTime } from "@/lib/times";
+import { ListSummary } from "./list-summary";
 import { NoteCard } from "./note-card";
 import { useHighlights } from "./use-highlights";
 import { useListPlace } from "./use-list-place";
 
 /** In dp: the room that keeps the last card clear of the floating button. */
 const END_ROOM = 88;
-/** In dp: the least that the header, the filter bar, the date heading and one card take. */
-const ROOM_ABOVE_SECOND_CARD = 260;
+/** In dp: the least that the header, the filter bar and one card take. */
+const ROOM_ABOVE_SECOND_CARD = 216;
+
+/** A note that is this far from now is under neither "Today" nor "Yesterday". */
+const THREE_DAYS = 3 * 86_400_000;
+
+/** The date of the `next` note, if it is not that of the one above. */
+function DateHeading(props: { above: string; next: string; now: number }): ReactElement | null {
+  const { above, next, now } = props;
+  const [a, b] = [new Date(above), new Date(next)];
+  // Naming a month is slow, and most neighbours share one.
+  const areOld = Math.max(a.getTime(), b.getTime()) < now - THREE_DAYS;
+  if (areOld && a.getMonth() === b.getMonth() && a.getFullYear() === b.getFullYear()) return null;
+  const heading = dateHeading(next, now);
+  if (heading === dateHeading(above, now)) return null;
+  return (
+    <Text kind="hint" role="heading" aria-level={2} className="px-4 py-1.5 font-semibold">
+      {heading}
+    </Text>
+  );
+}
 
 export function NoteList({ state, feed }: { state: FeedState; feed: NoteFeed }): ReactElement {
-  const { window, restarts, startIndex } = state;
+  const { window, start, counts, counting, moreInSources } = state;
   const navigation = useNavigation();
   const list = useRef<FlashListRef<Note>>(null);
   const place = useListPlace(list, state, feed);
   const now = useNow();
   const { height } = useWindowDimensions();
-  const highlights = useHighlights(window.filters.search, state.counts.inSources);
+  const highlights = useHighlights(window.filters.search, counts.inSources);
   const [expanded, setExpanded] = useState<Record<string, boolean>>({});
   const open = useCallback((id: string) => navigation.navigate("Note", { id }), [navigation]);
   const expand = useCallback((note: Note, whole: boolean) => {
@@ -35,10 +55,10 @@ export function NoteList({ state, feed }: { state: FeedState; feed: NoteFeed }):
     }
   }, []);
 
-  // A row ends with the next note's heading. So a heading has slid under the fixed one by the time
-  // that its first note is at the top, and the two never show the same date.
+  // A row ends with the next note's heading, which has then slid under the filter bar by the time
+  // that its first note is at the top. So the month's button never repeats it.
   function renderNote({ item, index }: { item: Note; index: number }): ReactElement {
-    const nextHeading = dateHeading((window.notes[index + 1] ?? item).createdAt, now);
+    const next = window.notes[index + 1] ?? item;
     return (
       <>
         <NoteCard
@@ -49,32 +69,31 @@ export function NoteList({ state, feed }: { state: FeedState; feed: NoteFeed }):
           onExpand={expand}
           onOpen={open}
         />
-        {nextHeading !== dateHeading(item.createdAt, now) && (
-          <Text kind="hint" role="heading" aria-level={2} className="px-4 py-1.5 font-semibold">
-            {nextHeading}
-          </Text>
-        )}
+        <DateHeading above={item.createdAt} next={next.createdAt} now={now} />
       </>
     );
   }
 
-  const atMonth = startIndex > 0;
+  const startsLower = start.index > 0;
   return (
     <FlashList
       // FlashList reads `initialScrollIndex` only when it is new.
-      key={atMonth ? restarts : "top"}
+      key={startsLower ? start.jumps : "top"}
       ref={list}
       testID="note-list"
       data={window.notes}
-      // FlashList holds its place by key. New keys let a restart begin at the top instead.
-      keyExtractor={(note) => `${restarts} ${note.id}`}
+      ListHeaderComponent={
+        window.only ? undefined : (
+          <ListSummary total={counts.total} counting={counting} moreInSources={moreInSources} />
+        )
+      }
       renderItem={renderNote}
       onStartReachedThreshold={2}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       // Even the last month must be able to reach the top.
       contentContainerStyle={{
-        paddingBottom: Math.max(END_ROOM, atMonth ? height - ROOM_ABOVE_SECOND_CARD : 0),
+        paddingBottom: Math.max(END_ROOM, startsLower ? height - ROOM_ABOVE_SECOND_CARD : 0),
       }}
       {...place}
     />

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Input } from "@/components/ui/field";
+import { BAR_TEXT_GROWTH, Text } from "@/components/ui/text";
 import { useDismiss } from "@/hooks/use-keys";
 
 interface SearchBarProps {
@@ -21,20 +22,27 @@ export function SearchBar({ label, search, onChange }: SearchBarProps): ReactEle
   const close = (): void => onChange(undefined);
   useDismiss(close, useIsFocused());
   return (
-    <View className="min-h-13 flex-row items-center gap-1 px-1">
-      <IconButton label={t`Close search`} icon={ArrowLeft} onPress={close} />
-      <Input
-        label={label}
-        autoFocus={search === ""}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        value={search}
-        onChangeText={onChange}
-      />
-      {search !== "" && (
-        <IconButton label={t`Clear`} icon={X} tone="faint" onPress={() => onChange("")} />
+    <>
+      <View className="min-h-13 flex-row items-center gap-1 px-1">
+        <IconButton label={t`Close search`} icon={ArrowLeft} onPress={close} />
+        <Input
+          label={label}
+          autoFocus={search === ""}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={search}
+          onChangeText={onChange}
+        />
+        {search !== "" && (
+          <IconButton label={t`Clear`} icon={X} tone="faint" onPress={() => onChange("")} />
+        )}
+      </View>
+      {search === "" && (
+        <Text kind="hint" maxFontSizeMultiplier={BAR_TEXT_GROWTH} className="px-4 text-xs">
+          {t`Use “quotes” for a whole word or a phrase.`}
+        </Text>
       )}
-    </View>
+    </>
   );
 }

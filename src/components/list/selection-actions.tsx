@@ -3,45 +3,30 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
-import { SourceSearch } from "@/components/labels/source-search";
-import { TypeChoice } from "@/components/labels/type-choice";
+import { RelabelSheet } from "@/components/labels/relabel-sheet";
 import { SendActions } from "@/components/sharing/send-actions";
 import { Action, ActionBar } from "@/components/ui/action-bar";
-import type { Option } from "@/components/ui/option-list";
-import { Sheet } from "@/components/ui/sheet";
-import { labelKey } from "@/core/text/fold";
-import { useSources } from "@/hooks/queries/labels";
-import { useNoteActions } from "@/hooks/use-note-actions";
+import { useCheckedSelection } from "@/hooks/queries/list";
+import { useNoteActions, useWaitingChange } from "@/hooks/use-note-actions";
 import { endSelection, useList } from "@/stores/list-store";
 
-function SourceChoice({ onPick }: { onPick(source: string): void }): ReactElement {
+export function SelectionActions({ selection }: { selection: ReadonlySet<string> }): ReactElement {
   const { t } = useLingui();
-  const sources = useSources() ?? [];
+  const hidden = useList(({ hiddenSelected }) => hiddenSelected);
+  const { remove } = useNoteActions();
+  const [sheet, setSheet] = useState<"type" | "source" | null>(null);
+  const [first = ""] = selection;
+  const waiting = useWaitingChange(first);
+  const disabled = waiting !== undefined || selection.size === 0;
+  useCheckedSelection(selection);
 
-  function leading(typed: string): Option<string>[] {
-    if (typed === "") return [{ value: "", label: t`No source` }];
-    const key = labelKey(typed);
-    return sources.some(({ name }) => labelKey(name) === key)
-      ? []
-      : [{ value: typed, label: t`Use “${typed}”` }];
+  // A command can end long after it was given, when other notes may be selected.
+  function endOwnSelection(): void {
+    if (useList.getState().selection === selection) endSelection();
   }
 
-  return <SourceSearch sources={sources} leading={leading} onPick={onPick} />;
-}
-
-export function SelectionActions(): ReactElement {
-  const { t } = useLingui();
-  const ids = useList((list) => list.selection);
-  const { remove, relabel } = useNoteActions();
-  const [sheet, setSheet] = useState<"type" | "source" | null>(null);
-  const [busy, setBusy] = useState(false);
-  const disabled = busy || !ids?.size;
-
-  async function apply(action: (ids: string[]) => Promise<boolean>): Promise<void> {
-    setSheet(null);
-    setBusy(true);
-    if (await action([...(ids ?? [])])) endSelection();
-    setBusy(false);
+  async function removeSelected(): Promise<void> {
+    if (await remove([...selection], hidden)) endOwnSelection();
   }
 
   return (
@@ -50,6 +35,7 @@ export function SelectionActions(): ReactElement {
         label={t`Type`}
         aria-label={t`Change type`}
         icon={Tag}
+        waiting={waiting === "type"}
         disabled={disabled}
         onPress={() => setSheet("type")}
       />
@@ -57,26 +43,27 @@ export function SelectionActions(): ReactElement {
         label={t`Source`}
         aria-label={t`Change source`}
         icon={BookOpen}
+        waiting={waiting === "source"}
         disabled={disabled}
         onPress={() => setSheet("source")}
       />
-      <SendActions ids={ids ?? []} disabled={disabled} />
+      <SendActions ids={selection} disabled={disabled} />
       <Action
         label={t`Delete`}
         icon={Trash}
         destructive
         disabled={disabled}
-        onPress={() => apply(remove)}
+        waiting={waiting === "delete"}
+        onPress={removeSelected}
       />
-      {sheet === "type" && (
-        <Sheet title={t`Change type`} onClose={() => setSheet(null)}>
-          <TypeChoice onPick={(typeId) => apply((chosen) => relabel(chosen, { typeId }))} />
-        </Sheet>
-      )}
-      {sheet === "source" && (
-        <Sheet title={t`Change source`} onClose={() => setSheet(null)}>
-          <SourceChoice onPick={(source) => apply((chosen) => relabel(chosen, { source }))} />
-        </Sheet>
+      {sheet && (
+        <RelabelSheet
+          label={sheet}
+          ids={[...selection]}
+          hidden={hidden}
+          onClose={() => setSheet(null)}
+          onDone={endOwnSelection}
+        />
       )}
     </ActionBar>
   );

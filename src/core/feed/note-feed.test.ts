@@ -88,16 +88,54 @@ test("a search's notes come first, and its counts follow unless it has changed",
   expect(states.map((state) => state.counting)).toEqual([false, true, true, false]);
 });
 
-test("a note that arrives restarts a list at its top, but not a scrolled one", async () => {
-  const { feed, step, add } = await feedOf(3);
+test("a change keeps the notes and counts that it did not touch, as the same objects", async () => {
+  const { feed, step, edit } = await feedOf(3);
   feed.show(NO_FILTERS, "desc");
-  const { restarts } = await step("refresh");
-  feed.setAtTop(false);
-  await add("while scrolled");
-  expect((await step("refresh")).restarts).toBe(restarts);
-  feed.setAtTop(true);
-  await add("at the top");
-  expect((await step("refresh")).restarts).toBe(restarts + 1);
+  const before = await step("refresh");
+  await edit(before.window.notes[1], { body: "changed" });
+  const after = await step("refresh");
+  const kept = after.window.notes.map((note, index) => note === before.window.notes[index]);
+  expect(kept).toEqual([true, false, true]);
+  expect(after.counts.byType).toBe(before.counts.byType);
+  expect(after.start).toBe(before.start);
+});
+
+test("the list stays where it is for an empty search, and returns there after words", async () => {
+  const { feed, states, step } = await feedOf(120);
+  const show = async (filters, only) => {
+    feed.show({ ...NO_FILTERS, ...filters }, "desc", only);
+    await idle();
+    const { window, start } = states.at(-1);
+    return window.notes[start.index].body;
+  };
+  await show({});
+  const scrolled = await step("below");
+  feed.setTopNote(scrolled.window.notes[70]);
+  await show({ search: "" });
+  expect(states.at(-1)).toBe(scrolled);
+  await show({ search: "1" });
+  expect(await show({ search: "17" })).toBe("note 117");
+  expect(await show({ search: "17" }, [scrolled.window.notes[0].id])).toBe("note 119");
+  expect(await show({})).toBe("note 49");
+
+  await show({ search: "1" });
+  expect(await show({ sources: [""] })).toBe("note 119");
+});
+
+test("a failed read leaves no cards of the view before, and the next one reads the new view", async () => {
+  const { store, feed, states, step, add } = await feedOf(3);
+  await add("tides", { source: "Walden" });
+  feed.show(NO_FILTERS, "desc");
+  await idle();
+  jest.spyOn(store, "list").mockRejectedValueOnce(new Error("disk"));
+  feed.show({ ...NO_FILTERS, sources: ["Walden"] }, "desc");
+  await idle();
+  expect(states.at(-1)).toMatchObject({ failed: true, window: { notes: [] } });
+  expect(await step("refresh")).toMatchObject({
+    failed: false,
+    window: { notes: [{ body: "tides" }] },
+    counts: { total: 1 },
+  });
 });
 
 test("what sources would add to a search follows its total, and goes with the search", async () => {

@@ -1,7 +1,7 @@
 import type { Note } from "../library/records";
 import type { NoteStore } from "../note-store";
 import type { Filters, SortOrder } from "../query/filters";
-import { type Cursor, PAGE_SIZE } from "../query/note-query";
+import { type Cursor, PAGE_SIZE, type Page, selectPageAmong } from "../query/note-query";
 
 /** However far a list is scrolled, it holds no more notes than this. */
 export const WINDOW_LIMIT = PAGE_SIZE * 6;
@@ -11,50 +11,57 @@ function keptOf(length: number): number {
   return length > WINDOW_LIMIT ? WINDOW_LIMIT - 2 * PAGE_SIZE : length;
 }
 
-/** Consecutive notes from a filtered, sorted list. */
-export interface NoteWindow {
+/** Which notes a list has, and in which order. */
+export interface View {
   filters: Filters;
   sort: SortOrder;
+  /** Just these notes, whatever the filters say. */
+  only?: string[];
+}
+
+/** Consecutive notes of a view. */
+export interface NoteWindow extends View {
   notes: Note[];
   /** The note just above the window; absent at the top of the list. */
   above?: Cursor;
   hasMoreBelow: boolean;
 }
 
-type Lister = Pick<NoteStore, "list">;
+function readPage(store: NoteStore, { filters, sort, only }: View, page: Page): Promise<Note[]> {
+  return only ? store.read(selectPageAmong, only, sort, page) : store.list(filters, sort, page);
+}
 
-export function topWindow(store: Lister, filters: Filters, sort: SortOrder): Promise<NoteWindow> {
-  return refreshWindow(store, { filters, sort, notes: [], hasMoreBelow: true });
+export function topWindow(store: NoteStore, view: View): Promise<NoteWindow> {
+  return refreshWindow(store, { ...view, notes: [], hasMoreBelow: true });
 }
 
 /** The notes on both sides of a place in the list, and the index of the first one past it. */
 export async function windowAround(
-  store: Lister,
-  filters: Filters,
-  sort: SortOrder,
+  store: NoteStore,
+  view: View,
   place: Cursor,
 ): Promise<{ window: NoteWindow; startIndex: number }> {
-  const below = await store.list(filters, sort, { after: place, limit: PAGE_SIZE + 1 });
+  const below = await readPage(store, view, { after: place, limit: PAGE_SIZE + 1 });
   const notes = below.slice(0, PAGE_SIZE);
   const hasMoreBelow = below.length > PAGE_SIZE;
-  const window = await extendAbove(store, { filters, sort, notes, above: place, hasMoreBelow });
+  const window = await extendAbove(store, { ...view, notes, above: place, hasMoreBelow });
   return { window, startIndex: window.notes.length - notes.length };
 }
 
 /** The same part of the list, as it is after a change. */
-export async function refreshWindow(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+export async function refreshWindow(store: NoteStore, window: NoteWindow): Promise<NoteWindow> {
   const size = Math.max(window.notes.length, PAGE_SIZE);
   const page = { after: window.above, limit: size + 1 };
-  const notes = await store.list(window.filters, window.sort, page);
+  const notes = await readPage(store, window, page);
   const next = { ...window, notes: notes.slice(0, size), hasMoreBelow: notes.length > size };
   // If the notes in view were all deleted, those above them are shown instead.
   return notes.length < PAGE_SIZE ? extendAbove(store, next) : next;
 }
 
-export async function extendBelow(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+export async function extendBelow(store: NoteStore, window: NoteWindow): Promise<NoteWindow> {
   if (!window.hasMoreBelow) return window;
   const page = { after: window.notes.at(-1), limit: PAGE_SIZE + 1 };
-  const more = await store.list(window.filters, window.sort, page);
+  const more = await readPage(store, window, page);
   const notes = [...window.notes, ...more.slice(0, PAGE_SIZE)];
   const dropped = notes.length - keptOf(notes.length);
   return {
@@ -65,11 +72,11 @@ export async function extendBelow(store: Lister, window: NoteWindow): Promise<No
   };
 }
 
-export async function extendAbove(store: Lister, window: NoteWindow): Promise<NoteWindow> {
+export async function extendAbove(store: NoteStore, window: NoteWindow): Promise<NoteWindow> {
   if (!window.above) return window;
   const backwards = window.sort === "asc" ? "desc" : "asc";
   const page = { after: window.notes[0], limit: PAGE_SIZE + 1 };
-  const more = await store.list(window.filters, backwards, page);
+  const more = await readPage(store, { ...window, sort: backwards }, page);
   const notes = [...more.slice(0, PAGE_SIZE).reverse(), ...window.notes];
   return {
     ...window,

@@ -1,7 +1,7 @@
 import { selectNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
 import type { Clause, SqlReader } from "../storage/sql";
-import { type Filters, NO_FILTERS, type SortOrder } from "./filters";
+import { type Filters, isFiltering, NO_FILTERS, type SortOrder } from "./filters";
 import { matching, matchingByDate, passing } from "./rule";
 
 export const PAGE_SIZE = 50;
@@ -86,4 +86,21 @@ export async function keepPassing(
 
 export async function passes(sql: SqlReader, noteId: string, filters: Filters): Promise<boolean> {
   return (await keepPassing(sql, [noteId], filters)).length > 0;
+}
+
+/** Of some selected notes, those that have been deleted, and how many others the filters hide. */
+export async function checkSelection(
+  sql: SqlReader,
+  ids: string[],
+  filters: Filters,
+): Promise<{ gone: string[]; hidden: number }> {
+  const gone = await idsOf(sql, {
+    text: `FROM (SELECT value AS id FROM json_each(?)) AS selected
+           WHERE NOT EXISTS (SELECT 1 FROM notes WHERE notes.id = selected.id AND deleted = 0)`,
+    params: [JSON.stringify(ids)],
+  });
+  if (!isFiltering(filters)) return { gone, hidden: 0 };
+  const { text, params } = await passingAmong(sql, ids, filters);
+  const [row] = await sql.all<{ shown: number }>(`SELECT count(*) AS shown ${text}`, params);
+  return { gone, hidden: ids.length - gone.length - (row?.shown ?? 0) };
 }

@@ -23,13 +23,16 @@ const ALPHABETS = [
   "\u2d30-\u2d6f", // Tifinagh
 ];
 
-/** A whole word in any of those scripts. */
-export const WORD = new RegExp(ALPHABETS.map((letters) => `[${letters}]+`).join("|"), "g");
-
-const LETTER_TESTS = ALPHABETS.map((letters) => new RegExp(`[${letters}]`));
+/** For each character code, its alphabet counted from 1, or 0 for none. */
+export const ALPHABET_NUMBERS = new Uint8Array(0x10000);
+for (const [index, letters] of ALPHABETS.entries()) {
+  for (let at = 0; at < letters.length; at += "a-z".length) {
+    ALPHABET_NUMBERS.fill(index + 1, letters.charCodeAt(at), letters.charCodeAt(at + 2) + 1);
+  }
+}
 
 function alphabetOf(letter = ""): string | undefined {
-  return ALPHABETS[LETTER_TESTS.findIndex((test) => test.test(letter))];
+  return ALPHABETS[(ALPHABET_NUMBERS[letter.charCodeAt(0)] ?? 0) - 1];
 }
 
 /** The term for a quoted phrase. An end in Chinese, or in punctuation, needs no edge. */

@@ -58,7 +58,7 @@ export class BlockIndex {
     // The newest notes nearly always have a single letter, so that search need not wait for the bits.
     if (terms.join("").length > 1 || this.version > 0) while (await this.loadSome());
     else this.lastSeq = await selectLastSeq(this.sql);
-    return this.blocksWithAll([...new Set(terms.flatMap(hashTerm))]);
+    return this.blocksWithAll([...new Set(terms.flatMap(hashTerm).reverse())]);
   }
 
   private blocksWithAll(hashes: number[]): number[] {

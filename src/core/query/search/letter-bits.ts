@@ -2,27 +2,29 @@
 // or that it may be. Eight filters share their bytes, a bit each, so that one reading tests them all.
 // The bytes are stored, so a change here needs a migration that drops them.
 
-import { WORD } from "../../text/terms";
+import { ALPHABET_NUMBERS } from "../../text/terms";
 
 export const FILTERS_PER_BYTE = 8;
 
-/** Leaves about one bit in six set, in any script. */
-const BITS_PER_TEXT_BYTE = 4;
+/** Leaves about one bit in seven set, in any script. */
+const BITS_PER_TEXT_BYTE = 5;
 
 /** Bits that rule nothing out. */
 export const ALL_SET = Uint8Array.of(0xff);
 
-const SPACE = 0x20;
+const [SPACE, HYPHEN, DASH] = [0x20, 0x2d, 0x2013];
 const FIRST_CHINESE_CHARACTER = 0x2e80;
 
-/** A number for each letter of `text`, and for every two and three in a row within a word. */
-function hashLetters(text: string): number[] {
-  const hashes: number[] = [];
+/** How many of a word's first letters get a number, for a quoted word that is still being typed. */
+const START_LENGTH = 3;
+
+/** Adds a number for each letter of `text`, and for every two and three in a row between gaps. */
+function hashLetters(text: string, hashes: number[]): void {
   let single = 0;
   let pair = 0;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
-    if (code === SPACE) {
+    if (code === SPACE || code === HYPHEN || code === DASH) {
       single = pair = 0;
       continue;
     }
@@ -35,43 +37,44 @@ function hashLetters(text: string): number[] {
     if (pair) hashes.push(pair);
     if (triple) hashes.push(triple);
   }
-  return hashes;
 }
 
-/** How many letters of a word's start get a bit, for a quoted word that is still being typed. */
-const START_LENGTH = 3;
-
-function hashText(text: string, seed: number): number {
-  let hash = seed;
-  for (let at = 0; at < text.length; at++) {
-    hash = Math.imul((hash >>> 15) ^ hash ^ text.charCodeAt(at), 0x85ebca6b);
+/**
+ * Adds numbers for the start of each word, and for the whole of it. An end of `text` or a hyphen
+ * is no edge here, because a note's word may go on where a term's stops.
+ */
+function hashWords(text: string, hashes: number[]): void {
+  let alphabet = ALPHABET_NUMBERS[text.charCodeAt(0)];
+  let word = 0;
+  // Zero outside a word whose start is known.
+  let length = 0;
+  for (let at = 1; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    if (ALPHABET_NUMBERS[code] !== alphabet) {
+      if (length > 0 && code !== HYPHEN) hashes.push(Math.imul(word, 0x27d4eb2f) >>> 4);
+      alphabet = ALPHABET_NUMBERS[code];
+      word = length = 0;
+      if (!alphabet || text.charCodeAt(at - 1) === HYPHEN) continue;
+    } else if (length === 0) continue;
+    word = Math.imul((word >>> 7) ^ word ^ code, 0x165667b1) >>> 4;
+    if (++length <= START_LENGTH) hashes.push(word);
   }
-  return hash >>> 4;
 }
 
-const hashStart = (word: string): number => hashText(word.slice(0, START_LENGTH), 0x165667b1);
-const hashWord = (word: string): number => hashText(word, 0x27d4eb2f);
-
-/** Numbers that every text which holds `term` has. Those that rule out the most come first. */
+/** Numbers that every text which holds `term` has. Those that rule out the most come last. */
 export function hashTerm(term: string): number[] {
-  const hashes = hashLetters(term.replace(/[-–]/g, " "));
-  // Beside a hyphen, or past the term's end, the text's word may go on.
-  const isEdge = (at: number): boolean => (term[at] ?? "-") !== "-";
-  for (const { index, 0: word } of term.matchAll(WORD)) {
-    if (!isEdge(index - 1)) continue;
-    if (isEdge(index + word.length)) hashes.push(hashStart(word), hashWord(word));
-    else if (word.length >= START_LENGTH) hashes.push(hashStart(word));
-  }
-  return hashes.reverse();
+  const hashes: number[] = [];
+  hashLetters(term, hashes);
+  hashWords(term, hashes);
+  return hashes;
 }
 
 /** The filters of up to eight texts, which have `textBytes` bytes of UTF-8 in all. */
 export function makeBits(texts: string[], textBytes: number): Uint8Array {
   const bits = new Uint8Array(1 + Math.floor((textBytes * BITS_PER_TEXT_BYTE) / 8));
   for (const [index, text] of texts.entries()) {
-    const hashes = hashLetters(text);
-    for (const word of new Set(text.match(WORD))) hashes.push(hashStart(word), hashWord(word));
-    for (const hash of hashes) {
+    // In a note, every word has its edges.
+    for (const hash of hashTerm(` ${text.replaceAll("-", " ")} `)) {
       const at = hash % bits.length;
       bits[at] = (bits[at] ?? 0) | (1 << index);
     }

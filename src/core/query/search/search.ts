@@ -76,6 +76,17 @@ function missingTerms(terms: string[]): Clause {
   };
 }
 
+/** True wherever `phrase` matches. It leaves out the word edges, which make GLOB ten times slower. */
+function roughTest(phrase: string): Clause {
+  const patterns = patternsOf(phrase, { ...GLOB, notAfter: () => "", notBefore: () => "" });
+  const anyIn = (text: string): string =>
+    patterns.map(() => `${text} GLOB '*' || ? || '*'`).join(" OR ");
+  return {
+    text: `(${anyIn("folded")} OR folded GLOB '*-*' AND (${anyIn("replace(folded, '-', '')")}))`,
+    params: [...patterns, ...patterns],
+  };
+}
+
 /** Nothing in it means anything to GLOB, and it stays within GLOB's limit on length. */
 const PLAIN_LETTERS = /[\p{L}\p{M}\p{N}]{1,100}/gu;
 
@@ -89,11 +100,16 @@ function holdsEvery(terms: string[], sources = new Map<string, string[]>()): Cla
   if (sources.size === 0) {
     const rest = terms.filter((term) => term !== longest);
     if (rest.length === 0) return quickTest;
-    const { text, params } = missingTerms(rest);
-    if (rest.length > 1) return allOf(quickTest, { text: `NOT EXISTS (${text})`, params });
-    // Most notes that match have the term just as it was typed, which spares them the subquery.
-    const asTypedFirst = `(instr(folded, ?) OR NOT EXISTS (${text}))`;
-    return allOf(quickTest, { text: asTypedFirst, params: [...rest, ...params] });
+    const missing = missingTerms(rest);
+    const exactTest = { ...missing, text: `NOT EXISTS (${missing.text})` };
+    const phrase = terms.find((term) => !isPlain(term.trim()));
+    const { text, params } = phrase ? allOf(roughTest(phrase), exactTest) : exactTest;
+    if (rest.length > 1 || rest.every(isPlain)) return allOf(quickTest, { text, params });
+    // Most notes that match have the term just as it was typed, which spares them the rest.
+    return allOf(quickTest, {
+      text: `(instr(folded, ?) OR ${text})`,
+      params: [...rest, ...params],
+    });
   }
   // No term has a line break, so these pairs cannot be mistaken for one another.
   const pairs = [...sources].flatMap(([name, held]) => held.map((term) => `${term}\n${name}`));
