@@ -5,7 +5,7 @@ import { selectTypes } from "@/core/library/type-rows";
 import type { NoteStore } from "@/core/note-store";
 import { countBySource, countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
-import { followSource, followTypes } from "@/core/settings/settings";
+import { followSources, followTypes } from "@/core/settings/settings";
 import { reportFailedRead } from "@/lib/failures";
 import { currentFilters, moveFilters, useList } from "@/stores/list-store";
 import { updateSettings, useSettings } from "@/stores/settings-store";
@@ -51,8 +51,9 @@ async function follow(store: NoteStore, changes: Change[]): Promise<void> {
 /** Loads the labels, then keeps them, the filter and the settings true to the library. */
 export async function followLabels(store: NoteStore): Promise<void> {
   // At once, so that no read can find the old name gone before the filter has the new one.
-  store.subscribe(({ movedSource }) => {
-    if (movedSource) moveFilters(followSource(currentFilters(), movedSource.from, movedSource.to));
+  store.subscribe(({ movedSource, movedSources }) => {
+    const moved = movedSources ?? (movedSource && { ...movedSource, from: [movedSource.from] });
+    if (moved) moveFilters(followSources(currentFilters(), moved.from, moved.to));
   });
   followLibrary(store, (changes) => follow(store, changes).catch(reportFailedRead));
   await loadTypes(store);

@@ -85,8 +85,10 @@ export function toggleFilter(label: LabelFilter, value: string): void {
   filterBy({ [label]: [...chosen] });
 }
 
-export function addToFilter(label: LabelFilter, values: string[]): void {
-  filterBy({ [label]: [...new Set([...currentFilters()[label], ...values])] });
+/** "All N matching" shows just those, as any row does, but never undoes boxes just ticked. */
+export function filterByMatches(label: LabelFilter, matches: string[], afterBoxes = false): void {
+  const kept = afterBoxes ? currentFilters()[label] : [];
+  filterBy({ [label]: [...new Set([...kept, ...matches])] });
 }
 
 export function clearFilters(): void {

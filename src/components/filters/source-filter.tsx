@@ -12,7 +12,7 @@ import { Touch } from "@/components/ui/touch";
 import { useSourceCounts, useSources } from "@/hooks/queries/labels";
 import { useSourcesName } from "@/hooks/use-filter-names";
 import { classes } from "@/lib/class-names";
-import { addToFilter, filterBy, toggleFilter, useFilters, useList } from "@/stores/list-store";
+import { filterBy, filterByMatches, toggleFilter, useFilters, useList } from "@/stores/list-store";
 
 function SourceFilterSheet({ onClose }: { onClose(): void }): ReactElement | null {
   const { t } = useLingui();
@@ -38,10 +38,11 @@ function SourceFilterSheet({ onClose }: { onClose(): void }): ReactElement | nul
         leading={(typed) => (typed === "" ? everything : [])}
         ticked={filters.sources.length > 0 ? filters.sources : [null]}
         onToggle={(source) => toggleFilter("sources", source ?? "")}
-        onPickAll={(matches) => {
-          addToFilter(
+        onPickAll={(matches, afterBoxes?: boolean) => {
+          filterByMatches(
             "sources",
             matches.filter((source) => source !== null),
+            afterBoxes,
           );
           onClose();
         }}

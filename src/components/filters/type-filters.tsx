@@ -4,7 +4,7 @@ import { TypeChips } from "@/components/labels/type-chips";
 import type { Option } from "@/components/ui/option-list";
 import { NO_TYPE } from "@/core/library/records";
 import type { TypeCounts } from "@/core/query/counts";
-import { addToFilter, filterBy, toggleFilter, useList } from "@/stores/list-store";
+import { filterBy, filterByMatches, toggleFilter, useList } from "@/stores/list-store";
 import { useTypes } from "@/stores/types-store";
 
 const ALL = "all";
@@ -37,7 +37,7 @@ function ChosenChips({ options }: { options: Option<string>[] }): ReactElement {
       chosen={chosen.length > 0 ? chosen : [ALL]}
       onPick={showOnly}
       onToggle={toggle}
-      onPickAll={(values) => addToFilter("typeIds", values)}
+      onPickAll={(...picked) => filterByMatches("typeIds", ...picked)}
     />
   );
 }

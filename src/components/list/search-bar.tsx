@@ -38,8 +38,13 @@ export function SearchBar({ label, search, onChange }: SearchBarProps): ReactEle
           <IconButton label={t`Clear`} icon={X} tone="faint" onPress={() => onChange("")} />
         )}
       </View>
+      {/* It lies in the room under the field, so that opening a search moves no card. */}
       {search === "" && (
-        <Text kind="hint" maxFontSizeMultiplier={BAR_TEXT_GROWTH} className="px-4 text-xs">
+        <Text
+          kind="hint"
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          className="pointer-events-none -mt-3.5 -mb-0.5 pl-18 text-xs"
+        >
           {t`Use “quotes” for a whole word or a phrase.`}
         </Text>
       )}

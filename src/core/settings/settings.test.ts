@@ -1,5 +1,5 @@
 import { NO_TYPE } from "../library/records";
-import { DEFAULT_SETTINGS, followSource, followTypes, parseSettings } from "./settings";
+import { DEFAULT_SETTINGS, followSources, followTypes, parseSettings } from "./settings";
 
 test("a damaged field falls back alone", () => {
   const stored = {
@@ -33,7 +33,7 @@ test("filters, the last type and the widget's type follow a merge and drop a del
     activeFilters: { typeIds: ["kept", NO_TYPE], sources: ["Book"] },
   });
   const sourceAfter = (from, to) =>
-    followSource(settings.activeFilters, from, to).sources[0] ?? null;
+    followSources(settings.activeFilters, [from], to).sources[0] ?? null;
   expect([sourceAfter("Book", "Novel"), sourceAfter("Book", ""), sourceAfter("Film", "")]).toEqual([
     "Novel",
     null,

@@ -64,7 +64,9 @@ export function followTypes(settings: TypeChoices, resolve: TypeResolver): TypeC
   };
 }
 
-export function followSource(filters: Filters, from: string, to: string): Filters {
-  const followed = filters.sources.flatMap((source) => (source === from ? to || [] : source));
+/** The filter follows sources that were renamed or merged, and drops those that were removed. */
+export function followSources(filters: Filters, from: readonly string[], to: string): Filters {
+  const moved = new Set(from);
+  const followed = filters.sources.flatMap((source) => (moved.has(source) ? to || [] : source));
   return { ...filters, sources: [...new Set(followed)] };
 }
