@@ -1,16 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { TypeTag } from "@/components/labels/type-tag";
-import { CardSource } from "@/components/list/card-source";
-import { Highlighted } from "@/components/list/highlighted";
+import { PlainCard } from "@/components/list/note-card";
 import type { Highlights } from "@/components/list/use-highlights";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { isRescuedText } from "@/core/library/erase";
 import type { DeletedNote } from "@/core/notes/deleted-pages";
-import { cardPreview } from "@/core/text/preview";
 import { useWaitingChange } from "@/hooks/use-note-actions";
 import { fullDate, relativeTime } from "@/lib/times";
 import { useType } from "@/stores/types-store";
@@ -36,23 +33,14 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
       testID="deleted-card"
       className="mx-4 mb-1.5 overflow-hidden rounded-xl border border-hairline bg-card"
     >
-      <Touch className="gap-1 px-3.5 py-2.5" onPress={onOpen}>
-        <Text numberOfLines={4}>
-          <Highlighted
-            pieces={cardPreview(note.body, highlights.terms, highlights.columns).pieces}
-          />
-        </Text>
-        <View className="flex-row items-start gap-x-3">
-          {type && (
-            <View className="max-w-[35%]">
-              <TypeTag name={type.name} color={type.color} />
-            </View>
-          )}
-          <CardSource source={note.source} terms={highlights.sourceTerms} />
-          <Text kind="hint" className="ml-auto max-w-[35%] shrink-0 text-right text-xs">
-            {fullDate(note.createdAt)}
-          </Text>
-        </View>
+      <Touch onPress={onOpen}>
+        <PlainCard
+          body={note.body}
+          source={note.source}
+          type={type ?? null}
+          when={fullDate(note.createdAt)}
+          highlights={highlights}
+        />
       </Touch>
       {/* The key tells a second tap that this reused row now belongs to another note. */}
       <View

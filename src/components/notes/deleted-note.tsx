@@ -15,6 +15,7 @@ import { copyText } from "@/hooks/copy-text";
 import { useWaitingChange } from "@/hooks/use-note-actions";
 import { useOwnScreen } from "@/hooks/use-own-screen";
 import { Byline } from "./byline";
+import { NoteText } from "./note-text";
 import { useTrashActions } from "./use-trash-actions";
 
 /** A note in Recently deleted, which can be read and copied but not changed. */
@@ -33,9 +34,9 @@ export function DeletedNote({ note }: { note: Note }): ReactElement {
             {rescued ? t`This text was rescued from a damaged file` : t`This note was deleted`}
           </Text>
         </View>
-        <Text selectable testID="note-body" className="text-lg">
-          {note.body}
-        </Text>
+        <View testID="note-body">
+          <NoteText note={note} look="text-lg" />
+        </View>
         <Byline note={note} />
       </Page>
       <ActionBar>
