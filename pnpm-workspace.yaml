@@ -14,6 +14,7 @@ overrides:
 patchedDependencies:
   # It threw when a row reported its size after the list had become shorter. And with
   # initialScrollIndex it moved only the rows up to that one, so the later ones overlapped them.
+  # And it left reused rows out of order for the Tab key and for screen readers.
   "@shopify/flash-list@2.0.2": patches/@shopify__flash-list@2.0.2.patch
   # On Android a garbage collection could close a picked file, and a plain content:// address could
   # not be opened. Built from source, as expo-speech is, until a release has this fix:
