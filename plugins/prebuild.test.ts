@@ -76,9 +76,9 @@ afterAll(() => rmSync(project, { recursive: true, force: true }));
 describe("Android", () => {
   test("shares and selections go to the share activity, and links to the app", () => {
     const filters = Object.fromEntries(
-      application.activity.map((each) => [shortName(each), each["intent-filter"].map(summary)]),
+      application.activity.map((each) => [shortName(each), each["intent-filter"]?.map(summary)]),
     );
-    expect(application.activity).toHaveLength(2);
+    expect(application.activity).toHaveLength(3);
     expect(filters).toEqual({
       MainActivity: ["MAIN LAUNCHER", "VIEW DEFAULT BROWSABLE notecapture"],
       ShareActivity: [
@@ -132,7 +132,7 @@ describe("Android", () => {
     expect(expoModules.map(({ name }) => name)).toContain("expo-share-intent");
   });
 
-  test("the launcher's shortcut opens a new note", async () => {
+  test("the launcher's shortcut opens a new note, and ends no running activity", async () => {
     const declared = named(application.activity, ".MainActivity")["meta-data"];
     expect(declared.map(({ $ }) => $)).toEqual([
       { "android:name": "android.app.shortcuts", "android:resource": "@xml/shortcuts" },
@@ -143,8 +143,13 @@ describe("Android", () => {
       "android:action": "android.intent.action.VIEW",
       "android:data": "notecapture://new",
       "android:targetPackage": PACKAGE,
-      "android:targetClass": `${PACKAGE}.MainActivity`,
+      "android:targetClass": `${PACKAGE}.ShortcutActivity`,
     });
+    expect(named(application.activity, ".ShortcutActivity").$).toMatchObject({
+      "android:taskAffinity": "",
+      "android:theme": "@android:style/Theme.NoDisplay",
+    });
+    expect(read(`${SOURCES}/ShortcutActivity.kt`)).toContain(`package ${PACKAGE}\n`);
   });
 
   test("the system's labels are in English and Simplified Chinese", async () => {
@@ -239,7 +244,30 @@ describe("Android", () => {
   });
 });
 
+test("both stores get a build number that rises with the version", () => {
+  const [major, minor, patch] = version.split(".").map(Number);
+  const number = major * 1e6 + minor * 1e3 + patch;
+  expect(read("android/app/build.gradle")).toContain(`versionCode ${number}\n`);
+  expect(readPlist("ios/NoteCaptureReview/Info.plist").CFBundleVersion).toBe(`${number}`);
+  // Apple wants the extension's number to be the app's.
+  expect(read("ios/NoteCaptureReview.xcodeproj/project.pbxproj")).toContain(
+    `CURRENT_PROJECT_VERSION = "${number}"`,
+  );
+});
+
 describe("iOS", () => {
+  test.each([
+    ["Saveasnote", ["1C8F.1"]],
+    ["NoteCaptureReview", ["1C8F.1", "CA92.1"]],
+  ])("%s declares that it uses an app group's defaults", (target, reasons) => {
+    expect(readPlist(`ios/${target}/PrivacyInfo.xcprivacy`).NSPrivacyAccessedAPITypes).toEqual([
+      {
+        NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      },
+    ]);
+  });
+
   test("the app starts from a scene, as iOS 27 demands", () => {
     const { UISceneConfigurations } = readPlist(
       "ios/NoteCaptureReview/Info.plist",

@@ -1,4 +1,5 @@
 import { readFileSync, writeFileSync } from "node:fs";
+import { dirname, join } from "node:path";
 import { CodeGenerator, type ConfigPlugin, withFinalizedMod } from "expo/config-plugins";
 import { globSync } from "tinyglobby";
 
@@ -47,6 +48,9 @@ const withShareExtensionFixes: ConfigPlugin = (config) =>
           src = CodeGenerator.mergeContents({ ...fix, src, offset: 0, comment: "//" }).contents;
         }
         writeFileSync(path, src);
+        // It declares Apple's reason for an app's own defaults, and uses those of an app group.
+        const privacy = join(dirname(path), "PrivacyInfo.xcprivacy");
+        writeFileSync(privacy, readFileSync(privacy, "utf8").replace("CA92.1", "1C8F.1"));
       }
       return mod;
     },

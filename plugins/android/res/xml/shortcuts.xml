@@ -8,6 +8,6 @@
       android:action="android.intent.action.VIEW"
       android:data="notecapture://new"
       android:targetPackage="APP_PACKAGE"
-      android:targetClass="APP_PACKAGE.MainActivity" />
+      android:targetClass="APP_PACKAGE.ShortcutActivity" />
   </shortcut>
 </shortcuts>
