@@ -14,17 +14,27 @@ async function selectAll() {
   await tap("Select all");
 }
 
-test("a note is shared with its source, and copied without", async () => {
+test("a note is shared with its source, once for a double tap, and copied without", async () => {
   const note = await withLibrary(({ add }) => add("Simplify", { source: "Walden" }));
   await renderApp(`notecapture://note/${note.id}`);
+  share.mockRejectedValueOnce(new Error("No activity"));
   await tap("Share");
+  expect(await screen.findByText(/^Could not share\./)).toBeOnTheScreen();
+
+  share.mockClear();
+  const now = performance.now();
+  const clock = jest.spyOn(performance, "now");
+  const sentAfterEachTap = [];
+  for (const time of [0, 200, 2000]) {
+    clock.mockReturnValue(now + time);
+    await tap("Share");
+    sentAfterEachTap.push(share.mock.calls.length);
+  }
+  clock.mockRestore();
+  expect(sentAfterEachTap).toEqual([1, 1, 2]);
   expect(share).toHaveBeenCalledWith({ message: "## Walden\n\nSimplify" });
   await tap("Copy");
   expect(await getStringAsync()).toBe("Simplify");
-
-  share.mockRejectedValue(new Error("No activity"));
-  await tap("Share");
-  expect(await screen.findByText(/^Could not share\./)).toBeOnTheScreen();
 });
 
 test("a selection is copied and shared in the list's order", async () => {

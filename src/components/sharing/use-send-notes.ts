@@ -1,6 +1,8 @@
 import { t } from "@lingui/core/macro";
+import { useRef } from "react";
 import { CancelledError } from "@/core/library/progress";
-import { selectAsText } from "@/core/notes/notes-as-text";
+import type { Note } from "@/core/library/records";
+import { noteAsText, selectAsText } from "@/core/notes/notes-as-text";
 import { copyText } from "@/hooks/copy-text";
 import { describeCause } from "@/lib/failures";
 import { showSnack } from "@/lib/snackbar";
@@ -17,29 +19,47 @@ import { withProgress } from "@/stores/work-store";
  */
 const LONGEST_TEXT = { copy: 100_000, share: 50_000 };
 
+/** Android says that a share is done this long before its sheet covers the button. */
+const SHEET_OPENING_MS = 700;
+
 type Way = keyof typeof LONGEST_TEXT;
 
 async function send(way: Way, pieces: string[]): Promise<void> {
   const fits = pieces.reduce((sum, piece) => sum + piece.length, 0) <= LONGEST_TEXT[way];
   if (fits && way === "copy") return copyText(pieces.join(""));
   if (fits && (await shareText(pieces.join("")))) return;
-  if (way === "copy") showSnack(t`That is too much to copy, so it is a file.`);
+  if (way === "copy") showSnack(t`That is too much to copy, so here it is as a file.`);
   await shareNewFile("notes.md", async (write) => {
     for (const piece of [...pieces, "\n"]) await write(piece);
   });
 }
 
-/** Copies or shares notes with their sources: in the list's order, or in that of the ids. */
-export function useSendNotes(order?: "given"): (way: Way, ids: readonly string[]) => Promise<void> {
+/**
+ * Copies or shares notes with their sources: in the list's order, or in that of the ids. A note that
+ * is given itself does not wait for a busy library. A double tap sends once.
+ */
+export function useSendNotes(
+  order?: "given",
+): (way: Way, notes: readonly string[] | Note) => Promise<void> {
   const store = useNoteStore();
-  return async (way, ids) => {
+  const readyAt = useRef({ copy: 0, share: 0 });
+
+  async function textOf(notes: readonly string[] | Note): Promise<string[]> {
+    if ("body" in notes) return [noteAsText(notes)];
     const options = { sort: order ?? useSettings.getState().sortOrder, noSource: t`No source` };
+    return withProgress(t`Working…`, (onProgress) =>
+      store.read(selectAsText, notes, { ...options, onProgress }),
+    );
+  }
+
+  return async (way, notes) => {
+    if (performance.now() < readyAt.current[way]) return;
+    readyAt.current[way] = Number.POSITIVE_INFINITY;
     try {
-      const pieces = await withProgress(t`Working…`, (onProgress) =>
-        store.read(selectAsText, ids, { ...options, onProgress }),
-      );
-      await send(way, pieces);
+      await send(way, await textOf(notes));
+      readyAt.current[way] = performance.now() + (way === "share" ? SHEET_OPENING_MS : 0);
     } catch (error) {
+      readyAt.current[way] = 0;
       if (error instanceof CancelledError) return;
       const reason = describeCause(recordProblem(`${way} notes`, error));
       showSnack(way === "copy" ? t`Could not copy. ${reason}` : t`Could not share. ${reason}`);

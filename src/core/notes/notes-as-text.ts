@@ -1,7 +1,9 @@
 import { readNotes } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
+import type { Note } from "../library/records";
 import type { SortOrder } from "../query/filters";
 import { inBatches, type SqlReader } from "../storage/sql";
+import { escapeHeading, escapeNote } from "./escape-markdown";
 
 export interface TextOptions {
   /** By age, or in the order of the ids. */
@@ -9,6 +11,13 @@ export interface TextOptions {
   /** The heading for notes with no source, which would else seem to be from the source above. */
   noSource: string;
   onProgress?: OnProgress;
+}
+
+const headingOf = (source: string): string => `## ${escapeHeading(source)}`;
+
+/** A note by itself has no other to run into, so its text goes as it is. */
+export function noteAsText({ body, source }: Note): string {
+  return source ? `${headingOf(source)}\n\n${body}` : body;
 }
 
 /**
@@ -34,9 +43,10 @@ export async function selectAsText(
     const byId = new Map((await readNotes(sql, batch)).map((note) => [note.id, note]));
     let piece = "";
     for (const { body, source } of batch.flatMap((id) => byId.get(id) ?? [])) {
-      const heading = source !== sourceAbove && `## ${(source || noSource).replace(/\s+/g, " ")}`;
+      const heading = source !== sourceAbove && headingOf(source || noSource);
       const above = written === 0 ? [heading] : ["", heading || "---"];
-      piece += [...above, body].filter((block) => block !== false).join("\n\n");
+      const text = sorted.length > 1 ? escapeNote(body) : body;
+      piece += [...above, text].filter((block) => block !== false).join("\n\n");
       sourceAbove = source;
       written++;
     }
