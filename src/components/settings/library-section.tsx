@@ -13,7 +13,7 @@ import { useConflictCount } from "@/hooks/queries/conflicts";
 export function LibrarySection(): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const conflicts = useConflictCount();
+  const conflicts = useConflictCount() ?? 0;
   return (
     <Group label={t`Library`}>
       <Row icon={Tag} label={t`Manage types`} onPress={() => navigation.navigate("Types")} />
@@ -27,19 +27,17 @@ export function LibrarySection(): ReactElement {
         label={t`Recently deleted`}
         onPress={() => navigation.navigate("Deleted")}
       />
-      <Row
-        icon={GitCompare}
-        label={t`Conflicts`}
-        detail={
-          conflicts
-            ? plural(conflicts, {
-                one: "# note keeps a version that lost",
-                other: "# notes keep a version that lost",
-              })
-            : undefined
-        }
-        onPress={() => navigation.navigate("Conflicts")}
-      />
+      {conflicts > 0 && (
+        <Row
+          icon={GitCompare}
+          label={t`Conflicts`}
+          detail={plural(conflicts, {
+            one: "# note has another version to look at",
+            other: "# notes have another version to look at",
+          })}
+          onPress={() => navigation.navigate("Conflicts")}
+        />
+      )}
       <BringInRow />
     </Group>
   );
