@@ -5,7 +5,7 @@ import {
   aesEncryptAsync,
   getRandomValues,
 } from "expo-crypto";
-import type { Bytes, Cryptography } from "@/core/sync/cryptography";
+import { ADDED_BYTES, type Bytes, type Cryptography } from "@/core/sync/cryptography";
 
 /** Native on a phone, and Web Crypto in the browser. */
 export const cryptography: Cryptography = {
@@ -18,6 +18,8 @@ export const cryptography: Cryptography = {
   async decrypt(key, sealed, additionalData) {
     const aesKey = await AESEncryptionKey.import(key);
     const data = AESSealedData.fromCombined(sealed);
-    return (await aesDecryptAsync(data, aesKey, { additionalData })) as Bytes;
+    const plain = (await aesDecryptAsync(data, aesKey, { additionalData })) as Bytes;
+    // Android 7 to 8.1 adds zeros in the tag's place.
+    return plain.subarray(0, sealed.length - ADDED_BYTES);
   },
 };

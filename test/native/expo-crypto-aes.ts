@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { nodeCryptography } from "@/platform/node/cryptography";
 
 export const AESEncryptionKey = { import: async (bytes) => ({ bytes }) };
@@ -11,5 +12,9 @@ export async function aesEncryptAsync(plain, key, { additionalData }) {
 }
 
 export async function aesDecryptAsync(sealed, key, { additionalData }) {
-  return nodeCryptography.decrypt(key.bytes, await sealed.combined(), additionalData);
+  const plain = await nodeCryptography.decrypt(key.bytes, await sealed.combined(), additionalData);
+  // Android 7 to 8.1 leaves room for the tag in the output, and the library returns all of it.
+  return Platform.OS === "android"
+    ? new Uint8Array(Buffer.concat([plain, Buffer.alloc(16)]))
+    : plain;
 }

@@ -1,6 +1,7 @@
 // Expo's native `fetch`. It reaches loopback and nothing else.
 import { type IncomingMessage, request } from "node:http";
 import { Platform } from "react-native";
+import { throughHeap } from "./files";
 import { defaultConnection } from "./netinfo";
 
 let isLocalNetworkAllowed = true;
@@ -10,15 +11,26 @@ export function allowLocalNetwork(allowed = true) {
   isLocalNetworkAllowed = allowed;
 }
 
-async function readBody(response: IncomingMessage) {
-  const chunks = [];
+async function* chunksOf(response: IncomingMessage) {
   try {
-    for await (const chunk of response) chunks.push(chunk);
+    yield* response;
   } catch (error) {
     // Android's NativeResponse goes on to "completed" after an error, with what it has.
     if (Platform.OS !== "android") throw error;
   }
+}
+
+async function readWhole(response: IncomingMessage) {
+  const chunks = [];
+  for await (const chunk of chunksOf(response)) chunks.push(chunk);
+  // Android holds both the chunks and the whole on its Java heap.
+  throughHeap(Buffer.concat([...chunks, ...chunks]));
   return Uint8Array.from(Buffer.concat(chunks)).buffer;
+}
+
+function readerOf(response: IncomingMessage) {
+  const chunks = chunksOf(response);
+  return { read: () => chunks.next() };
 }
 
 export function loopbackFetch(url: string, { method, headers, body, signal }) {
@@ -32,7 +44,8 @@ export function loopbackFetch(url: string, { method, headers, body, signal }) {
         status: response.statusCode,
         ok: response.statusCode === 200,
         headers: { get: (name: string) => response.headers[name.toLowerCase()] ?? null },
-        arrayBuffer: () => readBody(response),
+        arrayBuffer: () => readWhole(response),
+        body: { getReader: () => readerOf(response) },
       }),
     );
     signal?.addEventListener("abort", () => sending.destroy(new Error("aborted")));

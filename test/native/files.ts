@@ -38,6 +38,7 @@ let picked: string | null = null;
 /** The start of the addresses that have no space left. */
 let full: string | null = null;
 let backsOut = false;
+let freeHeap = FREE_HEAP;
 
 /** What left the app: by the share sheet, or into a folder that the person chose. */
 export const sharedFiles: { name: string; text: string }[] = [];
@@ -54,8 +55,8 @@ function leave(uri: string) {
   sharedFiles.push({ name: nameOf(uri), text: contentOf(uri).toString() });
 }
 
-function throughHeap(bytes: Uint8Array) {
-  if (bytes.length > FREE_HEAP) throw new Error("java.lang.OutOfMemoryError: Failed to allocate");
+export function throughHeap(bytes: Uint8Array) {
+  if (bytes.length > freeHeap) throw new Error("java.lang.OutOfMemoryError: Failed to allocate");
   return bytes;
 }
 
@@ -98,6 +99,10 @@ export function fillChosenFolder() {
   full = FOLDER;
 }
 
+export function shrinkHeap(bytes: number) {
+  freeHeap = bytes;
+}
+
 export function collectGarbage() {
   if (!holdsDescriptor) for (const handle of providerHandles) handle.closed = true;
 }
@@ -109,6 +114,7 @@ export function resetFiles() {
   picked = null;
   full = null;
   backsOut = false;
+  freeHeap = FREE_HEAP;
 }
 
 class Entry {

@@ -1,7 +1,10 @@
 // What only an iPhone does.
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
+import { causeOf } from "@/core/problems/cause";
+import { discardExports, saveNewFile, withPickedFile } from "@/platform/files";
 import { allowLocalNetwork, loopbackFetch } from "../native/fetch";
+import { backOutOfSaving, chooseFile, fillDisk, isInAnyFile, sharedFiles } from "../native/files";
 import { setWifiAddress } from "../native/netinfo";
 import { sendShare, unreadShareLink } from "../native/share";
 import { resetSpeech, sounding } from "../native/speech";
@@ -94,4 +97,25 @@ describe("the question about the local network", () => {
     await find("Device not reachable. Check both are on the same Wi-Fi.");
     expect(screen.getByText(/Privacy & Security › Local Network/)).toBeOnTheScreen();
   });
+});
+
+const save = () => saveNewFile("a.echonotes", async (write) => write("low tide") ?? "saved");
+
+test("a file is not saved when its share sheet is dismissed", async () => {
+  backOutOfSaving();
+  expect([await save(), await save()]).toEqual([null, "saved"]);
+  expect(sharedFiles).toEqual([{ name: "a.echonotes", text: "low tide" }]);
+});
+
+test("saving on a full disk fails as that, and does not end the app", async () => {
+  fillDisk();
+  expect(await save().catch(causeOf)).toBe("disk-full");
+});
+
+test("the picker's copy of a file can be read until it is discarded", async () => {
+  chooseFile("low tide");
+  const file = await withPickedFile(async (picked) => picked);
+  expect(Buffer.from(await file.read(4, 99)).toString()).toBe("tide");
+  discardExports();
+  expect(isInAnyFile("low tide")).toBe(false);
 });

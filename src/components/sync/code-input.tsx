@@ -1,6 +1,7 @@
-import { OTPInput } from "input-otp-native";
-import type { ReactElement } from "react";
+import { OTPInput, type OTPInputRef } from "input-otp-native";
+import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { Message } from "@/components/ui/message";
 import { Text } from "@/components/ui/text";
 import { plainDigits } from "@/core/sync/address";
 import { CODE_LENGTH } from "@/core/sync/pairing-code";
@@ -11,29 +12,48 @@ const PLACES = Array.from({ length: CODE_LENGTH }, (_, place) => place);
 // Over the boxes and all but invisible: iOS offers no Paste on a fully transparent input.
 const HIDDEN_INPUT = [StyleSheet.absoluteFill, { opacity: 0.02, color: "transparent" }];
 
+const digitsIn = (text: string): string => plainDigits(text).replace(/\D/g, "");
+
 interface CodeInputProps {
   label: string;
   error?: string;
+  /** The code shown, if it has been tried. Typing replaces it, and Backspace corrects it. */
+  tried: string;
   onChange(code: string): void;
   onSubmit(): void;
 }
 
-export function CodeInput({ label, error, onChange, onSubmit }: CodeInputProps): ReactElement {
+export function CodeInput({
+  label,
+  error,
+  tried,
+  onChange,
+  onSubmit,
+}: CodeInputProps): ReactElement {
+  const input = useRef<OTPInputRef>(null);
+
+  function changeText(text: string): void {
+    const typed = text.startsWith(tried) && text !== tried ? text.slice(tried.length) : text;
+    input.current?.setValue(digitsIn(typed));
+  }
+
   return (
     <View className="gap-1">
       <OTPInput
+        ref={input}
         aria-label={label}
         accessibilityRole={undefined}
         autoComplete="off"
         textContentType="none"
         maxLength={CODE_LENGTH}
         pattern={/^\d+$/}
-        pasteTransformer={(pasted) => plainDigits(pasted).replace(/\D/g, "")}
+        pasteTransformer={digitsIn}
         clearTextOnFocus={false}
         pointerEvents="auto"
         caretHidden
         style={HIDDEN_INPUT}
         onChange={onChange}
+        onChangeText={changeText}
         onSubmitEditing={onSubmit}
         render={({ slots, isFocused }) => {
           const caret = slots.findIndex((slot) => slot.char === null);
@@ -55,7 +75,7 @@ export function CodeInput({ label, error, onChange, onSubmit }: CodeInputProps):
           );
         }}
       />
-      {error && <Text kind="error">{error}</Text>}
+      {error && <Message kind="error">{error}</Message>}
     </View>
   );
 }

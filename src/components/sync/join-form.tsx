@@ -57,6 +57,7 @@ export function JoinForm({ busy, onJoin, onInvalid }: JoinFormProps): ReactEleme
   const lastAddress = useSettings((settings) => settings.lastHostAddress);
   const [typed, setTyped] = useState(() => spread({ ip: lastAddress, port: `${DEFAULT_PORT}` }));
   const [typedCode, setTypedCode] = useState("");
+  const [triedCode, setTriedCode] = useState("");
   const [showErrors, setShowErrors] = useState(false);
   const address = addressSchema.safeParse(spread(typed));
   const code = codeSchema.safeParse(typedCode);
@@ -82,6 +83,7 @@ export function JoinForm({ busy, onJoin, onInvalid }: JoinFormProps): ReactEleme
       return;
     }
     Keyboard.dismiss();
+    setTriedCode(typedCode);
     onJoin(address.data, code.data);
   }
 
@@ -119,7 +121,11 @@ export function JoinForm({ busy, onJoin, onInvalid }: JoinFormProps): ReactEleme
           error={
             showErrors && !code.success ? t`Enter the 6 digits that the host shows.` : undefined
           }
-          onChange={setTypedCode}
+          tried={triedCode}
+          onChange={(next) => {
+            setTypedCode(next);
+            setTriedCode("");
+          }}
           onSubmit={submit}
         />
       </Labelled>

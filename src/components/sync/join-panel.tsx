@@ -3,6 +3,7 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Check from "lucide-react-native/icons/check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
+import { Message } from "@/components/ui/message";
 import { Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { ConflictLinks } from "./conflict-links";
@@ -21,7 +22,9 @@ export function JoinPanel(): ReactElement {
       <JoinForm busy={isJoining(state)} onJoin={join} onInvalid={forgetOutcome} />
       {state.status === "connecting" && <StatusCard icon={Hourglass} label={t`Connecting…`} />}
       {state.status === "connected" && <StatusCard icon={ArrowLeftRight} label={t`Connected`} />}
-      {state.status === "failed" && <Text kind="error">{describeFailure(state.failure)}</Text>}
+      {state.status === "failed" && (
+        <Message kind="error">{describeFailure(state.failure)}</Message>
+      )}
       {state.status === "failed" && state.failure.problem === "unreachable" && <UnreachableHint />}
       {state.status === "done" && (
         <>

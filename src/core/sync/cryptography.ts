@@ -1,5 +1,8 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
+/** What encrypting adds: the nonce and the tag. */
+export const ADDED_BYTES = 28;
+
 /** The platform's own randomness and AES-256-GCM: a cipher in JavaScript is too slow on Hermes. */
 export interface Cryptography {
   randomBytes(count: number): Bytes;

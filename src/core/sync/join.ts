@@ -11,8 +11,9 @@ import {
   updateNeeded,
   versionSchema,
 } from "./messages";
+import { MAX_SYNC_BYTES } from "./record-messages";
 import { fromRefusal } from "./refusals";
-import { newPairingId, startPairing } from "./sealing";
+import { newPairingId, sealedSize, startPairing } from "./sealing";
 import { orBadReply, SyncError } from "./sync-error";
 
 export const REACH_TIMEOUT = 15_000;
@@ -33,6 +34,29 @@ export interface JoinOptions {
   keepTrying?: boolean;
 }
 
+/** Reads a reply as it comes, since Android would hold a whole one twice on its small Java heap. */
+async function readReply(response: Response, onChunk: () => void): Promise<Bytes> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  const reader = response.body?.getReader();
+  for (let next = await reader?.read(); next?.value; next = await reader?.read()) {
+    chunks.push(next.value);
+    size += next.value.length;
+    if (size > sealedSize(MAX_SYNC_BYTES)) throw new SyncError("bad-reply");
+    onChunk();
+  }
+  // When the connection is lost, Android gives the part that has come as if it were the whole.
+  if (size < Number(response.headers.get("Content-Length"))) throw new Error("Cut off.");
+  const reply = new Uint8Array(size);
+  let filled = 0;
+  for (const chunk of chunks) {
+    reply.set(chunk, filled);
+    filled += chunk.length;
+  }
+  return reply;
+}
+
+/** `timeout` is the wait for the reply to begin. From then on, only silence ends it. */
 async function post(
   { address, signal }: JoinOptions,
   target: string,
@@ -42,7 +66,7 @@ async function post(
   const pairing = target === "/pair";
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, timeout);
+  let timer = setTimeout(abort, timeout);
   signal?.addEventListener("abort", abort);
   if (signal?.aborted) abort();
   try {
@@ -54,12 +78,16 @@ async function post(
       credentials: "omit",
       signal: controller.signal,
     });
-    const reply = new Uint8Array(await response.arrayBuffer());
-    // When the connection is lost, Android gives the part that has come as if it were the whole.
-    if (reply.length < Number(response.headers.get("Content-Length"))) throw new Error("Cut off.");
+    const reply = await readReply(response, () => {
+      // Whatever answers a pairing may be no host, and gets no more time.
+      if (pairing) return;
+      clearTimeout(timer);
+      timer = setTimeout(abort, REACH_TIMEOUT);
+    });
     if (!response.ok) throw fromRefusal(response.status, reply, !pairing);
     return reply;
   } catch (error) {
+    abort();
     if (error instanceof SyncError) throw error;
     if (signal?.aborted) throw new CancelledError();
     throw new SyncError(pairing ? "unreachable" : "interrupted", { cause: error });

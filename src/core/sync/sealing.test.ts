@@ -92,7 +92,7 @@ test("a relay records neither the code nor any text, and no nonce twice", async 
   );
   expect(Object.keys(JSON.parse(String(bodyOf(relay.replies[0]))))).toEqual(["version", "share"]);
   const sealed = [...relay.requests.slice(1), ...relay.replies.slice(1)].map(bodyOf);
-  expect(new Set(sealed.map((message) => hexOf(message.subarray(0, 12)))).size).toBe(4);
+  expect(new Set(sealed.map((message) => hexOf(message.subarray(0, 12)))).size).toBe(6);
 });
 
 function withBitFlipped(message: Buffer) {

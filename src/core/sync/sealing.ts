@@ -3,15 +3,13 @@ import { sha512 } from "@noble/hashes/sha2.js";
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
 import { encodeText } from "../text/utf8";
 import { startCpace } from "./cpace";
-import type { Bytes, Cryptography } from "./cryptography";
+import { ADDED_BYTES, type Bytes, type Cryptography } from "./cryptography";
 import { type MessagePath, PROTOCOL_VERSION } from "./messages";
 
 type Side = "joiner" | "host";
 
 /** A message is sealed in parts, since Android copies each into a Java heap that is small. */
 const PART_BYTES = 2 ** 20;
-/** The nonce and the tag. */
-const ADDED_BYTES = 28;
 
 export function sealedSize(size: number): number {
   return size + ADDED_BYTES * Math.max(1, Math.ceil(size / PART_BYTES));
