@@ -1,3 +1,6 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { gunzipSync } from "node:zlib";
 import { selectEarlierVersions } from "@/core/library/earlier-version-rows";
 import { selectLiveTypes } from "@/core/library/type-rows";
 import { openLibrary } from "./library";
@@ -10,6 +13,21 @@ export async function openDevices() {
   for (const device of devices) {
     device.clock = clock;
     device.store.services.now = () => (clock.time += 1000);
+  }
+  return devices;
+}
+
+/**
+ * Three libraries that 0.2.0 wrote. They shared two notes and two Kindle highlights. Then B renamed
+ * the book, A brought in a grown file, and C undid a rename and a file. A and B could no longer sync.
+ */
+export async function openOldDevices(options = {}) {
+  const folder = join(__dirname, "../fixtures/0.2.0/three-devices");
+  const devices = [];
+  for (const name of ["a", "b", "c"]) {
+    // In place of a path, better-sqlite3 takes a file's bytes and opens them in memory.
+    const path = gunzipSync(readFileSync(join(folder, `${name}.db.gz`)));
+    devices.push(await openLibrary({ ...options, path }));
   }
   return devices;
 }

@@ -1,29 +1,27 @@
-import { type NoteRow, noteRowReader, toNote } from "../library/note-columns";
 import { WITH_SEQS } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
-import { CONTENT_FIELDS, PARTS } from "../library/records";
+import { CONTENT, CONTENT_FIELDS, PARTS, type Part, STAMP_COLUMNS } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { hashText } from "../library/versions";
 import { rowInserter } from "../storage/bulk";
 import { inBatches } from "../storage/sql";
-import { withoutDeletedText } from "./changes";
 
-// The text's hash stands in for the text.
-const selectRows = noteRowReader<{ seq: number; changed_at: number }>(
-  ["seq", "changed_at"],
-  "CAST(body_hash AS TEXT)",
-);
-const insertHashes = rowInserter("note_hashes", ["seq", "changed_at", "hash"]);
+const SHARED_STAMP = "stamp_at || stamp_by";
 
-/** Hashes what devices share of a note. Of a deleted one, that is its id and the deletion's stamp. */
-function versionHash(row: NoteRow): number {
-  const note = withoutDeletedText(toNote(row));
-  const { id, createdAt, updatedAt, deviceId, stamps } = note;
-  const values = note.deleted ? [] : [createdAt, ...CONTENT_FIELDS.map((field) => note[field])];
-  const times =
-    stamps && PARTS.map((part) => [stamps[part]?.at, stamps[part]?.by, stamps[part]?.carried]);
-  return hashText(JSON.stringify([id, updatedAt, deviceId, values, times]));
+function stampSql(part: Part): string {
+  const own = STAMP_COLUMNS[part];
+  return `iif(${own} IS NULL, ${SHARED_STAMP}, concat(${own}->>'at', ${own}->>'by', ${own}->>'carried'))`;
 }
+
+/**
+ * What devices share of a note, as one line. Of a deleted note that is its id and the deletion's
+ * stamp. SQLite writes the line, which is four times as quick as reading the notes out.
+ */
+const VERSION = `iif(deleted, id || ${stampSql("deleted")}, concat_ws(' ', id, created_at,
+  ${CONTENT_FIELDS.map((field) => (field === "body" ? "body_hash" : CONTENT[field].column))},
+  iif(coalesce(${Object.values(STAMP_COLUMNS)}) IS NULL, ${SHARED_STAMP}, concat(${PARTS.map(stampSql)}))))`;
+
+const insertHashes = rowInserter("note_hashes", ["seq", "changed_at", "hash"]);
 
 /**
  * Equal on two devices that hold the same version of every record. Notes are hashed here and not
@@ -40,10 +38,15 @@ export async function updateChecksum(
   const changedSeqs: number[] = JSON.parse(changed?.seqs ?? "[]");
   let hashed = 0;
   for (const seqs of inBatches(changedSeqs)) {
-    const rows = await selectRows(sql, `notes WHERE ${WITH_SEQS}`, [JSON.stringify(seqs)]);
+    const [batch] = await sql.all<{ rows: string }>(
+      `SELECT json_group_array(json_array(seq, changed_at, ${VERSION})) AS rows
+       FROM notes WHERE ${WITH_SEQS}`,
+      [JSON.stringify(seqs)],
+    );
+    const rows: [number, number, string][] = JSON.parse(batch?.rows ?? "[]");
     await insertHashes(
       sql,
-      rows.map((row) => [row.seq, row.changed_at, versionHash(row)]),
+      rows.map(([seq, changedAt, version]) => [seq, changedAt, hashText(version)]),
     );
     hashed += seqs.length;
     await onProgress?.(hashed / changedSeqs.length);

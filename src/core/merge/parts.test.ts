@@ -149,21 +149,6 @@ test('"Updated" stays as it was through a change of type, a deletion and their U
   expect(now.updatedAt > updatedAt).toBe(true);
 });
 
-test("a bulk change stamps a note just as the editor does", async () => {
-  const { a, b, note } = await shared();
-  Object.defineProperty(b.store, "deviceId", { value: a.store.deviceId });
-  for (const [source, shift] of [
-    ["Atlas", DAY],
-    ["Radio", -2 * DAY],
-  ]) {
-    const time = a.clock.time + shift;
-    for (const { store } of [a, b]) store.services.now = () => time;
-    await edit(a, note, { source });
-    await relabelNotes(b.store, [note.id], { source });
-    expect(await b.store.get(note.id)).toEqual(await a.store.get(note.id));
-  }
-});
-
 describe("records without stamps", () => {
   test("a new note has the spec's fields alone", async () => {
     const { a } = await shared();

@@ -9,7 +9,17 @@ import type { Hello, HelloReply, SyncRequest } from "./messages";
 import { selectLastExchange, unseenBy, writeLastExchange } from "./peers";
 import { checkFits, encodeChanges } from "./record-messages";
 
-export function answerHello(store: NoteStore, { deviceId }: Hello): Promise<HelloReply> {
+export async function answerHello(
+  store: NoteStore,
+  { deviceId, received }: Hello,
+): Promise<HelloReply> {
+  // A reply can be lost, so this device's notes count as copied only on the joiner's word.
+  if (received) {
+    await store.write(async (tx) => {
+      const last = await selectLastExchange(tx.sql, deviceId);
+      if (received === last?.sentUntil) await writeLastCopy(tx, "sync", Date.parse(received));
+    });
+  }
   return store.read(async (sql) => {
     const last = await selectLastExchange(sql, deviceId);
     const since = last?.receivedUntil ?? null;
@@ -37,7 +47,6 @@ export function answerSync(
 
     const until = await startSending(tx.sql);
     await writeLastExchange(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
-    await writeLastCopy(tx, "sync", Date.parse(until));
     const fields = {
       deviceId: tx.deviceId,
       until,

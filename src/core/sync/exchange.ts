@@ -43,7 +43,14 @@ async function greet({ store, code, call }: Joiner): Promise<HelloReply> {
   return orBadReply(() => decodeMessage(helloReplySchema, reply));
 }
 
-/** Where, in a round's progress, the request is written, and the reply has come and is merged. */
+/** Tells the host that its notes have arrived. If this is lost, the host only counts no copy. */
+async function confirm({ store, code, call }: Joiner, host: HelloReply): Promise<void> {
+  const received = (await store.read(selectLastExchange, host.deviceId))?.receivedUntil;
+  const message = encodeMessage({ code, deviceId: store.deviceId, received });
+  await call("/hello", message, 0).catch(() => undefined);
+}
+
+/** A round's progress once the request is written, once the reply has come, and once it is merged. */
 const [WRITTEN, ANSWERED, MERGED] = [0.15, 0.4, 0.85];
 
 /** One request and its reply, which update `host` and `result`. Tells if both libraries are now equal. */
@@ -101,7 +108,9 @@ export async function exchange(joiner: Joiner): Promise<SyncResult> {
     // The second round takes what was written during the first. The third is for a device that
     // has lost records, as when it was put back from a backup.
     for (const everything of [false, false, true]) {
-      if (await round(joiner, host, result, everything)) return result;
+      if (!(await round(joiner, host, result, everything))) continue;
+      await confirm(joiner, host);
+      return result;
     }
   } catch (error) {
     throw isUnreadable(error) ? new SyncError("bad-reply") : error;

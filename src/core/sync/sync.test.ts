@@ -1,5 +1,6 @@
 import { createServer as createHttpServer } from "node:http";
 import { createServer } from "node:net";
+import { openOldDevices } from "../../../test/support/devices";
 import { DAY, openLibrary } from "../../../test/support/library";
 import {
   bodyOf,
@@ -16,6 +17,7 @@ import {
   takeBackup,
   versionsIn,
 } from "../../../test/support/sync";
+import { selectBackupStatus } from "../backup/last-copy";
 import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { REACH_TIMEOUT } from "./join";
@@ -207,6 +209,34 @@ describe("a failure leaves each side whole, and the next sync completes", () => 
       { body: "green door", lostConflict: true },
     ]);
   });
+
+  test("a host whose reply is lost counts no copy, until a sync completes", async () => {
+    const { a, b } = await twoDevices();
+    const host = await hostOn(a);
+    const relay = await relayTo(host, { onReply: (m, step) => (step === 2 ? { cutAfter: 0 } : m) });
+    await expect(joinFrom(b, relay)).rejects.toThrow();
+    const { lastCopy, onlyHere } = await a.store.read(selectBackupStatus);
+    expect(lastCopy).toBeNull();
+    expect(onlyHere).toBeGreaterThanOrEqual(2);
+    await joinFrom(b, host);
+    expect(await a.store.read(selectBackupStatus)).toMatchObject({
+      lastCopy: { kind: "sync" },
+      onlyHere: 0,
+    });
+  });
+});
+
+test.each([0, 1])("libraries that 0.2.0 left unable to sync finish it, host %i", async (host) => {
+  const devices = await openOldDevices();
+  const [a, b] = [devices[host], devices[1 - host]];
+  await sync(a, b);
+  await expectBothHold(a, b, [
+    expect.stringContaining("A road"),
+    "Old errand",
+    "Old thought",
+    expect.stringContaining("hours and"),
+  ]);
+  expect(await a.bodies({ sources: ["Salt"] })).toHaveLength(1);
 });
 
 test("two joiners at once both complete", async () => {
