@@ -25,13 +25,10 @@ export async function attempt<Result>(
   }
 }
 
-export function offerUndo(message: string, undo: Command<unknown>): void {
-  showSnack(message, { label: t`Undo`, run: () => void attempt("undo", undo) });
-}
-
 /**
  * `attempt`, followed by a message with Undo. The Undo also brings back the filters that the
- * command dropped or moved. Gives whether the command was done.
+ * command dropped or moved, and is withdrawn once a later change has made it untrue. Gives
+ * whether the command was done.
  */
 export async function attemptWithUndo(
   place: string,
@@ -41,6 +38,10 @@ export async function attemptWithUndo(
   const restoreFilters = rememberFilters();
   const done = await attempt(place, command);
   if (!done) return false;
-  offerUndo(describe(done.count), (onProgress) => done.undo(onProgress).then(restoreFilters));
+  showSnack(describe(done.count), {
+    label: t`Undo`,
+    run: () => void attempt("undo", (onProgress) => done.undo(onProgress).then(restoreFilters)),
+    whenUntrue: done.whenUntrue,
+  });
   return true;
 }

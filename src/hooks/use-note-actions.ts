@@ -1,5 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import { create } from "zustand";
+import { createType, type TypeStyle } from "@/core/labels/type-commands";
 import type { Label } from "@/core/library/note-parts";
 import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
 import { RETENTION_DAYS } from "@/core/notes/trash";
@@ -13,7 +14,8 @@ import { useOwnScreen } from "./use-own-screen";
 /** Each gives whether it was done. `hidden` is how many of the notes are out of view. */
 interface NoteActions {
   remove(ids: readonly string[], hidden?: number): Promise<boolean>;
-  relabel(ids: readonly string[], label: Label, hidden?: number): Promise<boolean>;
+  /** A name and a colour stand for a type that is made first. */
+  relabel(ids: readonly string[], label: Label | TypeStyle, hidden?: number): Promise<boolean>;
 }
 
 interface WaitingChange {
@@ -83,14 +85,16 @@ export function useNoteActions(): NoteActions {
     },
     async relabel(ids, label, hidden = 0) {
       if (hidden > 0 && !(await ask(relabelQuestion(ids.length, hidden)))) return false;
-      const isType = "typeId" in label;
-      if (isType) rememberTypeChoice(label.typeId);
       const changing = attemptWithUndo(
         "relabel notes",
-        (onProgress) => relabelNotes(store, ids, label, onProgress),
+        async (onProgress) => {
+          const to = "name" in label ? { typeId: (await createType(store, label)).id } : label;
+          if ("typeId" in to) rememberTypeChoice(to.typeId);
+          return relabelNotes(store, ids, to, onProgress);
+        },
         changedCount,
       );
-      return waitFor({ kind: isType ? "type" : "source", ids: new Set(ids) }, changing);
+      return waitFor({ kind: "source" in label ? "source" : "type", ids: new Set(ids) }, changing);
     },
   };
 }

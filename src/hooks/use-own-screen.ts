@@ -17,8 +17,9 @@ export function useOwnScreen(): OwnScreen {
   const { key } = useRoute();
   return {
     close() {
-      const target = navigation.getState()?.key;
-      navigation.dispatch({ ...StackActions.pop(), source: key, target });
+      const stack = navigation.getState();
+      if (!stack?.routes.some((route) => route.key === key)) return;
+      navigation.dispatch({ ...StackActions.pop(), source: key, target: stack.key });
     },
     ask: async (question) => navigation.isFocused() && ask(question),
   };

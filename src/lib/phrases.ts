@@ -1,6 +1,6 @@
 import { i18n } from "@lingui/core";
 import { plural, t } from "@lingui/core/macro";
-import { meansNoType } from "@/core/labels/no-type";
+import { meansAllTypes, meansNoType } from "@/core/labels/no-type";
 import {
   bodySchema,
   LIMITS,
@@ -30,6 +30,7 @@ export function sourceTooLong(source: string): string | undefined {
 }
 
 export function typeNameProblem(name: string): string | undefined {
+  if (meansAllTypes(name)) return t`“All” already stands for notes of every type.`;
   if (meansNoType(name)) return t`“No type” already stands for notes without a type.`;
   if (problemWith(typeNameSchema, name) !== "too long") return undefined;
   const limit = LIMITS.typeName;

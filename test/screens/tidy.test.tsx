@@ -1,8 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
-import { Linking } from "react-native";
-import { deleteNotes } from "@/core/notes/note-commands";
+import { Keyboard, Linking } from "react-native";
+import { NoteStore } from "@/core/note-store";
+import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
 import { failNextWrite } from "../native/expo-sqlite";
+import { sendShare } from "../native/share";
+import { startLongWork } from "../support/drafts";
 import { DAY } from "../support/library";
 import {
   answer,
@@ -18,6 +21,7 @@ import {
 const count = () => screen.getByTestId("note-count");
 const chip = (name) => screen.getByRole("checkbox", { name });
 
+/** Starts the app on so many notes of each type, and gives the library that it has open. */
 async function fill(counts) {
   await withLibrary(async ({ add, addType }) => {
     for (const [name, notes] of Object.entries(counts)) {
@@ -26,7 +30,11 @@ async function fill(counts) {
         await add(`${name} ${n}`, { type: id, source: `${name} book` });
     }
   });
+  const open = jest.spyOn(NoteStore, "open");
   await renderApp();
+  const store = await open.mock.results.at(-1).value;
+  open.mockRestore();
+  return store;
 }
 
 async function longPressFirstCard() {
@@ -139,18 +147,94 @@ describe("multi-select", () => {
     expect(chip("Recipe 1")).toBeOnTheScreen();
   });
 
-  test("starts from a screen reader's action, and ends when the filters change", async () => {
+  test("starts from a screen reader's action, and lasts when the filters change", async () => {
     await fill({ Idea: 1, Quote: 1 });
     fireEvent(screen.getByRole("button", { name: "Quote 0" }), "accessibilityAction", {
       nativeEvent: { actionName: "longpress" },
     });
     expect(screen.getByRole("checkbox", { name: "Quote 0" })).toBeChecked();
     await tap("Idea 1", "checkbox");
-    expect(screen.queryByText(/selected/)).toBeNull();
+    expect(screen.getByText(/^1 selected/)).toBeOnTheScreen();
+    await tap("Change type");
+    await tap("Idea");
+    expect(screen.getByText("1 selected note is out of view.")).toBeOnTheScreen();
+    await answer("Change");
+    expect(chip("Idea 2")).toBeChecked();
+  });
+});
+
+describe("while the library is busy", () => {
+  test("a delete that ends late leaves a share, its keyboard and its question alone", async () => {
+    const work = startLongWork(await fill({ Idea: 1 }));
+    await tap("Idea 0");
+    await tap("Delete");
+    await answer("Delete");
+    expect(screen.getByRole("button", { name: "Delete" })).toBeBusy();
+    act(() => sendShare({ text: "shared" }));
+    await settle();
+    await type("Note", "shared words");
+    await tap("Cancel");
+    const dismiss = jest.spyOn(Keyboard, "dismiss").mockClear();
+    await act(work.cancel);
+    await screen.findByText("Note deleted");
+    expect(dismiss).not.toHaveBeenCalled();
+    await answer("Save");
+    expect(cardTexts()).toEqual(["shared words"]);
+  });
+
+  test("a merge says that it waits, and ends on whichever screen is open", async () => {
+    const store = await fill({ Ideas: 1, Idea: 2 });
+    await manage("Manage types", "Ideas");
+    const work = startLongWork(store);
+    await tap("Merge into…");
+    await tap("Idea");
+    await answer("Merge");
+    await screen.findByText("Waiting…");
+    await tap("Close");
+    await backToList();
+    await tap("All types");
+    await act(work.cancel);
+    expect(await screen.findByRole("button", { name: "Idea 3" })).toBeOnTheScreen();
   });
 });
 
 describe("types and sources", () => {
+  test("all matching types are merged into a new one, and Undo brings them and the filter back", async () => {
+    await fill({ "Work/Mail": 2, "Work/Calls": 1, Idea: 1 });
+    await tap("Work/Calls 1", "checkbox");
+    await tap("Settings");
+    await tap("Manage types");
+    await type("Search types", "/");
+    await tap("All 2 matching");
+    await tap("Merge into…");
+    await tap("New type");
+    await type("Type name", "Work");
+    await tap("Add type");
+    expect(screen.getByText("Merge 2 types into “Work”?")).toBeOnTheScreen();
+    await answer("Merge");
+    await backToList();
+    expect(chip("Work 3")).toBeChecked();
+    await tap("Undo");
+    expect(chip("Work/Calls 1")).toBeChecked();
+    expect(screen.queryByText("Work")).toBeNull();
+  });
+
+  test("removing sources counts the deleted notes too, and a later change withdraws its Undo", async () => {
+    const store = await fill({ Idea: 2, Quote: 1 });
+    const [latest, deleted] = await store.list({ typeIds: [], sources: [] }, "desc", { limit: 2 });
+    await act(() => deleteNotes(store, [deleted.id]));
+    await manage("Manage sources", "Select all");
+    await tap("Remove from notes");
+    expect(
+      screen.getByText(/3 notes will be kept.*includes 1 in Recently deleted/),
+    ).toBeOnTheScreen();
+    await answer("Remove");
+    expect(screen.getByText("2 sources removed")).toBeOnTheScreen();
+    await act(() => relabelNotes(store, [latest.id], { source: "Radio" }));
+    await settle();
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
+
   test('renaming "Ideas" to the existing "Idea" offers a merge, which the filter follows', async () => {
     await fill({ Ideas: 2, Idea: 3, Quote: 1 });
     await tap("Ideas 2", "checkbox");

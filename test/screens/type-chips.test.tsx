@@ -3,6 +3,7 @@ import {
   answer,
   cardTexts,
   renderApp,
+  restartApp,
   settle,
   tap,
   type,
@@ -42,11 +43,23 @@ test("types come in order of use in the filter bar and the editor, and no tap or
   expect(filterChips()).toEqual(["All", "To-do", "Quote", "Poem", "Fact", "No type"]);
 });
 
+test("the three types last chosen by hand come first, in their places, also after a restart", async () => {
+  await fill({ Quote: ["", "", ""], Poem: [], Fact: [], Joke: [], Song: [] });
+  await renderApp();
+  for (const name of ["Poem", "Fact", "Joke", "Poem", "Song"]) {
+    fireEvent(screen.getAllByTestId("note-card")[0], "longPress");
+    await tap("Change type");
+    await tap(name);
+  }
+  await restartApp();
+  expect(filterChips()).toEqual(["All", "Poem", "Song", "Joke", "Quote", "Fact", "No type"]);
+});
+
 test("under a source, the types that have none of its notes go last", async () => {
   await fill({ Quote: ["Talk", "Talk"], Poem: ["Walden"] });
   await renderApp();
   await tap("Filter by source");
-  await tap(/^Walden/, "radio");
+  await tap("Walden 1");
   expect(filterChips()).toEqual(["All", "Poem", "Quote", "No type"]);
   await tap(/^Quote/, "checkbox");
   expect(filterChips()).toEqual(["All", "Poem", "Quote", "No type"]);

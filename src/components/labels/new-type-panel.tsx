@@ -16,6 +16,8 @@ import { ColorChoice } from "./color-choice";
 interface NewTypePanelProps {
   /** A name that was left unfinished. */
   initial?: TypeStyle;
+  /** The types that will lie beside it, if not just the library's own. */
+  neighbours?: readonly TypeStyle[];
   onChange?(style: TypeStyle): void;
   onConfirm(style: TypeStyle): void;
   onClose(): void;
@@ -24,13 +26,16 @@ interface NewTypePanelProps {
 /** Asks for a type's name and colour. */
 export function NewTypePanel({
   initial,
+  neighbours,
   onChange,
   onConfirm,
   onClose,
 }: NewTypePanelProps): ReactElement {
   const { t } = useLingui();
   const types = useTypes((state) => state.types);
-  const [style, setStyle] = useState(initial ?? { name: "", color: nextTypeColor(types) });
+  const [style, setStyle] = useState(
+    () => initial ?? { name: "", color: nextTypeColor(neighbours ?? types) },
+  );
   const error = typeNameProblem(style.name);
   useDismiss(onClose);
 
@@ -68,7 +73,7 @@ export function NewTypePanel({
         />
         <IconButton label={t`Close`} icon={X} tone="faint" onPress={onClose} />
       </View>
-      <ChipRow>
+      <ChipRow contentContainerClassName="px-0.5">
         <ColorChoice value={style.color} onChange={(color) => change({ ...style, color })} />
       </ChipRow>
     </View>

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { Sheet } from "@/components/ui/sheet";
+import type { TypeStyle } from "@/core/labels/type-commands";
 import type { Label } from "@/core/library/note-parts";
 import { useSources } from "@/hooks/queries/labels";
 import { useNoteActions } from "@/hooks/use-note-actions";
@@ -37,14 +38,19 @@ export function RelabelSheet(props: RelabelSheetProps): ReactElement {
   const { relabel } = useNoteActions();
   const types = useTypes((state) => state.types);
 
-  async function pick(picked: Label): Promise<void> {
+  async function pick(picked: Label | TypeStyle): Promise<void> {
     onClose();
     if (await relabel(ids, picked, hidden)) onDone?.();
   }
 
   return label === "type" ? (
     <Sheet title={missing ? t`Set type` : t`Change type`} onClose={onClose}>
-      <TypeChoice types={types} withoutNone={missing} onPick={(typeId) => pick({ typeId })} />
+      <TypeChoice
+        types={types}
+        onNone={missing ? undefined : () => pick({ typeId: null })}
+        onPick={({ id }) => pick({ typeId: id })}
+        onNew={pick}
+      />
     </Sheet>
   ) : (
     <Sheet title={missing ? t`Set source` : t`Change source`} onClose={onClose}>

@@ -50,7 +50,7 @@ export function SourceSearch<Value = never>(props: SourceSearchProps<Value>): Re
       check={sourceTooLong}
       order={order}
       rows={sources.length + (leading ? 2 : 0)}
-      autoFocus={inSheet && sources.length > MANY}
+      autoFocus={inSheet && !keepOrder && sources.length > MANY}
       {...list}
     >
       {sources.length > 1 && !keepOrder && (

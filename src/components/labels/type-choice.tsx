@@ -3,49 +3,40 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import type { Option } from "@/components/ui/option-list";
-import { createType, type TypeStyle } from "@/core/labels/type-commands";
-import type { NoteType } from "@/core/library/records";
-import { attempt } from "@/hooks/attempt";
-import { useNoteStore } from "@/providers/library-provider";
-import { useTypes } from "@/stores/types-store";
+import type { TypeStyle } from "@/core/labels/type-commands";
 import { NewTypePanel } from "./new-type-panel";
 import { TypeSearch } from "./type-search";
 
-interface TypeChoiceProps {
-  types?: NoteType[];
-  /** Leaves out "No type". */
-  withoutNone?: boolean;
-  onPick(typeId: string | null): void;
+/** "No type" follows the three types in reach, since after hundreds it would never be seen. */
+const PLACE_OF_NONE = 3;
+
+interface TypeChoiceProps<Type> {
+  types: readonly Type[];
+  onPick(type: Type): void;
+  /** Leave out to leave out "No type". */
+  onNone?(): void;
+  /** A type was named that the caller has yet to make. */
+  onNew(style: TypeStyle): void;
 }
 
-/** A sheet's list of the types, with a way to make one more. */
-export function TypeChoice({ types: given, withoutNone, onPick }: TypeChoiceProps): ReactElement {
+/** A sheet's list of types, with a way to name one more. */
+export function TypeChoice<Type extends { name: string; color?: string }>(
+  props: TypeChoiceProps<Type>,
+): ReactElement {
+  const { types, onPick, onNone, onNew } = props;
   const { t } = useLingui();
-  const store = useNoteStore();
-  const types = useTypes((state) => given ?? state.types);
   const [naming, setNaming] = useState(false);
+  if (naming) return <NewTypePanel onConfirm={onNew} onClose={() => setNaming(false)} />;
 
-  async function create(style: TypeStyle): Promise<void> {
-    const type = await attempt("create a type", () => createType(store, style));
-    if (type) onPick(type.id);
-  }
-
-  if (naming) return <NewTypePanel onConfirm={create} onClose={() => setNaming(false)} />;
-  const options: Option<string | null>[] = types.map(({ id, name, color }) => ({
-    value: id,
-    label: name,
-    color,
+  const options: Option<Type | null>[] = types.map((type) => ({
+    value: type,
+    label: type.name,
+    color: type.color,
   }));
+  if (onNone) options.splice(PLACE_OF_NONE, 0, { value: null, label: t`No type` });
   return (
     <>
-      <TypeSearch
-        options={
-          withoutNone
-            ? options
-            : [...options.slice(0, 3), { value: null, label: t`No type` }, ...options.slice(3)]
-        }
-        onPick={onPick}
-      />
+      <TypeSearch options={options} onPick={(type) => (type ? onPick(type) : onNone?.())} />
       <Button
         look="text"
         icon={Plus}

@@ -1,6 +1,7 @@
 import { type ComponentType, type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -32,7 +33,9 @@ function Bar({ message: { message, action } }: { message: Snack }): ReactElement
 
 /** Shows what `showSnack` says. */
 export function Snackbar(): ReactElement {
-  const bottom = useSafeAreaInsets().bottom + LIFT;
+  // A command can end while the person types elsewhere, so a message must not take the keyboard away.
+  const keyboard = useKeyboardState(({ height }) => height);
+  const bottom = Math.max(keyboard, useSafeAreaInsets().bottom) + LIFT;
   // An Undo must not outlive the library that it belongs to.
   useEffect(() => hideSnack, []);
   return (

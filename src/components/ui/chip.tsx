@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import type { ComponentPropsWithRef, ReactElement } from "react";
 import { Platform, ScrollView, View } from "react-native";
@@ -15,43 +14,43 @@ interface ChipProps extends TouchProps {
   label: string;
   /** A type's colour. */
   color?: string;
-  icon?: LucideIcon;
   count?: string;
   /** Leave out for a chip that acts, rather than one that is on or off. */
   chosen?: boolean;
+  /** Gives up the end of its label, never its count, when its line is too narrow. */
+  shrinks?: boolean;
 }
 
-/** A chip is 48 dp to the thumb and smaller to the eye. Choosing one does not change its width. */
-export function Chip({ label, color, icon, count, chosen, ...props }: ChipProps): ReactElement {
-  const mark = chosen && color ? Check : icon;
+/** A chip is 48 dp high to the thumb and smaller to the eye. Choosing one does not change its width. */
+export function Chip({ label, color, count, chosen, shrinks, ...props }: ChipProps): ReactElement {
   return (
     <Touch
       android_ripple={null}
       aria-label={count && `${label} ${count}`}
       aria-checked={chosen}
-      className="min-h-12 min-w-12 justify-center py-1"
+      className={classes("min-h-12 min-w-11 justify-center py-1", shrinks && "shrink")}
       {...props}
     >
       <View
         className={classes(
-          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-2.5",
+          "min-h-9 flex-row items-center justify-center rounded-lg border px-2",
           chosen ? "border-accent-ink bg-tonal" : "border-hairline bg-card",
         )}
       >
-        {(mark || color) && (
-          <View className="w-3.5 items-center">
-            {mark ? <Icon glyph={mark} size={15} /> : color && <Dot color={color} />}
-          </View>
-        )}
+        {color && (chosen ? <Icon glyph={Check} size={14} /> : <Dot color={color} />)}
         <Text
           kind="label"
           numberOfLines={1}
-          className={classes("max-w-48", chosen && "text-on-tonal")}
+          className={classes(
+            "max-w-48 shrink",
+            color && (chosen ? "ml-0.5" : "ml-1.5"),
+            chosen && "text-on-tonal",
+          )}
         >
           {label}
         </Text>
         {count !== undefined && (
-          <Text kind="hint" className={classes(chosen && "text-on-tonal")}>
+          <Text kind="hint" className={classes("ml-0.5 shrink-0", chosen && "text-on-tonal")}>
             {` ${count}`}
           </Text>
         )}

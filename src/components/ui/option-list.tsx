@@ -37,17 +37,18 @@ export interface OptionListProps<Value> {
   rows?: number;
   /** Long names are otherwise cut after two lines. */
   wholeNames?: boolean;
+  disabled?: boolean;
 }
 
 interface OptionRowProps<Value>
-  extends Pick<OptionListProps<Value>, "onPick" | "onToggle" | "wholeNames"> {
+  extends Pick<OptionListProps<Value>, "onPick" | "onToggle" | "wholeNames" | "disabled"> {
   option: Option<Value>;
   role: "button" | "radio";
   isOn: boolean;
 }
 
 function OptionRow<Value>(props: OptionRowProps<Value>): ReactElement {
-  const { option, role, isOn, wholeNames, onPick, onToggle } = props;
+  const { option, role, isOn, wholeNames, disabled, onPick, onToggle } = props;
   const { value, label, color, count, detail } = option;
   const { i18n } = useLingui();
   const hasBox = onToggle && option.standsFor !== "all";
@@ -62,6 +63,7 @@ function OptionRow<Value>(props: OptionRowProps<Value>): ReactElement {
           "min-h-13 flex-1 flex-row items-center gap-3 py-2 pl-4",
           !hasBox && (onToggle ? "pr-13" : "pr-4"),
         )}
+        disabled={disabled}
         onPress={() => onPick(value)}
       >
         {color && <Dot color={color} />}
@@ -81,6 +83,7 @@ function OptionRow<Value>(props: OptionRowProps<Value>): ReactElement {
           aria-checked={isOn}
           aria-label={label}
           className="w-13 items-center justify-center"
+          disabled={disabled}
           onPress={() => onToggle(value)}
         >
           <Icon glyph={isOn ? SquareCheck : Square} tone={isOn ? "onTonal" : "faint"} />

@@ -12,8 +12,10 @@ import { Touch } from "./touch";
 
 /** What a caller decides about a list of labels. */
 export interface PickingProps<Value> extends Omit<OptionListProps<Value>, "options"> {
-  /** Makes a search offer "All N matching". */
-  onPickAll?(values: Value[]): void;
+  /** Makes a search offer "All N matching". `afterBoxes` says that a box was tapped before it. */
+  onPickAll?(values: Value[], afterBoxes: boolean): void;
+  /** Offers it as "Select all" while nothing is typed. */
+  withSelectAll?: boolean;
   /** Starts with the caret in the search field. */
   autoFocus?: boolean;
 }
@@ -31,15 +33,17 @@ interface SearchListProps<Value> extends PickingProps<Value> {
   children?: ReactNode;
 }
 
-function AllMatching({ matches, onPress }: { matches: number; onPress(): void }): ReactElement {
+function AllMatching({ matches, onPress }: { matches?: number; onPress(): void }): ReactElement {
   const { t, i18n } = useLingui();
-  const count = i18n.number(matches);
+  const count = matches && i18n.number(matches);
   return (
     <Touch
       className="min-h-13 flex-row items-center gap-3 border-hairline border-b px-4"
       onPress={onPress}
     >
-      <Text className="flex-1 font-medium text-accent-ink">{t`All ${count} matching`}</Text>
+      <Text className="flex-1 font-medium text-accent-ink">
+        {count ? t`All ${count} matching` : t`Select all`}
+      </Text>
       <Icon glyph={CheckCheck} tone="accentInk" />
     </Touch>
   );
@@ -47,15 +51,34 @@ function AllMatching({ matches, onPress }: { matches: number; onPress(): void })
 
 /** A search field over rows to pick from. */
 export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
-  const { label, noMatch, optionsFor, check, order, onPickAll, autoFocus, children, ...list } =
-    props;
+  const {
+    label,
+    noMatch,
+    optionsFor,
+    check,
+    order,
+    onToggle,
+    onPickAll,
+    withSelectAll,
+    autoFocus,
+    children,
+    ...list
+  } = props;
   const [typed, setTyped] = useState("");
   const options = optionsFor(typed);
-  const matches = isBlank(typed) ? [] : options.filter(({ standsFor }) => !standsFor);
+  const matches =
+    isBlank(typed) && !withSelectAll ? [] : options.filter(({ standsFor }) => !standsFor);
   // When the last match is renamed or removed, "no match" would read as a failure.
   const [lastMatched, setLastMatched] = useState("");
   if (options.length > 0 && lastMatched !== typed) setLastMatched(typed);
   if (options.length === 0 && lastMatched === typed && typed !== "") setTyped("");
+  const [afterBoxes, setAfterBoxes] = useState(false);
+
+  function toggle(value: Value): void {
+    setAfterBoxes(true);
+    onToggle?.(value);
+  }
+
   return (
     <>
       <View className="gap-2 px-4 pb-2">
@@ -72,11 +95,21 @@ export function SearchList<Value>(props: SearchListProps<Value>): ReactElement {
       </View>
       {onPickAll && matches.length > 1 && (
         <AllMatching
-          matches={matches.length}
-          onPress={() => onPickAll(matches.map(({ value }) => value))}
+          matches={isBlank(typed) ? undefined : matches.length}
+          onPress={() =>
+            onPickAll(
+              matches.map(({ value }) => value),
+              afterBoxes,
+            )
+          }
         />
       )}
-      <OptionList key={`${order} ${typed}`} options={options} {...list} />
+      <OptionList
+        key={`${order} ${typed}`}
+        options={options}
+        onToggle={onToggle && toggle}
+        {...list}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, type ReactNode, useEffect, useId } from "react";
-import { Keyboard, Pressable, useWindowDimensions, View } from "react-native";
+import { Keyboard, Platform, Pressable, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDismiss } from "@/hooks/use-keys";
@@ -13,11 +13,14 @@ import { useCoverScreens } from "@/stores/cover-store";
 import { useQuestion } from "@/stores/question-store";
 import { IconButton } from "./button";
 import { InSheet } from "./field";
+import { Waiting } from "./spinner";
 import { BAR_TEXT_GROWTH, Text } from "./text";
 import { usePress } from "./use-press";
 
 interface SheetProps {
   title: string;
+  /** Its command is under way. */
+  waiting?: boolean;
   onClose(): void;
   /** Drawn in a portal, a moment after their parent: keep an input's state inside them. */
   children: ReactNode;
@@ -32,7 +35,7 @@ function Grip(): ReactElement {
 }
 
 /** A bottom sheet that fits its content, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, waiting, onClose, children }: SheetProps): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
@@ -55,7 +58,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         aria-modal={!asking}
         aria-hidden={asking}
         aria-label={title}
-        className="absolute inset-0"
+        className="absolute inset-0 web:overflow-clip"
       >
         <Pressable
           aria-hidden
@@ -68,6 +71,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           accessibilityRole="none"
           accessibilityLabel={null}
           enablePanDownToClose
+          // Or a browser scrolls the sheet's frame to a field that is focused while it slides in.
+          detached={Platform.OS === "web"}
           // Lists inside scroll; the grip drags.
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
@@ -89,6 +94,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                 >
                   {title}
                 </Text>
+                {waiting && <Waiting />}
                 <IconButton label={t`Close`} icon={X} tone="faint" onPress={onClose} />
               </View>
               <InSheet value>{children}</InSheet>

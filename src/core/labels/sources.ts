@@ -3,12 +3,12 @@ import { countIn, IN_TRASH, type NoteGroup, selectGroups } from "../library/note
 import type { OnProgress } from "../library/progress";
 import { sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
-import type { Undoable } from "../library/undo";
+import { type Undoable, writeUndoable } from "../library/undo";
 import type { SqlReader } from "../storage/sql";
 import { fold, holdsAll, labelKey, searchTerms } from "../text/fold";
 import { makeMoves, planMoves, undoMoves } from "./moves";
 import { repairLabels } from "./repair";
-import { selectLiveWithSources, selectSpellings } from "./spellings";
+import { selectLiveWithSources } from "./spellings";
 
 export interface Source {
   name: string;
@@ -52,44 +52,38 @@ export async function spellingInUse(
   return row?.source ?? source;
 }
 
-/** Notes in Recently deleted may spell the source in a way that the live ones no longer do. */
-async function selectNotesOf(sql: SqlReader, source: string): Promise<NoteGroup[]> {
-  const deleted = await selectGroups(sql, {
-    text: `INDEXED BY notes_in_trash WHERE ${IN_TRASH}`,
-    params: [],
-  });
-  const key = labelKey(source);
-  const live = await selectLiveWithSources(sql, [source]);
-  return [...live, ...deleted.filter((group) => labelKey(group.source) === key)];
+function selectInTrash(sql: SqlReader): Promise<NoteGroup[]> {
+  return selectGroups(sql, { text: `INDEXED BY notes_in_trash WHERE ${IN_TRASH}`, params: [] });
 }
 
 /**
- * Renames a source, merges it into another (the same thing), or removes it when `name` is "".
- * Notes in Recently deleted follow.
+ * Renames one or many sources, merges them into another (the same thing), or removes them when `name`
+ * is "". Notes in Recently deleted follow, even if they spell the source in a way of their own.
  */
 export function moveSource(
   store: Library,
-  from: string,
+  sources: string | readonly string[],
   name: string,
   onProgress?: OnProgress,
 ): Promise<Undoable> {
-  return store.write(async (tx) => {
-    const groups = await selectNotesOf(tx.sql, from);
-    const count = countIn(groups.filter((group) => !group.deleted));
-    const to = await spellingInUse(tx.sql, sourceSchema.parse(name), {
-      source: from,
-      notes: count,
-    });
-    const isRename = to !== "" && !(await selectSpellings(tx.sql)).has(to);
-    const moves = planMoves(groups, () => ({ source: to }));
-    await makeMoves(tx, moves, "housekeeping", onProgress);
-    if (to !== from) tx.change.movedSource = { from, to };
+  return writeUndoable(store, async (tx) => {
+    const from = [sources].flat();
+    const keys = new Set(from.map(labelKey));
+    const live = await selectLiveWithSources(tx.sql, from);
+    const deleted = (await selectInTrash(tx.sql)).filter(({ source }) =>
+      keys.has(labelKey(source)),
+    );
+    const typed = sourceSchema.parse(name);
+    // A change of case or spacing is meant, when it is that source itself which is renamed.
+    const to = keys.has(labelKey(typed)) ? typed : await spellingInUse(tx.sql, typed);
+    const moves = planMoves([...live, ...deleted], () => ({ source: to }));
+    await makeMoves(tx, moves, "carry", onProgress);
+    if (moves.length > 0) tx.change.movedSources = { from, to };
 
     async function undo(later: Transaction, onUndoProgress?: OnProgress): Promise<void> {
-      await undoMoves(later, moves, "housekeeping", onUndoProgress);
-      await repairLabels(later, { spellings: new Set([from]) });
-      if (isRename) later.change.movedSource = { from: to, to: from };
+      await undoMoves(later, moves, "carry", onUndoProgress);
+      await repairLabels(later, { spellings: new Set(from) });
     }
-    return { count, undo: (onUndoProgress) => store.write((later) => undo(later, onUndoProgress)) };
+    return { count: countIn(live), undo };
   });
 }

@@ -1,10 +1,11 @@
 import type { Library } from "../library/library";
-import { IN_TRASH, stampTimeSql } from "../library/note-parts";
+import { stampTimeSql } from "../library/next-stamp";
+import { IN_TRASH } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
 import { type NoteType, noteTypeSchema, toInstant } from "../library/records";
 import { actTime, type Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
-import type { Undoable } from "../library/undo";
+import { type Undoable, writeUndoable } from "../library/undo";
 import { ObstacleError } from "../problems/cause";
 import { labelKey } from "../text/fold";
 import { countMoved, makeMoves, undoMoves } from "./moves";
@@ -24,7 +25,7 @@ export const TYPE_COLORS = [
 
 export type TypeStyle = Pick<NoteType, "name" | "color">;
 
-export function typeNamed<Type extends TypeStyle>(
+export function typeNamed<Type extends { name: string }>(
   types: readonly Type[],
   name: string,
 ): Type | undefined {
@@ -32,10 +33,12 @@ export function typeNamed<Type extends TypeStyle>(
   return types.find((type) => labelKey(type.name) === key);
 }
 
-/** The palette's first colour that no type has, going round again once all are taken. */
-export function nextTypeColor(types: readonly NoteType[]): string {
-  const unused = TYPE_COLORS.find((color) => types.every((type) => type.color !== color));
-  return unused ?? TYPE_COLORS[types.length % TYPE_COLORS.length] ?? TYPE_COLORS[0];
+/** The colour that lies furthest from a new type: `neighbours` are given the nearest first. */
+export function nextTypeColor(neighbours: readonly TypeStyle[]): string {
+  const colors = neighbours.map(({ color }) => color.toLowerCase());
+  const distance = (color: string): number =>
+    colors.includes(color) ? colors.indexOf(color) : colors.length;
+  return TYPE_COLORS.reduce((best, color) => (distance(color) > distance(best) ? color : best));
 }
 
 /** The type of that name, as it is already spelled, or a new one. */
@@ -82,59 +85,82 @@ export function restyleType(store: Library, id: string, { name, color }: TypeSty
 }
 
 /**
- * A note that was filed under a type after its deletion brings the type back. Another device's clock
- * may run ahead, so the deletion is dated no earlier than the last filing that this device has.
+ * A deleted type comes back if a note was given it after the deletion. Another device's clock may run
+ * ahead, so the deletion is dated no earlier than the last such choice that this device knows of.
  */
 async function deletionTime(tx: Transaction, type: NoteType): Promise<number> {
-  const lastFiled = (index: string, rows: string): string =>
+  const lastChosen = (index: string, rows: string): string =>
     `(SELECT coalesce(max(${stampTimeSql("typeId")}), 0) FROM notes INDEXED BY ${index}
       WHERE ${rows} AND type_id = ?)`;
   const [row] = await tx.sql.all<{ at: number }>(
-    `SELECT max(${lastFiled("notes_by_type", "deleted = 0")},
-                ${lastFiled("notes_in_trash", IN_TRASH)}) AS at`,
+    `SELECT max(${lastChosen("notes_by_type", "deleted = 0")},
+                ${lastChosen("notes_in_trash", IN_TRASH)}) AS at`,
     [type.id, type.id],
   );
   return Math.max(actTime(tx, type), row?.at ?? 0);
 }
 
-/** Moves the type's notes to `mergedInto`, or to no type. */
-function removeType(
+async function markRemoved(tx: Transaction, id: string, mergedInto: string | null): Promise<void> {
+  const type = await readLiveType(tx, id);
+  const updatedAt = toInstant(await deletionTime(tx, type));
+  await writeTypes(tx, [{ ...type, deleted: true, mergedInto, updatedAt }]);
+}
+
+async function hasNotes(tx: Transaction, id: string): Promise<boolean> {
+  return (await tx.sql.all("SELECT 1 FROM type_tally WHERE type_id = ?", [id])).length > 0;
+}
+
+/** A live type's id, or a name and colour. A type of that name is made if there is none. */
+export type TypeTarget = string | TypeStyle;
+
+async function idOf(tx: Transaction, target: TypeTarget): Promise<string> {
+  return (await (typeof target === "string" ? readLiveType(tx, target) : ensureType(tx, target)))
+    .id;
+}
+
+/**
+ * Moves the notes of one or many types to `into`, or to no type, and deletes those types. `into`
+ * may be one of them, and then stays.
+ */
+export function mergeType(
   store: Library,
-  id: string,
-  mergedInto: string | null,
+  ids: string | readonly string[],
+  into: TypeTarget | null,
   onProgress?: OnProgress,
 ): Promise<Undoable> {
-  return store.write(async (tx) => {
-    const type = await readLiveType(tx, id);
-    if (mergedInto === id) throw new ObstacleError("type-gone");
-    if (mergedInto !== null) await readLiveType(tx, mergedInto);
-    const updatedAt = toInstant(await deletionTime(tx, type));
-    await writeTypes(tx, [{ ...type, deleted: true, mergedInto, updatedAt }]);
+  return writeUndoable(store, async (tx) => {
+    const intoId = into === null ? null : await idOf(tx, into);
+    // So far, only a type that was made for this merge has been written.
+    const [madeId] = tx.change.typeIds;
+    const leaving = [ids].flat().filter((id) => id !== intoId);
+    if (leaving.length === 0) throw new ObstacleError("type-gone");
+    for (const id of leaving) await markRemoved(tx, id, intoId);
     const moves = await planLiveTypes(tx.sql);
-    await makeMoves(tx, moves, "housekeeping", onProgress);
+    await makeMoves(tx, moves, "carry", onProgress);
 
     async function undo(later: Transaction, onUndoProgress?: OnProgress): Promise<void> {
-      const [removed] = await selectTypes(later.sql, "WHERE deleted = 1 AND id = ?", [id]);
-      if (removed) await writeTypes(later, [revived(removed, actTime(later, removed))]);
-      await undoMoves(later, moves, "housekeeping", onUndoProgress);
+      const removed = await selectTypes(
+        later.sql,
+        "WHERE deleted = 1 AND id IN (SELECT value FROM json_each(?))",
+        [JSON.stringify(leaving)],
+      );
+      await writeTypes(
+        later,
+        removed.map((type) => revived(type, actTime(later, type))),
+      );
+      await undoMoves(later, moves, "carry", onUndoProgress);
+      if (madeId && !(await hasNotes(later, madeId))) await markRemoved(later, madeId, null);
       await repairLabels(later);
     }
-    return {
-      count: countMoved(moves),
-      undo: (onUndoProgress) => store.write((later) => undo(later, onUndoProgress)),
-    };
+    return { count: countMoved(moves), undo };
   });
 }
 
-export function mergeType(
+/** The notes of these types are kept, with no type. */
+export function deleteType(
   store: Library,
-  id: string,
-  intoId: string,
+  ids: string | readonly string[],
   onProgress?: OnProgress,
 ): Promise<Undoable> {
-  return removeType(store, id, intoId, onProgress);
-}
-
-export function deleteType(store: Library, id: string, onProgress?: OnProgress): Promise<Undoable> {
-  return removeType(store, id, null, onProgress);
+  return mergeType(store, ids, null, onProgress);
 }

@@ -1,4 +1,9 @@
 import { selectSourcesOfSite } from "@/core/capture/site-sources";
+import {
+  type ManagedLabel,
+  selectManagedSources,
+  selectManagedTypes,
+} from "@/core/labels/managed-labels";
 import { type Source, selectSources } from "@/core/labels/sources";
 import { countBySource, countByType, type TypeCounts } from "@/core/query/counts";
 import type { Filters } from "@/core/query/filters";
@@ -7,6 +12,14 @@ import { useLiveQuery } from "./use-live-query";
 /** The most recently used first. */
 export function useSources(): Source[] | undefined {
   return useLiveQuery(selectSources);
+}
+
+export function useManagedSources(): ManagedLabel[] | undefined {
+  return useLiveQuery(selectManagedSources);
+}
+
+export function useManagedTypes(): ManagedLabel[] | undefined {
+  return useLiveQuery(selectManagedTypes);
 }
 
 export function useSourcesOfSite(site: string | null): string[] | undefined {
