@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { shallow } from "zustand/shallow";
-import { liveChoices, withChoice } from "@/core/labels/recent-types";
+import { liveChoices, type RecentType, withChoice } from "@/core/labels/recent-types";
 import { type TypeResolver, typeResolver } from "@/core/labels/repair";
 import type { NoteType } from "@/core/library/records";
 import { updateSettings, useSettings } from "./settings-store";
@@ -27,8 +27,14 @@ export const useTypes = create<TypesState>(() => ({
 /** Outside the state, since it changes with every Save and the order seldom does. */
 let notesPerType = new Map<string, number>();
 
+/** Settings from before 0.3.0 have only the type of the last note. */
+function storedChoices(): RecentType[] {
+  const { recentTypes, lastTypeId } = useSettings.getState();
+  return recentTypes.length === 0 && lastTypeId ? [{ id: lastTypeId, turn: 0 }] : recentTypes;
+}
+
 function arrange(next: TypesState): void {
-  const choices = liveChoices(useSettings.getState().recentTypes, next.resolve);
+  const choices = liveChoices(storedChoices(), next.resolve);
   const recent = choices.flatMap(({ id }) => next.liveById.get(id) ?? []);
   const others = [...next.liveById.values()]
     .filter((type) => !recent.includes(type))
@@ -65,7 +71,7 @@ export function rememberTypeChoice(typeId: string | null): void {
   const { resolve, stored } = useTypes.getState();
   // A type that a Save has just made may not be loaded yet.
   const follow: TypeResolver = (id) => (stored.some((type) => type.id === id) ? resolve(id) : id);
-  const recent = liveChoices(useSettings.getState().recentTypes, follow);
+  const recent = liveChoices(storedChoices(), follow);
   updateSettings({ recentTypes: withChoice(recent, typeId) });
 }
 

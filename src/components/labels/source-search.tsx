@@ -6,7 +6,7 @@ import { type PickingProps, SearchList } from "@/components/ui/search-list";
 import { Segmented } from "@/components/ui/segmented";
 import { orderSources } from "@/core/labels/source-order";
 import { type Source, sourcesMatching } from "@/core/labels/sources";
-import { labelKey } from "@/core/text/fold";
+import { fold, holdsAll, labelKey, searchTerms } from "@/core/text/fold";
 import { sourceTooLong } from "@/lib/phrases";
 import { updateSettings, useSettings } from "@/stores/settings-store";
 import { useSourceShortener } from "@/stores/source-names-store";
@@ -34,11 +34,20 @@ export function SourceSearch<Value = never>(props: SourceSearchProps<Value>): Re
     () => (keepOrder ? sources : orderSources(sources, order, i18n.locale)),
     [sources, keepOrder, order, i18n.locale],
   );
+
+  /** A source that is found by its subtitle shows it. */
+  function labelOf(name: string, typed: string): string {
+    const short = list.wholeNames ? name : shorten(name);
+    return short === name || typed === "" || holdsAll(fold(short), searchTerms(typed))
+      ? short
+      : name;
+  }
+
   const optionsFor = (typed: string): Option<string | Value>[] => [
     ...(sourceTooLong(typed) ? [] : (leading?.(typed.trim()) ?? [])),
     ...sourcesMatching(ordered, typed).map(({ name, notes }) => ({
       value: name,
-      label: list.wholeNames ? name : shorten(name),
+      label: labelOf(name, typed),
       count: notes,
     })),
   ];

@@ -80,3 +80,12 @@ test("a deleted note's source is shortened too, unless it would pass for a live 
     "Salt Roads: The Second Voyage, Ann Reed",
   );
 });
+
+test("no two episodes of a series get the same name", () => {
+  const episodes = ["First", "Second"].flatMap((season) =>
+    [1, 2].map(
+      (n) => `Deep Water: The ${season} Season of the Show, Episode ${n} (Live), Ann Reed`,
+    ),
+  );
+  expect(new Set(shortNames(episodes)).size).toBe(4);
+});

@@ -1,4 +1,4 @@
-import { tellApart } from "../text/tell-apart";
+import { tellAllApart } from "../text/tell-apart";
 
 /** A name up to this many Latin letters wide fits on a card, and stays as it is. */
 const FITS = 32;
@@ -76,11 +76,7 @@ function distinctForms(alike: Written[]): string[] {
 /** A card cuts off a name's end, so a late difference is also brought forward. */
 function namesApart(alike: Written[]): string[] {
   const forms = distinctForms(alike);
-  const sorted = [...forms].sort();
-  const neighbours = new Map(
-    sorted.map((form, at) => [form, sorted.slice(Math.max(0, at - 1), at + 2)]),
-  );
-  return forms.map((form) => (fits(form) ? form : tellApart(form, neighbours.get(form) ?? [])));
+  return forms.every(fits) ? forms : tellAllApart(forms);
 }
 
 /**

@@ -6,10 +6,10 @@ const SURELY_SEEN = 18;
 /** How much of the common part is kept, at its start and again at its end. */
 const KEPT = 9;
 
-function lettersInCommon(letters: string[], other: string): number {
-  const others = [...splitGraphemes(other)];
-  const differs = letters.findIndex((letter, index) => letter !== others[index]);
-  return differs < 0 ? letters.length : differs;
+function commonStart(name: string, other: string): string {
+  let end = 0;
+  while (end < name.length && name[end] === other[end]) end += 1;
+  return name.slice(0, end);
 }
 
 function firstThatFit(letters: string[]): string[] {
@@ -20,18 +20,28 @@ function firstThatFit(letters: string[]): string[] {
   });
 }
 
-/** `name`, without the middle of a long start that one of `others` has too: "The Lord…Two Towers". */
-export function tellApart(name: string, others: string[]): string {
-  const letters = [...splitGraphemes(name)];
-  const alike = others.map((other) => (other === name ? 0 : lettersInCommon(letters, other)));
-  const common = letters.slice(0, Math.max(0, ...alike));
-  if (widthOf(common.join("")) <= SURELY_SEEN) return name;
-
-  const start = firstThatFit(common).join("").trimEnd();
+function withoutMiddle(common: string): string {
+  if (widthOf(common) <= SURELY_SEEN) return common;
+  const letters = [...splitGraphemes(common)];
+  const start = firstThatFit(letters).join("").trimEnd();
   // A bare "2" would say little, so the whole words just before the difference stay.
-  const lead = firstThatFit([...common].reverse())
+  const end = firstThatFit(letters.reverse())
     .reverse()
     .join("")
     .replace(/^\S* (?=.)/, "");
-  return `${start}…${lead}${letters.slice(common.length).join("")}`;
+  return `${start}…${end}`;
+}
+
+/** `name`, without the middle of a long start that one of `others` has too: "The Lord…Two Towers". */
+export function tellApart(name: string, others: string[]): string {
+  const alike = others.map((other) => (other === name ? 0 : commonStart(name, other).length));
+  const differsAt = Math.max(0, ...alike);
+  return withoutMiddle(name.slice(0, differsAt)) + name.slice(differsAt);
+}
+
+/** The same for a start that all of `names` have. Each loses the same letters, so none become alike. */
+export function tellAllApart(names: string[]): string[] {
+  const common = names.reduce(commonStart);
+  const start = withoutMiddle(common);
+  return names.map((name) => start + name.slice(common.length));
 }
