@@ -22,7 +22,7 @@ test("from the empty list: a preview, a failed write, Add notes, Undo, and again
   await expectText("Kindle clippings");
   await expectText(/^1 highlight past the publisher’s limit/);
   expect(screen.getAllByTestId("preview-card")[1]).toHaveTextContent(
-    /^<b>Buy salt<\/b>.*Idea · Salt Roads, Ann Reed · Aug 23, 2024/s,
+    /^<b>Buy salt<\/b>.*Idea.*Salt Roads, Ann Reed.*Aug 23, 2024/s,
   );
 
   failNextWrite();

@@ -2,7 +2,7 @@
 import { strToU8, zipSync } from "fflate";
 import { addNotes } from "@/core/importers/add-notes";
 import { openFile } from "@/core/importers/open-file";
-import { previewFile } from "@/core/importers/preview";
+import { bodyOf, previewFile } from "@/core/importers/preview";
 import { fileOf } from "./sync";
 
 export const BOOK = "Salt Roads (Reed, Ann)";
@@ -75,8 +75,8 @@ export async function previewOf(content: string | Buffer, answer = (layout) => l
   const preview = await previewFile(file, layout);
   return {
     ...preview,
-    kind: file.kind,
-    bodies: preview.notes.map((note) => note.body),
+    notes: preview.notes.map((note) => ({ ...note, body: bodyOf(note) })),
+    bodies: preview.notes.map(bodyOf),
     omitted: Object.fromEntries(preview.leftOut),
   };
 }

@@ -11,12 +11,12 @@ import {
 } from "../../../test/support/other-apps";
 import { moveSource } from "../labels/sources";
 import { deleteType, restyleType } from "../labels/type-commands";
+import { selectDeletedIds } from "../library/erase";
 import { CancelledError } from "../library/progress";
 import { noteSchema, noteTypeSchema } from "../library/records";
 import { textChangedAt } from "../library/stamps";
 import { selectLiveTypes } from "../library/type-rows";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
-import { selectDeletedIds } from "../notes/trash";
 import { NO_FILTERS } from "../query/filters";
 import { MIGRATIONS } from "../storage/migrations";
 import { DROP_UNDONE_NOTES } from "../storage/migrations/drop-undone-notes";
@@ -312,7 +312,7 @@ test("a text that 0.2.0 lost comes back, and doubles nothing", async () => {
   const preview = await previewOf(file);
   const [first, second] = preview.notes;
   // 0.2.0 took the second highlight for a change of the first.
-  const notes = [{ ...first, body: second.body, revision: 2000 }];
+  const notes = [{ ...second, id: first.id, revision: 2000 }];
   await addNotes(a.store, { ...preview, notes }, OWN_TYPES);
   expect(await a.bringIn(file)).toMatchObject({ added: 1, updated: 1 });
   expect(await a.firstLines()).toEqual(["The pebbles.", "ebb"]);

@@ -10,7 +10,7 @@ import { inBatches, type SqlReader } from "../storage/sql";
 import { stampedAsFile } from "./file-stamps";
 import type { IncomingTypes } from "./incoming-types";
 import { type AddOptions, type Plan, selectPlan, stampTimeOf } from "./plan";
-import type { IncomingNote, Preview } from "./preview";
+import { bodyOf, type IncomingNote, type Preview } from "./preview";
 
 export interface AddCounts extends Pick<Plan, "alreadyHere" | "deletedHere" | "newSources"> {
   added: number;
@@ -59,7 +59,7 @@ function toRecord(entry: IncomingNote, { types, books }: Plan, now: number): Not
   const book = books.nameOf(entry.source);
   let note: Note = {
     id: entry.id,
-    body: entry.body,
+    body: bodyOf(entry),
     typeId: entry.type && types.typeFor(entry.type).id,
     source: books.sourceFor(entry.source),
     createdAt: toInstant(entry.createdAt),

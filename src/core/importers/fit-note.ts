@@ -6,8 +6,9 @@ import type { PlainNote, PlainType } from "./plain-note";
 
 /** An entry with its labels within the library's limits. */
 export interface FittedNote {
-  /** It can be too long for one note. */
-  body: string;
+  /** The passage, and what follows it. Together they can be too long for one note. */
+  start: string;
+  rest: string;
   type: PlainType | null;
   source: string;
   hasCutLabel: boolean;
@@ -78,9 +79,10 @@ export function noteFitter(spell: SpellSource): (note: PlainNote) => FittedNote 
     const named = type && typeof type === "object" ? typeLabel(type.name) : undefined;
     const allTags = named?.whole ? [named.whole, ...tags] : tags;
     const references = [tagLine(allTags, text), source.whole, place].filter(Boolean).join("\n");
-    const paragraphs = [text.trim(), comment && `${PENCIL} ${comment}`, references];
+    const rest = tidy([comment && `${PENCIL} ${comment}`, references].filter(Boolean).join("\n\n"));
     return {
-      body: tidy(paragraphs.filter(Boolean).join("\n\n")),
+      start: tidy(text),
+      rest: rest && `\n\n${rest}`,
       type: named ? typeCalled(named.name) : type,
       source: source.name,
       hasCutLabel: Boolean(named?.whole ?? source.whole),

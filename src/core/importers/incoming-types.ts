@@ -2,8 +2,8 @@ import { revived, typeResolver } from "../labels/repair";
 import { TYPE_COLORS, type TypeStyle } from "../labels/type-commands";
 import { type NoteType, toInstant } from "../library/records";
 import { labelKey } from "../text/fold";
-import type { PlainType } from "./plain-note";
-import { EARLY_DATE, idFor } from "./preview";
+import { idFor, type PlainType } from "./plain-note";
+import { EARLY_DATE } from "./preview";
 
 /** What Quote and Idea are called in the app's language, and how they look. */
 export type OwnTypes = Record<"quote" | "idea", TypeStyle>;

@@ -1,6 +1,16 @@
+import { parse, v5 } from "uuid";
 import type { OnProgress } from "../library/progress";
 import { inBatches } from "../storage/sql";
+import { encodeText } from "../text/utf8";
 import type { WrittenDate } from "./dates";
+
+/** With another value, every file that was brought in would come in a second time. */
+const ID_NAMESPACE = parse("5d0c7a52-8f4b-4e0e-9a51-6b1f3c2e7d94");
+
+/** The id that follows from raw fields which are the same in every copy of a file. */
+export function idFor(fields: readonly (string | number)[]): string {
+  return v5(encodeText(JSON.stringify(fields)), ID_NAMESPACE);
+}
 
 /** A type that a reader picks itself, or one that the file names. */
 export type PlainType = "quote" | "idea" | { name: string };
@@ -12,8 +22,7 @@ export function typeOfTag(tag: string | undefined): { name: string } | null {
 
 /** What a reader makes of one entry. It knows nothing of the library or of its limits. */
 export interface PlainNote {
-  /** Raw fields that are the same in every copy of the file. The note's id follows from them. */
-  identity: string[];
+  id: string;
   text: string;
   /** The person's own note on a highlight. */
   comment?: string;
@@ -48,7 +57,7 @@ export type Omission =
 export class Reading {
   readonly notes: PlainNote[] = [];
   /** Notes that an earlier copy of the file gave, and that have since become part of another. */
-  readonly absorbed: { identity: string[]; into: string[] }[] = [];
+  readonly absorbed: { id: string; intoId: string }[] = [];
   /** For a file that keeps the earlier versions of its entries: the text of every version. */
   history: readonly string[] = [];
   readonly leftOut = new Map<Omission, number>();

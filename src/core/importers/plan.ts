@@ -1,8 +1,8 @@
 // What a file would change in the library. The preview shows this plan, and Add notes makes it
 // again inside its transaction and carries it out, so the two cannot differ.
 import { selectSpellings } from "../labels/spellings";
-import { readNotes } from "../library/note-rows";
-import { type OnProgress, progressBetween } from "../library/progress";
+import { lastSeq, readNotes } from "../library/note-rows";
+import type { OnProgress } from "../library/progress";
 import { type Note, PARTS } from "../library/records";
 import { stampOf } from "../library/stamps";
 import { selectTypes } from "../library/type-rows";
@@ -11,7 +11,8 @@ import { readSections } from "../text/sections";
 import { BookNames } from "./book-names";
 import { isFromFile, stampedAsFile, wasBroughtIn } from "./file-stamps";
 import { IncomingTypes, type OwnTypes } from "./incoming-types";
-import { EARLY_DATE, type IncomingNote, idFor, type Preview } from "./preview";
+import { idFor } from "./plain-note";
+import { bodyOf, EARLY_DATE, type IncomingNote, type Preview } from "./preview";
 import { commentOf, findByPassage, findSuperseded, historyTest } from "./same-words";
 
 export interface AddOptions extends OwnTypes {
@@ -30,6 +31,9 @@ export interface Plan {
   books: BookNames;
   newSources: number;
 }
+
+/** Each search by passage goes through the library once, and holds what it finds in memory. */
+const ENTRIES_PER_SCAN = 10_000;
 
 /** A date in the future would stand above every deletion made until then. */
 export function stampTimeOf({ stamp }: IncomingNote, now: number): number {
@@ -62,8 +66,33 @@ class Planner {
     this.isInFile = historyTest(preview);
   }
 
-  /** Settles the entries whose ids the library has, and gives the others. */
-  async settleByIds(batch: IncomingNote[]): Promise<IncomingNote[]> {
+  /** Settles the entries that have a note in the library, and gives the others. */
+  async settle(onProgress?: OnProgress): Promise<IncomingNote[]> {
+    const { sql, preview } = this;
+    const withNewIds: IncomingNote[] = [];
+    let compared = 0;
+    for (const batch of inBatches(preview.notes)) {
+      withNewIds.push(...(await this.settleByIds(batch)));
+      compared += batch.length;
+      await onProgress?.(compared / preview.notes.length / 2);
+    }
+    const missing: IncomingNote[] = [];
+    for (let start = 0; start < withNewIds.length; start += ENTRIES_PER_SCAN) {
+      const entries = withNewIds.slice(start, start + ENTRIES_PER_SCAN);
+      const done = 0.5 + start / withNewIds.length / 2;
+      const found = await findByPassage(sql, preview, entries, this, () => onProgress?.(done));
+      for (const entry of entries) {
+        const stored = found.get(entry);
+        if (!stored || !this.settleSamePassage(entry, stored)) missing.push(entry);
+      }
+    }
+    if (preview.kind !== "kindle") return missing;
+    const superseded = await findSuperseded(sql, missing, this, () => onProgress?.(1));
+    this.alreadyHere += superseded.size;
+    return missing.filter((entry) => !superseded.has(entry));
+  }
+
+  private async settleByIds(batch: IncomingNote[]): Promise<IncomingNote[]> {
     const idOf = (entry: IncomingNote): string => this.deleted.get(entry) ?? entry.id;
     const settled = new Set<IncomingNote>();
     for (let entries = batch; entries.length > 0; ) {
@@ -87,7 +116,8 @@ class Planner {
     settled.add(entry);
     this.taken.add(stored.id);
     this.books.count(entry.source, stored);
-    const mayChange = !stored.deleted && stored.body !== entry.body && isFromFile(stored, "body");
+    const mayChange =
+      !stored.deleted && stored.body !== bodyOf(entry) && isFromFile(stored, "body");
     const isOlder = (): boolean =>
       this.textTimeOf(entry) < stampOf(stored, "body").at && !this.isInFile(stored);
     if (mayChange && !isOlder()) this.replaceText(stored, entry);
@@ -95,20 +125,20 @@ class Planner {
   }
 
   /** Settles an entry with the note that has its passage. False if it still needs a note. */
-  settleSamePassage(entry: IncomingNote, stored: Note): boolean {
+  private settleSamePassage(entry: IncomingNote, stored: Note): boolean {
     if (stored.deleted) {
       if (!this.deleted.has(entry)) this.deleted.set(entry, entry.id);
       return false;
     }
-    const [comment, storedComment] = [commentOf(entry), commentOf(stored)];
+    const [comment, storedComment] = [commentOf(bodyOf(entry)), commentOf(stored.body)];
     const hasNewComment = !storedComment.includes(comment);
     const isEdited = !isFromFile(stored, "body");
     const losesNothing = (): boolean =>
       comment.includes(storedComment) &&
       readSections(stored.body, stored.source).references.every(
-        ({ kind, text }) => kind === "place" || entry.body.includes(text),
+        ({ kind, text }) => kind === "place" || bodyOf(entry).includes(text),
       );
-    if (!isEdited && (hasNewComment ? losesNothing() : wasMisread(stored.body, entry.body))) {
+    if (!isEdited && (hasNewComment ? losesNothing() : wasMisread(stored.body, bodyOf(entry)))) {
       this.replaceText(stored, entry);
       return true;
     }
@@ -125,7 +155,7 @@ class Planner {
 
   private replaceText(before: Note, entry: IncomingNote): void {
     const at = Math.max(this.textTimeOf(entry), stampOf(before, "body").at + 1);
-    const after = stampedAsFile({ ...before, body: entry.body }, "body", { at });
+    const after = stampedAsFile({ ...before, body: bodyOf(entry) }, "body", { at });
     this.changed.push({ before, after });
     this.withNewWords.add(entry.id);
   }
@@ -155,29 +185,8 @@ export async function selectPlan(
   const books = new BookNames(await selectSpellings(sql));
   const planner = new Planner(sql, preview, books, now);
   const { deleted } = planner;
-  let missing: IncomingNote[] = [];
-  let compared = 0;
-  for (const batch of inBatches(preview.notes)) {
-    missing.push(...(await planner.settleByIds(batch)));
-    compared += batch.length;
-    await onProgress?.((0.6 * compared) / preview.notes.length);
-  }
-  const comparing = progressBetween(onProgress, 0.6, 0.9);
-  const samePassage = await findByPassage(sql, preview, missing, planner, comparing);
-  missing = missing.filter((entry) => {
-    const stored = samePassage.get(entry);
-    return !stored || !planner.settleSamePassage(entry, stored);
-  });
-  if (preview.kind === "kindle") {
-    const superseded = await findSuperseded(
-      sql,
-      missing,
-      planner,
-      progressBetween(onProgress, 0.9, 1),
-    );
-    missing = missing.filter((entry) => !superseded.has(entry));
-    planner.alreadyHere += superseded.size;
-  }
+  const isEmpty = (await lastSeq(sql)) === 0;
+  const missing = isEmpty ? preview.notes : await planner.settle(onProgress);
 
   const fresh = missing.filter((entry) => !deleted.has(entry));
   const arriving = addsDeleted ? missing : fresh;

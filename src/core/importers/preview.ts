@@ -1,14 +1,12 @@
-import { parse, v5 } from "uuid";
 import { bookSource, typedBookSource } from "../labels/book-source";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { LIMITS } from "../library/records";
 import { inBatches } from "../storage/sql";
 import { fitsIn } from "../text/characters";
-import { encodeText } from "../text/utf8";
 import { earliestMomentOf, momentOf } from "./dates";
 import { noteFitter, splitText } from "./fit-note";
 import type { OpenedFile } from "./open-file";
-import { type Omission, type PlainType, Reading } from "./plain-note";
+import { idFor, type Omission, type PlainNote, type PlainType, Reading } from "./plain-note";
 import { readReadwise, readwiseColumns } from "./readers/readwise";
 import { readSpreadsheet } from "./readers/spreadsheet";
 import { dateOrderOf, filledColumns, type Layout, type Table } from "./table/table";
@@ -16,7 +14,9 @@ import { dateOrderOf, filledColumns, type Layout, type Table } from "./table/tab
 /** A note as the file gives it. Only `createdAt` can differ between devices, with their zone. */
 export interface IncomingNote {
   id: string;
-  body: string;
+  /** Its text, in two parts, since joining them copies the passage and so the whole file. */
+  start: string;
+  rest: string;
   type: PlainType | null;
   source: string;
   createdAt: number;
@@ -26,12 +26,14 @@ export interface IncomingNote {
   revision: number;
 }
 
+export const bodyOf = ({ start, rest }: Pick<IncomingNote, "start" | "rest">): string =>
+  start + rest;
+
 /** The notes of a file, before they are compared with any library. */
 export interface Preview {
   kind: OpenedFile["kind"];
   notes: IncomingNote[];
-  /** Notes from an earlier copy of the file that are now part of another. */
-  absorbed: { id: string; intoId: string }[];
+  absorbed: Reading["absorbed"];
   history: Reading["history"];
   leftOut: Map<Omission, number>;
   /** Entries that are kept, but not quite as the file has them. */
@@ -42,13 +44,6 @@ export interface Preview {
 
 /** Stands in for a date that is missing. At noon, it is the same day nearly everywhere. */
 export const EARLY_DATE = Date.UTC(2000, 0, 1, 12);
-
-/** With another value, every file that was brought in would come in a second time. */
-const ID_NAMESPACE = parse("5d0c7a52-8f4b-4e0e-9a51-6b1f3c2e7d94");
-
-export function idFor(identity: readonly (string | number)[]): string {
-  return v5(encodeText(JSON.stringify(identity)), ID_NAMESPACE);
-}
 
 /** Adds `item` to the list that `groups` has for `key`. */
 export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
@@ -90,40 +85,53 @@ async function previewReading(
   const notes: IncomingNote[] = [];
   const adjusted = { split: 0, "cut-label": 0, undated: 0 };
   const leftOut = new Map(reading.leftOut);
-  const contents = new Map<string, [bodies: string[], type: PlainType | null]>();
-  const report = (): ReturnType<OnProgress> => onProgress?.(contents.size / reading.notes.length);
+  const byId = new Map<string, PlainNote>();
+  const report = (): ReturnType<OnProgress> => onProgress?.(byId.size / reading.notes.length);
+  function contentOf(entry: PlainNote): string {
+    const fitted = fit(entry);
+    return JSON.stringify([[bodyOf(fitted)], fitted.type]);
+  }
   for (const batch of inBatches(reading.notes)) {
     for (const entry of batch) {
-      const { body: whole, type, source, hasCutLabel } = fit(entry);
-      const bodies = fitsIn(whole, LIMITS.body) ? [whole] : await splitText(whole, report);
-      let id = idFor(entry.identity);
-      if (contents.has(id)) {
-        // Two entries can agree in their raw fields and still be different notes.
-        const content = JSON.stringify([bodies, type]);
-        if (content !== JSON.stringify(contents.get(id))) id = idFor([id, content]);
-      }
-      if (contents.has(id)) {
+      // Two entries can agree in their raw fields and still be different notes.
+      const twin = byId.get(entry.id);
+      const differs = twin && contentOf(twin) !== contentOf(entry);
+      const id = differs ? idFor([entry.id, contentOf(entry)]) : entry.id;
+      if (byId.has(id)) {
         leftOut.set("repeated", (leftOut.get("repeated") ?? 0) + 1);
         continue;
       }
-      contents.set(id, [bodies, type]);
+      byId.set(id, entry);
+      const fitted = fit(entry);
+      const { type, source, hasCutLabel } = fitted;
+      const isOneNote = fitsIn(bodyOf(fitted), LIMITS.body);
+      const starts = isOneNote ? [fitted.start] : await splitText(bodyOf(fitted), report);
+      const rest = isOneNote ? fitted.rest : "";
       const { date, position, revision = 0 } = entry;
       if (!date && kind !== "notebook") adjusted.undated++;
       if (hasCutLabel) adjusted["cut-label"]++;
-      if (bodies.length > 1) adjusted.split++;
+      if (!isOneNote) adjusted.split++;
       const createdAt = date ? momentOf(date) : EARLY_DATE;
       const stamp = date ? earliestMomentOf(date) : EARLY_DATE;
-      bodies.forEach((body, piece) => {
+      starts.forEach((start, piece) => {
         const pieceId = piece === 0 ? id : idFor([id, piece]);
-        notes.push({ id: pieceId, body, type, source, createdAt, position, stamp, revision });
+        notes.push({
+          id: pieceId,
+          start,
+          rest,
+          type,
+          source,
+          createdAt,
+          position,
+          stamp,
+          revision,
+        });
       });
     }
     await report();
   }
   separateEqualTimes(notes);
-  const absorbed = reading.absorbed
-    .map(({ identity, into }) => ({ id: idFor(identity), intoId: idFor(into) }))
-    .filter(({ id }) => !contents.has(id));
+  const absorbed = reading.absorbed.filter(({ id }) => !byId.has(id));
   return { kind, notes, absorbed, history: reading.history, leftOut, adjusted };
 }
 

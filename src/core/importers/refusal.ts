@@ -1,9 +1,9 @@
-/** Each is far above real use: a decade of highlights is some 20,000 entries in 6 MB. */
+/** A file at these limits fits a heap of 256 MB. Years of highlights are 4,000 entries in 2.5 MB. */
 export const FILE_LIMITS = {
   zipGigabytes: 50,
   /** For a text file, and for the text unpacked from a zip. */
-  textMegabytes: 100,
-  entries: 200_000,
+  textMegabytes: 40,
+  entries: 100_000,
   /** Keep writes two files a note, and its attachments. */
   filesInZip: 600_000,
 } as const;

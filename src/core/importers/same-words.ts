@@ -12,11 +12,16 @@ import { widthOf } from "../text/width";
 import type { BookNames } from "./book-names";
 import { wasBroughtIn } from "./file-stamps";
 import { visitEach } from "./plain-note";
-import { addToGroup, EARLY_DATE, type IncomingNote, type Preview } from "./preview";
+import { addToGroup, bodyOf, EARLY_DATE, type IncomingNote, type Preview } from "./preview";
 import { type Excerpt, spanOf } from "./readers/kindle-entry";
 import { covers, PlaceIndex } from "./readers/kindle-versions";
 
+/** Lets the screen paint, and the person cancel. */
+type Pause = () => ReturnType<OnProgress>;
+
 const MINUTE = 60_000;
+/** Keeps the work for one entry bounded, whatever the library holds. */
+const MOST_CANDIDATES = 100;
 /** A passage this wide is the same passage under any source. A shorter one can be in two books. */
 const TELLING_WIDTH = 16;
 
@@ -24,7 +29,7 @@ const TELLING_WIDTH = 16;
 const QUOTES = `"'“”„‘’«»「」`;
 const IGNORED = new RegExp(`[\\s${QUOTES}]+`, "g");
 
-export const bareWords = (text: string): string => text.replace(IGNORED, "");
+const bareWords = (text: string): string => text.replace(IGNORED, "");
 
 /** The first of `bareWords` in a text's first line, for SQLite to narrow the library down by. */
 function openingSql(column: string): string {
@@ -35,8 +40,8 @@ function openingSql(column: string): string {
   return `substr(${bare}, 1, 12)`;
 }
 
-export function commentOf({ body, source }: Pick<Note, "body" | "source">): string {
-  return bareWords(withoutPencils(readSections(body, source).comment));
+export function commentOf(body: string): string {
+  return bareWords(withoutPencils(readSections(body).comment));
 }
 
 /** Gives `use` the notes whose seqs `query` selects, a batch at a time. It takes one JSON array. */
@@ -44,7 +49,7 @@ async function visitNotes(
   sql: SqlReader,
   query: string,
   values: Iterable<string>,
-  onProgress: OnProgress,
+  pause: Pause,
   use: (note: Note) => void,
 ): Promise<void> {
   const [row] = await sql.all<{ seqs: string }>(`SELECT json_group_array(seq) AS seqs ${query}`, [
@@ -52,21 +57,27 @@ async function visitNotes(
   ]);
   for (const seqs of inBatches<number>(JSON.parse(row?.seqs ?? "[]"))) {
     (await selectNotes(sql, `WHERE ${WITH_SEQS}`, [JSON.stringify(seqs)])).forEach(use);
-    await onProgress(0);
+    await pause();
   }
 }
 
 const wordsOf = (source: string): string[] => labelKey(source).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** The first word that is longer than an article. */
+const titleWordOf = (source: string): string =>
+  wordsOf(source).find((word) => widthOf(word) > 3) ?? source;
 
 /** "Reed, Ann" and "ANN REED" are one source. */
 function isSameSource(a: string, b: string): boolean {
   return a === b || `${wordsOf(a).sort()}` === `${wordsOf(b).sort()}`;
 }
 
+const hasDate = (note: Note): boolean =>
+  PARTS.every((part) => stampOf(note, part).at !== EARLY_DATE);
+
 /** Null if either has no date. Saving a sheet again can drop the seconds, or the whole time. */
 function datesAgree(entry: IncomingNote, stored: Note): boolean | null {
-  const hasDate = PARTS.every((part) => stampOf(stored, part).at !== EARLY_DATE);
-  if (entry.stamp === EARLY_DATE || !hasDate) return null;
+  if (entry.stamp === EARLY_DATE || !hasDate(stored)) return null;
   const times = [entry.createdAt, Date.parse(stored.createdAt)];
   const [earlier, later] = [Math.min(...times), Math.max(...times)];
   const sinceMidnight = earlier - new Date(later).setHours(0, 0, 0, 0);
@@ -83,52 +94,83 @@ function isSameEntry(entry: IncomingNote, stored: Note, books: BookNames): boole
   return agree === true && wasBroughtIn(stored) && (carried ?? seen) !== undefined;
 }
 
-/** The library's note with the same passage for each of `entries` that has one, apart from `taken`. */
+const dayOf = (time: number | string): number => new Date(time).setHours(0, 0, 0, 0);
+
+/** Notes by their passage, and by their day too, since a log can have one line thousands of times. */
+class PassageIndex {
+  private readonly lists = new Map<string, Note[]>();
+
+  /** `taken` has the ids of the notes that belong to other entries. */
+  constructor(private readonly taken: ReadonlySet<string>) {}
+
+  get isEmpty(): boolean {
+    return this.lists.size === 0;
+  }
+
+  add(passage: string, note: Note): void {
+    for (const day of ["any", hasDate(note) ? dayOf(note.createdAt) : "none"]) {
+      addToGroup(this.lists, `${day} ${passage}`, note);
+    }
+  }
+
+  candidatesFor(passage: string, entry: IncomingNote): Note[] {
+    const days = entry.stamp === EARLY_DATE ? ["any"] : [dayOf(entry.createdAt), "none"];
+    return days.flatMap((day) => {
+      const list = this.lists.get(`${day} ${passage}`) ?? [];
+      while (list[0] && this.taken.has(list[0].id)) list.shift();
+      return list.slice(0, MOST_CANDIDATES).filter((note) => !this.taken.has(note.id));
+    });
+  }
+}
+
+/** The library's note with the same passage for each of `entries`. Each note is then `taken`. */
 export async function findByPassage(
   sql: SqlReader,
   { kind }: Preview,
   entries: readonly IncomingNote[],
-  { taken, books }: { taken: ReadonlySet<string>; books: BookNames },
-  onProgress: OnProgress,
+  { taken, books }: { taken: Set<string>; books: BookNames },
+  pause: Pause,
 ): Promise<Map<IncomingNote, Note>> {
-  const found = new Map<IncomingNote, Note>();
-  if (entries.length === 0) return found;
-  const byPassage = new Map<string, Note[]>();
-  const query = `FROM note_texts WHERE ${openingSql("body")} IN (SELECT ${openingSql("value")} FROM json_each(?))`;
-  const openings = entries.map(({ body }) => body.slice(0, 80));
-  await visitNotes(sql, query, openings, onProgress, (note) => {
+  const index = new PassageIndex(taken);
+  const query = `FROM note_texts
+    WHERE ${openingSql("body")} IN (SELECT ${openingSql("value")} FROM json_each(?))`;
+  const openings = entries.map(({ start }) => start.slice(0, 42));
+  await visitNotes(sql, query, openings, pause, (note) => {
     if (taken.has(note.id)) return;
     const { passage } = readSections(note.body, note.source);
     // A share can have the book's title or a credit below the passage.
     const shared = kind === "notebook" && !wasBroughtIn(note) ? passage.split("\n", 1) : [];
-    for (const words of new Set([passage, ...shared]))
-      addToGroup(byPassage, bareWords(words), note);
+    for (const words of new Set([passage, ...shared])) index.add(bareWords(words), note);
   });
-  if (byPassage.size === 0) return found;
+  const found = new Map<IncomingNote, Note>();
+  if (index.isEmpty) return found;
 
-  const used = new Set<Note>();
-  const elsewhere = new Map<string, Note[]>();
-  await visitEach(entries, onProgress, (entry) => {
-    const passage = bareWords(readSections(entry.body, entry.source).passage);
-    const isTelling = kind === "notebook" && widthOf(passage.slice(0, 40)) >= TELLING_WIDTH;
-    const same = (byPassage.get(passage) ?? []).filter(
-      (note) =>
-        !used.has(note) &&
-        (isTelling || (kind === "notebook" && !note.source) || isSameEntry(entry, note, books)),
-    );
+  const underOtherTitles = new Map<string, Note[]>();
+  await visitEach(entries, pause, (entry) => {
+    const passage = bareWords(readSections(bodyOf(entry), entry.source).passage);
+    const isTelling = widthOf(passage.slice(0, 40)) >= TELLING_WIDTH;
+    const same = index
+      .candidatesFor(passage, entry)
+      .filter(
+        (note) =>
+          (kind === "notebook" && (isTelling || !note.source)) || isSameEntry(entry, note, books),
+      );
     const live = same.filter((note) => !note.deleted);
-    const stored = live.find((note) => commentOf(note) === commentOf(entry)) ?? live[0] ?? same[0];
+    const alike =
+      live.length > 1 && live.find(({ body }) => commentOf(body) === commentOf(bodyOf(entry)));
+    const stored = alike || live[0] || same[0];
     if (!stored) return;
-    used.add(stored);
+    taken.add(stored.id);
     found.set(entry, stored);
     if (!wasBroughtIn(stored) || !stored.source) return;
-    if (wordsOf(stored.source)[0] === wordsOf(entry.source)[0]) books.count(entry.source, stored);
-    else addToGroup(elsewhere, entry.source, stored);
+    const isThisBook =
+      kind !== "notebook" || titleWordOf(stored.source) === titleWordOf(entry.source);
+    if (isThisBook) books.count(entry.source, stored);
+    else addToGroup(underOtherTitles, JSON.stringify([entry.source, stored.source]), stored);
   });
   // One passage under another title can be a quotation. Several are the book, renamed.
-  for (const [source, notes] of elsewhere) {
-    if (notes.length > 1 || kind !== "notebook")
-      for (const note of notes) books.count(source, note);
+  for (const [sources, notes] of underOtherTitles) {
+    if (notes.length > 1) for (const note of notes) books.count(JSON.parse(sources)[0], note);
   }
   return found;
 }
@@ -149,7 +191,7 @@ type Clipped = Excerpt & { comment: string };
 function asClipped(note: Pick<Note, "body" | "source">): Clipped {
   const { passage, place } = readSections(note.body, note.source);
   const span = spanOf(place ?? { words: "" });
-  return { book: note.source, span, text: passage, comment: commentOf(note) };
+  return { book: note.source, span, text: passage, comment: commentOf(note.body) };
 }
 
 /** Those of a Kindle's `entries` whose words are part of a note that a newer file gave. */
@@ -157,26 +199,26 @@ export async function findSuperseded(
   sql: SqlReader,
   entries: readonly IncomingNote[],
   { books, isInFile }: { books: BookNames; isInFile(note: Note): boolean },
-  onProgress: OnProgress,
+  pause: Pause,
 ): Promise<Set<IncomingNote>> {
   const newer = new PlaceIndex<Clipped>((clipped) => clipped);
   const withNewer = new Set<string>();
   const query = "FROM notes WHERE deleted = 0 AND source IN (SELECT value FROM json_each(?))";
   const sources = new Set(entries.map((entry) => books.sourceFor(entry.source)));
   sources.delete("");
-  await visitNotes(sql, query, sources, onProgress, (note) => {
+  await visitNotes(sql, query, sources, pause, (note) => {
     if (!wasBroughtIn(note) || isInFile(note)) return;
     newer.add(asClipped(note));
     withNewer.add(note.source);
   });
-  const superseded = entries.filter(({ body, source: fileSource, type }) => {
-    const source = books.sourceFor(fileSource);
+  const superseded = entries.filter((incoming) => {
+    const source = books.sourceFor(incoming.source);
     if (!withNewer.has(source)) return false;
-    const entry = asClipped({ body, source });
+    const entry = asClipped({ body: bodyOf(incoming), source });
     return newer
       .at(entry)
       .some((note) =>
-        type === "idea"
+        incoming.type === "idea"
           ? note.comment.includes(bareWords(entry.text))
           : covers(note, entry) && note.comment.includes(entry.comment),
       );

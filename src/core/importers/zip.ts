@@ -33,12 +33,15 @@ const TAIL = 22 + 0xffff + 20;
 /** Entries this close together are read in one go, up to `LONGEST_READ`. */
 const SMALL_GAP = 2 ** 16;
 const LONGEST_READ = 2 ** 22;
+const LONGEST_LIST = 100 * 2 ** 20;
 
 const damaged = (): Error => new RefusedFileError({ kind: "zip-damaged" });
 
 function numberAt(bytes: Uint8Array, at: number, width: 2 | 4 | 8): number {
   if (at + width > bytes.length) throw damaged();
-  return bytes.subarray(at, at + width).reduceRight((sum, byte) => sum * 256 + byte, 0);
+  let number = 0;
+  for (let next = at + width - 1; next >= at; next--) number = number * 256 + (bytes[next] ?? 0);
+  return number;
 }
 
 export function startsLikeZip(head: Uint8Array): boolean {
@@ -75,7 +78,7 @@ export async function listZip(file: PickedFile): Promise<ZipEntry[]> {
   }
   const list = await findList(file);
   if (list.start + list.size > file.size) throw damaged();
-  if (list.count > FILE_LIMITS.filesInZip || list.size > MAX_TEXT_BYTES) {
+  if (list.count > FILE_LIMITS.filesInZip || list.size > LONGEST_LIST) {
     throw new RefusedFileError({ kind: "zip-too-many-files" });
   }
   const bytes = await file.read(list.start, list.start + list.size);

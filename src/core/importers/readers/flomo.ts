@@ -2,17 +2,15 @@ import type { Handler } from "htmlparser2";
 import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
 import { replaceLinks } from "../../text/links";
+import { TAG } from "../../text/tags";
 import { readDate } from "../dates";
-import { type Reading, typeOfTag } from "../plain-note";
+import { idFor, type Reading, typeOfTag } from "../plain-note";
 import { checkEntryCount } from "../refusal";
 import { isPageWith, parsePage } from "./html";
 
 const BLOCKS = /^(?:p|div|li|ul|ol|blockquote|pre|h\d|tr)$/;
 const ATTACHMENTS = /^(?:img|audio|video)$/;
 const NOT_TEXT = /^(?:script|style|audio|video)$/;
-/** A "#" inside a word starts no tag, and the punctuation after a tag is not part of it. */
-const TAG =
-  /(?<![\w/#&?=.-])#([^\s#,.;:!?，。；：！？、)）]+(?:\.[^\s#,.;:!?，。；：！？、)）]+)*)/;
 
 export function looksLikeFlomo(html: string): boolean {
   return isPageWith(html, "memo", "time");
@@ -116,10 +114,8 @@ class MemoCollector implements Partial<Handler> {
       return;
     }
     const type = typeOfTag(TAG.exec(replaceLinks(text, () => " "))?.[1]);
-    const identity = ["flomo", time, text];
-    checkEntryCount(
-      this.reading.notes.push({ identity, text, type, source: "", date: readDate(time) }),
-    );
+    const id = idFor(["flomo", time, text]);
+    checkEntryCount(this.reading.notes.push({ id, text, type, source: "", date: readDate(time) }));
   }
 }
 

@@ -2,25 +2,27 @@ import { z } from "zod";
 import { isBlank, oneLine } from "../../text/characters";
 import { firstSite, siteOf } from "../../text/sites";
 import { readNumberAsDate } from "../dates";
-import type { Reading } from "../plain-note";
+import { idFor, type Reading } from "../plain-note";
 
 const microseconds = z.union([z.number(), z.string()]).transform(String).nullish();
 
-const keepNoteSchema = z.object({
-  title: z.string().nullish(),
-  textContent: z.string().nullish(),
-  listContent: z
-    .array(z.object({ text: z.string().nullish(), isChecked: z.boolean().nullish() }))
-    .nullish(),
-  labels: z.array(z.object({ name: z.string() })).nullish(),
-  annotations: z
-    .array(z.object({ url: z.string().nullish(), title: z.string().nullish() }))
-    .nullish(),
-  attachments: z.array(z.unknown()).nullish(),
-  isTrashed: z.boolean().nullish(),
-  createdTimestampUsec: microseconds,
-  userEditedTimestampUsec: microseconds,
-});
+const keepNoteSchema = z.compile(
+  z.object({
+    title: z.string().nullish(),
+    textContent: z.string().nullish(),
+    listContent: z
+      .array(z.object({ text: z.string().nullish(), isChecked: z.boolean().nullish() }))
+      .nullish(),
+    labels: z.array(z.object({ name: z.string() })).nullish(),
+    annotations: z
+      .array(z.object({ url: z.string().nullish(), title: z.string().nullish() }))
+      .nullish(),
+    attachments: z.array(z.unknown()).nullish(),
+    isTrashed: z.boolean().nullish(),
+    createdTimestampUsec: microseconds,
+    userEditedTimestampUsec: microseconds,
+  }),
+);
 
 type KeepNote = z.output<typeof keepNoteSchema>;
 
@@ -93,11 +95,11 @@ export function readKeepNote(json: string, reading: Reading): void {
   const age = created && edited ? Math.max(0, Math.ceil((edited.clock - created.clock) / 1000)) : 0;
   reading.notes.push({
     // There is no id. Without a creation time, an edit in Keep makes another note.
-    identity: [
+    id: idFor([
       "keep",
       note.title ?? "",
       ...(created ? [`${createdText}`] : [`${editedText}`, text]),
-    ],
+    ]),
     text: titled,
     tags,
     type: label === undefined ? null : { name: label },

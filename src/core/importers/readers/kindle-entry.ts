@@ -85,8 +85,13 @@ export function readClipping(block: string): Clipping | null {
   };
 }
 
+export interface Book {
+  source: string;
+  author: string;
+}
+
 /** The author is in the last pair of brackets, which can hold more brackets. */
-export function splitBook(book: string): { source: string; author: string } {
+export function splitBook(book: string): Book {
   let depth = 0;
   for (let at = book.length - 1; at > 0 && book.endsWith(")"); at--) {
     depth += Number(book[at] === ")") - Number(book[at] === "(");

@@ -2,13 +2,13 @@
 import { type OnProgress, progressBetween } from "../../library/progress";
 import { oneLine } from "../../text/characters";
 import { findPlace, withPlainNumbers } from "../../text/places";
-import { type PlainNote, Reading, visitEach } from "../plain-note";
+import { idFor, type PlainNote, Reading, visitEach } from "../plain-note";
 import { checkEntryCount } from "../refusal";
 import { cellIn, columnNames, dataRows, type Table } from "../table/table";
 import { isPageWith, parsePage } from "./html";
 import { ownText } from "./kindle";
 import { type Clipping, type Excerpt, kindNamedIn, spanOf } from "./kindle-entry";
-import { rowIdentity } from "./spreadsheet";
+import { rowId } from "./spreadsheet";
 
 interface Annotation {
   source: string;
@@ -39,18 +39,18 @@ async function readAnnotations(all: Annotation[], onProgress?: OnProgress): Prom
     if (text === "") return;
     const place = findPlace(withPlainNumbers(where.slice(-LONGEST_PLACE)));
     const span = spanOf(place);
-    const identity = ["notebook", source, author, place.words, text];
+    const id = idFor(["notebook", source, author, place.words, text]);
     if (kind === "note" && last?.note.source === source && reaches(last, span)) {
       last.note.comment = [last.note.comment, text].filter(Boolean).join("\n");
       // It may be here as a note of its own: from before the highlight, or from 0.2.0's sheet.
-      for (const earlier of [identity, rowIdentity(text)]) {
-        reading.absorbed.push({ identity: earlier, into: last.note.identity });
+      for (const earlier of [id, rowId(text)]) {
+        reading.absorbed.push({ id: earlier, intoId: last.note.id });
       }
       return;
     }
     const type = kind === "note" ? "idea" : "quote";
     const note: PlainNote = {
-      identity,
+      id,
       text,
       place: place.words,
       type,

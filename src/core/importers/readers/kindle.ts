@@ -1,9 +1,15 @@
 import { type OnProgress, progressBetween } from "../../library/progress";
 import { isBlank } from "../../text/characters";
 import { readDate } from "../dates";
-import { type PlainNote, Reading, visitEach } from "../plain-note";
+import { idFor, type PlainNote, Reading, visitEach } from "../plain-note";
 import { checkEntryCount, FILE_LIMITS } from "../refusal";
-import { type Clipping, readClipping, splitBook, withoutLimitNotice } from "./kindle-entry";
+import {
+  type Book,
+  type Clipping,
+  readClipping,
+  splitBook,
+  withoutLimitNotice,
+} from "./kindle-entry";
 import { isNote, type Passage, Passages } from "./kindle-passages";
 
 const SEPARATOR = /^[ \t\ufeff]*={10}[ \t]*$/m;
@@ -30,22 +36,23 @@ export function ownText({ kind, text }: Pick<Clipping, "kind" | "text">, reading
   return own;
 }
 
-function identityOf({ first }: Passage): string[] {
-  return ["kindle", first.book, first.detail, first.text];
+function idOf({ first }: Passage): string {
+  return idFor(["kindle", first.book, first.detail, first.text]);
 }
 
-function toPlainNote(passage: Passage): PlainNote {
+function toPlainNote(passage: Passage, books: Map<string, Book>): PlainNote {
   const { first, latest, comments, changes } = passage;
-  const { source, author } = splitBook(latest.book);
+  const book = books.get(latest.book) ?? splitBook(latest.book);
+  books.set(latest.book, book);
   return {
-    identity: identityOf(passage),
+    id: idOf(passage),
     text: latest.text,
     comment: comments.map((note) => note.text).join("\n"),
     place: latest.place,
     position: latest.span.start,
     type: isNote(latest) ? "idea" : "quote",
-    source,
-    author,
+    source: book.source,
+    author: book.author,
     date: readDate(first.dateText),
     revision: changes * REVISION_STEP,
   };
@@ -69,21 +76,32 @@ async function readClippings(
   return clippings;
 }
 
-export async function readKindle(text: string, onProgress?: OnProgress): Promise<Reading> {
-  const reading = new Reading();
-  const clippings = await readClippings(text, reading, progressBetween(onProgress, 0, 0.4));
+/** A function of its own, so that its index of places is freed before the notes are made. */
+async function readPassages(
+  text: string,
+  reading: Reading,
+  onProgress: OnProgress,
+): Promise<Passage[]> {
+  const clippings = await readClippings(text, reading, progressBetween(onProgress, 0, 0.6));
   reading.history = clippings.map((clipping) => clipping.text);
   const passages = new Passages(reading);
-  await visitEach(clippings, progressBetween(onProgress, 0.4, 0.7), (clipping, index) => {
+  await visitEach(clippings, progressBetween(onProgress, 0.6, 1), (clipping, index) => {
     const neighbours = { previous: clippings[index - 1], next: clippings[index + 1] };
     if (isNote(clipping)) passages.addNote(clipping, neighbours);
     else passages.addHighlight(clipping, neighbours);
   });
-  await visitEach(passages.all, progressBetween(onProgress, 0.7, 1), (passage) => {
+  return passages.all;
+}
+
+export async function readKindle(text: string, onProgress?: OnProgress): Promise<Reading> {
+  const reading = new Reading();
+  const passages = await readPassages(text, reading, progressBetween(onProgress, 0, 0.7));
+  const books = new Map<string, Book>();
+  await visitEach(passages, progressBetween(onProgress, 0.7, 1), (passage) => {
     let holder = passage;
     while (holder.absorbedBy) holder = holder.absorbedBy;
-    if (holder === passage) reading.notes.push(toPlainNote(passage));
-    else reading.absorbed.push({ identity: identityOf(passage), into: identityOf(holder) });
+    if (holder === passage) reading.notes.push(toPlainNote(passage, books));
+    else reading.absorbed.push({ id: idOf(passage), intoId: idOf(holder) });
   });
   return reading;
 }

@@ -1,9 +1,9 @@
 import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
 import { readDate } from "../dates";
-import { Reading, visitEach } from "../plain-note";
+import { idFor, Reading, visitEach } from "../plain-note";
 import { cellIn, columnNames, dataRows, type Layout, type Table } from "../table/table";
-import { revisionOfRow, rowIdentity, splitTags } from "./spreadsheet";
+import { revisionOfRow, rowId, splitTags } from "./spreadsheet";
 
 /** Other kinds of location, such as an offset in a web page, mean nothing to a person. */
 const PLACES = new Map([
@@ -14,14 +14,8 @@ const PLACES = new Map([
 const TAG_COMMANDS = /^(?:\.[^\s.]\S*(?: +|$|(?=\n)))+(?:\n|$)/;
 const HEADING = /^h[1-6]$/i;
 
-const IDENTITY_COLUMNS = [
-  "highlight",
-  "booktitle",
-  "bookauthor",
-  "location",
-  "highlightedat",
-] as const;
-const COLUMNS = [...IDENTITY_COLUMNS, "note", "tags", "documenttags", "locationtype"] as const;
+const ID_COLUMNS = ["highlight", "booktitle", "bookauthor", "location", "highlightedat"] as const;
+const COLUMNS = [...ID_COLUMNS, "note", "tags", "documenttags", "locationtype"] as const;
 
 export function isReadwise(table: Table): boolean {
   const has = (name: string): boolean => columnNames(table).includes(name);
@@ -59,9 +53,7 @@ export async function readReadwise(
     const placeName = PLACES.get(cell("locationtype"));
     reading.notes.push({
       // 0.2.0 read an export with no dates as a sheet, and its rows keep those ids.
-      identity: hasDates
-        ? ["readwise"].concat(IDENTITY_COLUMNS.map(cell))
-        : rowIdentity(text, source, author),
+      id: hasDates ? idFor(["readwise"].concat(ID_COLUMNS.map(cell))) : rowId(text, source, author),
       text,
       comment: hasQuote ? comment : "",
       tags: tags.filter((tag) => !HEADING.test(tag)).concat(splitTags(cell("documenttags"))),

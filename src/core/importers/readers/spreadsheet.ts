@@ -2,7 +2,7 @@ import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
 import { findPlace, isPlaceLine, withPlainNumbers } from "../../text/places";
 import { readDate } from "../dates";
-import { Reading, typeOfTag, visitEach } from "../plain-note";
+import { idFor, Reading, typeOfTag, visitEach } from "../plain-note";
 import type { Role } from "../table/columns";
 import { cellIn, dataRows, type Layout, type Table } from "../table/table";
 
@@ -20,8 +20,8 @@ export function revisionOfRow(comment: string, tags: string[]): number {
   return (comment.length + tags.length) * 10;
 }
 
-export function rowIdentity(text: string, source = "", author = "", date = ""): string[] {
-  return ["table", text, source, author, date];
+export function rowId(text: string, source = "", author = "", date = ""): string {
+  return idFor(["table", text, source, author, date]);
 }
 
 export async function readSpreadsheet(
@@ -45,7 +45,7 @@ export async function readSpreadsheet(
     const place = written && (isPlaceLine(written) ? written : `${placeName} ${written}`);
     const found = place ? findPlace(place.slice(0, 80)) : undefined;
     reading.notes.push({
-      identity: rowIdentity(text, cell("source"), cell("author"), cell("date")),
+      id: rowId(text, cell("source"), cell("author"), cell("date")),
       text,
       comment,
       tags,
