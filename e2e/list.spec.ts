@@ -74,9 +74,18 @@ test("editing or deleting the 60th note keeps the order and the scroll offset", 
   await expect.poll(async () => (await cardsInView(page)).slice(0, 2)).toEqual(before.slice(0, 2));
 });
 
-test("a new note, or another order, brings a scrolled list to its top", async ({ page }) => {
+test("a scrolled list keeps its place through a search, and leaves it for a new note or order", async ({ page }) => {
   await load(page, entries(200));
   await scrollTo(page, 70);
+  const [, second] = await cardsInView(page);
+  await button(page, "Search").click();
+  await field(page, "Search notes").fill("199");
+  await expect(cards(page)).toHaveCount(1);
+  await button(page, "Close search").click();
+  await expect
+    .poll(async () => (await cardsInView(page)).slice(0, 2).map(numberOf))
+    .toContain(numberOf(second));
+
   await addNote(page, "Fresh 999");
   await expect.poll(async () => (await firstInView(page))?.text).toBe("Fresh 999");
   await scrollBy(page, 3000);
