@@ -1,6 +1,5 @@
 // Writes to the database at the given path until it is killed, and prints each finished step.
 import { randomUUID } from "node:crypto";
-import { writeSync } from "node:fs";
 import { openLibrary } from "../support/library";
 import { bodiesOfStep } from "./steps";
 
@@ -21,8 +20,8 @@ async function writeForever(path: string, firstStep: number) {
       }));
       await store.applyMerge([], notes);
     }
-    // Not buffered, so that nothing acknowledged dies with the process.
-    writeSync(1, `${step}\n`);
+    // The next step waits until the pipe has taken this line, so that none dies with the process.
+    await new Promise((resolve) => process.stdout.write(`${step}\n`, resolve));
   }
 }
 
