@@ -56,7 +56,7 @@ const SITE_BY_DOMAIN = new Map(
 
 /** Pages that only pass a reader on, to an address in one of their parameters. */
 const EXIT_PAGES = anyOf(
-  /^(?:google\.[a-z.]+\/url|duckduckgo\.com\/l\/|(?:m\.)?youtube\.com\/redirect)/,
+  /^(?:google\.(?:com?\.)?[a-z]{2,3}\/url|duckduckgo\.com\/l\/|(?:m\.)?youtube\.com\/redirect)/,
   /^lm?\.(?:facebook|instagram|messenger|threads)\.(?:com|net)\//,
   /^link\.(?:zhihu\.com|juejin\.cn|csdn\.net)\//,
   /^(?:out\.reddit|t\.umblr|away\.vk|[\w.]+\.safelinks\.protection\.outlook)\.com\//,
@@ -64,7 +64,8 @@ const EXIT_PAGES = anyOf(
 const DESTINATION = /^(?:q|u|uddg|url|target|to|z)=(https?[:%].+)/i;
 
 /** Google's copies of other sites' pages, whose paths end in the page's own address. */
-const COPIED_PAGE = /^(?:google\.[a-z.]+\/amp|[\w-]+\.cdn\.ampproject\.org\/[cv])\/(?:s\/)?(.+)/;
+const COPIED_PAGE =
+  /^(?:google\.(?:com?\.)?[a-z]{2,3}\/amp|[\w-]+\.cdn\.ampproject\.org\/[cv])\/(?:s\/)?(.+)/;
 
 /** Substack's app shares a newsletter's pages under one host for all newsletters. */
 const NEWSLETTER = /^open\.substack\.com\/pub\/([\w-]+)/;

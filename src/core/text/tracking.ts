@@ -20,6 +20,11 @@ const TRACKING_BY_HOST: [host: RegExp, parameter: RegExp][] = [
   [/(?:^|\.)medium\.com$/, /^source=/],
   [/(?:^|\.)(?:bilibili\.com|b23\.tv)$/, /^(?![pt]=|keyword=|bvid=|aid=)/],
   [/(?:^|\.)xiaohongshu\.com$/, /^(?!keyword=)/],
+  [/(?:^|\.)douban\.com$/, /^(?:dt_\w+|_dtcc|_i|_spm_id|from|source)=/],
+  [
+    /(?:^|\.)weibo\.c(?:om|n)$/,
+    /^(?:\w*from|pagetype|sourcetype|wm|wvr|mod|luicode|lfid|refer_flag|s_\w+)=/i,
+  ],
   [/^mp\.weixin\.qq\.com$/, /^(?:chksm|scene|srcid|mpshare)=/],
 ];
 
