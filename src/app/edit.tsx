@@ -19,7 +19,16 @@ export function EditScreen({ route }: ScreenProps<"Edit">): ReactElement {
   return (
     <Screen>
       {draft ? (
-        <NoteForm title={t`Edit note`} draft={draft} />
+        <NoteForm
+          title={t`Edit note`}
+          draft={draft}
+          comment={route.params.comment}
+          notice={
+            note === null || note?.deleted
+              ? t`This note was deleted. Saving brings it back.`
+              : undefined
+          }
+        />
       ) : (
         <>
           <Header title={t`Edit note`} />

@@ -5,6 +5,7 @@ import type { NoteStore } from "@/core/note-store";
 import { draftFiles } from "@/platform/draft-files";
 import { recordProblem } from "@/platform/problem-log";
 import { updateSettings, useSettings } from "./settings-store";
+import { rememberTypeChoice } from "./types-store";
 
 /** Changes at every keystroke, so select no more from it than is drawn. */
 export const useDrafts = create<DraftsState>(() => ({
@@ -26,8 +27,11 @@ export async function openDraftStore(library: NoteStore): Promise<void> {
     files: draftFiles,
     record: recordProblem,
     onChange: useDrafts.setState,
-    onDelivered({ kind }, { typeId }) {
-      if (kind !== "edit") updateSettings({ lastTypeId: typeId });
+    onDelivered({ kind, initial, fields }, { typeId }) {
+      const isNew = kind !== "edit";
+      if (isNew && typeId !== useSettings.getState().lastTypeId)
+        updateSettings({ lastTypeId: typeId });
+      if (isNew || fields.type !== initial.type) rememberTypeChoice(typeId);
     },
   });
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { selectLiveTypes } from "@/core/library/type-rows";
+import { deleteNotes } from "@/core/notes/note-commands";
 import { failNextWrite } from "../native/expo-sqlite";
 import { pressFormKey } from "../native/share";
 import {
@@ -238,4 +239,27 @@ test("a note starts with the filters' labels, and one saved out of sight is offe
   expect(screen.getByText("Note saved: Book")).toBeOnTheScreen();
   await tap("Show");
   expect(screen.getByTestId("note-body")).toHaveTextContent("elsewhere");
+});
+
+test("the draft of a deleted note says so, and Save brings the note back", async () => {
+  const { id } = await withLibrary((library) => library.add("blue door"));
+  await renderApp(`notecapture://note/${id}`);
+  await tap("Edit");
+  await type("Note", "green door");
+  await withLibrary(({ store }) => deleteNotes(store, [id]));
+  await restartApp();
+  expect(screen.getByText("This note was deleted. Saving brings it back.")).toBeOnTheScreen();
+  await tap("Save");
+  expect(cardTexts()).toEqual(["green door"]);
+});
+
+test("Comment opens a line between a share's passage and its link", async () => {
+  await renderApp("notecapture://share?text=Tides&url=https://example.org/a");
+  await tap("Comment");
+  await tap("Comment");
+  expect(body().props.value).toBe("Tides\n\n✎ \n\nhttps://example.org/a");
+  await tap("Save");
+  expect(await withLibrary((library) => library.bodies())).toEqual([
+    "Tides\nhttps://example.org/a",
+  ]);
 });

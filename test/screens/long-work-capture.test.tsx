@@ -6,10 +6,10 @@ import { startLongWork } from "../support/drafts";
 import { cardTexts, renderApp, settle, tap, type, withLibrary } from "../support/render-app";
 
 /** Starts the app on one note, and gives the library that the app has open. */
-async function startApp() {
+async function startApp(link = null) {
   await withLibrary((library) => library.add("blue door"));
   const open = jest.spyOn(NoteStore, "open");
-  await renderApp();
+  await renderApp(link);
   const store = await open.mock.results.at(-1).value;
   open.mockRestore();
   return store;
@@ -55,4 +55,22 @@ test("a note can be edited twice during long work, and shows what was saved", as
   await act(work.cancel);
   expect(screen.getByTestId("note-body")).toHaveTextContent("red door");
   expect(await withLibrary((library) => library.bodies())).toEqual(["red door"]);
+});
+
+test("a tick shows at once during long work, and outlasts an edit and a kill", async () => {
+  const { id } = await withLibrary((library) => library.add("- [ ] rye\n- [ ] salt"));
+  const work = startLongWork(await startApp(`notecapture://note/${id}`));
+  await tap("rye", "checkbox");
+  expect(screen.getByRole("checkbox", { name: "rye" })).toBeChecked();
+  await tap("Edit");
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("- [x] rye\n- [ ] salt");
+  await type("Note", "- [x] rye\n- [ ] oats");
+  await tap("Save");
+  await tap("oats", "checkbox");
+
+  closeDatabases();
+  screen.unmount();
+  await work.cancel();
+  await renderApp();
+  expect(await withLibrary((library) => library.bodies())).toContain("- [x] rye\n- [x] oats");
 });

@@ -112,5 +112,5 @@ test("the header's button makes a checklist, whose boxes are ticked in the note"
   await tap("Edit");
   expect(body()).toHaveDisplayValue("- [x] rye\n- [ ] salt www.example.org/salt/fine?from=list");
   await tap("Checklist");
-  expect(body()).toHaveDisplayValue("rye\nsalt www.example.org/salt/fine?from=list");
+  expect(body()).toHaveDisplayValue("- [x] rye\nsalt www.example.org/salt/fine?from=list");
 });

@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { Message } from "@/components/ui/message";
 import { Text } from "@/components/ui/text";
 import type { Draft } from "@/core/capture/drafts";
 import { LIMITS } from "@/core/library/records";
@@ -23,47 +24,57 @@ interface BodyHintsProps {
   failure: Cause | null;
 }
 
+function DuplicateHint({ id, body }: { id: string; body: string }): ReactElement | null {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const duplicate = useDuplicate(id, body);
+  if (!duplicate) return null;
+  return (
+    <View className="-mr-3 flex-row items-center">
+      <Message kind="hint" className="flex-1">
+        {t`You already have this note.`}
+      </Message>
+      <Button
+        look="text"
+        label={t`Open`}
+        onPress={() => navigation.dispatch(StackActions.push("Note", { id: duplicate }))}
+      />
+    </View>
+  );
+}
+
 export function BodyHints({ draft, restingBody, notice, failure }: BodyHintsProps): ReactElement {
   const { t, i18n } = useLingui();
-  const navigation = useNavigation();
   const body = tidy(draft.fields.body);
-  const duplicate = useDuplicate(draft.id, restingBody);
   const count = countCharacters(body);
   const storeFailure = useDrafts((drafts) => drafts.storeFailure);
   const cause = failure ?? storeFailure;
   const reason = cause && describeCause(cause);
-  const tooLong = bodyTooLong(body);
+  const tooLong = count >= COUNT_FROM && bodyTooLong(body);
   return (
     <View className="px-4">
-      {duplicate?.of === draft.fields.body && (
-        <View className="-mr-3 flex-row items-center">
-          <Text kind="hint" aria-live="polite" className="flex-1">
-            {t`You already have this note.`}
-          </Text>
-          <Button
-            look="text"
-            label={t`Open`}
-            onPress={() => navigation.dispatch(StackActions.push("Note", { id: duplicate.id }))}
-          />
-        </View>
+      {body !== "" && restingBody === draft.fields.body && (
+        <DuplicateHint id={draft.id} body={body} />
       )}
       {notice && (
-        <Text kind="hint" role="status" className="pb-2">
+        <Message kind="hint" className="pb-2">
           {notice}
-        </Text>
+        </Message>
       )}
       {reason && (
-        <Text kind="error" className="pb-2">
+        <Message kind="error" className="pb-2">
           {failure
             ? t`Could not save. Your text is still here. ${reason}`
             : t`Could not save a draft, so keep the app open. ${reason}`}
-        </Text>
+        </Message>
       )}
       {count >= COUNT_FROM && (
-        <View className="flex-row gap-3 pb-2">
-          <Text kind="error" className="flex-1">
-            {tooLong}
-          </Text>
+        <View className="flex-row justify-end gap-3 pb-2">
+          {tooLong && (
+            <Message kind="error" className="flex-1">
+              {tooLong}
+            </Message>
+          )}
           <Text kind="hint">{`${i18n.number(count)} / ${i18n.number(LIMITS.body)}`}</Text>
         </View>
       )}

@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { bookIdIn } from "@/core/capture/book-names";
 import type { DraftFields } from "@/core/capture/drafts";
-import type { SharedText } from "@/core/capture/shared-text";
-import { sourcesOfOrigin, suggestSources } from "@/core/capture/source-suggestions";
-import { useSources, useSourcesOfSite } from "@/hooks/queries/labels";
+import { parseShare, type SharedText } from "@/core/capture/shared-text";
+import { quickSources, sourcesOfOrigin } from "@/core/capture/source-suggestions";
+import { useSuggestions } from "@/hooks/queries/suggestions";
 import { SourceField } from "./source-field";
 import { TypePicker } from "./type-picker";
 
@@ -21,6 +22,8 @@ interface LabelFieldsProps extends Omit<DraftFields, "body"> {
   inherited: boolean;
   /** The site that the note links to. */
   site: string | null;
+  /** The work that the text's last line may name. */
+  credit: string;
   shared?: SharedText;
   /** The body had the caret last, and not the source. */
   writing: boolean;
@@ -31,26 +34,34 @@ interface LabelFieldsProps extends Omit<DraftFields, "body"> {
 
 /** The type and the source. They are not given the body, so a keystroke does not draw them again. */
 export const LabelFields = memo(function LabelFields(props: LabelFieldsProps): ReactElement {
-  const { onChange, onDone } = props;
-  const offered = sourcesOfOrigin(useSourcesOfSite(props.site) ?? [], props.site, props.shared);
-  const suggestions = suggestSources(useSources() ?? [], props.source, offered);
-  // With room for one row of chips, it has the types, or the suggestions while a source is chosen.
+  const { site, credit, shared, source, writing, onChange, onDone } = props;
+  const prefill = shared ? parseShare(shared).source : "";
+  const { recent, ownNames, usualType } = useSuggestions({
+    site,
+    book: [site, shared?.sender, ""].includes(prefill) ? credit : prefill,
+    bookId: bookIdIn(`${shared?.text} ${shared?.url}`),
+    source: shared ? source : "",
+  });
+  const offered = sourcesOfOrigin(ownNames, site, shared, credit);
+  // With room for one row only, it has the types, or the suggestions while a source is chosen.
   const isCramped = useIsCramped();
-  const hidesTypes = isCramped && !props.writing && suggestions.length > 0;
   return (
     <>
-      <View style={hidesTypes && { display: "none" }}>
+      <View style={isCramped && !writing && { display: "none" }}>
         <TypePicker
           noteId={props.noteId}
           value={props.type}
+          usual={usualType}
           onChange={(type) => onChange({ type })}
           onDone={onDone}
         />
       </View>
       <SourceField
-        value={props.source}
+        value={source}
         inherited={props.inherited}
-        suggestions={isCramped && props.writing ? [] : suggestions}
+        typing={!writing}
+        offered={offered}
+        chips={isCramped ? [] : quickSources(recent, source, offered)}
         onChange={(source) => onChange({ source })}
         onFocus={props.onSourceFocus}
         onDone={onDone}

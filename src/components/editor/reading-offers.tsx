@@ -2,31 +2,34 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
-import type { DraftFields } from "@/core/capture/drafts";
-import { pastedForm, readingsOf, swapReading } from "@/core/capture/readings";
+import { Message } from "@/components/ui/message";
+import { pastedForm, readingsOf, switchReading } from "@/core/capture/readings";
 import { parseShare, type SharedText } from "@/core/capture/shared-text";
+import type { Form } from "@/core/drafts/form";
 
 interface ReadingSwitchProps {
   shared: SharedText;
   body: string;
-  onChange(fields: Partial<DraftFields>): void;
+  form: Form;
 }
 
 /** Puts back what the sender wrote around a passage, or drops it again. */
-export function ReadingSwitch({ shared, body, onChange }: ReadingSwitchProps): ReactElement | null {
+export function ReadingSwitch({ shared, body, form }: ReadingSwitchProps): ReactElement | null {
   const { t } = useLingui();
   const readings = readingsOf(shared);
   if (!readings) return null;
-  const { passage, original } = readings;
-  const isOriginal = body.includes(original);
-  const [from, to] = isOriginal ? [original, passage] : [passage, original];
+  const isOriginal = body.includes(readings.original);
+  const toggle = (): void => {
+    const { draft } = form.current();
+    const next = switchReading(draft.fields.body, readings, draft.originalAdded);
+    form.change({ body: next.body }, { originalAdded: next.originalAdded });
+  };
   return (
     <Button
       look="text"
-      className="max-w-[45%]"
+      className="mr-auto shrink"
       label={isOriginal ? t`Show the passage` : t`Show as shared`}
-      onPress={() => onChange({ body: swapReading(body, from, to) })}
+      onPress={toggle}
     />
   );
 }
@@ -42,7 +45,7 @@ interface PasteOfferProps {
   body: string;
   /** The text that was read already, for which `ReadingSwitch` does the same. */
   shared?: SharedText;
-  onAccept(fields: Partial<DraftFields>, shared: SharedText): void;
+  onAccept: Form["change"];
 }
 
 /** Offers to read pasted text as a share of it would be read. */
@@ -52,12 +55,15 @@ export function PasteOffer({ body, shared, onAccept }: PasteOfferProps): ReactEl
   if (text === null || (shared && readingsOf(shared)?.original.includes(text))) return null;
   const { body: passage, source } = parseShare({ text });
   const accept = (): void =>
-    onAccept({ body: swapReading(body, text, passage), ...(source && { source }) }, { text });
+    onAccept(
+      { body: body.replace(text, () => passage), ...(source && { source }) },
+      { shared: { text } },
+    );
   return (
     <View className="flex-row items-center pr-1 pl-4">
-      <Text kind="hint" numberOfLines={2} aria-live="polite" className="flex-1">
+      <Message kind="hint" numberOfLines={2} className="flex-1">
         {source ? t`Pasted from ${source}` : t`Pasted from another app`}
-      </Text>
+      </Message>
       <Button look="text" className="shrink" label={t`Keep the passage`} onPress={accept} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { Saved } from "@/core/capture/form";
+import type { Saved } from "@/core/drafts/form";
 import { meansNoType } from "@/core/labels/no-type";
 import type { NoteStore } from "@/core/note-store";
 import { passes } from "@/core/query/note-query";
@@ -8,14 +8,15 @@ import { reportFailedRead } from "@/lib/failures";
 import { showSnack } from "@/lib/snackbar";
 import { currentFilters, requestListTop } from "@/stores/list-store";
 import { useSettings } from "@/stores/settings-store";
+import { shortSource } from "@/stores/source-names-store";
 import { useTypes } from "@/stores/types-store";
 
 function labelsOf({ draft, note }: Saved): string {
   const { type } = draft.fields;
-  const known = useTypes.getState().types.find(({ id }) => id === note.typeId);
+  const known = useTypes.getState().liveById.get(note.typeId ?? "");
   // A type that this Save makes may not be among the types yet.
   const made = typeof type === "object" && type && !meansNoType(type.name) ? tidy(type.name) : "";
-  return [known?.name ?? made, note.source].filter(Boolean).join(" · ");
+  return [known?.name ?? made, shortSource(note.source)].filter(Boolean).join(" · ");
 }
 
 /** Says under which labels a note was saved, and brings a new one into view or offers to open it. */

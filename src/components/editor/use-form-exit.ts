@@ -2,7 +2,6 @@ import { useLingui } from "@lingui/react/macro";
 import {
   type NavigationAction,
   type RouteProp,
-  StackActions,
   useIsFocused,
   useNavigation,
   usePreventRemove,
@@ -10,10 +9,10 @@ import {
 } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { canSave, type Draft, hasUnsavedWork, holdsWords } from "@/core/capture/drafts";
-import type { OpenForm } from "@/core/drafts/open-form";
+import type { Form } from "@/core/drafts/form";
+import { useOwnScreen } from "@/hooks/use-own-screen";
 import type { Routes } from "@/lib/routes";
 import { useNoteStore } from "@/providers/library-provider";
-import { ask } from "@/stores/question-store";
 import { showSaved } from "./show-saved";
 
 /** A Cancel this soon after the form came back to the front may be half of a double tap. */
@@ -31,31 +30,30 @@ export interface FormExit {
  * Every way out of a form. Only the form in front is ever discarded: one that a link closes from
  * under other screens leaves its draft waiting. `onExit` is called once it is saved or discarded.
  */
-export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
+export function useFormExit(form: Form, onExit?: () => void): FormExit {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const { key, params } = useRoute<RouteProp<Routes, "Share">>();
+  const { params } = useRoute<RouteProp<Routes, "Share">>();
   // Back from a draft that had been waiting may only be meant as the way to the list.
   const [wasWaiting] = useState(params?.draftId !== undefined && params.fromApp === undefined);
   const store = useNoteStore();
   const focused = useIsFocused();
   const uncoveredAt = useRef(Number.NEGATIVE_INFINITY);
+  const screen = useOwnScreen();
 
-  // Aimed at this form, since a share may have opened above it.
-  const closeThis = (): NavigationAction => ({
-    ...StackActions.pop(),
-    target: navigation.getState()?.key,
-  });
-
-  function leave(action: NavigationAction): void {
-    const { lastSaved } = form.current();
+  /** `action` is the Back or the link that was held up. It is dropped if a share has come since. */
+  function leave(action?: NavigationAction): void {
+    const lastSaved = form.lastSaved();
+    // Its message, or a return to the sending app, would get in the way of the screen in front.
+    if (!navigation.isFocused()) return void screen.close();
     if (lastSaved) showSaved(store, lastSaved, (id) => navigation.navigate("Note", { id }));
     // A link wants this app in front.
-    if (isBack(action)) onExit?.();
-    navigation.dispatch(navigation.isFocused() ? action : closeThis());
+    if (!action || isBack(action)) onExit?.();
+    if (action) navigation.dispatch(action);
+    else screen.close();
   }
 
-  async function saveAndLeave(action: NavigationAction): Promise<void> {
+  async function saveAndLeave(action?: NavigationAction): Promise<void> {
     if (await form.save()) leave(action);
   }
 
@@ -65,34 +63,33 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
     return surelyMeant ? hasUnsavedWork(latest) : holdsWords(latest);
   }
 
-  function askToDiscard(latest: Draft, action: NavigationAction): Promise<boolean> {
+  function askToDiscard(latest: Draft, action?: NavigationAction): Promise<boolean> {
     const save = { label: t`Save`, run: () => void saveAndLeave(action) };
-    return ask({
+    return screen.ask({
       title: latest.kind === "edit" ? t`Discard your changes?` : t`Discard this note?`,
       detail: hasUnsavedWork(latest)
         ? t`What you typed has not been saved.`
         : t`The shared text has not been saved.`,
       action: t`Discard`,
       refusal: t`Keep editing`,
-      alternative: canSave(latest.fields) ? save : undefined,
+      alternative: canSave(latest) ? save : undefined,
       destructive: true,
     });
   }
 
   // The decision reads the latest keystroke, so going back in the same frame still asks.
-  async function tryToLeave(action: NavigationAction, deliberate: boolean): Promise<void> {
-    const { draft: latest, phase } = form.current();
+  async function tryToLeave(deliberate: boolean, action?: NavigationAction): Promise<void> {
+    const latest = form.current().draft;
     // The second of two quick taps finds this form gone, and must not close the one below.
-    const isGone = !navigation.getState()?.routes.some((route) => route.key === key);
-    if (isGone || phase === "saving") return;
-    if (phase === "ended") return navigation.dispatch(action);
+    if (!navigation.isFocused() || form.phase() === "saving") return;
+    if (form.phase() === "ended") return action && navigation.dispatch(action);
     if (mustAsk(latest, deliberate) && !(await askToDiscard(latest, action))) return;
     form.discard();
     leave(action);
   }
 
   const onRemoval = useEffectEvent((action: NavigationAction) =>
-    tryToLeave(action, isBack(action) && !wasWaiting),
+    tryToLeave(isBack(action) && !wasWaiting, action),
   );
 
   // Tells iOS to hold back its swipe, which it cannot undo, until `tryToLeave` has decided.
@@ -118,9 +115,7 @@ export function useFormExit(form: OpenForm, onExit?: () => void): FormExit {
   }, [focused]);
 
   return {
-    saveAndLeave: () => saveAndLeave(closeThis()),
-    cancel() {
-      if (form.current().phase === "open") void tryToLeave(closeThis(), true);
-    },
+    saveAndLeave: () => saveAndLeave(),
+    cancel: () => void tryToLeave(true),
   };
 }

@@ -1,13 +1,33 @@
 import { z } from "zod";
-import { bodySchema, type Note, sourceSchema, typeNameSchema } from "../library/records";
+import {
+  type Content,
+  contentOf,
+  contentSchema,
+  EMPTY_CONTENT,
+  typeNameSchema,
+} from "../library/records";
+import { isBlank } from "../text/characters";
+import { dropEmptyComment, PENCIL } from "../text/sections";
+import { dropEmptyBoxes } from "../text/todos";
+
+/** A type's id, or the name and colour of one that is created only if the note is saved. */
+const typeSchema = z
+  .union([z.string(), z.object({ name: z.string(), color: z.string() })])
+  .nullable();
+
+export type DraftFields = Omit<Content, "typeId"> & { type: z.output<typeof typeSchema> };
+
+export function fieldsOf(note: Content): DraftFields {
+  const { typeId, ...others } = contentOf(note);
+  return { ...others, type: typeId };
+}
+
+export const EMPTY_FIELDS = fieldsOf(EMPTY_CONTENT);
 
 // No limits here: a draft keeps whatever was typed, also when it cannot be saved as it is.
-const fieldsSchema = z.object({
-  body: z.string(),
-  source: z.string(),
-  /** A type's id, or the name and colour of one that is created only if the note is saved. */
-  type: z.union([z.string(), z.object({ name: z.string(), color: z.string() })]).nullable(),
-});
+const fieldsSchema = z
+  .looseObject({ body: z.string(), source: z.string(), type: typeSchema })
+  .transform((stored): DraftFields => ({ ...EMPTY_FIELDS, ...stored }));
 
 const sharedSchema = z
   .object({ text: z.string(), title: z.string(), url: z.string(), sender: z.string() })
@@ -22,26 +42,30 @@ export const draftSchema = z.object({
   fields: fieldsSchema,
   /** A share as it arrived. */
   shared: sharedSchema.optional(),
+  /** True while "Show as shared" has put the share below the person's own version of it. */
+  originalAdded: z.boolean().optional(),
   /** True while the source is the one that the list was filtered to, and not the person's choice. */
   sourceInherited: z.boolean().optional(),
   /** True after "Save and add another", whose labels are worth keeping before there is any text. */
   followsAnother: z.boolean().optional(),
 });
 
-export type DraftFields = z.output<typeof fieldsSchema>;
 export type Draft = z.output<typeof draftSchema>;
 
-export const EMPTY_FIELDS: DraftFields = { body: "", source: "", type: null };
-
-export function fieldsOf(note: Note): DraftFields {
-  return { body: note.body, source: note.source, type: note.typeId };
+/** The typed text, without a comment line or a last box that was left empty. */
+export function textToSave({ initial, fields: { body, source } }: Draft): string {
+  const text = body.includes(PENCIL) ? dropEmptyComment(body, initial.body, source) : body;
+  return body === initial.body || text === initial.body ? initial.body : dropEmptyBoxes(text);
 }
 
-/** Whether anything was typed. A type alone is one tap, and not worth asking about. */
-export function hasUnsavedWork({ kind, initial, fields }: Draft): boolean {
-  const differs = (field: "body" | "source"): boolean =>
-    fields[field].trim() !== initial[field].trim();
-  return differs("body") || differs("source") || (kind === "edit" && fields.type !== initial.type);
+/** Whether anything was typed. A new note's type alone is one tap, and not worth asking about. */
+export function hasUnsavedWork(draft: Draft): boolean {
+  const { type, ...typed } = { ...draft.fields, body: textToSave(draft) };
+  const differs = ([name, value]: [string, unknown]): boolean =>
+    String(value).trim() !== String(draft.initial[name as keyof DraftFields]).trim();
+  return (
+    Object.entries(typed).some(differs) || (draft.kind === "edit" && type !== draft.initial.type)
+  );
 }
 
 /** Whether it holds words that exist nowhere else, as a share does before it is touched. */
@@ -53,8 +77,11 @@ export function isWorthKeeping(draft: Draft): boolean {
   return draft.followsAnother === true || holdsWords(draft);
 }
 
-export function canSave({ body, source, type }: DraftFields): boolean {
+export function canSave(draft: Draft): boolean {
+  const { type, ...typed } = { ...draft.fields, body: textToSave(draft) };
   const typeFits =
     type === null || typeof type === "string" || typeNameSchema.safeParse(type.name).success;
-  return typeFits && bodySchema.safeParse(body).success && sourceSchema.safeParse(source).success;
+  return (
+    typeFits && !isBlank(typed.body) && contentSchema.safeParse({ ...typed, typeId: null }).success
+  );
 }

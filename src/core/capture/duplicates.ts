@@ -44,20 +44,12 @@ async function selectSameButForTracking(
   return candidates.find((note) => withoutTracking(note.body) === plain)?.id ?? null;
 }
 
-export interface Duplicate {
-  id: string;
-  /** The text that was asked about. */
-  of: string;
-}
-
-/** A live note other than `id` that says the same, if need be with other tracking in its links. */
+/** The id of another live note that says the same, if need be with other tracking in its links. */
 export async function selectDuplicate(
   sql: SqlReader,
   id: string,
   typed: string,
-): Promise<Duplicate | null> {
+): Promise<string | null> {
   const body = tidy(typed);
-  const found =
-    (await selectSameText(sql, id, body)) ?? (await selectSameButForTracking(sql, id, body));
-  return found ? { id: found, of: typed } : null;
+  return (await selectSameText(sql, id, body)) ?? (await selectSameButForTracking(sql, id, body));
 }

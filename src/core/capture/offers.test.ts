@@ -2,10 +2,12 @@ import { openLibrary } from "../../../test/support/library";
 import { selectSources } from "../labels/sources";
 import { deleteNotes } from "../notes/note-commands";
 import { tellApart } from "../text/tell-apart";
+import { bookIdIn, selectNamesOfBook } from "./book-names";
 import { selectDuplicate } from "./duplicates";
-import { pastedForm, readingsOf, swapReading } from "./readings";
+import { lastCredit } from "./read-form";
+import { pastedForm, readingsOf, switchReading } from "./readings";
 import { selectSourcesOfSite } from "./site-sources";
-import { sourcesOfOrigin, suggestSources } from "./source-suggestions";
+import { selectUsualType, sourcesOfOrigin, suggestSources } from "./source-suggestions";
 
 const QUOTE = "“Tides keep no diary.”\n\nExcerpt From: Ann Reed. “Salt Roads.” Apple Books.";
 
@@ -26,6 +28,13 @@ test.each([
     `${"long ".repeat(40)}https://b23.tv/A`,
   ],
   [true, "https://www.tiktok.com/@a/video/1?_t=8&_r=1", "https://www.tiktok.com/@a/video/1?_t=9"],
+  [
+    true,
+    "https://www.douban.com/doubanapp/dispatch?uri=/book/1&dt_dapp=1&dt_platform=qq",
+    "https://www.douban.com/doubanapp/dispatch?uri=/book/1&dt_platform=wechat",
+  ],
+  [true, "https://weibo.com/1/Ab?from=page_1&pagetype=profilefeed", "https://weibo.com/1/Ab"],
+  [false, "https://a.example/trains?from=York", "https://a.example/trains?from=Hull"],
   [true, "https://a.example/p?CMP=share&at_medium=app", "https://a.example/p"],
   [false, "https://youtu.be/Ab12?t=30", "https://youtu.be/Ab12?t=31"],
   [false, "https://www.youtube.com/watch?v=Ab12&si=a", "https://www.youtube.com/watch?v=Ab1&si=a"],
@@ -36,7 +45,7 @@ test.each([
   const { store, add } = await openLibrary();
   const note = await add(first);
   const found = await store.read(selectDuplicate, "new", second);
-  expect(found?.id).toBe(expected ? note.id : undefined);
+  expect(found).toBe(expected ? note.id : null);
   expect(await store.read(selectDuplicate, note.id, second)).toBeNull();
   await deleteNotes(store, [note.id]);
   expect(await store.read(selectDuplicate, "new", second)).toBeNull();
@@ -58,6 +67,39 @@ test("what a site was called before comes first, then the site, the title and th
     "Spelt",
     "YouTube",
   ]);
+});
+
+test.each([
+  "Tides.\n\n— Salt Roads by Ann Reed",
+  "Tides.\n-- “Salt Roads”, by Ann Reed.\nRead on: https://a.example/1",
+  "“Tides.” – Salt Roads by Ann Reed\n\nhttps://a.example/1",
+])("the last credit in %j is offered, and a sender's prompt is not", (text) => {
+  const shared = { text, title: "Share via" };
+  const offered = sourcesOfOrigin([], null, shared, lastCredit(text));
+  expect(offered[0]).toBe("Salt Roads, Ann Reed");
+  expect(offered).not.toContain("Share via");
+});
+
+test.each([
+  ["Salt Roads", ""],
+  ["Reed: Salt Roads (2019)", ""],
+  ["盐路", "https://read.amazon.com/kp/kshare?asin=B000000000&id=1"],
+])("a book that was renamed to %j is known again", async (name, link) => {
+  const { store, add } = await openLibrary();
+  await add(`Tides. ${link}`, { source: name });
+  for (const source of ["Low Tide, Ann Reed", "Salt Flats", "The Sea, Bo Lin"])
+    await add("x", { source });
+  const book = "The Salt Roads: A Life at Sea, Ann Reed";
+  expect(await store.read(selectNamesOfBook, book, bookIdIn(link))).toEqual([name]);
+});
+
+test("a source's usual type is that of most of its typed notes", async () => {
+  const { store, add, addType } = await openLibrary();
+  const [quote, idea] = [(await addType("Quote")).id, (await addType("Idea")).id];
+  for (const type of [quote, quote, idea, null, null, null])
+    await add("x", { source: "Walden", type });
+  expect(await store.read(selectUsualType, ["walden"])).toBe(quote);
+  expect(await store.read(selectUsualType, ["Emma"])).toBeNull();
 });
 
 test("a book ranks above sites that were shared once since, and typing leads with its matches", async () => {
@@ -88,11 +130,16 @@ test.each([
 });
 
 test("the original comes back in the passage's place, or below one that was changed", () => {
-  const { passage, original } = readingsOf({ text: QUOTE });
-  expect(swapReading(`${passage}\nTrue?`, passage, original)).toBe(`${QUOTE}\nTrue?`);
-  expect(swapReading("Tides keep a diary.", passage, original)).toBe(
-    `Tides keep a diary.\n\n${QUOTE}`,
-  );
+  const readings = readingsOf({ text: QUOTE });
+  for (const [typed, shown] of [
+    [`${readings.passage}\nTrue?`, `${QUOTE}\nTrue?`],
+    [`Mine\n\n${readings.passage}`, `Mine\n\n${QUOTE}`],
+    ["Tides keep a diary.", `Tides keep a diary.\n\n${QUOTE}`],
+  ]) {
+    const { body, originalAdded } = switchReading(typed, readings);
+    expect(body).toBe(shown);
+    expect(switchReading(body, readings, originalAdded).body).toBe(typed);
+  }
   expect(readingsOf({ text: "low tide", url: "https://example.org" })).toBeNull();
 });
 

@@ -1,5 +1,5 @@
 import { bookSource } from "../labels/book-source";
-import { DROPPED_SLOTS, KEPT_SLOTS, SHARE_FORMS, type ShareForm } from "./share-forms";
+import { AMAZON, DROPPED_SLOTS, KEPT_SLOTS, SHARE_FORMS, type ShareForm } from "./share-forms";
 
 /** What is left of a known form without the sender's fixed sentences. Any part may be "". */
 export interface FormParts {
@@ -137,4 +137,24 @@ export function creditedWork(text: string): string | null {
     if (work) return work;
   }
   return null;
+}
+
+/** "— Title by Author" as a last line, but for links. A title may have its own "by". */
+const LAST_CREDIT =
+  /(?:^|\n|(?<=["”»] ))[ \t]{0,8}(?:--?|[–—―~]{1,2}) ?(?!\[)(?:from )?["“«*_]?(?<title>\S.{0,300})(?<!["”»*_,])["”»*_]?,? by (?<names>.{1,200}?)(?:(?:\s{0,4}\n[^\n]{0,60}?)?\s{1,8}(?<link>https?:\/\/\S+))?$/;
+
+function lastCreditSlots(text: string): Slots {
+  return LAST_CREDIT.exec(text.trimEnd().slice(-END_LENGTH))?.groups ?? {};
+}
+
+/** The work that the last line of `text` may credit, whoever sent it. */
+export function lastCredit(text: string): string {
+  const slots = lastCreditSlots(text);
+  return slots.title ? (workOf(slots) ?? bookSource(slots.title, slots.names ?? "")) : "";
+}
+
+/** Such a credit, where a link to Amazon shows that Kindle wrote it. */
+export function kindleCredit(text: string): string | null {
+  const slots = lastCreditSlots(text);
+  return AMAZON.test(slots.link ?? "") ? workOf(slots) : null;
 }

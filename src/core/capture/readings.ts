@@ -1,3 +1,4 @@
+import { isBlank } from "../text/characters";
 import { sharedEnds } from "../text/todos";
 import { readForm } from "./read-form";
 import { asShared, parseShare, type SharedText } from "./shared-text";
@@ -14,10 +15,24 @@ export function readingsOf(shared: SharedText): Readings | null {
   return passage === original ? null : { passage, original };
 }
 
-/** `body` with `to` in place of `from`. If the person has changed `from`, their version stays too. */
-export function swapReading(body: string, from: string, to: string): string {
-  if (body.includes(from)) return body.replace(from, () => to);
-  return [body.trim(), to].filter(Boolean).join("\n\n");
+/**
+ * Switches `body` between a share's two readings. A passage that the person has changed is never
+ * replaced: the original is added below it, and the way back takes only that away.
+ */
+export function switchReading(
+  body: string,
+  { passage, original }: Readings,
+  originalAdded = false,
+): { body: string; originalAdded: boolean } {
+  const swapped = (from: string, to: string) => ({
+    body: body.replace(from, () => to),
+    originalAdded: false,
+  });
+  const added = `\n\n${original}`;
+  if (originalAdded && body.includes(added)) return swapped(added, "");
+  if (body.includes(original)) return swapped(original, passage);
+  if (body.includes(passage)) return swapped(passage, original);
+  return isBlank(body) ? swapped(body, original) : { body: body + added, originalAdded: true };
 }
 
 /** Shorter than any known form, and longer than a word that a keyboard completes. */

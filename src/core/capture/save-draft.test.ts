@@ -129,7 +129,7 @@ test("a duplicate is another live note with the very same text", async () => {
   const { store, add } = await openLibrary();
   const note = await add("low tide");
   const duplicate = (id, text) => store.read((sql) => selectDuplicate(sql, id, text));
-  expect(await duplicate("other", " low tide\n")).toEqual({ id: note.id, of: " low tide\n" });
+  expect(await duplicate("other", " low tide\n")).toBe(note.id);
   expect([await duplicate(note.id, "low tide"), await duplicate("other", "Low tide")]).toEqual([
     null,
     null,

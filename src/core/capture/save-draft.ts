@@ -5,13 +5,19 @@ import { spellingInUse } from "../labels/sources";
 import { ensureType, reviveType } from "../labels/type-commands";
 import { keepEarlierVersions } from "../library/earlier-version-rows";
 import { addNote, readNote, writeNotes } from "../library/note-rows";
-import { bodySchema, type Note, sourceSchema, toInstant } from "../library/records";
-import { FILE_DEVICE_ID, isErased, stampOf } from "../library/stamps";
+import {
+  bodySchema,
+  CONTENT_FIELDS,
+  contentSchema,
+  type Note,
+  toInstant,
+} from "../library/records";
+import { FILE_DEVICE_ID, isErased, isGuess, stampOf } from "../library/stamps";
 import { edited, type Transaction } from "../library/transaction";
 import { isSameButForTicks, repeatTicks } from "../text/todos";
 import { type Draft, type DraftFields, fieldsOf } from "./drafts";
 
-const textsSchema = z.compile(z.object({ body: bodySchema, source: sourceSchema }));
+const typedSchema = z.compile(contentSchema.omit({ typeId: true }).extend({ body: bodySchema }));
 
 async function typeIdFor(tx: Transaction, type: DraftFields["type"]): Promise<string | null> {
   if (type === null) return null;
@@ -56,7 +62,8 @@ export function bothReworded(note: Note, { initial, fields }: Draft): boolean {
 
 /** Keeps the text that gives way. It is a conflict only if `stored` was written on another device. */
 export function keepReplacedText(tx: Transaction, stored: Note, body: string): Promise<void> {
-  const lostConflict = ![tx.deviceId, FILE_DEVICE_ID].includes(stampOf(stored, "body").by);
+  const stamp = stampOf(stored, "body");
+  const lostConflict = ![tx.deviceId, FILE_DEVICE_ID].includes(stamp.by) && !isGuess(stamp);
   return keepEarlierVersions(tx, [{ note: { ...stored, body }, parts: ["body"], lostConflict }]);
 }
 
@@ -64,15 +71,15 @@ export function keepReplacedText(tx: Transaction, stored: Note, body: string): P
 export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
   const stored = await readNote(tx.sql, draft.id);
   const fields = stored ? changesOnto(stored, draft) : draft.fields;
-  const { body, source: typed } = textsSchema.parse(fields);
+  const typed = typedSchema.parse(fields);
   const live = stored && !stored.deleted ? stored : undefined;
   const source =
-    typed === live?.source
-      ? typed
-      : await spellingInUse(tx.sql, typed, live && { source: live.source, notes: 1 });
+    typed.source === live?.source
+      ? typed.source
+      : await spellingInUse(tx.sql, typed.source, live && { source: live.source, notes: 1 });
   const typeId = await typeIdFor(tx, fields.type);
 
-  const content = { body, source, typeId, deleted: false };
+  const content = { ...typed, source, typeId, deleted: false };
   if (!stored) {
     const now = toInstant(tx.now);
     const note = {
@@ -85,8 +92,7 @@ export async function applyDraft(tx: Transaction, draft: Draft): Promise<Note> {
     await addNote(tx, note);
     return note;
   }
-  const sameLabels = source === stored.source && typeId === stored.typeId;
-  if (!stored.deleted && body === stored.body && sameLabels) return stored;
+  if (live && CONTENT_FIELDS.every((field) => content[field] === live[field])) return live;
   // Text that arrived while the form was open was never seen by the person replacing it.
   if (bothReworded(stored, draft)) await keepReplacedText(tx, stored, stored.body);
   const note = edited(tx, stored, content);

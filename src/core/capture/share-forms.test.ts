@@ -8,6 +8,8 @@ const KINDLE_QUOTE = `I thought of you when I read this quote from "Salt Roads" 
 const APPLE_QUOTE = `“${WORDS}”\n\nExcerpt From\nSalt Roads\nReed, Ann\nThis material may be protected by copyright.`;
 const RIGHTS = "来源：知乎\n著作权归作者所有。商业转载请联系作者获得授权，非商业转载请注明出处。";
 const ANSWER = "https://www.zhihu.com/question/1/answer/2";
+const DOUYIN = "https://v.douyin.com/Ab12Cd/";
+const MOON = "Salt Roads - Ann Reed (Highlight: 1; Note: 0)\n\n───────────────\n\n";
 const RED = "http://xhslink.com/o/Ab12";
 
 // biome-ignore format: one share a row
@@ -65,6 +67,15 @@ test.each([
   [`黑麦好吃吗？ ${ANSWER} （分享自知乎网）`, `黑麦好吃吗？\n${ANSWER}`, "zhihu.com"],
   [`好吃。\n\n作者：林安\n链接：${ANSWER}\n${RIGHTS}`, `好吃。\n\n作者：林安\n${ANSWER}`, "zhihu.com"],
   [`作者：林安\n链接：${ANSWER}\n${RIGHTS}\n\n好吃。`, `好吃。\n林安\n${ANSWER}`, "zhihu.com"],
+  [`${MOON}◆ One\n\n▪ ${WORDS}`, `${WORDS}\nOne`, BOOK],
+  [`${MOON}▪ ${WORDS}`, WORDS, BOOK],
+  [`${MOON.replace("1", "2")}◆ One\n\n▪ Ebb.\n\n▪ Flow.`, "▪ Ebb.\n\n▪ Flow.\nOne", BOOK],
+  [`${MOON.replace("1", "2")}◆ One\n\n▪ Ebb.\n\n◆ Two\n\n▪ Flow.`, "◆ One\n\n▪ Ebb.\n\n◆ Two\n\n▪ Flow.", BOOK],
+  [`${MOON.replace("Salt", "Well-Worn - Salt")}▪ ${WORDS}`, WORDS, `Well-Worn - ${BOOK}`],
+  [`${MOON.replace(" - Ann Reed", "")}▪ ${WORDS}`, WORDS, "Salt Roads"],
+  [`3.21 abc:/ 三步做好黑麦面包 ${DOUYIN} 复制此链接，打开Dou音搜索，直接观看视频！`, `三步做好黑麦面包\n${DOUYIN}`, "douyin.com"],
+  [`8.02 :3pm Qrs:/ b@D.fg 02/11 3 步做面包 # 烘焙 ${DOUYIN} 复制此链接，打开抖音搜索，直接观看视频！`, `3 步做面包 # 烘焙\n${DOUYIN}`, "douyin.com"],
+  [`1.50 复制打开抖音，看看【小林的作品】黑麦面包 ${DOUYIN} b@D.fg Qrs:/ 02/11 `, `黑麦面包\n小林\n${DOUYIN}`, "douyin.com"],
 ])("a known form gives its passage, then its link: %j", (text, body, source) => {
   expect(parseShare({ text, sender: "Reader" })).toEqual({ body, source, wasCut: false });
   expect(asShared({ text })).toBe(text.trim());
@@ -93,6 +104,10 @@ test.each([
   [`黑麦面包 ${RED} 我在【小红书】看到的`, "xiaohongshu.com"],
   [`黑麦面包 ${RED} 复制后打开【小红书】查看笔记！周末做`, "xiaohongshu.com"],
   ["【黑麦面包-哔哩哔哩】 https://b23.tv/Ab12 周末做", "bilibili.com"],
+  [`“${WORDS}”\n\n— Salt Roads by Ann Reed\n${SHORT}`, BOOK],
+  [`“${WORDS}”\n\n― Stand by Me by Ann Reed ${SHORT}`, "Stand by Me, Ann Reed"],
+  [`“${WORDS}”\n\n— Salt Roads by Ann Reed\nhttps://example.org/p`, "example.org"],
+  [`3.21 周末做 ${DOUYIN}`, "douyin.com"],
 ])("where words could be a person's own, nothing is dropped or moved: %j", (text, source) => {
   expect(parseShare({ text, sender: "Reader" })).toEqual({ body: text, source, wasCut: false });
 });

@@ -14,7 +14,8 @@ export interface ShareForm {
   keepsText?: boolean;
 }
 
-const AMAZON = /^https?:\/\/(?:a\.co|amzn\.\w+|\w+\.amazon\.[a-z.]+)\//;
+export const AMAZON = /^https?:\/\/(?:a\.co|amzn\.\w+|\w+\.amazon\.[a-z.]+)\//;
+const DOUYIN = /^https?:\/\/\w+\.(?:ies)?douyin\.com\//;
 const GOOGLE_APP = /^https:\/\/(?:search\.app|share\.google)\b/;
 const RED_NOTE = /^https?:\/\/(?:xhslink\.\w+|www\.xiaohongshu\.com)\//;
 const ZHIHU = /^https?:\/\/(?:\w+\.zhihu\.com|zhi\.hu)\//;
@@ -37,6 +38,10 @@ export const SHARE_FORMS: ShareForm[] = [
   { text: `"{words}"\n{excerpt}\n{title}\n{author}\n{link?} {copyright}` },
   { text: `"{words}"\n{excerpt}\n{title}\n{names}` },
   { text: `"{words}"\n{excerpt}: {author}{stop?} "{title}{stop?}"{stop?} {books}{stop?} {link?}` },
+
+  // Moon+ Reader
+  { text: "{title}{beforeAuthor}{author?} {highlightCounts}\n{rule}\n{onlyChapter} {byline}\n{onlyHighlight?} {words}" },
+  { text: "{title}{beforeAuthor}{author?} {highlightCounts}\n{rule}\n{onlyHighlight?} {words}" },
 
   // WeChat Read
   { text: "《{title}》\n{author}\n1个笔记\n{byline}\n◆ {words}\n-- 来自微信读书" },
@@ -62,6 +67,11 @@ export const SHARE_FORMS: ShareForm[] = [
 
   // Bilibili
   { text: "【{words}-哔哩哔哩】 {link}" },
+
+  // Douyin
+  { text: "{douyinNumber?} {douyinCode?} 复制打开抖音，看看【{byline}的{douyinPost}】{words} {link} {douyinCode?} {openDouyin?}", link: DOUYIN },
+  { text: "{douyinNumber?} {douyinCode} {words} {link} {openDouyin?}", link: DOUYIN },
+  { text: "{words} {link} {openDouyin}", link: DOUYIN },
 
   // Xiaohongshu
   { text: "{number} {byline}发布了一篇小红书笔记，快来看吧！ 😆 {code} 😆 {link}{openRedNote}" },
@@ -114,6 +124,19 @@ export const DROPPED_SLOTS: Record<string, RegExp> = {
     /Es posible que este material esté protegido por copyright\.?/,
   ),
   books: /Apple\sBooks|iBooks/,
+  /** The last dash of the line, since a title can have its own. A book may have no author. */
+  beforeAuthor: / - (?!.{0,300} - )|(?= \(Highlight)/,
+  highlightCounts: /\(Highlights?: \d{1,5}; Notes?: \d{1,5}\)/,
+  rule: /─{5,60}/,
+  onlyChapter: /◆(?![\s\S]*◆)/,
+  onlyHighlight: /▪\ufe0f?(?![\s\S]*▪)/,
+  douyinNumber: /\d{1,2}\.\d{1,2}/,
+  /** A few scraps in any order, such as "06/30 a@B.cd efg:/ :9pm". One always ends in ":/". */
+  douyinCode:
+    /(?=[ -~]{0,24}:\/(?!\/))(?:(?:\d\d\/\d\d|\w@\w\.\w\w|\w{2,3}:\/|:\d{1,2}[ap]m)(?: +|$)){1,4}/,
+  douyinPost: /(?:图文)?作品/,
+  openDouyin:
+    /[复復複][制製]此[链鏈]接[，,] ?打[开開](?:Dou音|抖音)(?:搜索|短视频)?[，,] ?直接[观觀]看[视視][频頻][！!]?/,
   viaGoogle: /Shared via the Google [Aa]pp/,
   rights: /著作权归作者所有。商业转载请联系作者获得授权，非商业转载请注明出处。/,
   /** Xiaohongshu words this anew each time, always around its name and what to do with the text. */

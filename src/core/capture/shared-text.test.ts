@@ -16,6 +16,25 @@ test.each([
   ["a title and a link", { title: "Rye loaves", text: RYE }, `Rye loaves\n${RYE}`, "example.org"],
   ["a title that the link spells", { title: "rye", text: RYE }, `rye\n${RYE}`, "example.org"],
   ["a title that starts a word", { title: "Day 1", text: "Day 12" }, "Day 1\nDay 12", ""],
+  [
+    "a selection, title and url",
+    { text: "Rye rises.", title: "Loaves", url: RYE },
+    `Rye rises.\nLoaves\n${RYE}`,
+    "example.org",
+  ],
+  [
+    "a selection that ends in its link",
+    { text: `Rye rises.\n\n${RYE}`, title: "Loaves" },
+    `Rye rises.\nLoaves\n${RYE}`,
+    "example.org",
+  ],
+  [
+    "a sender's prompt",
+    { text: "Rye rises.", title: "Share via", sender: "Firefox" },
+    "Rye rises.",
+    "Firefox",
+  ],
+  ["a Chinese prompt", { text: "黑麦", title: "分享到…" }, "黑麦", ""],
   ["a title that is the link", { title: RYE, text: RYE, url: RYE }, RYE, "example.org"],
   [
     "a title that the text repeats",
@@ -26,7 +45,7 @@ test.each([
   [
     "a title, text and url",
     { title: "Rye loaves", text: "See https://other.example/a too", url: RYE },
-    `Rye loaves\nSee https://other.example/a too\n${RYE}`,
+    `See https://other.example/a too\nRye loaves\n${RYE}`,
     "example.org",
   ],
   [
@@ -116,13 +135,19 @@ test.each(["a", " x", '" ', "https://", " http://a", "www.", "a.", "\nExcerpt Fr
   },
 );
 
-test.each(['" - "a" by ', "(https://a", '"\nExcerpt From: a "', "\na. a (p. 1). ", " \n", "a: "])(
-  "a text made of the pieces of a form, %j, is read in one pass",
-  (piece) => {
-    const text = `"${piece.repeat(19_000 / piece.length)}!`;
-    expect(parseShare({ text }).body).toBe(text);
-  },
-);
+test.each([
+  '" - "a" by ',
+  "(https://a",
+  '"\nExcerpt From: a "',
+  "\na. a (p. 1). ",
+  " \n",
+  "a: ",
+  "\n- a by a",
+  '" - a by ',
+])("a text made of the pieces of a form, %j, is read in one pass", (piece) => {
+  const text = `"${piece.repeat(19_000 / piece.length)}!`;
+  expect(parseShare({ text }).body).toBe(text);
+});
 
 test("every shared word is kept, and the source is always valid", () => {
   const piece = fc.oneof(

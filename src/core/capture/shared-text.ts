@@ -2,7 +2,7 @@ import { LIMITS } from "../library/records";
 import { countCharacters, cutTo, fitsIn, holdsWhole, isBlank, tidy } from "../text/characters";
 import { findWebLinks } from "../text/links";
 import { firstSite, siteOf } from "../text/sites";
-import { creditedWork, type FormParts, readForm } from "./read-form";
+import { creditedWork, type FormParts, kindleCredit, readForm } from "./read-form";
 
 /** What another app, or the `share` link, hands over. Any part may be missing. */
 export interface SharedText {
@@ -27,8 +27,18 @@ const LAST_LINK = /(?:^|\s)(https?:\/\/\S+)$/i;
 /** What follows a book's name in a subject line: the end of its title, or its author. */
 const AFTER_BOOK = /^(?:$|["”》,.]| by )/;
 
-function tidyParts({ text = "", title = "", url = "", sender = "" }: SharedText): Parts {
-  return { text: tidy(text), title: tidy(title), url: tidy(url), sender: tidy(sender) };
+/** What a sender calls its own share menu, which some pass on as the title. */
+const PROMPT =
+  /^(?:share(?: (?:via|with|to|using|link|text|this|page|selection))?|send (?:to|via)|(?:分享|共享)(?:到|至|给|給|方式|链接|連結|文本|文字)?|通过.{0,4}分享|共有(?:先|方法)?|공유(?:하기)?|teilen(?: (?:über|mit|via))?|partager(?: (?:via|avec|par))?|compart(?:ir|ilhar)(?: (?:v[ií]a|co[nm]|por|mediante))?|condividi(?: (?:con|via|tramite))?|поделиться(?: через)?)[\s.…:：]{0,4}$/i;
+
+/** The title of what was shared, or "" if the sender gave none. */
+export function titleOf({ title = "" }: SharedText): string {
+  return PROMPT.test(title.trim()) ? "" : tidy(title);
+}
+
+function tidyParts(shared: SharedText): Parts {
+  const { text = "", url = "", sender = "" } = shared;
+  return { text: tidy(text), title: titleOf(shared), url: tidy(url), sender: tidy(sender) };
 }
 
 const joinLines = (...lines: string[]): string => lines.filter(Boolean).join("\n");
@@ -61,7 +71,13 @@ function cutBeforeLastLink(text: string): string {
   return (cutTo(words, LIMITS.body - countCharacters(ending)).trimEnd() + ending).trimStart();
 }
 
-const inOrder = (parts: Parts): string => joinLines(newTitle(parts), parts.text, newUrl(parts));
+/** A page's title follows the words chosen from it. With no page, a title is the text's own heading. */
+function inOrder(parts: Parts): string {
+  const [title, url] = [newTitle(parts), newUrl(parts)];
+  if (title === "" || url !== "") return joinLines(parts.text, title, url);
+  const { words, link } = splitLastLink(parts.text);
+  return link || parts.url ? joinLines(words.trimEnd(), title, link) : joinLines(title, parts.text);
+}
 
 /** The words first and the link last. With no words, the work is all that there is to keep. */
 function passageOf({ words, byline, work, link }: FormParts, title = ""): string {
@@ -85,7 +101,7 @@ function readKnownForm(parts: Parts): { whole: string; work: string } | null {
     const passage = passageOf(form, isSubjectLine(title, form, parts.sender) ? "" : title);
     return { whole: joinLines(passage, withUrl ? "" : url), work: form.work };
   }
-  const titled = title ? readForm(inOrder(parts)) : null;
+  const titled = title ? readForm(joinLines(title, parts.text, url)) : null;
   return titled && { whole: passageOf(titled), work: titled.work };
 }
 
@@ -106,7 +122,7 @@ export function parseShare(shared: SharedText): ParsedShare {
   const whole = known?.whole ?? inOrder(parts);
   const body = cutBeforeLastLink(whole);
   // A page that quotes a book is still the source of what was taken from it.
-  const work = known || parts.url ? known?.work : creditedWork(body);
+  const work = known ? known.work : kindleCredit(body) || (parts.url ? "" : creditedWork(body));
   const source = work || (siteOfShare(body, parts.url) ?? parts.sender);
   return { body, source: asSource(source), wasCut: body !== whole };
 }

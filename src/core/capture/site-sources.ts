@@ -2,7 +2,7 @@ import type { SqlReader } from "../storage/sql";
 import { siteOf } from "../text/sites";
 
 /** Only the newest notes are read, so that a share opens as quickly in a library of any size. */
-const NOTES_READ = 3000;
+export const NOTES_READ = 3000;
 const SOURCES_KEPT = 2;
 
 /** A link up to its first character that is not plain ASCII, which is enough to tell its site. */

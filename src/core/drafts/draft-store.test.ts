@@ -1,13 +1,15 @@
 import { existsSync, readFileSync } from "node:fs";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 import { draftOf, openDraftStore, startLongWork } from "../../../test/support/drafts";
-import { openLibrary } from "../../../test/support/library";
+import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { watchedDriver } from "../../../test/support/watched-driver";
 import { editDraft } from "../capture/starting-drafts";
 import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { selectLiveTypes } from "../library/type-rows";
 import { deleteForever, deleteNotes } from "../notes/note-commands";
+import { findTodos } from "../text/todos";
+import { expectedNote } from "./draft-store";
 
 const idle = () => new Promise((resolve) => setTimeout(resolve));
 const typed = (draft, fields) => ({ ...draft, fields: { ...draft.fields, ...fields } });
@@ -115,9 +117,118 @@ describe("an edit that the library could not take from the outbox", () => {
     await start();
     expect(await bodies()).toEqual(["red door"]);
     expect(await store.read(selectEarlierVersions, door.id)).toMatchObject([
-      { body: "green door" },
+      { body: "green door", lostConflict: false },
     ]);
   });
+});
+
+describe("a tick", () => {
+  async function openList() {
+    const both = await openBoth();
+    const note = await both.add("[ ] rye\n[ ] rye\n[ ] salt");
+    const shown = () => expectedNote(both.drafts.state(), note.id, note);
+    const tick = (line) => both.drafts.tick(shown(), findTodos(shown().body)[line]);
+    const versions = () => both.store.read(selectEarlierVersions, note.id);
+    return { ...both, note, shown, tick, versions };
+  }
+
+  test("shows at once in a busy library, and outlasts the next edit", async () => {
+    const { store, drafts, shown, tick, bodies, versions } = await openList();
+    const work = startLongWork(store);
+    for (const line of [1, 2, 2]) void tick(line);
+    expect(shown().body).toBe("[ ] rye\n[x] rye\n[ ] salt");
+    await drafts.save(typed(editDraft(shown()), { body: `${shown().body}\n[ ] oats` }));
+    await tick(3);
+    await work.finish();
+    const all = "[ ] rye\n[x] rye\n[ ] salt\n[x] oats";
+    expect([await bodies(), shown().body, await versions()]).toEqual([[all], all, []]);
+  });
+
+  test("that waited at a kill goes in at the next start, wherever its line is by then", async () => {
+    const { store, note, tick, libraryFile, edit, start, bodies, versions } = await openList();
+    const work = startLongWork(store);
+    await tick(2);
+    libraryFile.watcher = refuseWrites;
+    await work.cancel();
+    libraryFile.watcher = () => {};
+    await edit(note, { body: "[ ] salt\n[ ] oats" });
+    await start();
+    expect([await bodies(), await versions()]).toEqual([["[x] salt\n[ ] oats"], []]);
+  });
+
+  test("made while an edit's draft waits is in that draft, and in an older copy's Save", async () => {
+    const { drafts, note, tick, bodies, versions } = await openList();
+    const draft = typed(editDraft(note), { body: "[x] rye\n[ ] sea salt" });
+    await drafts.keep(draft);
+    await tick(2);
+    expect(drafts.find(note.id).fields.body).toBe("[x] rye\n[x] sea salt");
+    await drafts.save(draft);
+    expect([await bodies(), await versions()]).toEqual([["[x] rye\n[x] sea salt"], []]);
+  });
+
+  test("does not bring back a note whose deletion was waiting", async () => {
+    const { store, drafts, note, tick, bodies } = await openList();
+    const work = startLongWork(store);
+    void deleteNotes(store, [note.id]);
+    await tick(0);
+    await work.finish();
+    expect(await bodies()).toEqual([]);
+    expect(drafts.state()).toMatchObject({ unsaved: [], saves: [] });
+  });
+
+  test("that cannot be stored is not shown", async () => {
+    const { note, shown, tick, libraryFile } = await openList();
+    libraryFile.watcher = refuseWrites;
+    expect(await tick(0)).toEqual({ cause: "disk-full" });
+    expect(shown()).toBe(note);
+  });
+});
+
+test("the draft of a note that is deleted elsewhere and purged here stays", async () => {
+  const both = await openBoth();
+  const { store, drafts, add, clock, start, bodies } = both;
+  const [note, other] = [await add("blue door"), await add("other")];
+  await drafts.keep(typed(editDraft(note), { body: "green door" }));
+  const updatedAt = new Date(clock.time + 1000).toISOString();
+  await store.applyMerge([], [{ ...note, body: "", deleted: true, updatedAt, deviceId: "B" }]);
+  clock.time += 91 * DAY;
+  await purgeTwice(both);
+  await idle();
+  expect((await store.get(note.id)).body).toBe("");
+  await deleteNotes(store, [other.id]);
+  await deleteForever(store, [other.id]);
+  await idle();
+
+  const next = await start();
+  expect(JSON.stringify(next.state().unsaved)).not.toContain("blue");
+  await next.save(next.find(note.id));
+  expect(await bodies()).toEqual(["green door"]);
+});
+
+test("a Save that waits behind a sync that deletes its type brings the type back", async () => {
+  const { store, drafts, addType, clock } = await openBoth();
+  const type = await addType("Idea");
+  const work = startLongWork(store);
+  const updatedAt = new Date(clock.time).toISOString();
+  void store.applyMerge([{ ...type, deleted: true, updatedAt }], []);
+  const draft = draftOf({ body: "rye", type: type.id });
+  await drafts.save(draft);
+  await work.finish();
+  expect(await store.read(selectLiveTypes)).toMatchObject([{ id: type.id }]);
+  expect(await store.get(draft.id)).toMatchObject({ typeId: type.id });
+});
+
+test("text that an edit replaces unseen is a conflict only if another device wrote it", async () => {
+  const { store, add, edit, clock } = await openBoth();
+  const [here, there] = [await add("door"), await add("gate")];
+  await edit(here, { body: "blue door" });
+  const updatedAt = new Date(clock.time).toISOString();
+  await store.applyMerge([], [{ ...there, body: "blue gate", updatedAt, deviceId: "B" }]);
+  for (const note of [here, there]) {
+    await edit(note, { body: "green" });
+    const [replaced] = await store.read(selectEarlierVersions, note.id);
+    expect(replaced).toMatchObject({ body: `blue ${note.body}`, lostConflict: note === there });
+  }
 });
 
 test("a full disk is reported once, and what it kept out is written when there is room", async () => {

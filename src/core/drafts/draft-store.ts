@@ -74,7 +74,7 @@ export class DraftStore {
     await store.retry();
     await store.followErasure({ byHand: false });
     store.stopFollowing = library.subscribe((change) => {
-      if (change.erasedText) void store.followErasure({ byHand: !("byPurge" in change) });
+      if (change.erasedText) void store.followErasure({ byHand: !change.byPurge });
     });
     return store;
   }

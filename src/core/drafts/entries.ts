@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type Draft, draftSchema } from "../capture/drafts";
+import { type Draft, draftSchema, EMPTY_FIELDS } from "../capture/drafts";
 import { salvageWords } from "./salvage";
 
 /** A draft as it is stored. */
@@ -46,6 +46,6 @@ export function parseEntry(key: string, text: string, newId: () => string): Entr
   const words = salvageWords(text);
   if (!words) return null;
   // A new note, so that saving what is left of an edit cannot replace the whole one.
-  const initial = { body: "", source: "", type: null };
+  const initial = EMPTY_FIELDS;
   return { key, draft: { id: newId(), kind: "new", initial, fields: { ...initial, ...words } } };
 }

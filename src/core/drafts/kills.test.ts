@@ -6,7 +6,7 @@ import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { selectLiveTypes } from "../library/type-rows";
 import { deleteNotes } from "../notes/note-commands";
 import { writeDraftRow } from "./draft-rows";
-import { openForm } from "./open-form";
+import { openForm } from "./form";
 
 const idle = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -60,7 +60,7 @@ test.each(["free", "busy"])(
           [editDraft(prepared), "green door"],
         ];
         for (const [draft, body] of forms) {
-          const form = openForm(drafts, draft);
+          const form = openForm(drafts, draft, (id) => id);
           form.change({ body });
           await drafts.keep(form.current().draft);
           told.add(`typed ${body}`);
@@ -96,7 +96,7 @@ test("after a kill at any step, the outbox brings back no note that was deleted 
     async run({ store, start, prepared, told }) {
       const drafts = await start();
       const work = startLongWork(store);
-      const form = openForm(drafts, editDraft(prepared));
+      const form = openForm(drafts, editDraft(prepared), (id) => id);
       form.change({ body: "green door" });
       await form.save();
       void work.finish();

@@ -1,8 +1,7 @@
 /** "- [ ] ", "1. [ ] " or "[x] " at the start of a line. "[x](…)" is a Markdown link. */
 const BOX = /^([ \t]*)(?:(?:[-*+•]|(\d{1,9}[.)]))[ \t]{0,4})?\[([ xX])\](?!\() ?/gm;
 const TODO_LINE = new RegExp(`${BOX.source}(.*)`, "gm");
-const EMPTY_BOX = "- [ ] ";
-const LIST_ITEM_START = /^([ \t]*)(?:[-*+•] )?/;
+const EMPTY_BOX_LINES = new RegExp(`(?:${BOX.source}[ \\t]*(?:\\n|$))+`, "gm");
 
 export interface TodoLine {
   /** Where the line starts and ends in the note, without its line break. */
@@ -100,14 +99,13 @@ export function withoutBoxes(text: string): string {
   return replaceBoxes(text, () => "");
 }
 
-const isPlainLine = (line: string): boolean => line.trim() !== "" && line.search(BOX) < 0;
-
-/** Gives every line a box, or takes them all away if every line has one. */
-export function toggleTodoList(body: string): string {
-  if (body.trim() === "") return EMPTY_BOX;
-  const lines = body.split("\n");
-  if (!lines.some(isPlainLine)) return withoutBoxes(body);
-  return lines
-    .map((line) => (isPlainLine(line) ? line.replace(LIST_ITEM_START, `$1${EMPTY_BOX}`) : line))
-    .join("\n");
+/** `body` without the boxes with no words that Enter leaves at the end of a list. */
+export function dropEmptyBoxes(body: string): string {
+  let result = body;
+  for (const { index, 0: lines } of [...body.matchAll(EMPTY_BOX_LINES)].reverse()) {
+    const end = index + lines.length;
+    const endsList = end === body.length || body[end] === "\n";
+    if (endsList && !/x/i.test(lines)) result = result.slice(0, index) + result.slice(end);
+  }
+  return result;
 }

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { type Duplicate, selectDuplicate } from "@/core/capture/duplicates";
+import { selectDuplicate } from "@/core/capture/duplicates";
 import { expectedNote } from "@/core/drafts/draft-store";
 import { type EarlierVersion, selectEarlierVersions } from "@/core/library/earlier-version-rows";
 import { readNote, readNotes } from "@/core/library/note-rows";
@@ -47,8 +47,8 @@ export function useNotes(ids: string[]): Note[] | undefined {
   return useLiveQuery(readNotes, ids);
 }
 
-/** A note other than `id` that says the same. */
-export function useDuplicate(id: string, body: string): Duplicate | null | undefined {
+/** The id of a note other than `id` that says the same. */
+export function useDuplicate(id: string, body: string): string | null | undefined {
   return useLiveQuery(selectDuplicate, id, body);
 }
 
