@@ -31,30 +31,10 @@ jobs:
           exit 1
 
       - uses: actions/checkout@v6
-      - uses: pnpm/action-setup@v5
-        with:
-          version: 10
-      - uses: actions/setup-node@v6
-        with:
-          node-version: 22
-          cache: pnpm
-      - uses: actions/setup-java@v5
-        with:
-          distribution: temurin
-          java-version: 17
-      - run: pnpm install --frozen-lockfile
-      - run: pnpm expo prebuild --platform android --no-install
-
       # The libraries' build scripts run here, so the key is not at hand yet.
-      - name: Build, unsigned
-        working-directory: android
-        run: >-
-          ./gradlew :app:assembleRelease --no-daemon
-          -PreactNativeArchitectures=arm64-v8a,armeabi-v7a
-          "-Dorg.gradle.jvmargs=-Xmx4g -XX:MaxMetaspaceSize=1g"
-
-      - name: Find the build tools
-        run: printf '%s\n' "$ANDROID_HOME"/build-tools/* | sort -V | tail -n 1 >> "$GITHUB_PATH"
+      - uses: ./.github/actions/build-apk
+        with:
+          architectures: arm64-v8a,armeabi-v7a
 
       - name: Sign with the repository's key
         env:
@@ -101,3 +81,47 @@ jobs:
               --notes "On an Android phone, download $APK and open it."
           fi
           gh release upload "$GITHUB_REF_NAME" "$APK" --clobber
+
+  # It makes a build of its own, so that it needs no secret and no release waits for it.
+  flows:
+    runs-on: ubuntu-latest
+    timeout-minutes: 90
+    steps:
+      - uses: actions/checkout@v6
+      - uses: ./.github/actions/build-apk
+        with:
+          architectures: x86_64
+
+      - name: Sign with Expo's public debug key, for the emulator alone
+        run: |
+          apksigner sign --ks android/app/debug.keystore --ks-pass pass:android --out "$APK" \
+            android/app/build/outputs/apk/release/app-release-unsigned.apk
+
+      - name: Make room for the emulator, and let it use the processor
+        run: |
+          rm -rf android ~/.gradle
+          sudo chmod a+rw /dev/kvm
+
+      - name: Install Maestro
+        working-directory: ${{ runner.temp }}
+        env:
+          GH_TOKEN: ${{ github.token }}
+        run: |
+          gh release download cli-2.2.0 --repo mobile-dev-inc/Maestro --pattern maestro.zip
+          unzip -q maestro.zip
+          echo "$PWD/maestro/bin" >> "$GITHUB_PATH"
+
+      - name: Run the flows
+        uses: reactivecircus/android-emulator-runner@v2
+        with:
+          api-level: 34
+          target: google_apis
+          arch: x86_64
+          profile: pixel_6
+          script: adb install "$APK" && pnpm tsx scripts/flows.ts
+
+      - uses: actions/upload-artifact@v7
+        if: ${{ !cancelled() }}
+        with:
+          name: flow-screenshots
+          path: test-results/flows

@@ -1,0 +1,7 @@
+appId: app.notecapturereview
+---
+- launchApp:
+    clearState: true
+- extendedWaitUntil:
+    visible: New note
+    timeout: 60000
