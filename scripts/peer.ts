@@ -61,6 +61,7 @@ async function main(): Promise<void> {
   const store = await NoteStore.open(openNodeSqlite(path), { now: Date.now, newId: randomUUID });
   process.once("beforeExit", () => store.close());
   await store.purgeTombstones();
+  await store.scrubIfDue();
   await command(store);
 }
 
