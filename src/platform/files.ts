@@ -175,7 +175,3 @@ export async function saveNewFile<Result>(
   const [file, result] = await writeToCache(name, fill);
   return (await saveFile(file)) ? result : null;
 }
-
-export async function shareFile(file: File): Promise<void> {
-  await saveFile(file);
-}

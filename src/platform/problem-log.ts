@@ -24,10 +24,13 @@ async function add(problem: Problem): Promise<void> {
   unstored = [];
 }
 
-/** Adds a failure to the list in About, and gives its cause. `place` is what the app was doing. */
-export function recordProblem(place: string, error: unknown): Cause {
+/**
+ * Adds a failure to Recent problems, and gives its cause. `place` is what the app was doing, and
+ * `knownCause` is for a caller that knows more than the error's words tell.
+ */
+export function recordProblem(place: string, error: unknown, knownCause?: string): Cause {
   const version = `${appVersion()} ${Platform.OS} ${Platform.Version}`;
-  const problem = toProblem(error, { time: new Date().toISOString(), place, version });
+  const problem = toProblem(error, { time: new Date().toISOString(), place, version }, knownCause);
   inTurn(add, problem).catch(() => undefined);
   return causeOf(error);
 }

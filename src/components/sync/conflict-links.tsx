@@ -45,7 +45,7 @@ export function ConflictLinks({ conflicts, lostHere }: HostResult): ReactElement
         <Button look="text" label={t`Show more`} onPress={() => setShown(shown + PAGE_SIZE)} />
       )}
       {conflicts > lostHere.length && (
-        <Text kind="hint">{t`Where this device won, the other device keeps its own version: in the note, or in Recently deleted if a deletion won.`}</Text>
+        <Text kind="hint">{t`Some notes on the other device were replaced. It still has its own versions, in each note or in Recently deleted.`}</Text>
       )}
     </>
   );

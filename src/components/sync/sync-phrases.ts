@@ -39,6 +39,7 @@ export function describeFailure({ problem, cause = "unexpected" }: SyncFailure):
   const reason = describeCause(cause);
   return {
     unreachable: t`Device not reachable. Check both are on the same Wi-Fi.`,
+    "cannot-listen": describeStop("network"),
     "wrong-code": t`Pairing code incorrect`,
     "last-wrong-code": t`Pairing code incorrect. That was the third try, so the host has stopped. Start it again for a new code.`,
     "update-this": t`The other device has a newer version of the app. Update it on this device, then sync again.`,
@@ -49,8 +50,8 @@ export function describeFailure({ problem, cause = "unexpected" }: SyncFailure):
     interrupted: t`The sync was cut off. Nothing is lost: sync again to finish.`,
     cancelled: t`The sync was cancelled. Nothing is lost: sync again to finish.`,
     "too-large": t`There is more than ${MAX_SYNC_MEGABYTES} MB to send, which is too much for a sync. In Settings, use Export on one device and Import on the other.`,
-    "host-failed": t`The other device could not save. It says: ${reason}`,
-    "save-failed": t`This device could not save. ${reason}`,
+    "host-failed": t`The other device could not save the notes. It reports: ${reason}`,
+    "save-failed": t`This device could not save the notes. ${reason}`,
     "still-different": t`Notes changed during the sync. Sync again to finish.`,
   }[problem];
 }

@@ -5,10 +5,9 @@ import { AppState } from "react-native";
 import { DEFAULT_PORT } from "@/core/sync/address";
 import { type Host, type HostState, startHost, WAITING } from "@/core/sync/host";
 import type { CreateServer } from "@/core/sync/sockets";
-import { failureOf } from "@/core/sync/sync-error";
+import { failureOf, SyncError } from "@/core/sync/sync-error";
 import { showSnack } from "@/lib/snackbar";
 import { cryptography } from "@/platform/cryptography";
-import { recordProblem } from "@/platform/problem-log";
 import { useNoteStore } from "@/providers/library-provider";
 import { withProgress } from "@/stores/work-store";
 import { describeFailure } from "./sync-phrases";
@@ -35,7 +34,7 @@ export function useHost(createServer: CreateServer, ip: string): HostState & { h
       },
     });
     starting.then(setHost, (error: unknown) => {
-      recordProblem("start hosting", error);
+      recordSyncProblem("host", new SyncError("cannot-listen", { cause: error }));
       setState({ ...WAITING, stopped: "network" });
     });
     function stop(): void {

@@ -15,14 +15,16 @@ export class ObstacleError extends Error {
 
 // SQLite, the phones and the browser share no error classes or codes, so the words decide.
 const SIGNS = {
-  "disk-full": /disk is full|ENOSPC|No space left|enough space|QuotaExceeded|Error code 13\b/i,
+  "disk-full":
+    /disk is full|ENOSPC|No space left|enough space|out of space|QuotaExceeded|Error code 13\b/i,
   damaged:
     /disk image is malformed|file is not a database|malformed database|JSON cannot hold BLOB|Error code (11|26)\b/i,
   locked: /database (table )?is locked|NoModificationAllowed|Error code [56]\b/i,
-  "not-allowed": /readonly database|EACCES|EPERM|Permission denied|NotAllowedError|SecurityError/i,
+  "not-allowed":
+    /readonly database|EACCES|EPERM|Permission denied|NotAllowedError|Security(Error|Exception)|t have permission/i,
   "out-of-memory": /out of memory|OutOfMemory|allocation failed|Invalid string length/i,
-  "file-missing": /ENOENT|FileNotFound|NotFoundError|No such file/i,
-  storage: /disk I\/O error|unable to open database|NotReadableError|Error code (10|14)\b/i,
+  "file-missing": /ENOENT|FileNotFound|NotFoundError|No such file|because it doesn’t exist/i,
+  storage: /I\/O error|unable to open database|NotReadableError|Error code (10|14)\b/i,
 } as const;
 
 export type Cause = Obstacle | keyof typeof SIGNS | "unexpected";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { causeOf, wordsOf } from "./cause";
+import { CAUSES, type Cause, causeOf, wordsOf } from "./cause";
 
 export const PROBLEMS_KEPT = 50;
 const FRAMES_KEPT = 6;
@@ -8,6 +8,7 @@ const problemSchema = z.object({
   time: z.string(),
   /** What the app was doing, as the code names it. */
   place: z.string(),
+  /** The cause, and then what the error says about the code, with commas between. */
   kind: z.string(),
   version: z.string(),
   /** Where in the code it was thrown, the innermost call first. */
@@ -43,16 +44,24 @@ function framesOf({ stack, message }: Partial<Error>): string[] {
     .slice(0, FRAMES_KEPT);
 }
 
-function kindOf(error: unknown): string {
+function kindOf(error: unknown, cause: string): string {
   const { name = typeof error, code } = Object(error);
   const words = wordsOf(error);
   const parts = PARTS_THAT_NAME_CODE.map((part) => part.exec(words)?.[0]);
-  return [causeOf(error), name, /^[A-Z_\d]+$/.exec(code)?.[0], ...parts].filter(Boolean).join(", ");
+  return [cause, name, /^[A-Z_\d]+$/.exec(code)?.[0], ...parts].filter(Boolean).join(", ");
 }
 
 /** What is kept of an error: enough to find it in the code, and none of a person's words. */
-export function toProblem(error: unknown, facts: Omit<Problem, "kind" | "frames">): Problem {
-  return { ...facts, kind: kindOf(error), frames: framesOf(Object(error)) };
+export function toProblem(
+  error: unknown,
+  facts: Omit<Problem, "kind" | "frames">,
+  cause: string = causeOf(error),
+): Problem {
+  return { ...facts, kind: kindOf(error, cause), frames: framesOf(Object(error)) };
+}
+
+export function causeIn({ kind }: Problem): Cause {
+  return CAUSES.find((cause) => kind.split(",")[0] === cause) ?? "unexpected";
 }
 
 export function parseProblems(stored: string | null): Problem[] {

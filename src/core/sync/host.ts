@@ -136,7 +136,7 @@ export async function startHost(options: HostOptions): Promise<Host> {
     admit: (head, sender) => routes.admit(head, sender),
     answer: (request, sender) => routes.answer(request, sender),
     onFailure(error) {
-      onError?.(new SyncError("interrupted", { cause: error }));
+      onError?.(new SyncError("cannot-listen", { cause: error }));
       stop("network");
     },
   };
