@@ -90,7 +90,7 @@ test("an import and a restore take the library's spelling of a source", async ()
   for (const body of ["x", "y"]) await b.add(body, { source: "Book" });
   await importNotes(a.store, fileOf(await exportText(b)));
   await restoreNotes(a.store, [gone.id]);
-  expect(await a.bodies({ source: "book" })).toHaveLength(4);
+  expect(await a.bodies({ sources: ["book"] })).toHaveLength(4);
 });
 
 test.each([

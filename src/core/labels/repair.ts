@@ -1,4 +1,5 @@
-import { selectGroups, stampTimeSql } from "../library/note-parts";
+import { stampTimeSql } from "../library/next-stamp";
+import { selectGroups } from "../library/note-parts";
 import { NO_TYPE, type NoteType, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { selectLiveTypes, selectTypes, writeTypes } from "../library/type-rows";
@@ -42,7 +43,7 @@ export function typeResolver(types: readonly NoteType[]): TypeResolver {
   const afterMerges = mergeFollower(types);
   return (typeId) => {
     const type = afterMerges(typeId);
-    // One that is still marked as merged heads a loop, and the next repair brings it back.
+    // A path ends on a merged type only in a loop. The next repair makes that type live again.
     return type && (!type.deleted || type.mergedInto) ? type.id : null;
   };
 }
@@ -51,15 +52,15 @@ export async function selectTypeResolver(sql: SqlReader): Promise<TypeResolver> 
   return typeResolver(await selectTypes(sql));
 }
 
-/** By 1 ms, so that every device makes the same version, and a person's later change beats it. */
-const tidiedAt = (type: NoteType): number => Date.parse(type.updatedAt) + 1;
+/** A repair adds just 1 ms, so that every device makes the same version, and a person's beats it. */
+const repairedAt = (type: NoteType): number => Date.parse(type.updatedAt) + 1;
 
 export function revived({ mergedInto: _, ...type }: NoteType, at: number): NoteType {
   return { ...type, deleted: false, updatedAt: toInstant(at) };
 }
 
 /** The types that live notes have, but that are not live themselves. */
-async function selectStrays(sql: SqlReader): Promise<string[]> {
+async function selectDeadTypesInUse(sql: SqlReader): Promise<string[]> {
   const rows = await sql.all<{ type_id: string }>(
     `SELECT type_id FROM type_tally
      WHERE type_id <> '${NO_TYPE}' AND type_id NOT IN (SELECT id FROM types WHERE deleted = 0)`,
@@ -83,13 +84,13 @@ async function reviveTypes(tx: Transaction): Promise<void> {
   const wanted = new Set(
     types.filter((type) => type.deleted && type.mergedInto && afterMerges(type.id) === type),
   );
-  for (const stray of await selectStrays(tx.sql)) {
-    const type = afterMerges(stray);
-    if (type?.deleted && (await wasChosenSince(tx.sql, stray, type.updatedAt))) wanted.add(type);
+  for (const typeId of await selectDeadTypesInUse(tx.sql)) {
+    const type = afterMerges(typeId);
+    if (type?.deleted && (await wasChosenSince(tx.sql, typeId, type.updatedAt))) wanted.add(type);
   }
   await writeTypes(
     tx,
-    [...wanted].map((type) => revived(type, tidiedAt(type))),
+    [...wanted].map((type) => revived(type, repairedAt(type))),
   );
 }
 
@@ -99,7 +100,7 @@ async function mergeTypesOfOneName(tx: Transaction): Promise<void> {
     const mergedInto = keepers.get(labelKey(type.name));
     if (mergedInto === undefined) keepers.set(labelKey(type.name), type.id);
     else {
-      const updatedAt = toInstant(tidiedAt(type));
+      const updatedAt = toInstant(repairedAt(type));
       await writeTypes(tx, [{ ...type, deleted: true, mergedInto, updatedAt }]);
     }
   }
@@ -107,13 +108,13 @@ async function mergeTypesOfOneName(tx: Transaction): Promise<void> {
 
 /** The moves that put every live note on a live type, or on none. */
 export async function planLiveTypes(sql: SqlReader): Promise<Move[]> {
-  const strays = await selectStrays(sql);
-  if (strays.length === 0) return [];
+  const deadTypes = await selectDeadTypesInUse(sql);
+  if (deadTypes.length === 0) return [];
   const resolve = await selectTypeResolver(sql);
   const groups = await selectGroups(sql, {
     text: `INDEXED BY notes_by_type
            WHERE deleted = 0 AND type_id IN (SELECT value FROM json_each(?))`,
-    params: [JSON.stringify(strays)],
+    params: [JSON.stringify(deadTypes)],
   });
   return planMoves(groups, (group) => ({ typeId: resolve(group.type_id) }));
 }

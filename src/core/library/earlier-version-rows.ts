@@ -67,7 +67,7 @@ function differsFromNote({ field, column, storedEmpty }: (typeof FIELDS)[number]
 export const WOULD_CHANGE = `((${holds("deleted")} AND notes.deleted = 1) OR
   ${FIELDS.map((each) => `(${holds(each.field)} AND ${differsFromNote(each)})`).join(" OR ")})`;
 
-/** Drops the losing versions that their notes have become again, as by Restore after a deletion won. */
+/** Ends each conflict whose note equals its losing version again, as after a Restore. */
 export function forgetMootVersions(tx: Transaction): Promise<void> {
   return tx.sql.run(
     `DELETE FROM earlier_versions AS version WHERE lost_conflict = 1
@@ -86,7 +86,7 @@ interface VersionRow extends Content {
   lost: number;
 }
 
-/** Each version once, the most recently replaced first, but none that the note is now. */
+/** The versions that differ from the note as it is now, each once, the last replaced first. */
 export async function selectEarlierVersions(
   sql: SqlReader,
   noteId: string,

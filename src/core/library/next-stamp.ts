@@ -11,7 +11,7 @@ import { ANY_DEVICE } from "./stamps";
  *   The choice keeps its time, so a later choice on another device still wins.
  * - "repair": the app tidied a label. It is a carry that comes out alike on every device.
  */
-export type Reason = "act" | "carry" | "repair" | "housekeeping";
+export type Reason = "act" | "carry" | "repair";
 
 /** The stamp of an act at the time `at` on the device `by`, which replaces the version `last`. */
 export function actStamp(last: Stamp, at: number, by: string): Stamp {

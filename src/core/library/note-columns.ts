@@ -13,8 +13,6 @@ import {
 import { addsNothing, stampOf, withStamps } from "./stamps";
 import { hashText } from "./versions";
 
-export { STAMP_COLUMNS };
-
 /** The content that a row of `notes` holds itself: all but the body. */
 const ROW_CONTENT = CONTENT_FIELDS.flatMap((field) =>
   field === "body" ? [] : { field, ...CONTENT[field] },

@@ -9,8 +9,6 @@ import type { Transaction } from "./transaction";
 
 export type Label = Pick<Note, "typeId"> | Pick<Note, "source">;
 
-export { stampTimeSql } from "./next-stamp";
-
 /** Notes that share their labels, and whether they are deleted. */
 export interface NoteGroup extends LabelPair {
   deleted: number;
@@ -86,7 +84,10 @@ function columnsFor(tx: Transaction, value: PartValue): [Part, Record<string, Sq
   return ["deleted", { deleted: Number(value.deleted), deleted_at: deletedAt, due_at: null }];
 }
 
-/** Runs a job that sets `columns` of `count` notes, and does not look notes up by them. */
+/**
+ * Runs a job that sets `columns` of `count` notes. If they are many, the indexes on those columns
+ * are dropped meanwhile, so the job must not look notes up by them.
+ */
 export async function changingColumns(
   tx: Transaction,
   columns: string[],
@@ -99,7 +100,7 @@ export async function changingColumns(
   await rebuild();
 }
 
-/** The same, for a job that sets the same part as `value`. */
+/** `changingColumns`, for a job that calls `setPart` with values of the same part as `value`. */
 export function inBulk(
   tx: Transaction,
   value: PartValue,

@@ -4,7 +4,7 @@ import { CONTENT, CONTENT_FIELDS, PARTS, type Part, STAMP_COLUMNS } from "../lib
 import type { Transaction } from "../library/transaction";
 import { hashText } from "../library/versions";
 import { rowInserter } from "../storage/bulk";
-import { inBatches } from "../storage/sql";
+import { inBatches, type SqlReader } from "../storage/sql";
 
 const SHARED_STAMP = "stamp_at || stamp_by";
 
@@ -23,6 +23,14 @@ const VERSION = `iif(deleted, id || ${stampSql("deleted")}, concat_ws(' ', id, c
 
 const insertHashes = rowInserter("note_hashes", ["seq", "changed_at", "hash"]);
 
+const UNHASHED = "notes WHERE changed_at > (SELECT coalesce(max(changed_at), -1) FROM note_hashes)";
+
+/** How many notes the next checksum has to read. */
+export async function countUnhashed(sql: SqlReader): Promise<number> {
+  const [row] = await sql.all<{ notes: number }>(`SELECT count(*) AS notes FROM ${UNHASHED}`);
+  return row?.notes ?? 0;
+}
+
 /**
  * Equal on two devices that hold the same version of every record. Notes are hashed here and not
  * as they are written, so that saving, importing and bulk changes do not pay for it.
@@ -32,8 +40,7 @@ export async function updateChecksum(
   onProgress?: OnProgress,
 ): Promise<string> {
   const [changed] = await sql.all<{ seqs: string }>(
-    `SELECT json_group_array(seq) AS seqs FROM notes
-     WHERE changed_at > (SELECT coalesce(max(changed_at), -1) FROM note_hashes)`,
+    `SELECT json_group_array(seq) AS seqs FROM ${UNHASHED}`,
   );
   const changedSeqs: number[] = JSON.parse(changed?.seqs ?? "[]");
   let hashed = 0;

@@ -46,7 +46,21 @@ function lostUnseen({ winner, loser, bothChanged }: Rivals, part: Part): boolean
   return bothChanged && !isOwnWork && lost.at > Date.parse(loser.createdAt);
 }
 
+/**
+ * Whether a deletion takes away an edit that the deleter never had. The edit stamped `deleted` too,
+ * but a Restore on another device may have replaced that stamp since.
+ */
+function deletesUnseenEdit({ winner, loser }: Rivals): boolean {
+  const text = stampOf(loser, "body");
+  const isEdit = text.seen !== undefined && !isGuess(text);
+  return winner.deleted && isEdit && hadSeen(stampOf(winner, "deleted"), text) === false;
+}
+
 /** Those of `parts` that both sides set, to different values, neither having seen the other's. */
 export function inConflict(rivals: Rivals, parts: readonly Part[]): Part[] {
-  return parts.filter((part) => differ(rivals, part) && lostUnseen(rivals, part));
+  return parts.filter(
+    (part) =>
+      differ(rivals, part) &&
+      (lostUnseen(rivals, part) || (part === "deleted" && deletesUnseenEdit(rivals))),
+  );
 }

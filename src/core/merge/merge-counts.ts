@@ -26,7 +26,7 @@ function addTo<Key>(counts: Map<Key, number>, key: Key, count: number): void {
   counts.set(key, (counts.get(key) ?? 0) + count);
 }
 
-/** Types are repaired after the notes have merged, so whatever hangs on a name is counted last. */
+/** Counts a merge's changes. Type names are final only after the repair, so `finish` compares them. */
 export class MergeCounter {
   added = 0;
   private updated = 0;

@@ -1,13 +1,13 @@
 import { repairLabels } from "../labels/repair";
 import { selectSpellings } from "../labels/spellings";
 import { forgetMootVersions } from "../library/earlier-version-rows";
+import { dropRescuedTwins } from "../library/erase";
 import { lastSeq } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
 import type { Note, NoteType } from "../library/records";
 import { TallyChanges } from "../library/tally";
 import type { Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
-import { typeBeats } from "../library/versions";
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { checkForDamage } from "../storage/damage";
 import { inBatches, type SqlReader } from "../storage/sql";
@@ -39,6 +39,16 @@ export interface MergeResult extends Counts {
 
 export function countChanged({ added, updated, relabelled }: Counts): number {
   return added + updated + relabelled;
+}
+
+function typeContent({ deleted, mergedInto, name, color, createdAt }: NoteType): string {
+  return JSON.stringify([deleted, mergedInto ?? "", name, color, createdAt]);
+}
+
+/** A total order on the versions of one type, so that every device picks the same winner. */
+function typeBeats(a: NoteType, b: NoteType): boolean {
+  const later = Date.parse(a.updatedAt) - Date.parse(b.updatedAt);
+  return (later || compareText(typeContent(a), typeContent(b))) > 0;
 }
 
 /** Stores the types that beat this device's, and gives every type as it then is. */
@@ -90,7 +100,7 @@ export async function mergeRecords(
   { from, onProgress, onPassedOver }: MergeOptions = {},
 ): Promise<MergeResult> {
   const typesBefore = await selectTypes(tx.sql);
-  // A file adapts to the library's spellings. Between two devices, neither comes first.
+  // An import keeps the library's spelling of a source. In a sync the commoner one stays.
   const spellings = from ? undefined : await selectSpellings(tx.sql);
   const merge: Merge = {
     tx,
@@ -104,7 +114,8 @@ export async function mergeRecords(
   };
   let rebuildIndexes: (() => Promise<void>) | undefined;
   for await (const batch of "length" in notes ? oldestFirst(notes, onProgress) : notes) {
-    // How many notes are still to come is not known, so those sure to be written are the guess.
+    // A large merge is quicker without indexes. Its size is not known ahead, so they go once the
+    // notes written so far, with those of this batch that must be new, are enough.
     const surelyNew = Math.max(0, batch.length - merge.lastSeqBefore);
     if (isWorthRebuilding(tx.change.notes + surelyNew, merge.lastSeqBefore)) {
       rebuildIndexes ??= await dropNoteIndexes(tx.sql);
@@ -115,6 +126,7 @@ export async function mergeRecords(
   await rebuildIndexes?.();
   await checkAddedOnce(tx.sql, merge.lastSeqBefore);
   await merge.tally.store(tx.sql);
+  await dropRescuedTwins(tx);
   await repairLabels(tx, { spellings });
   await forgetMootVersions(tx);
   const { conflicts, lostHere } = merge;

@@ -55,12 +55,12 @@ test("a source is renamed, respelled, merged and removed, with one announcement 
   await add("a", { source: "bok" });
   await add("b", { source: "Book" });
   const moves = [];
-  store.subscribe((change) => moves.push(change.movedSource));
+  store.subscribe((change) => moves.push(change.movedSources));
   await moveSource(store, "bok", "book");
   await moveSource(store, "Book", "BOOK");
-  expect(await bodies({ source: "BOOK" })).toEqual(["b", "a"]);
+  expect(await bodies({ sources: ["BOOK"] })).toEqual(["b", "a"]);
   await moveSource(store, "BOOK", "");
-  expect(await bodies({ source: "" })).toEqual(["b", "a"]);
+  expect(await bodies({ sources: [""] })).toEqual(["b", "a"]);
   expect(moves.map(({ to }) => to)).toEqual(["Book", "BOOK", ""]);
 });
 

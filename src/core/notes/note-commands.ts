@@ -3,6 +3,7 @@ import { repairLabels, selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
 import { forgetMootVersions } from "../library/earlier-version-rows";
+import { erase } from "../library/erase";
 import type { Library } from "../library/library";
 import {
   type Chosen,
@@ -23,7 +24,6 @@ import { NO_TYPE, sourceSchema } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { type Undoable, writeUndoable } from "../library/undo";
 import { isWorthRebuilding } from "../storage/bulk";
-import { erase } from "./trash";
 
 async function selectLive({ sql }: Transaction, chosen: Chosen): Promise<NoteGroup[]> {
   // For much of the library, reading an index that is in the groups' order beats sorting the notes.

@@ -1,17 +1,21 @@
 import { writeLastCopy } from "../backup/last-copy";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { startSending } from "../library/transaction";
-import { updateChecksum } from "../merge/checksum";
+import { EVERYTHING } from "../merge/changes";
+import { countUnhashed, updateChecksum } from "../merge/checksum";
 import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
 import type { NoteStore } from "../note-store";
 import type { Bytes } from "./cryptography";
 import type { Hello, HelloReply, SyncRequest } from "./messages";
 import { selectLastExchange, unseenBy, writeLastExchange } from "./peers";
-import { checkFits, encodeChanges } from "./record-messages";
+import { bytesToSend, checkFits, encodeChanges } from "./record-messages";
+
+/** Hashing a note for the checksum gets as much time as sending this many bytes. */
+const BYTES_PER_HASH = 20;
 
 export async function answerHello(
   store: NoteStore,
-  { deviceId, received }: Hello,
+  { deviceId, has, received }: Hello,
 ): Promise<HelloReply> {
   // A reply can be lost, so this device's notes count as copied only on the joiner's word.
   if (received) {
@@ -26,7 +30,11 @@ export async function answerHello(
     const [file] = await sql.all<{ size: number }>(
       "SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size",
     );
-    return { deviceId: store.deviceId, since, size: file?.size ?? 0 };
+    const toSend = unseenBy(deviceId, has?.[store.deviceId] ?? null, last?.sentUntil ?? null);
+    const size =
+      (await bytesToSend(sql, toSend.since === null ? EVERYTHING : toSend)) +
+      (await countUnhashed(sql)) * BYTES_PER_HASH;
+    return { deviceId: store.deviceId, since, size, wholeSize: file?.size ?? 0 };
   });
 }
 

@@ -16,7 +16,7 @@ import {
   type MessagePath,
   syncReplySchema,
 } from "./messages";
-import { selectLastExchange, unseenBy, writeLastExchange } from "./peers";
+import { selectLastExchange, selectReceived, unseenBy, writeLastExchange } from "./peers";
 import { checkFits, encodeChanges, MAX_SYNC_BYTES } from "./record-messages";
 import { orBadReply, SyncError } from "./sync-error";
 
@@ -39,7 +39,8 @@ interface Joiner {
 }
 
 async function greet({ store, code, call }: Joiner): Promise<HelloReply> {
-  const reply = await call("/hello", encodeMessage({ code, deviceId: store.deviceId }), 0);
+  const has = await store.read(selectReceived);
+  const reply = await call("/hello", encodeMessage({ code, deviceId: store.deviceId, has }), 0);
   return orBadReply(() => decodeMessage(helloReplySchema, reply));
 }
 
@@ -71,7 +72,8 @@ async function round(
     return { last, until, request: await encodeChanges(sql, fields, toSend, onWriting) };
   });
 
-  const bytes = await call("/sync", request, request.length + Math.min(host.size, MAX_SYNC_BYTES));
+  const replySize = Math.min(everything ? host.wholeSize : host.size, MAX_SYNC_BYTES);
+  const bytes = await call("/sync", request, request.length + replySize);
   const reply = await readRecords(fileInMemory(bytes), syncReplySchema, {
     onProgress: progressBetween(onProgress, ANSWERED, MERGED),
   });

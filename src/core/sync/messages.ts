@@ -25,6 +25,8 @@ export const pairSchema = pairReplySchema.extend({ pairing: z.hex().length(32) }
 const senderSchema = z.object({ code: z.string(), deviceId: deviceIdSchema });
 
 export const helloSchema = senderSchema.extend({
+  /** By device id, the change time up to which the joiner has that device's changes. */
+  has: z.record(z.string(), changeTimeSchema).optional(),
   /** In the `/hello` that ends a sync: the `until` of the last reply that the joiner has saved. */
   received: instantSchema.optional(),
 });
@@ -33,8 +35,10 @@ export const helloReplySchema = z.object({
   deviceId: deviceIdSchema,
   /** The joiner's change time up to which the host has its changes. */
   since: changeTimeSchema,
-  /** Of the host's database in bytes, which the joiner's deadline allows for. */
+  /** The work of the host's reply, in bytes, which the joiner's deadline allows for. */
   size: countSchema,
+  /** The same for a reply with every record: the size of the host's database. */
+  wholeSize: countSchema,
 });
 
 /** The fields that stand beside the records. */

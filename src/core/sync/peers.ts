@@ -20,6 +20,14 @@ export async function selectLastExchange(
   return last;
 }
 
+/** Each peer's `receivedUntil`, by its id. */
+export async function selectReceived(sql: SqlReader): Promise<Record<string, string>> {
+  const [row] = await sql.all<{ peers: string }>(
+    "SELECT json_group_object(device_id, received_until) AS peers FROM peers WHERE received_until NOT NULL",
+  );
+  return JSON.parse(row?.peers ?? "{}");
+}
+
 export function writeLastExchange(
   sql: SqlDriver,
   peerId: string,

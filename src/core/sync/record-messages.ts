@@ -12,15 +12,20 @@ export const MAX_SYNC_BYTES = MAX_SYNC_MEGABYTES * 2 ** 20;
 /** The least that a note's JSON takes beside its text, its labels and its device. */
 const BYTES_PER_NOTE = 186;
 
-/** Refuses what is plainly too much for one message, without reading any text. */
-export async function checkFits(sql: SqlReader, unseen: Unseen): Promise<void> {
+/** At least how large a message with the unseen notes is. It reads no text. */
+export async function bytesToSend(sql: SqlReader, unseen: Unseen): Promise<number> {
   const [row] = await sql.all<{ bytes: number }>(
     `SELECT total(${BYTES_PER_NOTE} + octet_length(stamp_by) +
                   iif(deleted, 0, octet_length(body) + octet_length(source) + octet_length(type_id))) AS bytes
      FROM notes LEFT JOIN note_texts USING (seq) WHERE ${UNSEEN_CONDITION}`,
     unseenParams(unseen),
   );
-  if (row && row.bytes > MAX_SYNC_BYTES) throw new SyncError("too-large");
+  return row?.bytes ?? 0;
+}
+
+/** Refuses what is plainly too much for one message. */
+export async function checkFits(sql: SqlReader, unseen: Unseen): Promise<void> {
+  if ((await bytesToSend(sql, unseen)) > MAX_SYNC_BYTES) throw new SyncError("too-large");
 }
 
 /** A message with `fields` and the unseen records. Only its bytes are ever held all at once. */
