@@ -4,6 +4,7 @@ import { nodeCryptography as cryptography } from "@/platform/node/cryptography";
 import { openLibrary } from "../../../test/support/library";
 import {
   bodyOf,
+  fakeTimersOnly,
   hostOn,
   joinFrom,
   post,
@@ -14,6 +15,7 @@ import {
 } from "../../../test/support/sync";
 import { MAX_PAIRINGS } from "./host-pairings";
 import { RequestParser } from "./http-parser";
+import { REACH_TIMEOUT } from "./join";
 import { PROTOCOL_VERSION as version } from "./messages";
 import { newPairingId, startPairing } from "./sealing";
 
@@ -135,4 +137,53 @@ test("strangers share one cap: the largest requests are turned away, and a joine
   await Promise.all(
     sockets.filter((socket) => !socket.closed).map((socket) => once(socket.destroy(), "close")),
   );
+});
+
+describe("a host that goes silent", () => {
+  afterEach(() => {
+    jest.useRealTimers();
+    jest.restoreAllMocks();
+  });
+
+  /** The host has 400 kB, for which the joiner allows 8 seconds more. */
+  async function largeHost() {
+    const devices = await twoDevices();
+    for (let count = 0; count < 20; count++) await devices.a.add("x".repeat(20_000));
+    return devices;
+  }
+
+  test("is given up after 15 seconds when little has to travel, however much it holds", async () => {
+    const { a, b, host } = await largeHost();
+    fakeTimersOnly();
+    const afterSixteenSeconds = (passOn) =>
+      relayTo(host, {
+        onRequest(request) {
+          if (!request.includes("POST /sync")) return request;
+          jest.advanceTimersByTime(REACH_TIMEOUT + 1000);
+          return passOn(request);
+        },
+      });
+    const slow = await afterSixteenSeconds((request) => request);
+    expect(await joinFrom(b, slow)).toMatchObject({ received: 21 });
+    await a.add("Y");
+    const silent = await afterSixteenSeconds(() => new Promise(() => {}));
+    await expect(joinFrom(b, silent)).rejects.toMatchObject({ problem: "interrupted" });
+  });
+
+  test.each([
+    [REACH_TIMEOUT - 1, { received: 21 }],
+    [REACH_TIMEOUT, { problem: "interrupted" }],
+  ])("for %i ms between the parts of a reply gives %j", async (pause, outcome) => {
+    const { b, host } = await largeHost();
+    const { read } = ReadableStreamDefaultReader.prototype;
+    let parts = 0;
+    jest.spyOn(ReadableStreamDefaultReader.prototype, "read").mockImplementation(async function () {
+      if (parts === 1 || parts === 2) jest.advanceTimersByTime(pause);
+      const next = await read.call(this);
+      if (next.value?.length > 10_000) parts++;
+      return next;
+    });
+    fakeTimersOnly();
+    expect(await joinFrom(b, await relayTo(host)).catch((error) => error)).toMatchObject(outcome);
+  });
 });
