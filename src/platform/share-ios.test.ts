@@ -51,7 +51,7 @@ test.each([
   [
     "weburl",
     { weburls: [{ url, meta: '{"title":"Rye loaves","selection":"Rye needs time."}' }] },
-    { kind: "text", url, title: "Rye loaves", text: "Rye needs time.\nRye loaves" },
+    { kind: "text", url, title: "Rye loaves", text: "Rye needs time." },
   ],
   ["file", { files: [{ path: "file:///list.txt" }] }, { kind: "other" }],
 ])("a running app takes a %s: %j", async (type, stored, share) => {

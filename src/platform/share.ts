@@ -33,9 +33,7 @@ function toShare({ text, meta, weburls }: Payload): IncomingShare {
   const page = weburls?.[0];
   if (page) {
     const { title, selection } = JSON.parse(page.meta || "{}");
-    // A selection leads, so that a card starts with the words that were chosen.
-    const text = selection && title ? `${selection}\n${title}` : selection;
-    return { kind: "text", text, title, url: page.url };
+    return { kind: "text", text: selection, title, url: page.url };
   }
   if (!text) return { kind: "other" };
   const title = meta?.title ?? undefined;
