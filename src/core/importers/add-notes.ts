@@ -1,6 +1,6 @@
 import { removeNotes, writeNotes } from "../library/note-rows";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { type Note, type NoteType, toInstant } from "../library/records";
+import { EMPTY_CONTENT, type Note, type NoteType, toInstant } from "../library/records";
 import { FILE_DEVICE_ID } from "../library/stamps";
 import { selectLastSent, type Transaction } from "../library/transaction";
 import { writeTypes } from "../library/type-rows";
@@ -59,6 +59,7 @@ function toRecord(entry: IncomingNote, { types, books }: Plan, now: number): Not
   const book = books.nameOf(entry.source);
   let note: Note = {
     id: entry.id,
+    ...EMPTY_CONTENT,
     body: bodyOf(entry),
     typeId: entry.type && types.typeFor(entry.type).id,
     source: books.sourceFor(entry.source),

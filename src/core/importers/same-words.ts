@@ -35,9 +35,9 @@ const bareWords = (text: string): string => text.replace(IGNORED, "");
 function openingSql(column: string): string {
   const bare = [...`${QUOTES} \u00a0\u3000`].reduce(
     (text, sign) => `replace(${text}, char(${sign.charCodeAt(0)}), '')`,
-    `substr(${column}, 1, instr(substr(${column}, 1, 40) || char(10), char(10)) - 1)`,
+    `substr(${column}, 1, instr(substr(${column}, 1, 72) || char(10), char(10)) - 1)`,
   );
-  return `substr(${bare}, 1, 12)`;
+  return `substr(${bare}, 1, 24)`;
 }
 
 export function commentOf(body: string): string {
@@ -98,7 +98,7 @@ const dayOf = (time: number | string): number => new Date(time).setHours(0, 0, 0
 
 /** Notes by their passage, and by their day too, since a log can have one line thousands of times. */
 class PassageIndex {
-  private readonly lists = new Map<string, Note[]>();
+  private readonly lists = new Map<string, Map<number | string, Note[]>>();
 
   /** `taken` has the ids of the notes that belong to other entries. */
   constructor(private readonly taken: ReadonlySet<string>) {}
@@ -108,15 +108,17 @@ class PassageIndex {
   }
 
   add(passage: string, note: Note): void {
+    const byDay = this.lists.get(passage) ?? new Map();
+    this.lists.set(passage, byDay);
     for (const day of ["any", hasDate(note) ? dayOf(note.createdAt) : "none"]) {
-      addToGroup(this.lists, `${day} ${passage}`, note);
+      addToGroup(byDay, day, note);
     }
   }
 
   candidatesFor(passage: string, entry: IncomingNote): Note[] {
     const days = entry.stamp === EARLY_DATE ? ["any"] : [dayOf(entry.createdAt), "none"];
     return days.flatMap((day) => {
-      const list = this.lists.get(`${day} ${passage}`) ?? [];
+      const list = this.lists.get(passage)?.get(day) ?? [];
       while (list[0] && this.taken.has(list[0].id)) list.shift();
       return list.slice(0, MOST_CANDIDATES).filter((note) => !this.taken.has(note.id));
     });
@@ -134,7 +136,7 @@ export async function findByPassage(
   const index = new PassageIndex(taken);
   const query = `FROM note_texts
     WHERE ${openingSql("body")} IN (SELECT ${openingSql("value")} FROM json_each(?))`;
-  const openings = entries.map(({ start }) => start.slice(0, 42));
+  const openings = entries.map(({ start }) => start.slice(0, 80));
   await visitNotes(sql, query, openings, pause, (note) => {
     if (taken.has(note.id)) return;
     const { passage } = readSections(note.body, note.source);

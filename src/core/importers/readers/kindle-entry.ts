@@ -52,13 +52,16 @@ function findDetailLine(lines: readonly string[]): number | undefined {
   );
 }
 
+function afterLines(text: string, count: number): string {
+  if (count === 0) return text;
+  return afterLines(text.slice(/^[^\r\n]*\r?\n?/.exec(text)?.[0].length), count - 1);
+}
+
 /** Reads the text between two separators, or gives null if it is not an entry. */
 export function readClipping(block: string): Clipping | null {
   // Trimming takes the usual byte order mark, so that the text is seldom copied.
-  const lines = block
-    .trim()
-    .replaceAll("\ufeff", "")
-    .split(/\r\n?|\n/);
+  const entry = block.trim().replaceAll("\ufeff", "");
+  const lines = entry.split(/\r\n?|\n/, DETAIL_LINE_NUMBERS.length);
   const detailAt = findDetailLine(lines);
   if (detailAt === undefined) return null;
   const detail = (lines[detailAt] ?? "")
@@ -78,10 +81,9 @@ export function readClipping(block: string): Clipping | null {
     dateText: detail.slice(dateAt + 1),
     place: place.words,
     span: spanOf(place),
-    text: lines
-      .slice(detailAt + 1)
-      .join("\n")
-      .trim(),
+    text: afterLines(entry, detailAt + 1)
+      .trim()
+      .replace(/\r\n?/g, "\n"),
   };
 }
 

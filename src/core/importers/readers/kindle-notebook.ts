@@ -80,12 +80,15 @@ interface PagePart {
 async function readPageParts(html: string, onProgress?: OnProgress): Promise<PagePart[]> {
   const parts: PagePart[] = [];
   let part: PagePart = { name: "", text: "", hasColor: false };
+  const counts: Record<string, number> = {};
   let isHidden = false;
   function onopentag(tag: string, { class: classes = "" }: Record<string, string>): void {
     const name = classes.split(" ").find((each) => PARTS.includes(each));
     if (name) {
       part = { name, text: "", hasColor: false };
-      checkEntryCount(parts.push(part) / 2);
+      parts.push(part);
+      counts[name] = (counts[name] ?? 0) + 1;
+      checkEntryCount(counts[name]);
     } else if (tag === "br" || tag === "p") part.text += "\n";
     part.hasColor ||= classes.startsWith("highlight_");
     isHidden = tag === "script" || tag === "style";
