@@ -171,3 +171,29 @@ test("Save stays in view when a keyboard leaves little room", async ({ page }) =
   await field(page, "Note").fill("line\n".repeat(60));
   await expect(button(page, "Save")).toBeInViewport({ ratio: 1 });
 });
+
+test("the caret follows Enter in a checklist and Comment, and Edit scrolls to it", async ({
+  page,
+}) => {
+  await page.goto("/new");
+  const note = field(page, "Note");
+  await button(page, "Checklist").tap();
+  await expect(button(page, "Save")).toBeDisabled();
+  await page.keyboard.type("rye\nsalt\n\nlater");
+  await page.keyboard.press("Control+Home");
+  await page.keyboard.press("End");
+  await page.keyboard.type("\noats");
+  await expect(note).toHaveValue("- [ ] rye\n- [ ] oats\n- [ ] salt\nlater");
+
+  const passage = `${"line\n".repeat(80)}end`;
+  const hiddenBelow = () =>
+    note.evaluate((box) => box.scrollHeight - box.scrollTop - box.clientHeight);
+  await note.fill(`${passage}\nhttps://example.org`);
+  await button(page, "Comment").tap();
+  await page.keyboard.type("why");
+  await expect(note).toHaveValue(`${passage}\n\n✎ why\n\nhttps://example.org`);
+  await button(page, "Save").tap();
+  await cards(page).click({ position: { x: 100, y: 20 } });
+  await button(page, "Edit").tap();
+  await expect.poll(hiddenBelow).toBeLessThan(30);
+});

@@ -165,7 +165,7 @@ test("Save and add another keeps the labels: three quotes cost one labelling", a
   await type("Note", "three");
   await tap("Save");
   expect(screen.getByRole("checkbox", { name: /^Quote/ })).toHaveTextContent("Quote 3");
-  expect(await withLibrary((library) => library.bodies({ source: "Walden" }))).toEqual([
+  expect(await withLibrary((library) => library.bodies({ sources: ["Walden"] }))).toEqual([
     "three",
     "two",
     "one",

@@ -99,6 +99,7 @@ export function TypePicker({
     return (
       <NewTypePanel
         initial={unfinished}
+        neighbours={listed}
         // The name goes into the draft as it is typed, so a Save without confirming keeps it.
         onChange={(style) => onChange(isBlank(style.name) ? naming.before : style)}
         onConfirm={pick}
@@ -128,6 +129,7 @@ export function TypePicker({
         offered.every(({ id }) => !id) &&
         width / fontScale >= STARTERS_WIDTH
       }
+      inView={front.length + (startedOn === undefined ? 1 : 0)}
       options={options}
       chosen={[chosen?.name ?? NONE]}
       onPick={pickNamed}
