@@ -5,7 +5,7 @@ import { classes } from "@/lib/class-names";
 import { useScreensCovered } from "@/stores/cover-store";
 
 /** The props that keep a browser's focus out of a hidden screen, and give it back afterwards. */
-function useBrowserFocus(hidden: boolean): object {
+function useBrowserFocus(hidden: boolean, outOfSight: boolean): object {
   const last = useRef<HTMLElement>(null);
   useEffect(() => {
     // Not to a field, which would raise a touch screen's keyboard.
@@ -16,7 +16,8 @@ function useBrowserFocus(hidden: boolean): object {
   function onFocus({ target }: FocusEvent): void {
     last.current = target as HTMLElement;
   }
-  return Platform.OS === "web" ? { inert: hidden, onFocus } : {};
+  // What is not drawn takes no focus anyway, and `inert` has every element styled again.
+  return Platform.OS === "web" ? { inert: hidden && !outOfSight, onFocus } : {};
 }
 
 /** Keeps screen readers and the Tab key out of a screen that something lies over. */
@@ -25,13 +26,14 @@ export function ScreenGate({ children }: { children: ReactNode }): ReactElement 
   const focused = useIsFocused();
   const underShare = useNavigationState(({ routes }) => routes.at(-1)?.name === "Share");
   const hidden = !focused || covered;
+  const outOfSight = !focused && !underShare;
   return (
     <View
       // Or hiding it would move the whole screen to another native parent.
       collapsable={false}
-      className={classes("flex-1", !focused && !underShare && "web:invisible")}
+      className={classes("flex-1", outOfSight && "web:[content-visibility:hidden]")}
       aria-hidden={hidden}
-      {...useBrowserFocus(hidden)}
+      {...useBrowserFocus(hidden, outOfSight)}
     >
       {children}
     </View>
