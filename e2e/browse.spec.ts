@@ -49,7 +49,10 @@ test("eight one-line notes fit, and a filter does not move the first", async ({ 
   const [{ top }] = await cardsInView(page);
 
   await chip(page, "Quote").click();
-  await page.getByRole("button", { name: /^Walden/ }).first().click();
+  await page
+    .getByRole("button", { name: /^Walden/ })
+    .first()
+    .click();
   await expect(button(page, "Clear source filter")).toBeVisible();
   expect((await cardsInView(page))[0].top).toBe(top);
   // The labels' targets leave the middle of even the lowest card to the note.

@@ -74,7 +74,9 @@ test("editing or deleting the 60th note keeps the order and the scroll offset", 
   await expect.poll(async () => (await cardsInView(page)).slice(0, 2)).toEqual(before.slice(0, 2));
 });
 
-test("a scrolled list keeps its place through a search, and leaves it for a new note or order", async ({ page }) => {
+test("a scrolled list keeps its place through a search, and leaves it for a new note or order", async ({
+  page,
+}) => {
   await load(page, entries(200));
   await scrollTo(page, 70);
   const [, second] = await cardsInView(page);
