@@ -4,7 +4,7 @@ import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
 import { reviveType } from "../labels/type-commands";
 import {
-  forgetMootVersions,
+  forgetSettledConflicts,
   keepEarlierVersions,
   type ReplacedVersion,
 } from "../library/earlier-version-rows";
@@ -76,7 +76,7 @@ export function restoreFromFile(store: NoteStore, onProgress?: OnProgress): Prom
       await onProgress?.(done / rows.length);
     }
     await repairLabels(tx, { spellings });
-    await forgetMootVersions(tx);
+    await forgetSettledConflicts(tx);
     return done;
   });
 }

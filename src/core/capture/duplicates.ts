@@ -1,4 +1,4 @@
-import { hashText } from "../library/versions";
+import { hashText } from "../library/hashes";
 import type { SqlReader } from "../storage/sql";
 import { tidy } from "../text/characters";
 import { eachWebLink } from "../text/links";

@@ -1,4 +1,4 @@
-import { hashText } from "../library/versions";
+import { hashText } from "../library/hashes";
 import { storedRows } from "../rescue/stored-rows";
 import { isBlank } from "../text/characters";
 import { encodeText } from "../text/utf8";

@@ -68,7 +68,7 @@ export const WOULD_CHANGE = `((${holds("deleted")} AND notes.deleted = 1) OR
   ${FIELDS.map((each) => `(${holds(each.field)} AND ${differsFromNote(each)})`).join(" OR ")})`;
 
 /** Ends each conflict whose note equals its losing version again, as after a Restore. */
-export function forgetMootVersions(tx: Transaction): Promise<void> {
+export function forgetSettledConflicts(tx: Transaction): Promise<void> {
   return tx.sql.run(
     `DELETE FROM earlier_versions AS version WHERE lost_conflict = 1
      AND EXISTS (SELECT 1 FROM notes WHERE notes.id = note_id AND NOT ${WOULD_CHANGE})`,

@@ -1,5 +1,6 @@
 import { DamageError, isZeroed } from "../storage/damage";
 import { type SqlReader, type SqlValue, toRow } from "../storage/sql";
+import { hashText } from "./hashes";
 import {
   CONTENT,
   CONTENT_FIELDS,
@@ -11,7 +12,6 @@ import {
   toInstant,
 } from "./records";
 import { addsNothing, stampOf, withStamps } from "./stamps";
-import { hashText } from "./versions";
 
 /** The content that a row of `notes` holds itself: all but the body. */
 const ROW_CONTENT = CONTENT_FIELDS.flatMap((field) =>

@@ -1,8 +1,8 @@
 import { DamageError, isZeroed } from "../storage/damage";
 import type { SqlReader, SqlValue } from "../storage/sql";
+import { typeVersionHash } from "./hashes";
 import { type NoteType, toInstant } from "./records";
 import type { Transaction } from "./transaction";
-import { typeVersionHash } from "./versions";
 
 export interface TypeRow {
   id: string;

@@ -1,8 +1,8 @@
+import { hashText } from "../library/hashes";
 import { WITH_SEQS } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
 import { CONTENT, CONTENT_FIELDS, PARTS, type Part, STAMP_COLUMNS } from "../library/records";
 import type { Transaction } from "../library/transaction";
-import { hashText } from "../library/versions";
 import { rowInserter } from "../storage/bulk";
 import { inBatches, type SqlReader } from "../storage/sql";
 

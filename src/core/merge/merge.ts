@@ -1,6 +1,6 @@
 import { repairLabels } from "../labels/repair";
 import { selectSpellings } from "../labels/spellings";
-import { forgetMootVersions } from "../library/earlier-version-rows";
+import { forgetSettledConflicts } from "../library/earlier-version-rows";
 import { dropRescuedTwins } from "../library/erase";
 import { lastSeq } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
@@ -128,7 +128,7 @@ export async function mergeRecords(
   await merge.tally.store(tx.sql);
   await dropRescuedTwins(tx);
   await repairLabels(tx, { spellings });
-  await forgetMootVersions(tx);
+  await forgetSettledConflicts(tx);
   const { conflicts, lostHere } = merge;
   return { ...merge.counter.finish(await selectTypes(tx.sql)), conflicts, lostHere };
 }

@@ -2,7 +2,7 @@ import { countMoved, makeMoves, planMoves, undoMoves } from "../labels/moves";
 import { repairLabels, selectTypeResolver } from "../labels/repair";
 import { spellingInUse } from "../labels/sources";
 import { selectSpellings } from "../labels/spellings";
-import { forgetMootVersions } from "../library/earlier-version-rows";
+import { forgetSettledConflicts } from "../library/earlier-version-rows";
 import { erase } from "../library/erase";
 import type { Library } from "../library/library";
 import {
@@ -50,7 +50,7 @@ export async function setDeleted(
   );
   if (!deleted) {
     await repairLabels(tx, { spellings });
-    await forgetMootVersions(tx);
+    await forgetSettledConflicts(tx);
   }
   return seqsIn(groups);
 }

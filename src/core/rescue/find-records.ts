@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { ReplacedVersion } from "../library/earlier-version-rows";
+import { typeVersionHash } from "../library/hashes";
 import type { StoreServices } from "../library/library";
 import { type OnProgress, progressBetween } from "../library/progress";
 import {
@@ -16,7 +17,6 @@ import {
 } from "../library/records";
 import { isErased } from "../library/stamps";
 import { type TypeRow, toType } from "../library/type-rows";
-import { typeVersionHash } from "../library/versions";
 import type { Records } from "../merge/changes";
 import { inBatches } from "../storage/sql";
 import { type DatabaseBytes, pagesOf } from "./pages";

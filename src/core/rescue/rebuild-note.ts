@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { hashText } from "../library/hashes";
 import {
   CONTENT,
   CONTENT_FIELDS,
@@ -13,7 +14,6 @@ import {
   toInstant,
 } from "../library/records";
 import { damagedGuess, isErased, wholeGuess, withStamps } from "../library/stamps";
-import { hashText } from "../library/versions";
 import type { SqlValue } from "../storage/sql";
 import { cutTo, isBlank, tidy } from "../text/characters";
 import { fold, withoutExtraWords } from "../text/fold";

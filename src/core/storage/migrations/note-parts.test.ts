@@ -5,7 +5,7 @@ import { openDevices, syncEqual } from "../../../../test/support/devices";
 import { openLibrary } from "../../../../test/support/library";
 import { tempDatabase } from "../../../../test/support/temp-database";
 import { selectEarlierVersions } from "../../library/earlier-version-rows";
-import { hashText } from "../../library/versions";
+import { hashText } from "../../library/hashes";
 import { selectConflicts } from "../../notes/conflict-list";
 import { restoreEarlierVersion } from "../../notes/earlier-versions";
 import { restoreNotes } from "../../notes/note-commands";
