@@ -7,7 +7,7 @@ import { selectDeleted } from "@/core/notes/deleted-pages";
 import { countByType } from "@/core/query/counts";
 import { NO_FILTERS } from "@/core/query/filters";
 import { parseSettings } from "@/core/settings/settings";
-import { selectMarks } from "@/core/sync/peers";
+import { selectLastExchange } from "@/core/sync/peers";
 import { openNodeSqlite } from "@/platform/node/sqlite";
 import { openDraftStore } from "./support/drafts";
 import { openLibrary } from "./support/library";
@@ -51,7 +51,7 @@ describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
     expect(await store.read((sql) => selectEarlierVersions(sql, door.id))).toMatchObject([
       { body: "blue door", lostConflict: true },
     ]);
-    expect(await store.read((sql) => selectMarks(sql, door.deviceId))).toBeDefined();
+    expect(await store.read((sql) => selectLastExchange(sql, door.deviceId))).toBeDefined();
   });
 
   test("its stored hashes still agree with a new device's in a sync", async () => {

@@ -51,8 +51,7 @@ async function follow(store: NoteStore, changes: Change[]): Promise<void> {
 /** Loads the labels, then keeps them, the filter and the settings true to the library. */
 export async function followLabels(store: NoteStore): Promise<void> {
   // At once, so that no read can find the old name gone before the filter has the new one.
-  store.subscribe(({ movedSource, movedSources }) => {
-    const moved = movedSources ?? (movedSource && { ...movedSource, from: [movedSource.from] });
+  store.subscribe(({ movedSources: moved }) => {
     if (moved) moveFilters(followSources(currentFilters(), moved.from, moved.to));
   });
   followLibrary(store, (changes) => follow(store, changes).catch(reportFailedRead));

@@ -86,7 +86,7 @@ export function toggleFilter(label: LabelFilter, value: string): void {
 }
 
 /** "All N matching" shows just those, as any row does, but never undoes boxes just ticked. */
-export function filterByMatches(label: LabelFilter, matches: string[], afterBoxes = false): void {
+export function filterByMatches(label: LabelFilter, matches: string[], afterBoxes: boolean): void {
   const kept = afterBoxes ? currentFilters()[label] : [];
   filterBy({ [label]: [...new Set([...kept, ...matches])] });
 }

@@ -38,7 +38,7 @@ function SourceFilterSheet({ onClose }: { onClose(): void }): ReactElement | nul
         leading={(typed) => (typed === "" ? everything : [])}
         ticked={filters.sources.length > 0 ? filters.sources : [null]}
         onToggle={(source) => toggleFilter("sources", source ?? "")}
-        onPickAll={(matches, afterBoxes?: boolean) => {
+        onPickAll={(matches, afterBoxes) => {
           filterByMatches(
             "sources",
             matches.filter((source) => source !== null),

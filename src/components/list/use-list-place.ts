@@ -1,8 +1,9 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { type RefObject, useLayoutEffect, useState } from "react";
+import { type RefObject, useEffect, useLayoutEffect, useState } from "react";
 import { create } from "zustand";
 import type { FeedState, NoteFeed } from "@/core/feed/note-feed";
 import type { Note } from "@/core/library/records";
+import { useList } from "@/stores/list-store";
 
 /** A row with no more than this in view, in dp, shows only the gap under its card. */
 const ROW_GAP = 6;
@@ -32,6 +33,17 @@ export function useListPlace(
     }
     useTopNote.setState({ createdAt: window.notes[start.index]?.createdAt });
   }, [start]);
+
+  // While the first note is in view, the feed has nothing to read for a return to the top.
+  useEffect(
+    () =>
+      useList.subscribe(({ topRequests }, before) => {
+        if (topRequests !== before.topRequests && list.current?.getFirstVisibleIndex() === 0) {
+          list.current.scrollToOffset({ offset: 0, animated: false });
+        }
+      }),
+    [list],
+  );
 
   function reportTopNote(): void {
     if (!list.current) return;

@@ -116,14 +116,11 @@ export class NoteFeed {
 
   /** Starts the list again at the first note past `place`, or at its top. */
   goTo(place?: Cursor): void {
-    const { state, wanted } = this;
-    if (state && wanted === this.shown && !place && !this.place) {
-      // The first note is in view, so there is nothing to read.
-      this.publish({ ...state, start: { ...state.start, index: 0 } });
-    } else if (wanted) {
-      this.wanted = { ...wanted, place };
-      this.request("refresh");
-    }
+    const { wanted } = this;
+    const isThere = wanted === this.shown && !place && !this.place;
+    if (!wanted || isThere) return;
+    this.wanted = { ...wanted, place };
+    this.request("refresh");
   }
 
   request(step: Step): void {

@@ -56,8 +56,8 @@ test("the months are those of the list, and each opens at its first note", async
         for (const month of months) {
           feed.goTo(cursorAbove(month, sort));
           await idle();
-          const { window, startIndex } = states.at(-1);
-          const from = before - startIndex;
+          const { window, start } = states.at(-1);
+          const from = before - start.index;
           const to = from + window.notes.length;
           expect(window.notes.map(({ id }) => id)).toEqual(
             whole.slice(from, to).map(({ id }) => id),

@@ -13,9 +13,9 @@ function useResult<Args extends unknown[], Result>(
   const key = JSON.stringify(args);
   const reasonsKey = JSON.stringify(reasons);
   const [last, setLast] = useState<{ key: string; result: Result }>();
-  const load = useEffectEvent(() =>
-    store.read(query, ...args).then((result) => setLast({ key, result }), reportFailedRead),
-  );
+  const keep = (result: Result): void =>
+    setLast((old) => (old?.key === key && old.result === result ? old : { key, result }));
+  const load = useEffectEvent(() => store.read(query, ...args).then(keep, reportFailedRead));
   const following = useRef<Following>(null);
 
   // This effect is first so that it does nothing at the mount, when the next one reads anyway.

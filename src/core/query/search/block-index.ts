@@ -1,6 +1,6 @@
 import type { SqlDriver, SqlReader } from "../../storage/sql";
 import { writeCount } from "../../storage/write-count";
-import { ALL_SET, FILTERS_PER_BYTE, hashTerm, makeBits, textsWith } from "./letter-bits";
+import { ALL_SET, FILTERS_PER_BYTE, hashesOf, makeBits, textsWith } from "./letter-bits";
 
 /** A note is in the block `seq / BLOCK_SIZE`. A search reads only the blocks that may have its words. */
 export const BLOCK_SIZE = 16;
@@ -58,14 +58,26 @@ export class BlockIndex {
     // The newest notes nearly always have a single letter, so that search need not wait for the bits.
     if (terms.join("").length > 1 || this.version > 0) while (await this.loadSome());
     else this.lastSeq = await selectLastSeq(this.sql);
-    return this.blocksWithAll([...new Set(terms.flatMap(hashTerm).reverse())]);
+    // Where a term has hyphens, a note has either gaps or nothing.
+    const formsOf = (term: string): string[] =>
+      term.includes("-") ? [term.replaceAll("-", " "), term.replaceAll("-", "")] : [term];
+    return this.blocksWithAll(
+      terms.map((term) => formsOf(term).map((form) => hashesOf(form).reverse())),
+    );
   }
 
-  private blocksWithAll(hashes: number[]): number[] {
+  /** Each term comes as the hashes of its forms, of which a block needs one. */
+  private blocksWithAll(terms: number[][][]): number[] {
     const { bits, lastSeq } = this;
     const blocks: number[] = [];
     for (let section = 0; section * SECTION_SIZE <= lastSeq; section++) {
-      let found = textsWith(bits[section] ?? ALL_SET, hashes);
+      let found = 0xff;
+      for (const forms of terms) {
+        let withTerm = 0;
+        for (const hashes of forms) withTerm |= textsWith(bits[section] ?? ALL_SET, hashes);
+        found &= withTerm;
+        if (found === 0) break;
+      }
       for (let block = section * FILTERS_PER_BYTE; found !== 0; block++, found >>= 1) {
         if (found & 1 && block * BLOCK_SIZE <= lastSeq) blocks.push(block);
       }

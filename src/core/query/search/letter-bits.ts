@@ -12,7 +12,7 @@ const BITS_PER_TEXT_BYTE = 5;
 /** Bits that rule nothing out. */
 export const ALL_SET = Uint8Array.of(0xff);
 
-const [SPACE, HYPHEN, DASH] = [0x20, 0x2d, 0x2013];
+const [SPACE, DASH] = [0x20, 0x2013];
 const FIRST_CHINESE_CHARACTER = 0x2e80;
 
 /** How many of a word's first letters get a number, for a quoted word that is still being typed. */
@@ -24,7 +24,7 @@ function hashLetters(text: string, hashes: number[]): void {
   let pair = 0;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
-    if (code === SPACE || code === HYPHEN || code === DASH) {
+    if (code === SPACE || code === DASH) {
       single = pair = 0;
       continue;
     }
@@ -40,8 +40,8 @@ function hashLetters(text: string, hashes: number[]): void {
 }
 
 /**
- * Adds numbers for the start of each word, and for the whole of it. An end of `text` or a hyphen
- * is no edge here, because a note's word may go on where a term's stops.
+ * Adds numbers for the start of each word, and for the whole of it. An end of `text` is no edge,
+ * because a note's word may go on where a term's stops.
  */
 function hashWords(text: string, hashes: number[]): void {
   let alphabet = ALPHABET_NUMBERS[text.charCodeAt(0)];
@@ -51,18 +51,18 @@ function hashWords(text: string, hashes: number[]): void {
   for (let at = 1; at < text.length; at++) {
     const code = text.charCodeAt(at);
     if (ALPHABET_NUMBERS[code] !== alphabet) {
-      if (length > 0 && code !== HYPHEN) hashes.push(Math.imul(word, 0x27d4eb2f) >>> 4);
+      if (length > 0) hashes.push(Math.imul(word, 0x27d4eb2f) >>> 4);
       alphabet = ALPHABET_NUMBERS[code];
       word = length = 0;
-      if (!alphabet || text.charCodeAt(at - 1) === HYPHEN) continue;
+      if (!alphabet) continue;
     } else if (length === 0) continue;
     word = Math.imul((word >>> 7) ^ word ^ code, 0x165667b1) >>> 4;
     if (++length <= START_LENGTH) hashes.push(word);
   }
 }
 
-/** Numbers that every text which holds `term` has. Those that rule out the most come last. */
-export function hashTerm(term: string): number[] {
+/** Numbers that every text with this hyphenless `term` has. Those that rule out the most come last. */
+export function hashesOf(term: string): number[] {
   const hashes: number[] = [];
   hashLetters(term, hashes);
   hashWords(term, hashes);
@@ -74,7 +74,7 @@ export function makeBits(texts: string[], textBytes: number): Uint8Array {
   const bits = new Uint8Array(1 + Math.floor((textBytes * BITS_PER_TEXT_BYTE) / 8));
   for (const [index, text] of texts.entries()) {
     // In a note, every word has its edges.
-    for (const hash of hashTerm(` ${text.replaceAll("-", " ")} `)) {
+    for (const hash of hashesOf(` ${text.replaceAll("-", " ")} `)) {
       const at = hash % bits.length;
       bits[at] = (bits[at] ?? 0) | (1 << index);
     }

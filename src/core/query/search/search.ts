@@ -128,23 +128,28 @@ function holdsEvery(terms: string[], sources = new Map<string, string[]>()): Cla
 }
 
 /** What the index leaves of a word in no note: the newest blocks, which have no bits, and a few more. */
-const MOST_BLOCKS_CHECKED = 16;
+const FEW_BLOCKS = 16;
 
-/** The first of the search's blocks in which a live note matches, up to `limit` of them. */
-async function blocksWithMatch(
+/** `blocks`, from the first in which a live note matches. It is empty if no note does. */
+async function fromFirstMatch(
   sql: SqlReader,
-  { blocks, condition }: BlockSearch,
-  limit: number,
+  blocks: number[],
+  condition: Clause,
 ): Promise<number[]> {
-  const rows = await sql.all<{ block: number }>(
-    `SELECT block FROM (SELECT value AS block FROM json_each(?)) WHERE EXISTS (
-       SELECT 1 FROM note_search CROSS JOIN notes USING (seq)
-       WHERE seq >= block * ${BLOCK_SIZE} AND seq < (block + 1) * ${BLOCK_SIZE}
-         AND ${condition.text} AND deleted = 0
-     ) LIMIT ${limit}`,
-    [JSON.stringify(blocks), ...condition.params],
-  );
-  return rows.map((row) => row.block);
+  // A common word is in the first few, so thousands of numbers need not be sent for it.
+  for (const some of [blocks.slice(0, FEW_BLOCKS), blocks.slice(FEW_BLOCKS)]) {
+    if (some.length === 0) break;
+    const [row] = await sql.all<{ block: number }>(
+      `SELECT block FROM (SELECT value AS block FROM json_each(?)) WHERE EXISTS (
+         SELECT 1 FROM note_search CROSS JOIN notes USING (seq)
+         WHERE seq >= block * ${BLOCK_SIZE} AND seq < (block + 1) * ${BLOCK_SIZE}
+           AND ${condition.text} AND deleted = 0
+       ) LIMIT 1`,
+      [JSON.stringify(some), ...condition.params],
+    );
+    if (row) return blocks.slice(blocks.indexOf(row.block));
+  }
+  return [];
 }
 
 /** `blocks`, and those of every live note from `sources`. */
@@ -175,15 +180,13 @@ async function chooseSearch(
 ): Promise<Search> {
   const inBody = holdsEvery(terms);
   let blocks = await BlockIndex.of(sql).blocksWith(terms);
-  const check = (limit: number) => blocksWithMatch(sql, { condition: inBody, blocks }, limit);
-  // Few blocks are checked at once. If none has a match, there is no page or count to ask for.
-  const areFew = blocks.length <= MOST_BLOCKS_CHECKED;
-  if (areFew) blocks = await check(MOST_BLOCKS_CHECKED);
-
   const sources = [...holding.keys()];
+  // Few blocks are always checked: if none has a match, there is no page or count to ask for.
+  if (sources.length > 0 || blocks.length <= FEW_BLOCKS) {
+    blocks = await fromFirstMatch(sql, blocks, inBody);
+  }
   const inBodyOrSource = sources.length > 0 ? holdsEvery(terms, holding) : inBody;
-  const inSources =
-    sources.length > 0 && (searchSources || (areFew ? blocks : await check(1)).length === 0);
+  const inSources = sources.length > 0 && (searchSources || blocks.length === 0);
   if (inSources) blocks = await withBlocksOf(sql, sources, blocks);
 
   const mayMatch = new Uint8Array(1 + (blocks.at(-1) ?? 0));
