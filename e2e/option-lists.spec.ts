@@ -1,4 +1,4 @@
-import { noteSaying } from "./export-files";
+import { noteSaying, typeNamed } from "./export-files";
 import { expect, test } from "./fixtures";
 import { answer, button, field, load } from "./steps";
 
@@ -42,4 +42,23 @@ test("among 36 voices the chosen language is in view, and every name is in words
     ratio: 1,
   });
   await expect(page.getByText("Other language")).toBeHidden();
+});
+
+test("no chip is cut by the row's edge, and the editor shows three long types whole", async ({ page }) => {
+  const types = ["Meeting notes", "Book quotes", "Shopping", "Idea", "Poem"].map(typeNamed);
+  const recentTypes = types.slice(0, 3).map(({ id }, turn) => ({ id, turn }));
+  await page.addInitScript((settings) => localStorage.setItem("settings", settings), JSON.stringify({ recentTypes }));
+  await load(page, types.map(({ id }) => noteSaying("rye", { typeId: id })), types);
+
+  const edge = (await button(page, "All types").boundingBox()).x;
+  for (const chip of await page.getByTestId("type-filter").all()) {
+    const { x, width } = await chip.boundingBox();
+    expect(x >= edge || x + width <= edge).toBe(true);
+  }
+  await button(page, "New note").click();
+  for (const { name } of types.slice(0, 3)) {
+    const text = page.getByRole("radio", { name }).getByText(name);
+    await expect(text).toBeInViewport({ ratio: 1 });
+    expect(await text.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+  }
 });
