@@ -44,11 +44,20 @@ test("among 36 voices the chosen language is in view, and every name is in words
   await expect(page.getByText("Other language")).toBeHidden();
 });
 
-test("no chip is cut by the row's edge, and the editor shows three long types whole", async ({ page }) => {
+test("no chip is cut by the row's edge, and the editor shows three long types whole", async ({
+  page,
+}) => {
   const types = ["Meeting notes", "Book quotes", "Shopping", "Idea", "Poem"].map(typeNamed);
   const recentTypes = types.slice(0, 3).map(({ id }, turn) => ({ id, turn }));
-  await page.addInitScript((settings) => localStorage.setItem("settings", settings), JSON.stringify({ recentTypes }));
-  await load(page, types.map(({ id }) => noteSaying("rye", { typeId: id })), types);
+  await page.addInitScript(
+    (settings) => localStorage.setItem("settings", settings),
+    JSON.stringify({ recentTypes }),
+  );
+  await load(
+    page,
+    types.map(({ id }) => noteSaying("rye", { typeId: id })),
+    types,
+  );
 
   const edge = (await button(page, "All types").boundingBox()).x;
   for (const chip of await page.getByTestId("type-filter").all()) {

@@ -28,7 +28,8 @@ function listOf(names: string[]): string[] {
   if (names.length === 1) return [];
   const rest = names.length - NAMED;
   const more = plural(rest, { one: "and # more", other: "and # more" });
-  return [...(rest > 1 ? [...names.slice(0, NAMED), more] : names), ""];
+  const lines = names.map((name) => `• ${name}`);
+  return [...(rest > 1 ? [...lines.slice(0, NAMED), more] : lines), ""];
 }
 
 function detailFor(

@@ -29,6 +29,9 @@ const [MARGIN, SHEET_BUTTON, END_BUTTON, WIDEST_ROW] = [16, 44, 48, 640];
 /** On a lower screen, a second line would leave too little for the text above the keyboard. */
 const HEIGHT_FOR_TWO_LINES = 700;
 
+/** The narrowest that chips may get by sharing a line. */
+const LEAST_SHARE = 84;
+
 interface TypeChipsProps {
   /** A checkbox row lets several be chosen. */
   role: "radio" | "checkbox";
@@ -90,7 +93,7 @@ function ChipLine({ chips, chosen, ...shared }: ChipLineProps): ReactNode {
   ));
 }
 
-/** Scrolls a row to `offset`, where its chosen chip is, unless that chip was just tapped. */
+/** Scrolls a row to `offset`, where its chosen chip is, unless a tap chose it or `offset` is negative. */
 function useChosenInView(
   chosen: string[],
   offset: number,
@@ -202,17 +205,25 @@ export function TypeChips({ children, ...props }: TypeChipsProps): ReactElement 
     option,
     width: chipWidth(option, fontScale),
   }));
-  const leading = chips.slice(0, allFit ? chips.length : inView);
+  const leading = allFit ? chips : chips.slice(0, inView).filter(({ option }) => !option.standsFor);
   const twoLines =
     !allFit && inPages(leading, room).length > 1 && height / fontScale >= HEIGHT_FOR_TWO_LINES;
+  const [ownLine = []] = twoLines ? inPages(leading, measured - 2 * MARGIN, 3) : [];
   // With large text, a share of the line would hold only a letter or two of each name.
-  const together = allFit || room / fontScale >= 80 * leading.length ? leading.length : 1;
-  const pages = twoLines ? inPages(chips.slice(inView), room) : inPages(chips, room, together);
+  const canShare = allFit || (!twoLines && room / fontScale >= LEAST_SHARE * leading.length);
+  const pages = inPages(chips.slice(ownLine.length), room, canShare ? leading.length : 1);
   const pageOf = (value?: string): number =>
     pages.findIndex((page) => page.some(({ option }) => option.value === value));
   const chosenPage = pageOf(chosen.at(-1));
+  // "No type" must not push the first types out of view: none of them being on says as much.
+  const staysPut =
+    inView > 0 && chips.some(({ option }) => option.standsFor && option.value === chosen[0]);
 
-  const { row, tap } = useChosenInView(chosen, chosenPage * pageWidth, onToggle ?? onPick);
+  const { row, tap } = useChosenInView(
+    chosen,
+    staysPut ? -1 : chosenPage * pageWidth,
+    onToggle ?? onPick,
+  );
   const line = { role, chosen, testID: chipTestID, onTap: tap };
 
   return (
@@ -223,7 +234,7 @@ export function TypeChips({ children, ...props }: TypeChipsProps): ReactElement 
     >
       {twoLines && (
         <View className="flex-row gap-1.5 px-4">
-          <ChipLine chips={leading} {...line} />
+          <ChipLine chips={ownLine} {...line} />
         </View>
       )}
       <View className="flex-row items-center">
