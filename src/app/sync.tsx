@@ -1,16 +1,23 @@
 import { useLingui } from "@lingui/react/macro";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState, useState } from "react";
 import { View } from "react-native";
 import { HostPanel } from "@/components/sync/host-panel";
 import { JoinPanel } from "@/components/sync/join-panel";
-import { useWifiAddress } from "@/components/sync/use-wifi-address";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header, Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { createServer } from "@/platform/sockets";
+import { watchWifiAddress } from "@/platform/wifi";
 
 type Role = "host" | "join";
+
+/** Null with no Wi-Fi, and undefined until that is known. */
+function useWifiAddress(): string | null | undefined {
+  const [address, setAddress] = useState<string | null>();
+  useEffect(() => watchWifiAddress(setAddress), []);
+  return address;
+}
 
 export function SyncScreen(): ReactElement {
   const { t } = useLingui();
