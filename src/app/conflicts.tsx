@@ -7,6 +7,7 @@ import { useDismissConflicts } from "@/components/notes/use-earlier-versions";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header, Screen } from "@/components/ui/screen";
+import { Waiting } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { PAGE_SIZE } from "@/core/query/note-query";
 import { useConflicts } from "@/hooks/queries/conflicts";
@@ -16,13 +17,16 @@ export function ConflictsScreen({ navigation }: ScreenProps<"Conflicts">): React
   const { t } = useLingui();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const notes = useConflicts(limit);
-  const dismissAll = useDismissConflicts();
+  const { isWaiting, dismissAll } = useDismissConflicts();
   const hint = t`When a note is changed in two places, the later change wins. The other version is kept in the note until you restore or dismiss it.`;
 
   return (
     <Screen>
       <Header title={t`Conflicts`}>
-        {notes?.[0] && <Button look="text" label={t`Dismiss all`} onPress={dismissAll} />}
+        {isWaiting && <Waiting />}
+        {notes?.[0] && !isWaiting && (
+          <Button look="text" label={t`Dismiss all`} onPress={dismissAll} />
+        )}
       </Header>
       {notes?.length === 0 && <EmptyState icon={Check} title={t`No conflicts`} hint={hint} />}
       {notes?.[0] && (

@@ -1,7 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 import { deleteType } from "@/core/labels/type-commands";
+import { NoteStore } from "@/core/note-store";
 import { deleteNotes } from "@/core/notes/note-commands";
 import { chooseFile } from "../native/files";
+import { startLongWork } from "../support/drafts";
 import { openLibrary } from "../support/library";
 import { answer, renderApp, tap, type, withLibrary } from "../support/render-app";
 import { exportText, syncDirectly } from "../support/sync";
@@ -23,14 +25,21 @@ function loseTwoConflicts() {
 
 test("conflicts are listed after their sync, say so, and give a lost source back", async () => {
   await loseTwoConflicts();
+  const opening = jest.spyOn(NoteStore, "open");
   await renderApp("notecapture://settings");
+  const store = await opening.mock.results.at(-1).value;
+  opening.mockRestore();
   expect(await screen.findByText("2 notes keep a version that lost")).toBeOnTheScreen();
   await tap("Conflicts");
   await tap("door");
   expect(await screen.findByTestId("conflict-notice")).toHaveTextContent(/changed in two places/);
   expect(screen.getByText("Source: Atlas")).toBeOnTheScreen();
 
+  const work = startLongWork(store);
   await tap("Restore");
+  expect(await screen.findByText("Waiting…")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Dismiss" })).toBeDisabled();
+  await act(work.finish);
   expect(await screen.findByText("Version restored")).toBeOnTheScreen();
   expect(screen.getByTestId("byline")).toHaveTextContent(/Atlas/);
   expect(screen.queryByTestId("conflict-notice")).not.toBeOnTheScreen();
@@ -74,7 +83,7 @@ test("the Undo of deleting a type waits while a sheet is open, and still works a
   await tap("Undo");
   expect(await screen.findByRole("button", { name: /^Idea/ })).toBeOnTheScreen();
   const [idea] = await withLibrary(({ store }) =>
-    store.list({ typeIds: [], source: "Bok" }, "asc"),
+    store.list({ typeIds: [], sources: ["Bok"] }, "asc"),
   );
   expect(idea.typeId).not.toBeNull();
 });

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Group } from "@/components/ui/group";
+import { Waiting } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import type { EarlierVersion } from "@/core/library/earlier-version-rows";
 import type { Note } from "@/core/library/records";
@@ -15,6 +16,7 @@ import { useEarlierVersions } from "./use-earlier-versions";
 
 interface VersionProps {
   version: EarlierVersion;
+  waitingId: number | null;
   onRestore(): void;
   onDismiss(): void;
 }
@@ -40,7 +42,7 @@ function LostLabels({ version }: { version: EarlierVersion }): ReactElement {
   );
 }
 
-function Version({ version, onRestore, onDismiss }: VersionProps): ReactElement {
+function Version({ version, waitingId, onRestore, onDismiss }: VersionProps): ReactElement {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
   const when = fullTime(version.replacedAt);
@@ -68,8 +70,14 @@ function Version({ version, onRestore, onDismiss }: VersionProps): ReactElement 
           aria-label={t`Copy earlier version`}
           onPress={() => copyText(version.body)}
         />
-        <Button look="text" label={t`Restore`} onPress={onRestore} />
-        <Button look="danger" label={t`Dismiss`} onPress={onDismiss} />
+        <Button look="text" label={t`Restore`} disabled={waitingId !== null} onPress={onRestore} />
+        <Button
+          look="danger"
+          label={t`Dismiss`}
+          disabled={waitingId !== null}
+          onPress={onDismiss}
+        />
+        {waitingId === version.id && <Waiting />}
       </View>
     </View>
   );
@@ -78,7 +86,7 @@ function Version({ version, onRestore, onDismiss }: VersionProps): ReactElement 
 /** The text or labels that a sync or an import replaced. */
 export function EarlierVersions({ note }: { note: Note }): ReactElement | null {
   const { t } = useLingui();
-  const { versions, restore, dismiss } = useEarlierVersions(note.id);
+  const { versions, waitingId, restore, dismiss } = useEarlierVersions(note.id);
   if (versions.length === 0) return null;
   return (
     <Group label={versions.length === 1 ? t`Earlier version` : t`Earlier versions`}>
@@ -86,6 +94,7 @@ export function EarlierVersions({ note }: { note: Note }): ReactElement | null {
         <Version
           key={version.id}
           version={version}
+          waitingId={waitingId}
           onRestore={() => restore(version)}
           onDismiss={() => dismiss(version)}
         />

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { useState } from "react";
 import type { EarlierVersion } from "@/core/library/earlier-version-rows";
 import {
   dismissConflicts,
@@ -6,6 +7,7 @@ import {
   restoreEarlierVersion,
 } from "@/core/notes/earlier-versions";
 import { attempt } from "@/hooks/attempt";
+import { useLastVersionId } from "@/hooks/queries/conflicts";
 import { useEarlierVersionsOf } from "@/hooks/queries/notes";
 import { showSnack } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
@@ -13,6 +15,8 @@ import { ask } from "@/stores/question-store";
 
 interface EarlierVersions {
   versions: EarlierVersion[];
+  /** The version whose Restore or Dismiss has not ended. No other can start meanwhile. */
+  waitingId: number | null;
   restore(version: EarlierVersion): Promise<void>;
   dismiss(version: EarlierVersion): Promise<void>;
 }
@@ -29,30 +33,44 @@ function confirmDismissal(): Promise<boolean> {
 export function useEarlierVersions(noteId: string): EarlierVersions {
   const store = useNoteStore();
   const versions = useEarlierVersionsOf(noteId);
+  const [waitingId, setWaitingId] = useState<number | null>(null);
+
+  async function run(place: string, id: number, command: () => Promise<void>): Promise<void> {
+    setWaitingId(id);
+    await attempt(place, command);
+    setWaitingId(null);
+  }
+
   return {
     versions: versions ?? [],
-    async restore(version) {
-      await attempt("restore a version", async () => {
+    waitingId,
+    restore: (version) =>
+      run("restore a version", version.id, async () => {
         await restoreEarlierVersion(store, version);
         showSnack(t`Version restored`);
-      });
-    },
+      }),
     async dismiss(version) {
       if (await confirmDismissal())
-        await attempt("dismiss a version", () => dismissEarlierVersion(store, version));
+        await run("dismiss a version", version.id, () => dismissEarlierVersion(store, version));
     },
   };
 }
 
-export function useDismissConflicts(): () => Promise<void> {
+export function useDismissConflicts(): { isWaiting: boolean; dismissAll(): Promise<void> } {
   const store = useNoteStore();
-  return async () => {
+  const lastVersionId = useLastVersionId();
+  const [isWaiting, setWaiting] = useState(false);
+  async function dismissAll(): Promise<void> {
     const confirmed = await ask({
       title: t`Dismiss every version that lost?`,
       detail: t`The notes stay as they are now. This cannot be undone.`,
       action: t`Dismiss all`,
       destructive: true,
     });
-    if (confirmed) await attempt("dismiss conflicts", () => dismissConflicts(store));
-  };
+    if (!confirmed) return;
+    setWaiting(true);
+    await attempt("dismiss conflicts", () => dismissConflicts(store, lastVersionId));
+    setWaiting(false);
+  }
+  return { isWaiting, dismissAll };
 }

@@ -1,5 +1,5 @@
 import { typeResolver } from "../labels/repair";
-import type { Note, NoteType } from "../library/records";
+import { CONTENT_FIELDS, type ContentField, type Note, type NoteType } from "../library/records";
 import type { SqlReader } from "../storage/sql";
 import { labelKey } from "../text/fold";
 
@@ -50,7 +50,9 @@ export class MergeCounter {
       return;
     }
     addTo(this.absent, before.typeId, -1);
-    if (after.deleted || after.body !== before.body || after.source !== before.source) {
+    const differs = (field: ContentField): boolean =>
+      field !== "typeId" && after[field] !== before[field];
+    if (after.deleted || CONTENT_FIELDS.some(differs)) {
       this.updated++;
       return;
     }

@@ -4,7 +4,8 @@ import { exportText, fileOf } from "../../../test/support/sync";
 import { importNotes } from "../backup/import-notes";
 import { checkNotes } from "../library/check-records";
 import { textChangedAt } from "../library/stamps";
-import { restoreEarlierVersion } from "../notes/earlier-versions";
+import { selectLastVersionId } from "../notes/conflict-list";
+import { dismissConflicts, restoreEarlierVersion } from "../notes/earlier-versions";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
 import { mergeRecords } from "./merge";
 
@@ -129,6 +130,16 @@ test("edits made one after another on three devices are no conflict", async () =
   await syncEqual(b, c);
   await edit(c, note, { body: "from C" });
   expect((await syncEqual(c, a)).conflicts).toBe(0);
+});
+
+test("Dismiss all leaves a conflict that came after the list was read", async () => {
+  const { a, b, note } = await shared();
+  const listed = await a.store.read(selectLastVersionId);
+  await edit(a, note, { body: "from A" });
+  await edit(b, note, { body: "from B" });
+  await syncEqual(a, b);
+  await dismissConflicts(a.store, listed);
+  expect(await versionsOf(a, note)).toMatchObject([{ body: "from A", lostConflict: true }]);
 });
 
 test("an import keeps the edit that its file beats", async () => {

@@ -23,3 +23,8 @@ export async function countConflicts(sql: SqlReader): Promise<number> {
   );
   return row?.notes ?? 0;
 }
+
+export async function selectLastVersionId(sql: SqlReader): Promise<number> {
+  const [row] = await sql.all<{ id: number | null }>("SELECT max(id) AS id FROM earlier_versions");
+  return row?.id ?? 0;
+}

@@ -30,12 +30,14 @@ export function dismissEarlierVersion(store: Library, version: EarlierVersion): 
   });
 }
 
-/** Dismisses the losing side of every conflict. */
-export function dismissConflicts(store: Library): Promise<void> {
+/** Dismisses the conflicts that were listed. A sync that it waits behind may add others, which stay. */
+export function dismissConflicts(store: Library, lastVersionId: number): Promise<void> {
   return store.write(async (tx) => {
     tx.change.erasedText = true;
     tx.change.notes += await countConflicts(tx.sql);
-    await tx.sql.run("DELETE FROM earlier_versions WHERE lost_conflict = 1");
+    await tx.sql.run("DELETE FROM earlier_versions WHERE lost_conflict = 1 AND id <= ?", [
+      lastVersionId,
+    ]);
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Note } from "@/core/library/records";
-import { countConflicts, selectConflicts } from "@/core/notes/conflict-list";
+import { countConflicts, selectConflicts, selectLastVersionId } from "@/core/notes/conflict-list";
 import { useLiveQuery, useRefreshedQuery } from "./use-live-query";
 
 export function useConflicts(limit: number): Note[] | undefined {
@@ -8,4 +8,8 @@ export function useConflicts(limit: number): Note[] | undefined {
 
 export function useConflictCount(): number | undefined {
   return useLiveQuery(countConflicts);
+}
+
+export function useLastVersionId(): number {
+  return useLiveQuery(selectLastVersionId) ?? 0;
 }
