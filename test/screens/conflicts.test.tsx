@@ -29,7 +29,7 @@ test("conflicts are listed after their sync, say so, and give a lost source back
   await renderApp("notecapture://settings");
   const store = await opening.mock.results.at(-1).value;
   opening.mockRestore();
-  expect(await screen.findByText("2 notes keep a version that lost")).toBeOnTheScreen();
+  expect(await screen.findByText("2 notes have another version to look at")).toBeOnTheScreen();
   await tap("Conflicts");
   await tap("door");
   expect(await screen.findByTestId("conflict-notice")).toHaveTextContent(/changed in two places/);

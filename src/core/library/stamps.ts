@@ -10,7 +10,7 @@ export const ANY_DEVICE = "";
 /** The `by` of whatever comes from another app's file. */
 export const FILE_DEVICE_ID = "00000000-0000-0000-0000-000000000000";
 
-/** The `by` of a rescue's guess. A whole guess adds ":" and the id of its rescue. */
+/** The `by` of a rescue's guess. A whole guess adds ":" and the instant of its rescue. */
 const RESCUE = "rescue";
 const DAMAGED = `${RESCUE}:damaged`;
 
@@ -20,8 +20,8 @@ export type Stamps = Partial<Record<Part, Stamp>>;
  * The stamp of a value that a rescue read whole, but without its own stamp. It has seen no other
  * version, so an edit made over it conflicts with whatever other devices have.
  */
-export function wholeGuess(createdAt: number, rescueId: string): Stamp {
-  return { at: createdAt, by: `${RESCUE}:${rescueId}`, seen: { [ANY_DEVICE]: 0 } };
+export function wholeGuess(createdAt: number, rescuedAt: string): Stamp {
+  return { at: createdAt, by: `${RESCUE}:${rescuedAt}`, seen: { [ANY_DEVICE]: 0 } };
 }
 
 /** The stamp of a value that a rescue pieced together, or had to leave empty. */
@@ -57,7 +57,8 @@ export function compareStamps(a: Stamp, b: Stamp, part: Part): number {
     rankOf(a, part) - rankOf(b, part) ||
     a.at - b.at ||
     lastTimeOf(a) - lastTimeOf(b) ||
-    compareText(a.by, b.by)
+    // Of two rescues the earlier wins, so that the later one changes nothing on other devices.
+    (isGuess(a) ? compareText(b.by, a.by) : compareText(a.by, b.by))
   );
 }
 

@@ -14,8 +14,6 @@ export interface Change {
   byPurge?: boolean;
   /** Sources that were renamed or merged, or removed from their notes (`to` is then ""). */
   movedSources?: { from: readonly string[]; to: string };
-  /** A source that was renamed, or removed from its notes (`to` is then ""). */
-  movedSource?: { from: string; to: string };
 }
 
 export interface Transaction {

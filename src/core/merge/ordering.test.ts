@@ -21,7 +21,7 @@ describe.each(["A", "B"])("when %s hosts", (host) => {
 
   /** Puts a guess in place of one part, as a rescue does. */
   async function guess({ store }, note, change, makeStamp) {
-    const stamp = makeStamp(Date.parse(note.createdAt), "one rescue");
+    const stamp = makeStamp(Date.parse(note.createdAt), toInstant(store.services.now()));
     const stampFor = (part) => (part in change ? stamp : stampOf(note, part));
     await store.put(withStamps({ ...note, ...change }, stampFor));
   }
@@ -98,6 +98,14 @@ describe.each(["A", "B"])("when %s hosts", (host) => {
     await sync(a, b);
     expect(await b.store.get(note.id)).toEqual(note);
     expect(await conflictsOf(a, note)).toHaveLength(conflicts);
+  });
+
+  test("a second rescue leaves the first one's guess on the other device", async () => {
+    const { a, b, note } = await shared();
+    await guess(b, note, { body: note.body }, wholeGuess);
+    await guess(a, note, { body: "first words" }, wholeGuess);
+    await sync(a, b);
+    expect(await b.bodies()).toEqual(["First Words"]);
   });
 
   test("an edit of a damaged text lists the whole text that it replaces", async () => {

@@ -151,6 +151,7 @@ async function takeStep(world, { name, at, n, m }) {
   // A device that is put back keeps its id, so its next edits seem to follow those that it forgot.
   // What they replace is then an earlier version, and no conflict.
   if (name === "restoreBackup") {
+    device.liveUntil.clear();
     const kept = bodiesOf(device.texts);
     for (const [body, by] of world.owed)
       if (by === device && !kept.has(body)) world.owed.delete(body);
