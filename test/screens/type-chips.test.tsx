@@ -31,7 +31,7 @@ test("types come in order of use in the filter bar and the editor, and no tap or
   expect(filterChips()).toEqual(["All", "Quote", "Poem", "Fact", "No type"]);
 
   await tap("New note");
-  const offered = ["Quote", "Poem", "Fact", "Idea", "To-do", "No type"];
+  const offered = ["Quote", "Poem", "Fact", "No type", "Idea", "To-do"];
   expect(editorChips()).toEqual(offered);
   await tap("To-do", "radio");
   for (const body of ["one", "two", "three"]) {

@@ -1,11 +1,10 @@
-import { selectSourcesOfSite } from "@/core/capture/site-sources";
 import {
   type ManagedLabel,
   selectManagedSources,
   selectManagedTypes,
 } from "@/core/labels/managed-labels";
 import { type Source, selectSources } from "@/core/labels/sources";
-import { countBySource, countByType, type TypeCounts } from "@/core/query/counts";
+import { countBySource } from "@/core/query/counts";
 import type { Filters } from "@/core/query/filters";
 import { useLiveQuery } from "./use-live-query";
 
@@ -22,14 +21,6 @@ export function useManagedTypes(): ManagedLabel[] | undefined {
   return useLiveQuery(selectManagedTypes);
 }
 
-export function useSourcesOfSite(site: string | null): string[] | undefined {
-  return useLiveQuery(selectSourcesOfSite, site);
-}
-
 export function useSourceCounts(filters: Filters): Map<string, number> | undefined {
   return useLiveQuery(countBySource, filters);
-}
-
-export function useTypeCounts(filters: Filters): TypeCounts | undefined {
-  return useLiveQuery(countByType, filters);
 }
