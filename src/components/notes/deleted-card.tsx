@@ -33,7 +33,7 @@ export function DeletedCard(props: DeletedCardProps): ReactElement {
       testID="deleted-card"
       className="mx-4 mb-1.5 overflow-hidden rounded-xl border border-hairline bg-card"
     >
-      <Touch onPress={onOpen}>
+      <Touch className="web:text-start" onPress={onOpen}>
         <PlainCard
           body={note.body}
           source={note.source}

@@ -2,8 +2,6 @@ import { erase, IS_RESCUED_TEXT, selectDeletedIds } from "../library/erase";
 import { IN_TRASH, withIds } from "../library/note-parts";
 import { lastChangedAt, type Transaction } from "../library/transaction";
 
-export { erase, selectDeletedIds };
-
 export const RETENTION_DAYS = 90;
 
 const DAY = 86_400_000;

@@ -8,6 +8,7 @@ import type { OnProgress } from "../library/progress";
 import { EMPTY_CONTENT, type Note, type NoteType, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { writeTypes } from "../library/type-rows";
+import { hashText } from "../library/versions";
 import type { Records } from "../merge/changes";
 import { dropNoteIndexes } from "../storage/bulk";
 import { inBatches, type SqlReader } from "../storage/sql";
@@ -28,8 +29,13 @@ function standInTypes({ types, notes }: Records, nameOf: (code: string) => strin
   ]);
   for (const { id } of types) missing.delete(id);
   const fields = { color: nextTypeColor(types), createdAt: toInstant(0), updatedAt: toInstant(0) };
-  // Types of one name become one, so the name comes from the id, which no other rescue can repeat.
-  return [...missing].map((id) => ({ id, name: nameOf(id.slice(-6)), ...fields, deleted: false }));
+  // Types of one name become one, so each name has a code made from the whole id.
+  return [...missing].map((id) => ({
+    id,
+    name: nameOf(hashText(id).toString(36)),
+    ...fields,
+    deleted: false,
+  }));
 }
 
 /** A millisecond apart, so that they keep their order. */

@@ -5,7 +5,7 @@ import { PAGE, rescue } from "../../../test/support/rescue";
 import { exportText, fileOf, syncDirectly, versionsIn } from "../../../test/support/sync";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { importNotes } from "../backup/import-notes";
-import { keepLosingText, selectEarlierVersions } from "../library/earlier-version-rows";
+import { keepEarlierVersions, selectEarlierVersions } from "../library/earlier-version-rows";
 import { deleteNotes } from "../notes/note-commands";
 
 // SQLite reads past zeros in the middle of a page with no error, so the app has to notice them.
@@ -22,7 +22,11 @@ async function syncedPair() {
     notes.push(await library.add(`Loaf ${index}: ${"Rye. ".repeat(index ? 2 : 300)}`, { type }));
   }
   await deleteNotes(library.store, [notes[1].id]);
-  await library.store.write((tx) => keepLosingText(tx, { id: notes[2].id, body: "typed here" }));
+  await library.store.write((tx) =>
+    keepEarlierVersions(tx, [
+      { note: { ...notes[2], body: "typed here" }, parts: ["body"], lostConflict: true },
+    ]),
+  );
   await syncDirectly(peer, library);
   const backup = await exportText(library);
   const roots = await driver.all("SELECT name, rootpage FROM sqlite_schema");
