@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { type ReactElement, useEffect, useState, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import { HostPanel } from "@/components/sync/host-panel";
 import { JoinPanel } from "@/components/sync/join-panel";
