@@ -89,7 +89,7 @@ export function NoteScreen({ route, navigation }: ScreenProps<"Note">): ReactEle
   const live = note?.deleted ? null : note;
   return (
     <Screen>
-      <Header title={t`Note`}>{live && <ShareNoteButton id={live.id} />}</Header>
+      <Header title={t`Note`}>{live && <ShareNoteButton note={live} />}</Header>
       {note === undefined && <WaitingForLibrary />}
       {note && <ConflictNotice note={note} />}
       {(note === null || note?.deleted) && <MissingNote tombstone={note} />}

@@ -88,7 +88,7 @@ test("layout decides whether a text near four lines has More", async () => {
 test("Read shows and copies a book in its order, and follows a deletion", async () => {
   await start(["Last.", BOOK], ["Ebb.\n\nLocation 1334", BOOK], [QUOTE, BOOK], ["Elsewhere."]);
   fireEvent.press(screen.getAllByRole("button", { name: "Salt Roads, Ann Reed" })[0]);
-  await openLink("notecapture://read");
+  await tap("Read");
   const shown = () =>
     screen.getAllByTestId("read-note").map((note) => within(note).getAllByText(/./)[0].children[0]);
   expect(screen.getByRole("heading", { name: BOOK })).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { Text, type TextProps, View } from "react-native";
+import { View } from "react-native";
 import { RelabelSheet } from "@/components/labels/relabel-sheet";
 import { Icon } from "@/components/ui/icon";
 import { usePress } from "@/components/ui/use-press";
@@ -11,7 +11,7 @@ import { highlight } from "@/core/text/highlight";
 import { useWaitingChange } from "@/hooks/use-note-actions";
 import { useShortSource } from "@/stores/source-names-store";
 import { useTypes } from "@/stores/types-store";
-import { CardText } from "./card-text";
+import { CardText, type CardTextProps } from "./card-text";
 import { hasMatch, highlighted } from "./highlighted";
 import type { Highlights } from "./use-highlights";
 
@@ -22,11 +22,11 @@ const LEAST_COLUMNS = 21;
  * A low line of text in a target of 44 dp, which reaches downwards, away from the note's words. It
  * is one view, where a `Touch` around a text would be two. With no `onPress`, the card takes the tap.
  */
-function CardButton({ className, ...props }: TextProps): ReactElement {
+function CardButton({ className, ...props }: CardTextProps): ReactElement {
   const [pressed, setPressed] = useState(false);
   const { onPress } = usePress({ onPress: props.onPress });
   return (
-    <Text
+    <CardText
       {...props}
       suppressHighlighting
       role={onPress ? "button" : undefined}
@@ -54,7 +54,7 @@ export function SetType({ noteId, onLongPress }: SetTypeProps): ReactNode {
     hasTypes && (
       <>
         <CardButton
-          className="pr-3 text-left font-medium text-faint"
+          className="pr-3 font-medium text-faint"
           onPress={isWaiting ? undefined : () => setChoosingFor(noteId)}
           onLongPress={onLongPress}
         >
@@ -108,7 +108,7 @@ export function CardFooter(props: CardFooterProps): ReactElement {
         <CardButton
           accessibilityHint={onType && t`Shows only notes of this type`}
           numberOfLines={1}
-          className="max-w-[45%] shrink-0 pr-2.5 pl-3 text-left font-medium text-faint"
+          className="max-w-[45%] shrink-0 pr-2.5 pl-3 font-medium text-faint"
           onPress={onType}
           onLongPress={onType && onLongPress}
         >
@@ -121,7 +121,7 @@ export function CardFooter(props: CardFooterProps): ReactElement {
         <CardButton
           accessibilityHint={onSource && t`Shows only notes from this source`}
           numberOfLines={isSourceWhole ? undefined : 1}
-          className="shrink text-left text-faint"
+          className="shrink text-faint"
           onPress={onSource}
           onLongPress={onSource && onLongPress}
         >
@@ -134,7 +134,10 @@ export function CardFooter(props: CardFooterProps): ReactElement {
   return (
     <>
       {isNarrow && <View className="mt-0.5 -mb-5 flex-row items-start px-3.5">{labels}</View>}
-      <View pointerEvents="box-none" className="mt-0.5 -mb-4 flex-row items-start px-3.5">
+      <View
+        pointerEvents={isNarrow ? "box-none" : undefined}
+        className="mt-0.5 -mb-4 flex-row items-start px-3.5"
+      >
         {!isNarrow && labels}
         {onMore && (
           <CardButton

@@ -1,19 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
-import type { TextProps } from "react-native";
-import { Text } from "@/components/ui/text";
+import type { ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
 
-type ForScreenReaders = Pick<
-  TextProps,
-  "aria-label" | "aria-checked" | "accessibilityActions" | "onAccessibilityAction"
->;
-
-export interface CardTextProps extends ForScreenReaders {
-  children: ReactNode;
+export interface CardTextProps extends TextProps {
   /** It must name a size and a colour. */
   className: string;
-  numberOfLines?: number;
-  testID?: string;
-  /** Makes it the control that stands for the card, which takes its taps. */
+  /** With a role and no `onPress`, the card takes its taps. */
   role?: "button" | "checkbox";
   /** Told, after layout, whether the text goes on past its lines. It must be as wide as its parent. */
   onOverflow?(overflows: boolean): void;

@@ -1,4 +1,5 @@
-import type { KeyboardEvent, ReactElement } from "react";
+import type { KeyboardEvent, MouseEvent, ReactElement } from "react";
+import type { GestureResponderEvent } from "react-native";
 import type { CardTextProps } from "./card-text";
 
 const WRAPS = "web:whitespace-pre-wrap web:wrap-break-word web:min-w-0";
@@ -33,14 +34,20 @@ function clickByKey(event: KeyboardEvent<HTMLElement>): void {
   event.currentTarget.click();
 }
 
+/** A plain element, since React Native Web's Text costs several times as much to draw. */
 export function CardText(props: CardTextProps): ReactElement {
-  const { className, numberOfLines = 0, role, onOverflow } = props;
-  const control = role && {
+  const { className, numberOfLines = 0, role, onPress, onOverflow } = props;
+  const control: object | undefined = role && {
     role,
     tabIndex: 0,
     "aria-label": props["aria-label"],
     "aria-checked": props["aria-checked"],
+    "aria-expanded": props["aria-expanded"],
     onKeyDown: clickByKey,
+    onClick(event: MouseEvent & GestureResponderEvent): void {
+      if (onPress) event.stopPropagation();
+      onPress?.(event);
+    },
   };
   return (
     <div

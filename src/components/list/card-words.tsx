@@ -6,7 +6,7 @@ import { Touch } from "@/components/ui/touch";
 import type { CardBlock, CardContent } from "@/core/text/preview";
 import type { TodoLine } from "@/core/text/todos";
 import { CardText, type CardTextProps } from "./card-text";
-import { hasMatch, highlighted } from "./highlighted";
+import { highlighted } from "./highlighted";
 
 interface CardWordsProps {
   content: CardContent;
@@ -95,10 +95,7 @@ export function CardWords(props: CardWordsProps): ReactElement {
         </View>
       )}
       {references.length > 0 && (
-        <CardText
-          numberOfLines={content.isWhole || hasMatch(references) ? undefined : 1}
-          className="px-3.5 pt-1 pb-0.5 text-faint text-xs"
-        >
+        <CardText className="px-3.5 pt-1 pb-0.5 text-faint text-xs">
           {highlighted(references)}
         </CardText>
       )}

@@ -20,7 +20,3 @@ export function highlighted(pieces: Piece[]): ReactNode {
     ),
   );
 }
-
-export function Highlighted({ pieces }: { pieces: Piece[] }): ReactNode {
-  return highlighted(pieces);
-}

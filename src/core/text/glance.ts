@@ -14,7 +14,7 @@ export function shortLink(href: string): string {
   const start = cutTo(path, PATH_CHARACTERS);
   const shown = start === path ? path : start.replace(/(?<=.)\/[^/]*$/, "");
   const isWhole = shown === path && address.parameters.length === 0 && address.fragment === "";
-  return address.host + shown + (isWhole ? "" : "…");
+  return address.host + address.port + shown + (isWhole ? "" : "…");
 }
 
 export function shortenLinks(text: string): string {

@@ -14,6 +14,9 @@ import { countLines } from "./width";
 
 const [PASSAGE_LINES, COMMENT_LINES] = [4, 2];
 
+/** Links are limited by number and never by lines, since a host that is cut reads as another. */
+const MOST_LINKS = 3;
+
 /** More than four lines of the widest card can show. */
 const PREVIEW_CHARACTERS = 400;
 
@@ -44,8 +47,6 @@ export interface CardContent {
   references: Piece[];
   /** Some words are in no block. */
   omitsWords: boolean;
-  /** The card is expanded, and nothing on it may be cut. */
-  isWhole?: boolean;
 }
 
 export interface CardOptions {
@@ -162,8 +163,10 @@ function searchNote(body: string, source: string, terms: string[]): SearchedNote
 export function cardContent(body: string, source: string, options: CardOptions): CardContent {
   const { terms, expanded } = options;
   const note = searchNote(body, source, terms);
+  const links = note.references.filter(({ kind }) => kind === "link");
+  const firstLinks = links.slice(0, MOST_LINKS);
   const line = note.references
-    .filter(({ kind, text }) => expanded || kind === "link" || termsIn(text, terms).length > 0)
+    .filter((each) => expanded || firstLinks.includes(each) || note.found.has(each))
     .map(({ text }) => withShortLinks(withoutMarkPiles(text), terms))
     .join(" · ");
   const references = line === "" ? [] : highlight(line, terms);
@@ -174,7 +177,6 @@ export function cardContent(body: string, source: string, options: CardOptions):
       comment: whole(note.comment),
       references,
       omitsWords: false,
-      isWhole: true,
     };
   }
   const commentLines = note.passage.length > 0 ? COMMENT_LINES : PASSAGE_LINES;
@@ -186,15 +188,16 @@ export function cardContent(body: string, source: string, options: CardOptions):
     commentLines,
     COMMENT_EMS,
   ]);
-  return { passage, comment, references, omitsWords: isPassageCut || isCommentCut };
+  return {
+    passage,
+    comment,
+    references,
+    omitsWords: isPassageCut || isCommentCut || links.length > MOST_LINKS,
+  };
 }
 
 /** The start of a note as one text, references and all, for comparing it with another version. */
 export function previewText(body: string): string {
   const start = cutTo(withoutBlankLines(withoutMarkPiles(body)), CHARACTERS_READ);
   return cutTo(atAGlance(start), PREVIEW_CHARACTERS);
-}
-
-export function cardPreview(body: string, terms: string[], columns: number): { pieces: Piece[] } {
-  return { pieces: shorten(body, terms, columns)[0] };
 }
