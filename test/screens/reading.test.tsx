@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
+import { Share } from "react-native";
 import { NoteStore } from "@/core/note-store";
 import { sendShare } from "../native/share";
 import { startLongWork } from "../support/drafts";
@@ -148,6 +149,9 @@ describe("while the library is busy", () => {
     expect(screen.getByTestId("note-comment")).toHaveTextContent("Dark.");
     await tap("Copy");
     expect(await getStringAsync()).toBe(text);
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    await tap("Share");
+    expect(share.mock.calls[0][0].message).toBe(text);
     await tap("No type");
     await tap(/^Idea/);
     expect(button(/No type/)).toBeDisabled();

@@ -2,7 +2,7 @@ import type { Filters } from "../query/filters";
 import { matching } from "../query/rule";
 import { inBatches, type SqlReader } from "../storage/sql";
 import type { Place } from "../text/places";
-import { readSections } from "../text/sections";
+import { readPlace } from "../text/sections";
 
 /** Past any page or location. Infinity would not subtract. */
 const NOWHERE = Number.MAX_SAFE_INTEGER;
@@ -19,22 +19,32 @@ function pageOf(place: Place | undefined): number {
   return digits.reduce((sum, n, at) => sum + (n < (digits[at + 1] ?? 0) ? -n : n), -10_000);
 }
 
-/** A place is below a blank line, so a text with fewer than two line breaks is not even fetched. */
+/** The last few words show the place of nearly every note that has one. Only the rest are read whole. */
+const ENDS_THEN_WHOLE = ["substr(body, -48)", "body"];
+
 async function selectPlaces(
   sql: SqlReader,
   seqs: number[],
   source: string,
 ): Promise<Map<number, Place>> {
   const places = new Map<number, Place>();
-  for (const batch of inBatches(seqs)) {
-    const [row] = await sql.all<{ texts: string }>(
-      `SELECT json_group_array(json_array(seq, body)) AS texts
-       FROM json_each(?) CROSS JOIN note_texts ON seq = value WHERE body GLOB ?`,
-      [JSON.stringify(batch), "*\n*\n*"],
-    );
-    for (const [seq, body] of JSON.parse(row?.texts ?? "[]") as [number, string][]) {
-      const { place } = readSections(body, source);
-      if (place) places.set(seq, place);
+  let unplaced = seqs;
+  for (const text of ENDS_THEN_WHOLE) {
+    const batches = inBatches(unplaced);
+    unplaced = [];
+    for (const batch of batches) {
+      // A place is below a blank line, so a text with fewer than two line breaks has none.
+      const [row] = await sql.all<{ seqs: string; texts: string }>(
+        `SELECT json_group_array(seq) AS seqs, json_group_array(${text}) AS texts
+         FROM json_each(?) CROSS JOIN note_texts ON seq = value WHERE body GLOB ?`,
+        [JSON.stringify(batch), "*\n*\n*"],
+      );
+      const texts: string[] = JSON.parse(row?.texts ?? "[]");
+      (JSON.parse(row?.seqs ?? "[]") as number[]).forEach((seq, at) => {
+        const place = readPlace(texts[at] ?? "", source);
+        if (place) places.set(seq, place);
+        else unplaced.push(seq);
+      });
     }
   }
   return places;
@@ -50,18 +60,16 @@ export async function selectBookOrder(
   source: string,
 ): Promise<string[]> {
   const { text, params } = await matching(sql, { ...filters, sources: [source] });
-  const [row] = await sql.all<{ notes: string }>(
-    `SELECT json_group_array(json_array(seq, id) ORDER BY created_at, id) AS notes ${text}`,
+  const [row] = await sql.all<{ seqs: string; ids: string }>(
+    `SELECT json_group_array(seq) AS seqs, json_group_array(id) AS ids
+     FROM (SELECT seq, id ${text} ORDER BY created_at, id)`,
     params,
   );
-  const notes: [seq: number, id: string][] = JSON.parse(row?.notes ?? "[]");
-  const places = await selectPlaces(
-    sql,
-    notes.map(([seq]) => seq),
-    source,
-  );
-  const entries = notes.map(([seq, id]) => {
-    const place = places.get(seq);
+  const seqs: number[] = JSON.parse(row?.seqs ?? "[]");
+  const ids: string[] = JSON.parse(row?.ids ?? "[]");
+  const places = await selectPlaces(sql, seqs, source);
+  const entries = ids.map((id, at) => {
+    const place = places.get(seqs[at] ?? 0);
     return { id, page: pageOf(place), location: place?.location?.start ?? NOWHERE };
   });
   // A page cannot be compared with a location, so pages lead only if every place has one.

@@ -13,7 +13,14 @@ test.each([
       "a\n\n位置 #80",
     ],
   ],
-  [["c", "d\nPage 1", "b\n\nPage 100", "a\n\nSeite 99\nhttps://example.org/"]],
+  [
+    [
+      "c",
+      "d\nPage 1",
+      "b\n\nPage 100",
+      "a\n\nSeite 99\nhttps://example.org/a/link/that/fills/the/end/of/its/note",
+    ],
+  ],
   [["d\n\nPage 1", "c\n\nPage xiv", "a\n\nPágina v", "b\n\nPage ix"]],
   [["c\n\nPage 9 · Location 95", "d\n\nPage 12", "b\n\nPage 9 · Location 90", "a\n\nPage 2"]],
   [["c\n\nPage 9 · Location 95", "d\n\nPage 1", "a\n\nLocation 7", "b\n\nLocation 7"]],

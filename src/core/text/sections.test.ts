@@ -1,5 +1,11 @@
 import fc from "fast-check";
-import { addCommentLine, dropEmptyComment, readSections, withoutPencils } from "./sections";
+import {
+  addCommentLine,
+  dropEmptyComment,
+  readPlace,
+  readSections,
+  withoutPencils,
+} from "./sections";
 
 const LINK = "https://example.org/tides";
 const read = (body, source?) => {
@@ -40,7 +46,7 @@ test.each([
   "#sea\n\nPage 3\n\nPage 12",
 ])("%j is all passage", (body) => {
   expect(read(body)).toEqual([body, "", ""]);
-  expect(readSections(body).place).toBeNull();
+  expect(readPlace(body)).toBeNull();
 });
 
 test.each([
@@ -51,7 +57,7 @@ test.each([
   ["Месте 130–131", undefined, 130],
   ["Página 12", 12, undefined],
 ])("%s gives the note's place", (line, page, location) => {
-  const { place } = readSections(`Tides.\n\n${line}`);
+  const place = readPlace(`Tides.\n\n${line}`);
   expect([place?.page?.start, place?.location?.start]).toEqual([page, location]);
 });
 

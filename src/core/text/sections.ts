@@ -74,20 +74,29 @@ function readReferences(body: string, source: string): { references: Reference[]
   return { references: [], end: body.length };
 }
 
+function placeAmong(references: Reference[]): Place | null {
+  const line = references.find(({ kind }) => kind === "place");
+  return line ? findPlace(line.text) : null;
+}
+
 /** A note's text as its passage, comment and references. `source` is the note's own. */
 export function readSections(body: string, source = ""): Sections {
   const { references, end } = readReferences(body, source);
   const words = body.slice(0, end).trimEnd();
   const pencilAt = words.search(COMMENT_START);
   const commentAt = pencilAt < 0 ? words.length : pencilAt;
-  const place = references.find(({ kind }) => kind === "place");
   return {
     passage: words.slice(0, commentAt).trimEnd(),
     comment: words.slice(commentAt),
     commentAt,
     references,
-    place: place ? findPlace(place.text) : null,
+    place: placeAmong(references),
   };
+}
+
+/** A note's place alone, which is all that putting a whole book in order needs. */
+export function readPlace(body: string, source = ""): Place | null {
+  return placeAmong(readReferences(body, source).references);
 }
 
 /** A comment's own words. */
