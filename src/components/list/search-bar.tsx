@@ -43,7 +43,7 @@ export function SearchBar({ label, search, onChange }: SearchBarProps): ReactEle
         <Text
           kind="hint"
           maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-          className="pointer-events-none -mt-3.5 -mb-0.5 pl-18 text-xs"
+          className="pointer-events-none -mt-3.5 -mb-0.5 pl-14 text-xs"
         >
           {t`Use “quotes” for a whole word or a phrase.`}
         </Text>
