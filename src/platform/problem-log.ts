@@ -10,7 +10,7 @@ const KEY = "problems";
 
 const inTurn = pLimit(1);
 
-/** The latest first. On a full disk they wait here for a write that works. */
+/** Problems that a full disk kept from being stored, the latest first. The next write takes them. */
 let unstored: Problem[] = [];
 
 async function load(): Promise<Problem[]> {

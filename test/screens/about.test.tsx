@@ -23,7 +23,8 @@ beforeEach(async () => {
   await renderApp("notecapture://settings");
 });
 
-test("About gives the version, the licence and the privacy promise", () => {
+test("Settings gives the version, the licence and the privacy promise, and no empty Conflicts", () => {
+  expect(screen.queryByText("Conflicts")).toBeNull();
   expect(screen.getByText("Version 1.2.3")).toBeOnTheScreen();
   expect(screen.getByText(/MIT licence/)).toBeOnTheScreen();
   expect(screen.getByText(/nothing collected/)).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "@react-navigation/native";
 import Info from "lucide-react-native/icons/info";
@@ -7,8 +8,18 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { Group, Row } from "@/components/ui/group";
-import { appVersion } from "@/platform/app-config";
-import { writeFeedback } from "./write-feedback";
+import { showSnack } from "@/lib/snackbar";
+import { appVersion, feedbackRecipient } from "@/platform/app-config";
+import { draftMail } from "@/platform/mail";
+
+function writeFeedback(): void {
+  const version = appVersion();
+  draftMail({
+    recipient: feedbackRecipient(),
+    subject: t`Feedback on Note Capture Review ${version}`,
+    body: `\n\n${t`Version ${version}`}`,
+  }).catch(() => showSnack(t`No mail app could be opened. Set one up, then try again.`));
+}
 
 export function AboutSection(): ReactElement {
   const { t } = useLingui();

@@ -2,16 +2,34 @@ import { useLingui } from "@lingui/react/macro";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Check from "lucide-react-native/icons/check";
 import Hourglass from "lucide-react-native/icons/hourglass";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Message } from "@/components/ui/message";
 import { Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { asksForLocalNetwork, watchMobileData } from "@/platform/wifi";
 import { ConflictLinks } from "./conflict-links";
 import { JoinForm } from "./join-form";
 import { StatusCard } from "./status-card";
 import { describeFailure, describeJoinResult } from "./sync-phrases";
-import { UnreachableHint } from "./unreachable-hint";
 import { isJoining, useJoin } from "./use-join";
+
+/** Names what, on this phone, can hide a host that is on the same Wi-Fi. */
+function UnreachableHint(): ReactElement | null {
+  const { t } = useLingui();
+  const [usesMobileData, setUsesMobileData] = useState(false);
+  useEffect(() => watchMobileData(setUsesMobileData), []);
+  if (usesMobileData) {
+    return (
+      <Text kind="hint">{t`This phone is using mobile data, as it does when the Wi-Fi has no internet. Turn mobile data off, then sync again.`}</Text>
+    );
+  }
+  if (asksForLocalNetwork) {
+    return (
+      <Text kind="hint">{t`Also check that this app is allowed under Settings › Privacy & Security › Local Network.`}</Text>
+    );
+  }
+  return null;
+}
 
 export function JoinPanel(): ReactElement {
   const { t } = useLingui();

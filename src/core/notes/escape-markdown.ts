@@ -1,7 +1,7 @@
 // Puts a backslash wherever CommonMark would read a note's words as a heading, a rule, HTML or a
 // link definition, or would run them into the next note. Everything else is left as it is.
 
-/** The marks of the quotes and list items that a line is in. */
+/** The signs of the quotes and list items that a line is in. */
 const CONTAINERS = /^(?:[ \t>]|(?:[-+*]|\d{1,9}[.)])(?![^ \t]))*/;
 const HEADING = /^#{1,6}(?![^ \t])/;
 /** Makes a heading of the line above. */
@@ -10,17 +10,17 @@ const FENCE = /^(?:`{3,}(?=[^`]*$)|~{3,})/;
 /** "[1]: …" is not shown at all. Its label may go on in the next line. */
 const DEFINITION = /^\[(?:[^[\]\\]|\\.)*(?:\]:|\\?$)/;
 /** An escaped character, a run of backticks, or the start of a tag, a comment or the like. */
-const INLINE_MARK = /\\.|`+|<(?=\/?[a-z][a-z\d-]*(?:[\s/>]|$)|![-[a-z]|\?)/gi;
+const INLINE_SIGN = /\\.|`+|<(?=\/?[a-z][a-z\d-]*(?:[\s/>]|$)|![-[a-z]|\?)/gi;
 /** Most notes have nothing to escape, and this spares them the work. */
 const MAY_NEED_ESCAPING = /[#<`~=*_-]|\]:/;
 
 /** Where a rule such as "---" or "* * *" starts, if the line ends in one. */
 function findRule(line: string): number | undefined {
-  const mark = line.trimEnd().at(-1);
-  if (mark !== "-" && mark !== "*" && mark !== "_") return undefined;
+  const sign = line.trimEnd().at(-1);
+  if (sign !== "-" && sign !== "*" && sign !== "_") return undefined;
   let [start, count] = [line.length, 0];
   for (let at = line.length - 1; at >= 0; at--) {
-    if (line[at] === mark) [start, count] = [at, count + 1];
+    if (line[at] === sign) [start, count] = [at, count + 1];
     else if (line[at] !== " " && line[at] !== "\t") break;
   }
   return count >= 3 ? start : undefined;
@@ -45,7 +45,7 @@ function findFenceEnd(
   return undefined;
 }
 
-/** Where the mark is that makes a line a rule or an underline. `start` is past its containers. */
+/** Where the sign is that makes a line a rule or an underline. `start` is past its containers. */
 function findRuleOrUnderline(line: string, start: number, above: string): number | undefined {
   const rule = findRule(line);
   if (rule !== undefined && rule <= start) return rule;
@@ -61,13 +61,13 @@ function htmlEscaper(text: string): (words: string) => string {
   return (words) => {
     const tags: number[] = [];
     let spanEnd = 0;
-    for (const { 0: mark, index } of words.matchAll(INLINE_MARK)) {
+    for (const { 0: sign, index } of words.matchAll(INLINE_SIGN)) {
       if (index < spanEnd) continue;
       // At the start of a line a tag needs no ">".
-      if (mark === "<" && (canCloseTag || index === 0)) tags.push(index);
-      if (mark[0] !== "`" || !trustsSpans) continue;
-      const closing = new RegExp(`[^\`]${mark}(?!\`)`, "g");
-      closing.lastIndex = index + mark.length;
+      if (sign === "<" && (canCloseTag || index === 0)) tags.push(index);
+      if (sign[0] !== "`" || !trustsSpans) continue;
+      const closing = new RegExp(`[^\`]${sign}(?!\`)`, "g");
+      closing.lastIndex = index + sign.length;
       trustsSpans = closing.test(words);
       spanEnd = closing.lastIndex;
     }
@@ -81,6 +81,7 @@ export function escapeNote(body: string): string {
   const escapeHtml = htmlEscaper(body);
   const mayDefine = body.includes("]:");
   let hasList = false;
+  // After a fence with no end, later ones are escaped too, so that the search is not repeated.
   let trustsFences = true;
   /** The last line of the latest code block, in which a backslash would show. */
   let codeEnd = -1;

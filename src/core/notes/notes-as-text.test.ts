@@ -79,12 +79,12 @@ test.each([
   expect(escapeNote(body)).toBe(body);
 });
 
-test("no mix of marks adds a heading, a rule or HTML, or hides the next note", () => {
-  const marks =
+test("no mix of signs adds a heading, a rule or HTML, or hides the next note", () => {
+  const signs =
     "\n|\n|\n|\n\n|\r| |  |    |\t|#|# |-|- |--|---|=|*|* |_|+ |1. |10) |>|> |`|``|```|~~~|\\|<|<hr>|<div|<!--|-->|<?|</p|[|]|]: |[a]: b|word".split(
       "|",
     );
-  const note = fc.array(fc.constantFrom(...marks), { maxLength: 24, size: "max" });
+  const note = fc.array(fc.constantFrom(...signs), { maxLength: 24, size: "max" });
   fc.assert(
     fc.property(note, (parts) => {
       const body = parts.join("").trim();

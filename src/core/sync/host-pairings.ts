@@ -18,7 +18,7 @@ export const MAX_PAIRINGS = 50;
 
 /** The pairings that one start of the host has answered. */
 export class HostPairings {
-  /** Null for one that has ended, whose id stays taken. */
+  /** Null for a pairing that has ended, whose id stays taken. */
   private readonly seals = new Map<string, Seal | null>();
 
   constructor(
@@ -34,7 +34,7 @@ export class HostPairings {
     const id = request.pairing.toLowerCase();
     if (this.seals.has(id)) throw new Refusal(400, "That pairing id has been used.");
     if (this.seals.size >= MAX_PAIRINGS) throw new SyncError("too-many-pairings");
-    // Before the share is checked, since an invalid one can be timed too.
+    // The id is used up before the share is checked, since an invalid share can be timed too.
     this.end(id);
     const { share, finish } = startPairing(this.cryptography, "host", this.code, id);
     this.seals.set(id, finish(request.share));

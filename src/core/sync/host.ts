@@ -16,7 +16,7 @@ const MAX_ATTEMPTS = 3;
 
 export type StopReason = "asked" | "idle" | "wrong-codes" | "network";
 
-/** Only the joiner learns what changed on its side. */
+/** The host has no count of notes sent, since only the joiner knows which of them it lacked. */
 export type HostResult = Omit<SyncResult, "sent">;
 
 export interface HostState {
@@ -24,9 +24,9 @@ export interface HostState {
   stopped: StopReason | null;
   /** The share of a large request that has come, while it is coming. */
   receiving: number | null;
-  /** Of the latest sync, while the status is "done". */
+  /** What the latest sync brought, while the status is "done". */
   result: HostResult | null;
-  /** While the status is "failed". */
+  /** Why the latest sync failed, while the status is "failed". */
   failure: SyncFailure | null;
 }
 

@@ -15,7 +15,7 @@ export function sealedSize(size: number): number {
   return size + ADDED_BYTES * Math.max(1, Math.ceil(size / PART_BYTES));
 }
 
-/** One side's end of a pairing. Each message opens once, in its turn, on its path. */
+/** One side's end of a pairing. A message that is replayed, reordered or sent to another path fails. */
 export interface Seal {
   /** Equal on both sides only if the codes are, so it tells a wrong code from a damaged message. */
   proof: string;

@@ -1,7 +1,7 @@
 import { CancelledError } from "../library/progress";
 import { type Cause, causeOf } from "../problems/cause";
 
-/** Of a message in either direction: about 290,000 ordinary notes. */
+/** The largest message in either direction: about 290,000 ordinary notes. */
 export const MAX_SYNC_MEGABYTES = 128;
 
 /** For the command line. The screens have translated messages of their own. */
@@ -40,7 +40,7 @@ export class SyncError extends Error {
   }
 }
 
-/** Why a sync did not finish, as this device sees it. `cause` is that of a failed save. */
+/** Why a sync did not finish, as this device sees it. `cause` says why a save failed. */
 export interface SyncFailure {
   problem: SyncProblem | "save-failed" | "cancelled";
   cause?: Cause | undefined;
