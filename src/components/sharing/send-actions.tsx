@@ -7,16 +7,10 @@ import { IconButton } from "@/components/ui/button";
 import type { Note } from "@/core/library/records";
 import { useSendNotes } from "./use-send-notes";
 
-export function ShareNoteButton(props: { note: Note } | { id: string }): ReactElement {
+export function ShareNoteButton({ note }: { note: Note }): ReactElement {
   const { t } = useLingui();
   const send = useSendNotes();
-  return (
-    <IconButton
-      label={t`Share`}
-      icon={Share2}
-      onPress={() => send("share", "note" in props ? props.note : [props.id])}
-    />
-  );
+  return <IconButton label={t`Share`} icon={Share2} onPress={() => send("share", note)} />;
 }
 
 interface SendActionsProps {
