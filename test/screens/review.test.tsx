@@ -90,7 +90,7 @@ test("with no note, or filters that match one, there is a way to more", async ()
   }
   await pressBack();
   await tap("Filter by source");
-  await tap(/^Book/, "radio");
+  await tap(/^Book \d/);
   await tap("Random review");
   await tap("Next");
   await tap("Clear filters");

@@ -30,3 +30,8 @@ export function CardText({ onOverflow, ...props }: CardTextProps): ReactElement 
     </>
   );
 }
+
+/** Some words inside a `CardText`. */
+export function CardSpan(props: TextProps): ReactElement {
+  return <Text {...props} />;
+}

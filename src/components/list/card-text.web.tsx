@@ -1,5 +1,5 @@
 import type { KeyboardEvent, MouseEvent, ReactElement } from "react";
-import type { GestureResponderEvent } from "react-native";
+import type { GestureResponderEvent, TextProps } from "react-native";
 import type { CardTextProps } from "./card-text";
 
 const WRAPS = "web:whitespace-pre-wrap web:wrap-break-word web:min-w-0";
@@ -59,5 +59,13 @@ export function CardText(props: CardTextProps): ReactElement {
     >
       {props.children}
     </div>
+  );
+}
+
+export function CardSpan({ testID, className, children }: TextProps): ReactElement {
+  return (
+    <span data-testid={testID} className={className}>
+      {children}
+    </span>
   );
 }

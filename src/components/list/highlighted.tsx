@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Text as Span } from "react-native";
 import type { Piece } from "@/core/text/highlight";
+import { CardSpan } from "./card-text";
 
 export function hasMatch(pieces: Piece[]): boolean {
   return pieces.some(({ matched }) => matched);
@@ -12,9 +12,9 @@ export function highlighted(pieces: Piece[]): ReactNode {
   return pieces.map(({ text, matched }, index) =>
     matched ? (
       // biome-ignore lint/suspicious/noArrayIndexKey: pieces have no identity but their place
-      <Span key={index} testID="match" className="bg-accent text-on-accent">
+      <CardSpan key={index} testID="match" className="bg-accent text-on-accent">
         {text}
-      </Span>
+      </CardSpan>
     ) : (
       text
     ),

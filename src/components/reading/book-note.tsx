@@ -19,7 +19,7 @@ const SERIF = {
 /** In characters. A longer title is set smaller, or it would fill the first screen. */
 const SHORT_TITLE = 24;
 
-/** Like a title page: what follows a colon is smaller, on a line of its own. */
+/** Like a title page: what follows a colon is smaller, and its last part has a line of its own. */
 function SourceHeading({ source, total }: { source: string; total: number }): ReactElement {
   const { t } = useLingui();
   const name = source || t`No source`;
@@ -42,7 +42,7 @@ function SourceHeading({ source, total }: { source: string; total: number }): Re
         </Text>
         {rest && (
           <Text style={SERIF} className="text-center">
-            {rest}
+            {rest.replace(/, (?=[^,]*$)/, ",\n")}
           </Text>
         )}
       </View>
