@@ -66,12 +66,14 @@ function onePerId<Item extends { id: string }>(items: Item[]): Item[] {
 export async function findRecords(
   bytes: DatabaseBytes,
   layouts: Layouts,
-  { now, newId }: StoreServices,
+  { now }: StoreServices,
   onProgress?: OnProgress,
 ): Promise<Rescuable> {
   const sorted = await sortRows(pagesOf(bytes), layouts, progressBetween(onProgress, 0, 0.6));
   const onRebuilding = progressBetween(onProgress, 0.6, 1);
-  const [rescueId, time] = [newId(), now()];
+  const time = now();
+  // Of two rescues' guesses the earlier wins, since it was read from a less damaged copy.
+  const rescueId = toInstant(time);
   const notes: Note[] = [];
   const texts = new Set<string>();
   let done = 0;
