@@ -36,11 +36,12 @@ interface LabelFieldsProps extends Omit<DraftFields, "body"> {
 export const LabelFields = memo(function LabelFields(props: LabelFieldsProps): ReactElement {
   const { site, credit, shared, source, writing, onChange, onDone } = props;
   const prefill = shared ? parseShare(shared).source : "";
-  const { recent, ownNames, usualType } = useSuggestions({
+  const { recent, ownNames, usualType } = useSuggestions(props.noteId, {
     site,
     book: [site, shared?.sender, ""].includes(prefill) ? credit : prefill,
     bookId: bookIdIn(`${shared?.text} ${shared?.url}`),
-    source: shared ? source : "",
+    // Not at each key of a source that is being typed.
+    source: shared ? (writing ? source : prefill) : "",
   });
   const offered = sourcesOfOrigin(ownNames, site, shared, credit);
   // With room for one row only, it has the types, or the suggestions while a source is chosen.

@@ -41,7 +41,7 @@ async function selectMoved(sql: SqlReader): Promise<string[]> {
   return (await sql.all<{ id: string }>("SELECT id FROM moved")).map(({ id }) => id);
 }
 
-function markMoved(sql: SqlDriver, key: string): Promise<void> {
+function recordMoved(sql: SqlDriver, key: string): Promise<void> {
   return sql.run("INSERT INTO moved VALUES (?)", [key]);
 }
 
@@ -52,7 +52,7 @@ async function takeOver(sql: SqlDriver, rows: DraftRow[]): Promise<void> {
     if (moved.has(row.key)) continue;
     moved.add(row.key);
     await writeDraftRow(sql, row);
-    await markMoved(sql, row.key);
+    await recordMoved(sql, row.key);
   }
 }
 
@@ -92,7 +92,7 @@ async function salvageFromLibrary(file: Database, files: DraftFiles): Promise<vo
   const rows = salvageRows(await files.readLibrary(), files.pageBytes);
   await file.transaction(async (sql) => {
     await takeOver(sql, rows);
-    await markMoved(sql, LIBRARY_SEARCHED);
+    await recordMoved(sql, LIBRARY_SEARCHED);
   });
 }
 

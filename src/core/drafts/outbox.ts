@@ -68,12 +68,13 @@ export function deliver(
 
 /** What a note will say once its Save is delivered. A type that is yet to be made is left out. */
 export function noteAfter({ draft, savedAt }: SavedEntry, stored: Note | null): Note {
-  const { body, source, type } = stored ? changesOnto(stored, draft) : draft.fields;
+  const { type, ...typed } = stored ? changesOnto(stored, draft) : draft.fields;
   const updatedAt = toInstant(savedAt);
   return {
     ...(stored ?? { id: draft.id, createdAt: updatedAt, deviceId: "" }),
-    body: tidy(body),
-    source: sourceSchema.parse(source),
+    ...typed,
+    body: tidy(typed.body),
+    source: sourceSchema.parse(typed.source),
     typeId: typeof type === "string" ? type : null,
     updatedAt,
     deleted: false,

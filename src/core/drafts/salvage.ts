@@ -32,11 +32,11 @@ export function salvageWords(broken: string): { body: string; source: string } |
 
 /** The pages in which some draft's text ends. A library has thousands of others. */
 function pagesWithDrafts(file: Uint8Array, pageBytes: number): Uint8Array[] {
-  const mark = encodeText(AFTER_BODY);
+  const ending = encodeText(AFTER_BODY);
   const starts = new Set<number>();
-  const quote = mark[0] ?? 0;
+  const quote = ending[0] ?? 0;
   for (let at = file.indexOf(quote); at >= 0; at = file.indexOf(quote, at + 1)) {
-    if (mark.every((byte, index) => file[at + index] === byte)) starts.add(at - (at % pageBytes));
+    if (ending.every((byte, index) => file[at + index] === byte)) starts.add(at - (at % pageBytes));
   }
   return Array.from(starts, (start) => file.subarray(start, start + pageBytes));
 }

@@ -101,6 +101,8 @@ test.each([
 test.each([
   ["https://www.example.org/", "example.org"],
   ["https://example.org/rye", "example.org/rye"],
+  ["https://example.org:8443/x", "example.org:8443/x"],
+  ["https://xn--80ak6aa92e.com/", "xn--80ak6aa92e.com"],
   ["https://example.org/essays/the-long-way-round", "example.org/essays…"],
   ["https://example.org/the-long-way-round-to-rye", "example.org/the-long-way-round-…"],
   ["https://youtu.be/Ab12?si=one", "youtu.be/Ab12…"],

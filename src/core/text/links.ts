@@ -33,7 +33,7 @@ const LINK_END = new RegExp(
 const WEB_LINK = /^(?:https?:\/\/|www\.)/i;
 
 /** Marks a browser's link to a selection, which ends in the selected words and their full stop. */
-const SELECTION_MARK = ":~:text=";
+const TEXT_FRAGMENT = ":~:text=";
 
 function indexOf(pattern: RegExp, text: string, from: number): number {
   pattern.lastIndex = from;
@@ -46,7 +46,7 @@ function linksInWord(word: string, offset: number): WebLink[] {
   return find(word.replaceAll("・", "_"), "url")
     .filter(({ value }) => WEB_LINK.test(value))
     .map(({ value, start, end }) => {
-      const ownsFullStop = value.includes(SELECTION_MARK) && /^\.+$/.test(word.slice(end));
+      const ownsFullStop = value.includes(TEXT_FRAGMENT) && /^\.+$/.test(word.slice(end));
       const link = word.slice(start, ownsFullStop ? word.length : end);
       const href = link.replace(/^(?=www\.)/i, "https://");
       return { href, start: offset + start, end: offset + start + link.length };
