@@ -5,7 +5,8 @@ import { exportText, fileOf, rowsIn } from "../../../test/support/sync";
 import { tempDatabase } from "../../../test/support/temp-database";
 import { watchedDriver } from "../../../test/support/watched-driver";
 import { CancelledError } from "../library/progress";
-import { selectOwnMark } from "../sync/peers";
+import { toInstant } from "../library/records";
+import { lastChangedAt } from "../library/transaction";
 import { importNotes } from "./import-notes";
 
 const MEGABYTE = 2 ** 20;
@@ -162,7 +163,7 @@ test("an import works while a host has the same library open, which then has its
   await importer.store.close();
   expect(await host.bodies()).toHaveLength(401);
 
-  const afterImport = await host.store.read(selectOwnMark);
+  const afterImport = toInstant(await host.store.read(lastChangedAt));
   await host.add("low tide");
   expect((await host.store.changedSince(afterImport)).notes).toMatchObject([{ body: "low tide" }]);
   await host.store.close();
