@@ -4,7 +4,6 @@ import {
   CONTENT_FIELDS,
   type Content,
   contentOf,
-  EMPTY_CONTENT,
   type Note,
   type Part,
   toInstant,
@@ -47,12 +46,6 @@ export async function keepEarlierVersions(
             ${FIELDS.map(({ field }) => `value->>'${field}'`)} FROM json_each(?)`,
     [tx.now, JSON.stringify(rows)],
   );
-}
-
-/** Keeps the one of two texts that does not become the note, when neither was typed over the other. */
-export function keepLosingText(tx: Transaction, text: Pick<Note, "id" | "body">): Promise<void> {
-  const note = { ...EMPTY_CONTENT, ...text };
-  return keepEarlierVersions(tx, [{ note, parts: ["body"], lostConflict: true }]);
 }
 
 const holds = (part: Part): string => `instr(version.parts, '"${part}"')`;
