@@ -96,7 +96,7 @@ test("a joiner names and records a failed save, and keeps no old outcome under a
     return reply;
   };
   await join(await relayTo(host, { onReply }));
-  await find(/^This device could not save. Another program is using the file/);
+  await find(/^This device could not save the notes. Another program is using the file/);
   expect(await syncProblems()).toMatchObject([{ place: "join a sync (save-failed)" }]);
 
   await join(host);
