@@ -19,7 +19,7 @@ import { selectLiveTypes } from "../library/type-rows";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
 import { NO_FILTERS } from "../query/filters";
 import { MIGRATIONS } from "../storage/migrations";
-import { DROP_UNDONE_NOTES } from "../storage/migrations/drop-undone-notes";
+import { DROP_UNDONE_NOTES } from "../storage/migrations/release-0-3";
 import { addNotes, lookAhead } from "./add-notes";
 import { EARLY_DATE } from "./preview";
 

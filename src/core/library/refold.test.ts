@@ -7,7 +7,7 @@ import { NoteFeed } from "../feed/note-feed";
 import { countByType } from "../query/counts";
 import { NO_FILTERS } from "../query/filters";
 import { MIGRATIONS } from "../storage/migrations";
-import { FIRST_SCHEMA } from "../storage/migrations/first-schema";
+import { FIRST_SCHEMA } from "../storage/migrations/release-0-1";
 import { isRefolding } from "./refold";
 
 const NOTES = 1600;

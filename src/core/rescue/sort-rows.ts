@@ -1,6 +1,6 @@
 import type { OnProgress } from "../library/progress";
 import { MIGRATIONS } from "../storage/migrations";
-import { SAFETY_NETS } from "../storage/migrations/safety-nets";
+import { SAFETY_NETS } from "../storage/migrations/release-0-3";
 import { type SqlDriver, type SqlValue, toRow } from "../storage/sql";
 import { type Pages, readUnsigned } from "./cells";
 import { rowsByPage, type StoredRow } from "./stored-rows";

@@ -1,15 +1,19 @@
-import { DROP_UNDONE_NOTES } from "./migrations/drop-undone-notes";
-import { FIRST_SCHEMA } from "./migrations/first-schema";
-import { LAST_COPY } from "./migrations/last-copy";
-import { LINK_INDEX } from "./migrations/link-index";
-import { NOTE_PARTS } from "./migrations/note-parts";
-import { OWED_SCRUB } from "./migrations/owed-scrub";
-import { SAFETY_NETS } from "./migrations/safety-nets";
-import { SAVED_DRAFTS } from "./migrations/saved-drafts";
-import { SEARCH_INDEX } from "./migrations/search-index";
-import { SYNC_PROTOCOL_3 } from "./migrations/sync-protocol-3";
-import { UNDONE_NOTES } from "./migrations/undone-notes";
-import { WORD_EDGES } from "./migrations/word-edges";
+import { FIRST_SCHEMA } from "./migrations/release-0-1";
+import {
+  LAST_COPY,
+  LINK_INDEX,
+  NOTE_PARTS,
+  OWED_SCRUB,
+  SAVED_DRAFTS,
+  SEARCH_INDEX,
+  UNDONE_NOTES,
+} from "./migrations/release-0-2";
+import {
+  DROP_UNDONE_NOTES,
+  SAFETY_NETS,
+  SYNC_PROTOCOL_3,
+  WORD_EDGES,
+} from "./migrations/release-0-3";
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS: readonly string[] = [

@@ -1,3 +1,8 @@
+export const SAVED_DRAFTS = `
+  -- A receipt for each Save, written with its note, so that no draft enters the library twice.
+  CREATE TABLE saved_drafts (key TEXT PRIMARY KEY) WITHOUT ROWID
+`;
+
 export const NOTE_PARTS = `
   ALTER TABLE notes RENAME TO old_notes;
 
@@ -72,4 +77,56 @@ export const NOTE_PARTS = `
   ALTER TABLE earlier_versions ADD COLUMN source TEXT NOT NULL DEFAULT '';
   ALTER TABLE earlier_versions ADD COLUMN due_at INTEGER;
   CREATE INDEX earlier_versions_lost ON earlier_versions (note_id) WHERE lost_conflict = 1
+`;
+
+export const UNDONE_NOTES = `
+-- Notes whose coming in from another app's file was undone on this device, with the time that the
+-- Undo stamped on them. The file brings these back, and never a note that a person deleted.
+CREATE TABLE undone_notes (
+  id TEXT PRIMARY KEY,
+  mark INTEGER NOT NULL
+) WITHOUT ROWID;
+`;
+
+const outdate = (seq: string): string => `
+  UPDATE search_index SET bits = NULL, version = (SELECT max(version) + 1 FROM search_index)
+  WHERE section = ${seq} / 128 AND bits IS NOT NULL;
+`;
+
+export const SEARCH_INDEX = `
+  -- The bits of each section of 128 notes by seq, or NULL since one of its texts changed.
+  -- Every change gives the row the next version, by which a copy in memory catches up.
+  CREATE TABLE search_index (
+    version INTEGER PRIMARY KEY,
+    section INTEGER NOT NULL UNIQUE,
+    bits BLOB
+  );
+  CREATE TRIGGER text_added AFTER INSERT ON note_search BEGIN ${outdate("new.seq")} END;
+  CREATE TRIGGER text_changed AFTER UPDATE ON note_search BEGIN ${outdate("new.seq")} END;
+  CREATE TRIGGER text_erased AFTER DELETE ON note_search BEGIN ${outdate("old.seq")} END;
+
+  -- While this has its one row, the texts up to that seq are folded by an earlier version's rules.
+  CREATE TABLE refolding (last_seq INTEGER NOT NULL);
+  INSERT INTO refolding SELECT seq FROM note_search ORDER BY seq DESC LIMIT 1
+`;
+
+/** Finds the notes that start as a shared text does, whatever tracking follows in their links. */
+export const LINK_INDEX = `
+  CREATE INDEX linked_texts_by_start ON note_texts (substr(body, 1, 64)) WHERE instr(body, '://') > 0
+`;
+
+export const LAST_COPY = `
+  -- The one row says when the notes last left this device. Those changed after mark are only here.
+  CREATE TABLE last_copy (kind TEXT NOT NULL, made_at INTEGER NOT NULL, mark INTEGER NOT NULL);
+
+  -- Of a sync before this table, only the mark is known. It is the time of the last change by then.
+  INSERT INTO last_copy (rowid, kind, made_at, mark)
+  SELECT 1, 'sync', mark, mark
+  FROM (SELECT round(max(unixepoch(sent_until, 'subsec')) * 1000) AS mark FROM peers)
+  WHERE mark > 0
+`;
+
+export const OWED_SCRUB = `
+  -- Has a row from the erasing of text until the file has been written anew.
+  CREATE TABLE owed_scrub (retries INTEGER NOT NULL)
 `;
