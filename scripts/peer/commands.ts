@@ -5,7 +5,7 @@ import { importNotes } from "@/core/backup/import-notes";
 import { selectEarlierVersions } from "@/core/library/earlier-version-rows";
 import { selectTypes } from "@/core/library/type-rows";
 import type { NoteStore } from "@/core/note-store";
-import { countConflicts, selectConflicts } from "@/core/notes/conflict-list";
+import { countConflicts, selectConflicts } from "@/core/notes/earlier-versions";
 import { addressSchema, formatAddress, splitAddress } from "@/core/sync/address";
 import { startHost } from "@/core/sync/host";
 import { joinHost } from "@/core/sync/join";

@@ -6,14 +6,18 @@ import CircleStop from "lucide-react-native/icons/circle-stop";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Page } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { formatAddress } from "@/core/sync/address";
+import type { Host } from "@/core/sync/host";
 import type { CreateServer } from "@/core/sync/sockets";
+import { useScreenOn } from "@/platform/keep-awake";
 import { createServer } from "@/platform/sockets";
 import { ConflictLinks } from "./conflict-links";
-import { PairingCard } from "./pairing-card";
 import { StatusCard } from "./status-card";
 import {
   describeFailure,
@@ -22,6 +26,33 @@ import {
   describeStop,
 } from "./sync-phrases";
 import { useHost } from "./use-host";
+
+/** What the other device has to type. */
+function PairingCard({ address, code }: Host): ReactElement {
+  const { t } = useLingui();
+  // A screen that locks would stop the host.
+  useScreenOn();
+  return (
+    <View className="items-center gap-1 rounded-xl border border-accent bg-card p-4">
+      <Text kind="caps">{t`Address`}</Text>
+      <Text testID="host-address" selectable className="pb-3 font-semibold text-xl">
+        {formatAddress(address)}
+      </Text>
+      <Text kind="caps">{t`Pairing code`}</Text>
+      <Text
+        testID="pairing-code"
+        // Digit by digit, and not as one large number.
+        aria-label={[...code].join(" ")}
+        className="font-bold text-2xl tracking-[6px]"
+      >
+        {code}
+      </Text>
+      <Text kind="hint" className="pt-2 text-center">
+        {t`On the other device, open Sync, choose Join and enter these.`}
+      </Text>
+    </View>
+  );
+}
 
 const STATUS_ICONS = {
   waiting: Hourglass,

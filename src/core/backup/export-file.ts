@@ -1,10 +1,14 @@
 import { z } from "zod";
 import type { PickedFile } from "../files/picked-file";
-import { InvalidRecordError } from "../library/check-records";
 import type { OnProgress } from "../library/progress";
 import { deviceIdSchema, instantSchema } from "../library/records";
 import { JsonError, type JsonProblem } from "./json-reader";
-import { type ArrivingRecords, InvalidFieldError, readRecords } from "./read-records";
+import {
+  type ArrivingRecords,
+  InvalidFieldError,
+  InvalidRecordError,
+  readRecords,
+} from "./read-records";
 
 export const EXPORT_FORMAT = { format: "notes-export", version: 1 } as const;
 

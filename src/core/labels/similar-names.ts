@@ -28,7 +28,7 @@ function likenessTo(name: string): (other: string) => number {
 }
 
 /** The labels that look like `name`, the most alike first, and then the rest as they were. */
-export function similarFirst<Label extends { name: string }>(
+function similarFirst<Label extends { name: string }>(
   labels: readonly Label[],
   name: string,
 ): Label[] {

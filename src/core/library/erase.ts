@@ -1,7 +1,7 @@
 import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
 import { SET_ERASED } from "./note-columns";
 import { changingColumns, IN_TRASH, selectSeqs, WITH_SEQS, withIds } from "./note-parts";
-import { eraseTexts } from "./note-texts";
+import { eraseTexts } from "./note-rows";
 import type { OnProgress } from "./progress";
 import type { Note } from "./records";
 import type { Transaction } from "./transaction";

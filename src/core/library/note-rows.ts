@@ -1,7 +1,8 @@
 import { rowInserter } from "../storage/bulk";
+import type { SqlDriver } from "../storage/sql";
 import { inBatches, type SqlReader, type SqlValue } from "../storage/sql";
+import { storedFold } from "../text/fold";
 import { noteRowReader, toNote, toValues, WRITTEN_COLUMNS } from "./note-columns";
-import { eraseTexts, type NoteText, writeTexts } from "./note-texts";
 import type { Note } from "./records";
 import { NO_TYPE } from "./records";
 import { isErased } from "./stamps";
@@ -20,7 +21,7 @@ export async function selectNotes(
 }
 
 /** Takes the ids as a JSON array. */
-export const WITH_IDS = "id IN (SELECT value FROM json_each(?))";
+const WITH_IDS = "id IN (SELECT value FROM json_each(?))";
 
 export function readNotes(sql: SqlReader, ids: string[]): Promise<Note[]> {
   return selectNotes(sql, `WHERE ${WITH_IDS}`, [JSON.stringify(ids)]);
@@ -67,6 +68,39 @@ export async function readStored(
       return [row.id, { note: toNote(row), seq, changedAt, deletedAt }];
     }),
   );
+}
+
+interface NoteText {
+  seq: number;
+  body: string;
+}
+
+/** The one way that a note's text, and all that is derived from it, reaches the database. */
+async function writeTexts(sql: SqlDriver, texts: readonly NoteText[]): Promise<void> {
+  // Texts go as bound values, since escaping them for JSON costs as much as storing them. Each number
+  // of rows is another statement to keep prepared, so the numbers are powers of two.
+  for (let done = 0, count = 0; done < texts.length; done += count) {
+    count = 2 ** Math.floor(Math.log2(texts.length - done));
+    const bodies: SqlValue[] = [];
+    const folded: SqlValue[] = [];
+    for (const { seq, body } of texts.slice(done, done + count)) {
+      bodies.push(seq, body);
+      folded.push(seq, storedFold(body));
+    }
+    const rows = `VALUES (?, ?)${", (?, ?)".repeat(count - 1)}`;
+    await sql.run(`INSERT OR REPLACE INTO note_texts ${rows}`, bodies);
+    await sql.run(`INSERT OR REPLACE INTO note_search ${rows}`, folded);
+  }
+}
+
+/** The one way that a text, and all that is derived from it, leaves the database. */
+export async function eraseTexts(sql: SqlDriver, seqs: readonly number[]): Promise<void> {
+  if (seqs.length === 0) return;
+  for (const table of ["note_texts", "note_search"]) {
+    await sql.run(`DELETE FROM ${table} WHERE seq IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(seqs),
+    ]);
+  }
 }
 
 export interface NoteWrite {

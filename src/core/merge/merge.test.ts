@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { DAY, openLibrary, purgeTwice } from "../../../test/support/library";
 import { exportText, rowsIn, stopServers, sync } from "../../../test/support/sync";
+import { checkNotes, checkTypes } from "../backup/read-records";
 import { moveSource } from "../labels/sources";
 import { deleteType, mergeType, restyleType } from "../labels/type-commands";
-import { checkNotes, checkTypes } from "../library/check-records";
 import { selectEarlierVersions } from "../library/earlier-version-rows";
 import { selectDeleted } from "../notes/deleted-pages";
 import { dismissEarlierVersion, restoreEarlierVersion } from "../notes/earlier-versions";

@@ -2,10 +2,13 @@ import { openDevices, shown, syncEqual, versionsOf } from "../../../test/support
 import { DAY, purgeTwice } from "../../../test/support/library";
 import { exportText, fileOf } from "../../../test/support/sync";
 import { importNotes } from "../backup/import-notes";
-import { checkNotes } from "../library/check-records";
+import { checkNotes } from "../backup/read-records";
 import { textChangedAt } from "../library/stamps";
-import { selectLastVersionId } from "../notes/conflict-list";
-import { dismissConflicts, restoreEarlierVersion } from "../notes/earlier-versions";
+import {
+  dismissConflicts,
+  restoreEarlierVersion,
+  selectLastVersionId,
+} from "../notes/earlier-versions";
 import { deleteForever, deleteNotes, relabelNotes, restoreNotes } from "../notes/note-commands";
 import { mergeRecords } from "./merge";
 

@@ -37,7 +37,7 @@ function selectInTrash({ sql }: Transaction, chosen: Chosen): Promise<NoteGroup[
 }
 
 /** Deletes live notes, or restores those in Recently deleted, and gives the seqs that it changed. */
-export async function setDeleted(
+async function setDeleted(
   tx: Transaction,
   chosen: Chosen,
   deleted: boolean,

@@ -8,8 +8,8 @@ import { tempDatabase } from "../../../test/support/temp-database";
 import { importNotes } from "../backup/import-notes";
 import { toInstant } from "../library/records";
 import { FILE_DEVICE_ID } from "../library/stamps";
-import { countConflicts } from "../notes/conflict-list";
 import { selectDeleted, selectDeletedIdsFound } from "../notes/deleted-pages";
+import { countConflicts } from "../notes/earlier-versions";
 import { deleteNotes, restoreNotes } from "../notes/note-commands";
 
 const LATER = { start: Date.UTC(2026, 5) };

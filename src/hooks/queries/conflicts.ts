@@ -1,5 +1,9 @@
 import type { Note } from "@/core/library/records";
-import { countConflicts, selectConflicts, selectLastVersionId } from "@/core/notes/conflict-list";
+import {
+  countConflicts,
+  selectConflicts,
+  selectLastVersionId,
+} from "@/core/notes/earlier-versions";
 import { useLiveQuery, useRefreshedQuery } from "./use-live-query";
 
 export function useConflicts(limit: number): Note[] | undefined {

@@ -6,8 +6,7 @@ import { openLibrary } from "../../../../test/support/library";
 import { tempDatabase } from "../../../../test/support/temp-database";
 import { selectEarlierVersions } from "../../library/earlier-version-rows";
 import { hashText } from "../../library/hashes";
-import { selectConflicts } from "../../notes/conflict-list";
-import { restoreEarlierVersion } from "../../notes/earlier-versions";
+import { restoreEarlierVersion, selectConflicts } from "../../notes/earlier-versions";
 import { restoreNotes } from "../../notes/note-commands";
 
 /** A copy of the database that 0.1.0 wrote, after `change`, and its notes as they were then. */
