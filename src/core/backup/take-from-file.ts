@@ -10,14 +10,14 @@ import {
 } from "../library/earlier-version-rows";
 import { type Label, selectGroups, WITH_SEQS } from "../library/note-parts";
 import { readNotes, writeNotes } from "../library/note-rows";
-import { type OnProgress, progressBetween } from "../library/progress";
+import { inSteps, type OnProgress, progressBetween } from "../library/progress";
 import { type Note, type NoteType, toInstant } from "../library/records";
 import { isErased, stampOf, withStamps } from "../library/stamps";
 import { actTime, edited, type Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
 import { type Undoable, writeUndoable } from "../library/undo";
 import type { NoteStore } from "../note-store";
-import { inBatches } from "../storage/sql";
+import { selectList } from "../storage/sql";
 import {
   CAN_BE_RESTORED,
   IN_FILE_AND_HERE,
@@ -52,11 +52,12 @@ export function restoreFromFile(store: NoteStore, onProgress?: OnProgress): Prom
   return store.write(async (tx) => {
     const spellings = await selectSpellings(tx.sql);
     const liveType = typeReviver(tx);
-    const rows = await tx.sql.all<{ id: string }>(
-      `SELECT id FROM ${IN_FILE_AND_HERE} WHERE ${CAN_BE_RESTORED}`,
+    const ids = await selectList<string>(
+      tx.sql,
+      "id",
+      `${IN_FILE_AND_HERE} WHERE ${CAN_BE_RESTORED}`,
     );
-    let done = 0;
-    for (const batch of inBatches(rows.map((row) => row.id))) {
+    for await (const batch of inSteps(ids, onProgress)) {
       const passedOver = await readPassedOver(tx.sql, batch);
       const restored: Note[] = [];
       const replaced: ReplacedVersion[] = [];
@@ -72,12 +73,10 @@ export function restoreFromFile(store: NoteStore, onProgress?: OnProgress): Prom
       }
       await writeNotes(tx, restored);
       await keepEarlierVersions(tx, replaced);
-      done += batch.length;
-      await onProgress?.(done / rows.length);
     }
     await repairLabels(tx, { spellings });
     await forgetSettledConflicts(tx);
-    return done;
+    return ids.length;
   });
 }
 

@@ -4,6 +4,7 @@ import type { OnProgress } from "../library/progress";
 import { withoutDeletedText } from "../merge/changes";
 import { DamageError } from "../storage/damage";
 import type { Clause, SqlReader } from "../storage/sql";
+import { selectList } from "../storage/sql";
 
 /** Takes the next piece of the text. */
 export type WriteText = (text: string) => void | Promise<void>;
@@ -21,11 +22,9 @@ export async function writeRecords(
   write: WriteText,
   onProgress?: OnProgress,
 ): Promise<number> {
-  const [row] = await sql.all<{ seqs: string }>(
-    `SELECT json_group_array(seq) AS seqs FROM notes WHERE ${condition.text}`,
-    condition.params,
-  );
-  const seqs: number[] = JSON.parse(row?.seqs ?? "[]").sort((a: number, b: number) => a - b);
+  const { text, params } = condition;
+  const seqs = await selectList<number>(sql, "seq", `notes WHERE ${text}`, params);
+  seqs.sort((a, b) => a - b);
 
   await write(`${JSON.stringify(head).slice(0, -1)},"notes":[`);
   for (let start = 0; start < seqs.length; start += NOTES_PER_PIECE) {

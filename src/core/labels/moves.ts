@@ -1,6 +1,7 @@
 import type { Reason } from "../library/next-stamp";
 import {
   countIn,
+  IN_TRASH,
   inBulk,
   type Label,
   type NoteGroup,
@@ -105,7 +106,7 @@ export function undoMoves(
     const movesBack = byDestination(groups, (group) => labelOf(group, to));
     return eachMove(movesBack, onMoveProgress, async (back, onBackProgress) => {
       const now = await selectGroups(tx.sql, {
-        text: `WHERE ${WITH_SEQS} AND (deleted = 0 OR deleted_at IS NOT NULL)`,
+        text: `WHERE ${WITH_SEQS} AND (deleted = 0 OR ${IN_TRASH})`,
         params: [JSON.stringify(seqsIn(back.groups))],
       });
       const untouched = now.filter((group) => hasLabel(group, to));

@@ -1,14 +1,12 @@
 import { type NoteGroup, selectGroups } from "../library/note-parts";
 import type { SqlReader } from "../storage/sql";
+import { selectList } from "../storage/sql";
 import { labelKey } from "../text/fold";
 import { type Move, planMoves } from "./moves";
 
 /** Every source of a live note. */
 export async function selectSpellings(sql: SqlReader): Promise<Set<string>> {
-  const [row] = await sql.all<{ sources: string }>(
-    "SELECT json_group_array(DISTINCT source) AS sources FROM tally",
-  );
-  return new Set(JSON.parse(row?.sources ?? "[]"));
+  return new Set(await selectList<string>(sql, "DISTINCT source", "tally"));
 }
 
 export function selectLiveWithSources(sql: SqlReader, sources: string[]): Promise<NoteGroup[]> {

@@ -1,22 +1,19 @@
-import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
+import { type SqlReader, type SqlValue, selectList } from "../storage/sql";
 import { SET_ERASED } from "./note-columns";
-import { changingColumns, IN_TRASH, selectSeqs, WITH_SEQS, withIds } from "./note-parts";
+import { changingColumns, IN_TRASH, WITH_SEQS, withIds } from "./note-parts";
 import { eraseTexts } from "./note-rows";
 import type { OnProgress } from "./progress";
+import { inSteps } from "./progress";
 import type { Note } from "./records";
 import type { Transaction } from "./transaction";
 
-export async function selectDeletedIds(
+export function selectDeletedIds(
   sql: SqlReader,
   condition = "true",
   params: SqlValue[] = [],
 ): Promise<string[]> {
-  const [row] = await sql.all<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids FROM notes INDEXED BY notes_in_trash
-     WHERE ${IN_TRASH} AND ${condition}`,
-    params,
-  );
-  return JSON.parse(row?.ids ?? "[]");
+  const from = `notes INDEXED BY notes_in_trash WHERE ${IN_TRASH} AND ${condition}`;
+  return selectList(sql, "id", from, params);
 }
 
 /**
@@ -26,14 +23,15 @@ export async function selectDeletedIds(
  */
 export async function erase(
   tx: Transaction,
-  chosen: Clause,
+  ids: readonly string[],
   onProgress?: OnProgress,
 ): Promise<void> {
-  const seqs = await selectSeqs(tx.sql, chosen, IN_TRASH);
+  const { text, params } = withIds(ids);
+  const from = `notes NOT INDEXED WHERE ${text} AND ${IN_TRASH}`;
+  const seqs = await selectList<number>(tx.sql, "seq", from, params);
   if (seqs.length === 0) return;
   await changingColumns(tx, ["body_hash", "deleted_at"], seqs.length, async () => {
-    let done = 0;
-    for (const batch of inBatches(seqs)) {
+    for await (const batch of inSteps(seqs, onProgress)) {
       const list = JSON.stringify(batch);
       await eraseTexts(tx.sql, batch);
       await tx.sql.run(
@@ -44,8 +42,6 @@ export async function erase(
         `UPDATE notes SET ${SET_ERASED}, deleted_at = NULL, due_at = NULL WHERE ${WITH_SEQS}`,
         [list],
       );
-      done += batch.length;
-      await onProgress?.(done / seqs.length);
     }
   });
   tx.change.notes += seqs.length;
@@ -62,7 +58,7 @@ export function isRescuedText(note: Note): boolean {
   return note.deviceId === RESCUED_TEXT;
 }
 
-/** The same for a row. A text that was kept, and deleted later, has a stamp for that. */
+/** `isRescuedText` as a condition on `notes`. A text that was kept, and deleted later, has a stamp for that. */
 export const IS_RESCUED_TEXT = `(stamp_by = '${RESCUED_TEXT}' AND deleted_stamp IS NULL)`;
 
 export async function countRescuedTexts(sql: SqlReader): Promise<number> {
@@ -79,5 +75,5 @@ export async function dropRescuedTwins(tx: Transaction): Promise<void> {
        WHERE changed_at = ? AND NOT ${IS_RESCUED_TEXT})`,
     [tx.changedAt],
   );
-  await erase(tx, withIds(twins));
+  await erase(tx, twins);
 }

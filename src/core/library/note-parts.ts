@@ -1,8 +1,9 @@
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
-import { type Clause, inBatches, type SqlReader, type SqlValue } from "../storage/sql";
+import type { Clause, SqlReader, SqlValue } from "../storage/sql";
 import { nextStampSql, type Reason } from "./next-stamp";
 import { lastSeq } from "./note-rows";
 import type { OnProgress } from "./progress";
+import { inSteps } from "./progress";
 import { NO_TYPE, type Note, type Part, STAMP_COLUMNS } from "./records";
 import { type LabelPair, TallyChanges } from "./tally";
 import type { Transaction } from "./transaction";
@@ -32,26 +33,13 @@ export function withSeqs(seqs: readonly number[]): Chosen {
   return { text: WITH_SEQS, params: [JSON.stringify(seqs)], count: seqs.length };
 }
 
-/** By way of their seqs, so that the rows are then read in the table's own order. */
+/** Finds the notes' seqs first, so that their rows are read in the table's own order. */
 export function withIds(ids: readonly string[]): Chosen {
   return {
     text: "seq IN (SELECT seq FROM json_each(?) CROSS JOIN notes ON notes.id = value)",
     params: [JSON.stringify(ids)],
     count: ids.length,
   };
-}
-
-/** The seqs of the `chosen` notes that meet `condition`, in the table's own order. */
-export async function selectSeqs(
-  sql: SqlReader,
-  chosen: Clause,
-  condition: string,
-): Promise<number[]> {
-  const [row] = await sql.all<{ seqs: string }>(
-    `SELECT json_group_array(seq) AS seqs FROM notes NOT INDEXED WHERE ${chosen.text} AND ${condition}`,
-    chosen.params,
-  );
-  return JSON.parse(row?.seqs ?? "[]");
 }
 
 /** The notes that `which` chooses. It is what follows `FROM notes`. */
@@ -127,11 +115,8 @@ export async function setPart(
     WHERE ${WITH_SEQS}`;
   const params = [...Object.values(columns), ...stamp.params, tx.changedAt];
   const seqs = seqsIn(groups);
-  let done = 0;
-  for (const batch of inBatches(seqs)) {
+  for await (const batch of inSteps(seqs, onProgress)) {
     await tx.sql.run(statement, [...params, JSON.stringify(batch)]);
-    done += batch.length;
-    await onProgress?.(done / seqs.length);
   }
 
   const tally = new TallyChanges();

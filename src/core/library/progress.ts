@@ -1,3 +1,5 @@
+import { inBatches } from "../storage/sql";
+
 /**
  * Told the finished share of a long job, from 0 to 1. The job waits for it, so a screen can paint.
  * It throws a `CancelledError` to stop the job, whose transaction then rolls back.
@@ -17,4 +19,17 @@ export function progressBetween(
   to: number,
 ): OnProgress {
   return (done) => onProgress?.(from + done * (to - from));
+}
+
+/** Gives `items` a batch at a time, and reports the progress once the caller is done with each. */
+export async function* inSteps<Item>(
+  items: readonly Item[],
+  onProgress: OnProgress | undefined,
+): AsyncIterable<Item[]> {
+  let done = 0;
+  for (const batch of inBatches(items)) {
+    yield batch;
+    done += batch.length;
+    await onProgress?.(done / items.length);
+  }
 }

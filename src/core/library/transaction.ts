@@ -39,7 +39,7 @@ export async function lastChangedAt(sql: SqlReader): Promise<number> {
   return row?.latest ?? 0;
 }
 
-/** By connection, and in memory, since the Undos that ask for it do not outlast the app either. */
+/** Kept only in memory, since it is for the Undo of Bring in notes, which does not outlast the app. */
 const lastSent = new WeakMap<SqlReader, number>();
 
 /** Notes that all changes so far are about to leave in a sync, and gives the time of the last. */

@@ -42,7 +42,7 @@ export function toType(row: TypeRow): NoteType {
 }
 
 export function selectLiveTypes(sql: SqlReader): Promise<NoteType[]> {
-  // A zeroed row has NULL there, and has to be read for the damage to be noticed.
+  // A zeroed row has NULL in `deleted`, and has to be read for the damage to be noticed.
   return selectTypes(sql, "WHERE deleted IS NOT 1");
 }
 

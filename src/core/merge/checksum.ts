@@ -1,10 +1,11 @@
 import { hashText } from "../library/hashes";
 import { WITH_SEQS } from "../library/note-parts";
 import type { OnProgress } from "../library/progress";
+import { inSteps } from "../library/progress";
 import { CONTENT, CONTENT_FIELDS, PARTS, type Part, STAMP_COLUMNS } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { rowInserter } from "../storage/bulk";
-import { inBatches, type SqlReader } from "../storage/sql";
+import { type SqlReader, selectList } from "../storage/sql";
 
 const SHARED_STAMP = "stamp_at || stamp_by";
 
@@ -39,24 +40,17 @@ export async function updateChecksum(
   { sql }: Transaction,
   onProgress?: OnProgress,
 ): Promise<string> {
-  const [changed] = await sql.all<{ seqs: string }>(
-    `SELECT json_group_array(seq) AS seqs FROM ${UNHASHED}`,
-  );
-  const changedSeqs: number[] = JSON.parse(changed?.seqs ?? "[]");
-  let hashed = 0;
-  for (const seqs of inBatches(changedSeqs)) {
-    const [batch] = await sql.all<{ rows: string }>(
-      `SELECT json_group_array(json_array(seq, changed_at, ${VERSION})) AS rows
-       FROM notes WHERE ${WITH_SEQS}`,
+  for await (const seqs of inSteps(await selectList(sql, "seq", UNHASHED), onProgress)) {
+    const rows = await selectList<[number, number, string]>(
+      sql,
+      `json_array(seq, changed_at, ${VERSION})`,
+      `notes WHERE ${WITH_SEQS}`,
       [JSON.stringify(seqs)],
     );
-    const rows: [number, number, string][] = JSON.parse(batch?.rows ?? "[]");
     await insertHashes(
       sql,
       rows.map(([seq, changedAt, version]) => [seq, changedAt, hashText(version)]),
     );
-    hashed += seqs.length;
-    await onProgress?.(hashed / changedSeqs.length);
   }
   const [row] = await sql.all<{ checksum: string }>(
     `SELECT (SELECT coalesce(sum(version_hash), 0) FROM types) || '-' ||

@@ -28,7 +28,7 @@ function hadSeen(won: Stamp, lost: Stamp): boolean | undefined {
   if (lost.at <= (won.seen?.[lost.by] ?? -Infinity)) return true;
   // Both hold the same choice, and a rename has carried one of them further.
   if (won.carried !== undefined && won.at === lost.at && won.by === lost.by) return true;
-  // When a guessed value was chosen is lost, so it may be newer than all that the winner saw.
+  // A guess has lost the time of its value, which may be newer than all that the winner saw.
   if (isGuess(lost)) return false;
   const oldestKnown = won.seen?.[ANY_DEVICE];
   if (oldestKnown === undefined || lost.at < oldestKnown) return undefined;

@@ -4,13 +4,14 @@ import { forgetSettledConflicts } from "../library/earlier-version-rows";
 import { dropRescuedTwins } from "../library/erase";
 import { lastSeq } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
+import { inSteps } from "../library/progress";
 import type { Note, NoteType } from "../library/records";
 import { TallyChanges } from "../library/tally";
 import type { Transaction } from "../library/transaction";
 import { selectTypes, writeTypes } from "../library/type-rows";
 import { dropNoteIndexes, isWorthRebuilding } from "../storage/bulk";
 import { checkForDamage } from "../storage/damage";
-import { inBatches, type SqlReader } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import { compareText } from "../text/compare";
 import type { Unseen } from "./changes";
 import { type Counts, MergeCounter, typeNames } from "./merge-counts";
@@ -25,7 +26,7 @@ export interface Arrivals {
 export interface MergeOptions {
   /** In a sync: the sender, and which of this device's versions it has not seen. */
   from?: Unseen;
-  /** Follows notes that are given all at once. Whoever gives batches knows how far they are. */
+  /** Only for notes that are given all at once. A caller that gives batches reports its own. */
   onProgress?: OnProgress;
   /** Told after each batch of the live arrivals that stay deleted here, or get other labels. */
   onPassedOver?(notes: PassedOver[]): Promise<void>;
@@ -69,18 +70,9 @@ async function mergeTypes(
   return types;
 }
 
-async function* oldestFirst(
-  notes: readonly Note[],
-  onProgress?: OnProgress,
-): AsyncIterable<Note[]> {
-  // Notes that are listed together then lie together in the file.
-  const sorted = [...notes].sort((a, b) => compareText(a.createdAt, b.createdAt));
-  let merged = 0;
-  for (const batch of inBatches(sorted)) {
-    yield batch;
-    merged += batch.length;
-    await onProgress?.(merged / notes.length);
-  }
+/** Stored in this order, notes that are listed together lie together in the file. */
+function oldestFirst(notes: readonly Note[]): Note[] {
+  return [...notes].sort((a, b) => compareText(a.createdAt, b.createdAt));
 }
 
 /** A note that damage took out of the index of ids seems new, and would be stored a second time. */
@@ -113,7 +105,7 @@ export async function mergeRecords(
     lostHere: [],
   };
   let rebuildIndexes: (() => Promise<void>) | undefined;
-  for await (const batch of "length" in notes ? oldestFirst(notes, onProgress) : notes) {
+  for await (const batch of "length" in notes ? inSteps(oldestFirst(notes), onProgress) : notes) {
     // A large merge is quicker without indexes. Its size is not known ahead, so they go once the
     // notes written so far, with those of this batch that must be new, are enough.
     const surelyNew = Math.max(0, batch.length - merge.lastSeqBefore);

@@ -79,7 +79,7 @@ export function deleteForever(
   ids: readonly string[],
   onProgress?: OnProgress,
 ): Promise<void> {
-  return store.write((tx) => erase(tx, withIds(ids), onProgress));
+  return store.write((tx) => erase(tx, ids, onProgress));
 }
 
 async function inUse(tx: Transaction, label: Label): Promise<Label> {

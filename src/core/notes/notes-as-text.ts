@@ -1,8 +1,9 @@
 import { readNotes } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
+import { inSteps } from "../library/progress";
 import type { Note } from "../library/records";
 import type { SortOrder } from "../query/filters";
-import { inBatches, type SqlReader } from "../storage/sql";
+import { type SqlReader, selectList } from "../storage/sql";
 import { escapeHeading, escapeNote } from "./escape-markdown";
 
 export interface TextOptions {
@@ -30,16 +31,16 @@ export async function selectAsText(
   { sort, noSource, onProgress }: TextOptions,
 ): Promise<string[]> {
   const order = sort === "given" ? "chosen.key" : `created_at ${sort}, notes.id ${sort}`;
-  const [row] = await sql.all<{ ids: string }>(
-    `SELECT json_group_array(notes.id ORDER BY ${order}) AS ids
-     FROM json_each(?) AS chosen CROSS JOIN notes ON notes.id = value WHERE deleted = 0`,
+  const sorted = await selectList<string>(
+    sql,
+    `notes.id ORDER BY ${order}`,
+    "json_each(?) AS chosen CROSS JOIN notes ON notes.id = value WHERE deleted = 0",
     [JSON.stringify(ids)],
   );
-  const sorted: string[] = JSON.parse(row?.ids ?? "[]");
   const pieces: string[] = [];
   let sourceAbove = "";
   let written = 0;
-  for (const batch of inBatches(sorted)) {
+  for await (const batch of inSteps(sorted, onProgress)) {
     const byId = new Map((await readNotes(sql, batch)).map((note) => [note.id, note]));
     let piece = "";
     for (const { body, source } of batch.flatMap((id) => byId.get(id) ?? [])) {
@@ -51,7 +52,6 @@ export async function selectAsText(
       written++;
     }
     pieces.push(piece);
-    await onProgress?.(written / sorted.length);
   }
   return pieces;
 }

@@ -1,5 +1,5 @@
 import { erase, IS_RESCUED_TEXT, selectDeletedIds } from "../library/erase";
-import { IN_TRASH, withIds } from "../library/note-parts";
+import { IN_TRASH } from "../library/note-parts";
 import { lastChangedAt, type Transaction } from "../library/transaction";
 
 export const RETENTION_DAYS = 90;
@@ -7,20 +7,22 @@ export const RETENTION_DAYS = 90;
 const DAY = 86_400_000;
 
 /**
- * A note that was deleted while the clock was behind would be erased early. That shows once the
- * clock is right again: the deletion is dated before something that came first. Its days then start anew.
+ * A note that was deleted while the clock was behind would be erased early. That shows once the clock
+ * is right again: the deletion is dated a day or more before something that came first, such as the
+ * note's creation or an earlier start of the app. Its days then start anew.
  */
-async function redateEarlyDeletions({ sql, now }: Transaction): Promise<void> {
-  const [row] = await sql.all<{ at: number | null }>("SELECT max(at) AS at FROM trusted_times");
-  const lastTrusted = row?.at ?? 0;
+function redateEarlyDeletions({ sql, now }: Transaction, lastTrusted: number): Promise<void> {
   const isLater = `BETWEEN deleted_at + ${DAY} AND ?`;
-  // Renaming a label changes a deleted note too, so each deletion is checked in this way only once.
-  await sql.run(
+  // A rename changes a deleted note too, so `changed_at` counts only until the deletion is trusted.
+  return sql.run(
     `UPDATE notes SET deleted_at = ?, due_at = NULL WHERE ${IN_TRASH} AND (created_at ${isLater} OR (
        deleted_at NOT IN trusted_times AND (changed_at ${isLater} OR ? ${isLater})))`,
     [now, now, now, lastTrusted, now],
   );
+}
 
+/** Unless the clock is behind now, trusts the deletions' dates, and once a day the present time. */
+async function trustTimes({ sql, now }: Transaction, lastTrusted: number): Promise<void> {
   const latestKnown = Math.max(lastTrusted, await lastChangedAt(sql));
   if (now < latestKnown - DAY) return;
   const deletions = `SELECT DISTINCT deleted_at FROM notes WHERE ${IN_TRASH}`;
@@ -38,7 +40,11 @@ async function redateEarlyDeletions({ sql, now }: Transaction): Promise<void> {
 export async function purge(tx: Transaction, days: number): Promise<void> {
   const cutoff = tx.now - days * DAY;
   tx.change.byPurge = true;
-  await redateEarlyDeletions(tx);
+  const [trusted] = await tx.sql.all<{ at: number | null }>(
+    "SELECT max(at) AS at FROM trusted_times",
+  );
+  await redateEarlyDeletions(tx, trusted?.at ?? 0);
+  await trustTimes(tx, trusted?.at ?? 0);
   const keptSince = [
     { table: "notes", rows: IN_TRASH, since: "deleted_at" },
     { table: "earlier_versions", rows: "lost_conflict = 0", since: "replaced_at" },
@@ -59,7 +65,7 @@ export async function purge(tx: Transaction, days: number): Promise<void> {
        SELECT 1 FROM earlier_versions WHERE note_id = notes.id AND lost_conflict = 1)`,
     [cutoff, tx.now - DAY],
   );
-  await erase(tx, withIds(ids));
+  await erase(tx, ids);
   const expired = await tx.sql.all("DELETE FROM earlier_versions WHERE due_at <= ? RETURNING 1", [
     tx.now - DAY,
   ]);

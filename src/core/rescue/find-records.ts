@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { ReplacedVersion } from "../library/earlier-version-rows";
 import { typeVersionHash } from "../library/hashes";
 import type { StoreServices } from "../library/library";
-import { type OnProgress, progressBetween } from "../library/progress";
+import { inSteps, type OnProgress, progressBetween } from "../library/progress";
 import {
   bodySchema,
   CONTENT,
@@ -18,7 +18,6 @@ import {
 import { isErased } from "../library/stamps";
 import { type TypeRow, toType } from "../library/type-rows";
 import type { Records } from "../merge/changes";
-import { inBatches } from "../storage/sql";
 import { type DatabaseBytes, pagesOf } from "./pages";
 import { bestText, orNull, readBody, rebuildNote } from "./rebuild-note";
 import { type Layouts, type NamedRow, sortRows } from "./sort-rows";
@@ -29,7 +28,7 @@ export interface Rescuable extends Records {
   texts: string[];
 }
 
-/** Version 0.1.0 kept only the text, and zeros take the end of a row, where the rest is. */
+/** Only the text is required: 0.1.0 stored no labels or parts, and damage may have taken them. */
 function earlierVersion(row: NamedRow): ReplacedVersion {
   const fields = CONTENT_FIELDS.map((field) => {
     const { schema, column } = CONTENT[field];
@@ -70,21 +69,15 @@ export async function findRecords(
   onProgress?: OnProgress,
 ): Promise<Rescuable> {
   const sorted = await sortRows(pagesOf(bytes), layouts, progressBetween(onProgress, 0, 0.6));
-  const onRebuilding = progressBetween(onProgress, 0.6, 1);
-  const time = now();
-  // Of two rescues' guesses the earlier wins, since it was read from a less damaged copy.
-  const rescueId = toInstant(time);
+  const rescuedAt = now();
   const notes: Note[] = [];
   const texts = new Set<string>();
-  let done = 0;
-  for (const batch of inBatches(sorted.notes)) {
+  for await (const batch of inSteps(sorted.notes, progressBetween(onProgress, 0.6, 1))) {
     for (const pieces of batch) {
-      const note = rebuildNote(pieces, rescueId, time);
+      const note = rebuildNote(pieces, rescuedAt);
       if (note) notes.push(note);
       else texts.add(readBody(pieces).value);
     }
-    done += batch.length;
-    await onRebuilding(done / sorted.notes.length);
   }
 
   const notesById = new Map(notes.map((note) => [note.id, note]));

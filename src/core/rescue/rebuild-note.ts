@@ -101,16 +101,16 @@ function readStamp(row: NamedRow, part: Part): Stamp | null {
 }
 
 /**
- * The note, or null if its id is lost, or it is live and has no text. A part keeps its stamp only if its value
- * is exact. Any other part is stamped as a guess, which loses to every whole copy.
+ * The note, or null if its id is lost, or it is live and has no text. A part keeps its stamp only if
+ * its value is exact. Any other part is stamped as a guess, which loses to every whole copy.
  */
-export function rebuildNote(pieces: NotePieces, rescueId: string, now: number): Note | null {
+export function rebuildNote(pieces: NotePieces, rescuedAt: number): Note | null {
   const id = readColumn(pieces, "id", (value) => idSchema.safeParse(value).success).value;
-  // A number that zeros cut short still reads as one, so it counts only if what follows it does.
+  // A date that is partly zeroed still reads as a number, so it counts only if a later column is whole.
   const created = readColumn(pieces, "created_at", (_, holder) =>
     holder === pieces.row ? Boolean(holder.changed_at) : isWholeText(holder.id),
   );
-  const createdAt = Number(created.value ?? now);
+  const createdAt = Number(created.value ?? rescuedAt);
   // A note that no index of live notes lists is taken for deleted.
   const deleted = readColumn(pieces, "deleted", (value) => value === 0 || value === 1);
   const parts = new Map<Part, Reading>([
@@ -122,7 +122,7 @@ export function rebuildNote(pieces: NotePieces, rescueId: string, now: number): 
     const state = parts.get(part)?.state;
     if (state === "damaged") return damagedGuess(createdAt);
     const stored = state === "exact" && pieces.row && readStamp(pieces.row, part);
-    return stored || wholeGuess(createdAt, rescueId);
+    return stored || wholeGuess(createdAt, toInstant(rescuedAt));
   }
 
   const values = Object.fromEntries([...parts].map(([part, { value }]) => [part, value]));

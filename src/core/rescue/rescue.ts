@@ -6,12 +6,13 @@ import { hashText } from "../library/hashes";
 import type { Library } from "../library/library";
 import { writeNotes } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
+import { inSteps } from "../library/progress";
 import { EMPTY_CONTENT, type Note, type NoteType, toInstant } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { writeTypes } from "../library/type-rows";
 import type { Records } from "../merge/changes";
 import { dropNoteIndexes } from "../storage/bulk";
-import { inBatches, type SqlReader } from "../storage/sql";
+import type { SqlReader } from "../storage/sql";
 import type { Rescuable } from "./find-records";
 
 export function countLiveNotes({ notes }: Records): number {
@@ -58,10 +59,7 @@ export function storeRescued(
     await writeTypes(tx, [...found.types, ...standInTypes(found, nameOfLostType)]);
     const notes = [...found.notes, ...asRescuedTexts(tx, found.texts)];
     const rebuildIndexes = await dropNoteIndexes(tx.sql);
-    for (const batch of inBatches(notes)) {
-      await writeNotes(tx, batch);
-      await onProgress?.(tx.change.notes / notes.length);
-    }
+    for await (const batch of inSteps(notes, onProgress)) await writeNotes(tx, batch);
     await rebuildIndexes();
     await keepEarlierVersions(tx, found.versions);
     await dropRescuedTwins(tx);

@@ -37,7 +37,10 @@ export function rowInserter(
   };
 }
 
-/** Whether to drop indexes for a write. Building one anew costs about a quarter as much, per row, as changing it row by row. */
+/**
+ * Whether to drop indexes for a write. Building one anew costs about a quarter as much, per row, as
+ * changing it row by row.
+ */
 export function isWorthRebuilding(rowsWritten: number, rowsInTable: number): boolean {
   return rowsWritten >= 500 && rowsWritten * 4 >= rowsInTable;
 }

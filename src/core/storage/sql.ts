@@ -39,6 +39,21 @@ export interface SqlDriver {
 /** What a query is given: it gets rows, and has no call that writes. */
 export type SqlReader = Pick<SqlDriver, "all">;
 
+/**
+ * The `value` of every row, where `from` is what follows FROM. The list crosses from SQLite as one
+ * string, since a phone and a browser pay for each row.
+ */
+export async function selectList<Value>(
+  sql: SqlReader,
+  value: string,
+  from: string,
+  params: SqlValue[] = [],
+): Promise<Value[]> {
+  const statement = `SELECT json_group_array(${value}) AS list FROM ${from}`;
+  const [row] = await sql.all<{ list: string }>(statement, params);
+  return JSON.parse(row?.list ?? "[]");
+}
+
 /** Rows per statement. Each statement is a trip to another thread, and each batch is in memory. */
 const BATCH_SIZE = 1000;
 

@@ -44,7 +44,7 @@ async function greet({ store, code, call }: Joiner): Promise<HelloReply> {
   return orBadReply(() => decodeMessage(helloReplySchema, reply));
 }
 
-/** Tells the host that its notes have arrived. If this is lost, the host only counts no copy. */
+/** Tells the host that its notes have arrived. Without it the sync stands, but is no copy there. */
 async function confirm({ store, code, call }: Joiner, host: HelloReply): Promise<void> {
   const received = (await store.read(selectLastExchange, host.deviceId))?.receivedUntil;
   const message = encodeMessage({ code, deviceId: store.deviceId, received });
