@@ -45,7 +45,11 @@ test("check 11: a plain text file is refused with its cause, and the notes are u
   const text = await withLibrary(exportText);
   await renderApp(SETTINGS);
   await importFile("milk, eggs", "This file is not a valid notes export");
-  expect(screen.getByText("It is not JSON, or it was cut short.")).toBeOnTheScreen();
+  expect(
+    screen.getByText(
+      "It is not JSON, or it is damaged. Choose an .echonotes file that Export made.",
+    ),
+  ).toBeOnTheScreen();
   await importFile(Buffer.from(`${text}é`, "latin1"), /^It is not UTF-8 text/);
   await importFile(text.replace('"version":1', '"version":2'), /newer version \(2\)/);
   await importFile(text.replace('"three"', '""'), "Note 3: “body” is missing or not valid.");

@@ -122,7 +122,7 @@ test("a sync goes on when its screen is left, and says how it ended", async () =
 });
 
 describe("20 notes that have been only here for a week", () => {
-  const REMINDER = /Many notes exist only here/;
+  const REMINDER = /Many notes have no backup/;
   beforeEach(() =>
     withLibrary(async ({ add, clock, store }) => {
       clock.time -= 8 * DAY;

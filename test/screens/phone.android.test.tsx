@@ -80,7 +80,7 @@ test("a reply that is cut short counts as a lost connection, and not as a wrong 
 test("a port that is taken stops the host, and it starts again once the port is free", async () => {
   takePort();
   await renderApp("notecapture://sync");
-  await find("This device could not listen on the Wi-Fi.");
+  await find("This device could not host on this Wi-Fi.");
   takePort(false);
   await tap("Start again");
   await find("Waiting");

@@ -119,7 +119,7 @@ test("text that lost its note waits in Recently deleted, marked, until it is kep
   const pages = [1, ...roots.map((root) => root.rootpage)];
   writeFileSync(path(), pages.reduce(zeroPage, readFileSync(path())));
   await renderApp();
-  await screen.findByText("Of 3 more, only the text is left.");
+  await screen.findByText("3 more have lost everything but their text.");
   await tap("Rescue notes");
   await tap("Show 3 rescued texts");
   expect(screen.getAllByTestId("deleted-card")[0]).toHaveTextContent(/^Oats.*Rescued /);

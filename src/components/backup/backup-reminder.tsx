@@ -22,7 +22,7 @@ export function BackupReminder(): ReactElement | null {
         onPress={() => navigation.navigate("Settings")}
       >
         <Text kind="hint">
-          {t`Many notes exist only here.`}{" "}
+          {t`Many notes have no backup.`}{" "}
           <Text kind="hint" className="font-semibold text-accent-ink">{t`Export a backup`}</Text>
         </Text>
       </Touch>

@@ -41,7 +41,7 @@ export function describeFileProblem(problem: FileProblem): string {
     case "not-utf8":
       return t`It is not UTF-8 text. If an editor saved it, save it again as UTF-8.`;
     case "not-json":
-      return t`It is not JSON, or it was cut short.`;
+      return t`It is not JSON, or it is damaged. Choose an .echonotes file that Export made.`;
     case "not-an-export":
       return t`It is another kind of file. Choose an .echonotes file that Export made.`;
     case "newer-version": {

@@ -94,8 +94,8 @@ export function RescueScreen({ file }: { file: string }): ReactElement {
         {texts > 0 && (
           <Text kind="hint" className="text-center">
             {plural(texts, {
-              one: "Of # more, only the text is left.",
-              other: "Of # more, only the text is left.",
+              one: "# more has lost everything but its text.",
+              other: "# more have lost everything but their text.",
             })}
           </Text>
         )}

@@ -45,7 +45,7 @@ export function ConflictLinks({ conflicts, lostHere }: HostResult): ReactElement
         <Button look="text" label={t`Show more`} onPress={() => setShown(shown + PAGE_SIZE)} />
       )}
       {conflicts > lostHere.length && (
-        <Text kind="hint">{t`Some notes on the other device were replaced. It still has its own versions, in each note or in Recently deleted.`}</Text>
+        <Text kind="hint">{t`Some changes on the other device were replaced. It keeps them under Settings › Conflicts.`}</Text>
       )}
     </>
   );

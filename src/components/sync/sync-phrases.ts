@@ -31,7 +31,7 @@ export function describeStop(reason: StopReason): string {
     asked: t`No device can join now.`,
     idle: t`No device joined for 10 minutes.`,
     "wrong-codes": t`A wrong pairing code was tried 3 times.`,
-    network: t`This device could not listen on the Wi-Fi.`,
+    network: t`This device could not host on this Wi-Fi.`,
   }[reason];
 }
 

@@ -7,7 +7,7 @@ export const MAX_SYNC_MEGABYTES = 128;
 /** For the command line. The screens have translated messages of their own. */
 const DESCRIPTIONS = {
   unreachable: "Device not reachable. Check both are on the same Wi-Fi.",
-  "cannot-listen": "This device could not listen on the Wi-Fi.",
+  "cannot-listen": "This device could not host on this Wi-Fi.",
   "wrong-code": "Pairing code incorrect",
   "last-wrong-code":
     "Pairing code incorrect. That was the third try, so the host has stopped. Start it again for a new code.",
