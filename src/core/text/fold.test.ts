@@ -80,7 +80,9 @@ test.each([
   ["state-of-the-art", "[state of the art]"],
   ["state-of-the-a", "[state of the a]rt"],
   ["--help", "run [--help]"],
-  ["他说“好”", "[他说「好」]"],
+  ["他说“好”", "[他说]「[好]」"],
+  ["用“AI”写", "[用AI写] said"],
+  ['12" vinyl old', 'an [old] [12"] [vinyl]'],
 ])("%j is found and highlighted in %j", (query, expected) => {
   const text = expected.replace(/[[\]]/g, "");
   expect(finds(query, text)).toBe(true);
@@ -98,6 +100,7 @@ test.each([
   ['"blue ', "bluebell"],
   ['"blue do"', "the blue door"],
   ['"AI"', "constraints"],
+  ["用“AI”", "用 constraints"],
   ['"한국"', "한국어"],
   ['"love not"', "love, not money"],
   ["venot", "love—not money"],

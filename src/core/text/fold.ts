@@ -118,7 +118,8 @@ export function labelKey(label: string): string {
   return label.normalize("NFKC").toUpperCase().toLowerCase().replace(/\s+/g, " ").trim();
 }
 
-const PHRASE_OR_WORD = /"([^"]*)("?)|\S+/g;
+/** A quote opens after a space, or after Chinese or Japanese, which have none. So 12" is a word. */
+const PHRASE_OR_WORD = /"([^"]*)("?)|\S*?[、-鿿](?="\S)|\S+/g;
 
 /** While "well-known" is being typed, "well-" must find what the next letter will. */
 const UNFINISHED_HYPHEN = /(?<=[\p{L}\p{M}])-$/u;
