@@ -7,8 +7,8 @@ import { readPlace } from "../text/sections";
 /** Past any page or location. Infinity would not subtract. */
 const NOWHERE = Number.MAX_SAFE_INTEGER;
 
-const ROMAN_NUMBER = /(?<![a-z\u00c0-\u024f])[ivxlcdm]+\b/i;
-const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100, d: 500, m: 1000 };
+const ROMAN_NUMBER = /(?<![a-z\u00c0-\u024f])[ivxlc]+\b/i;
+const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 
 /** A preface's Roman pages come before page 1, so they count up from far below zero. */
 function pageOf(place: Place | undefined): number {

@@ -3,7 +3,9 @@
 
 const UP_TO = " ?(?:[-–]|t/m) ?";
 const NUMBERS = String.raw`(\d+)(?:${UP_TO}(\d+))?`;
-const PAGE_NUMBERS = String.raw`(\d+|[ivxlcdm]+\b)(?:${UP_TO}(\d+|[ivxlcdm]+\b))?`;
+/** Up to 399, so that "did" and "mix" stay words. */
+const ROMAN = "(?=[ivxlc])c{0,3}(?:x[cl]|l?x{0,3})(?:i[xv]|v?i{0,3})(?!\\w)";
+const PAGE_NUMBERS = String.raw`(\d+|${ROMAN})(?:${UP_TO}(\d+|${ROMAN}))?`;
 
 const LOCATION_FORM = String.raw`(?:loc(?:\.|ation|atie)|pos(?:\.|ition|ición|izione|ição)|emplacement|мест[ое]|позици[яи]|位置):? ?(?:No\. ?|#)?${NUMBERS}`;
 const PAGE_FORMS = [
@@ -22,6 +24,7 @@ const PLACE_LINE = new RegExp(
 );
 const LONGEST_PLACE_LINE = 80;
 
+/** From one page or location up to and including another. */
 export interface Span {
   start: number;
   end: number;

@@ -24,6 +24,7 @@ test.each([
   ["Tides.\n\n#deep work #sea\nLocation 7", "Tides.", "", "#deep work #sea|Location 7"],
   ["Read\n\nPage 3\n\nPage 9", "Read\n\nPage 3", "", "Page 9"],
   [`${LINK}\n\n✎ For later.\n\n#sea`, LINK, "For later.", "#sea"],
+  ["Tides.\n\n#C# #2024 #读书/潮汐", "Tides.", "", "#C# #2024 #读书/潮汐"],
   ["✎ Only mine.", "", "Only mine.", ""],
 ])("%j is read in its sections", (body, ...sections) => {
   expect(read(body)).toEqual(sections);
@@ -36,6 +37,11 @@ test.each([
   "A memo\n#sea",
   "Today\n\n#todo buy rice",
   "Who is best?\n\n#1",
+  "The winners\n\n#1 #4.",
+  "Start with\n\n#!/bin/sh",
+  "潮汐\n\n#读书，今天读完了。",
+  "潮汐\n\n#读书#今天读完了",
+  "Who rang?\n\nPage did",
   "Intro\n\n# Heading",
   "A pencil ✎ here\n✎ and here",
   `See\n${LINK} for more`,

@@ -12,8 +12,10 @@ const COMMENT_START = /✎(?<=(?:^|\n[^\S\n]*\n)✎)\ufe0f?[^\S\n]*/g;
 const EMPTY_COMMENT = new RegExp(`${COMMENT_START.source}(?:\\n\\s*(?=✎)|$)`, "g");
 
 const LINK_START = /^(?:https?:\/\/|www\.)\S+$/i;
+/** Chinese has no spaces, so its punctuation, or a second "#", shows that a sentence follows a tag. */
+const ONE_WORD_TAG = "#[^\\s#!][^\\s#，。；！？]*#?";
 /** "#1" is a number, and "# Title" a heading. */
-const ONE_WORD_TAGS = /^(?!#\d+$)#[^\s#]\S*(?:\s+#[^\s#]\S*)*$/;
+const ONE_WORD_TAGS = new RegExp(`^(?![#\\d\\s.,]+$)${ONE_WORD_TAG}(?:\\s+${ONE_WORD_TAG})*$`);
 /** Other apps allow spaces in a tag: "#deep work #focus". */
 const SPACED_TAGS = /^(?:(?:^| )#[^\s#]\S*(?: [^\s#]\S*){0,3})+$/;
 
@@ -54,6 +56,7 @@ function readReferences(body: string, source: string): { references: Reference[]
   let counted = 0;
   let end = body.length;
   let isAbovePlace = false;
+  // Tags and places are one paragraph. Above it, only links are references.
   let onlyLinks = false;
   for (let lineEnd = body.length; lineEnd > 0; ) {
     const lineStart = body.lastIndexOf("\n", lineEnd - 1) + 1;
@@ -94,7 +97,7 @@ export function readSections(body: string, source = ""): Sections {
   };
 }
 
-/** A note's place alone, which is all that putting a whole book in order needs. */
+/** The page or location among a note's references. */
 export function readPlace(body: string, source = ""): Place | null {
   return placeAmong(readReferences(body, source).references);
 }
