@@ -46,7 +46,7 @@ type Step = "refresh" | "above" | "below";
 
 const NOTHING_READ: Omit<FeedState, "window"> = {
   start: { index: 0, jumps: 0 },
-  counts: { total: 0, allTypes: 0, byType: new Map(), inSources: false },
+  counts: { total: 0, byType: new Map(), inSources: false },
   counting: false,
   moreInSources: 0,
   failed: false,

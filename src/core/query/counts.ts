@@ -13,9 +13,7 @@ type Counts = Map<string, number>;
 export interface TypeCounts {
   /** Notes that pass every filter. */
   total: number;
-  /** Notes that pass the filters other than type. */
-  allTypes: number;
-  /** The same, per type id or `NO_TYPE`. A type with none is absent. */
+  /** Notes that pass the other filters, per type id or `NO_TYPE`. A type with none is absent. */
   byType: Counts;
 }
 
@@ -44,23 +42,21 @@ async function countPer(
   search: BlockSearch | null,
 ): Promise<Counts> {
   const others = column === "source" ? { ...filters, sources: [] } : { ...filters, typeIds: [] };
-  const labels = labelCondition(others);
-  const [count, { text, params }] = search
-    ? ["count(*)", throughBlocks(others, search)]
-    : ["sum(notes)", { ...labels, text: `FROM tally WHERE ${labels.text}` }];
-  const statement = `SELECT ${column} AS label, ${count} AS notes ${text} GROUP BY ${column}`;
-  return selectCounts(sql, statement, params);
+  const { text, params } = search ? throughBlocks(others, search) : labelCondition(others);
+  const counted = search
+    ? `count(*) AS notes ${text}`
+    : `sum(notes) AS notes FROM tally WHERE ${text}`;
+  return selectCounts(sql, `SELECT ${column} AS label, ${counted} GROUP BY ${column}`, params);
 }
 
 /** The types' counts are in hand, so their total is a sum and needs no second reading. */
-function withTotals(byType: Counts, { typeIds }: Filters): TypeCounts {
-  let [total, allTypes] = [0, 0];
+function withTotal(byType: Counts, { typeIds }: Filters): TypeCounts {
+  let total = 0;
   const chosen = new Set(typeIds);
   byType.forEach((notes, id) => {
-    allTypes += notes;
     if (chosen.size === 0 || chosen.has(id)) total += notes;
   });
-  return { total, allTypes, byType };
+  return { total, byType };
 }
 
 export async function countByType(sql: SqlReader, filters: Filters): Promise<TypeCounts> {
@@ -68,7 +64,7 @@ export async function countByType(sql: SqlReader, filters: Filters): Promise<Typ
     filters.sources.length === 0 && !filters.search
       ? await selectCounts(sql, "SELECT type_id AS label, notes FROM type_tally")
       : await countPer(sql, "type_id", filters, await searchOf(sql, filters));
-  return withTotals(byType, filters);
+  return withTotal(byType, filters);
 }
 
 /** Notes per source ("" for none) under the filters other than source. */
@@ -105,7 +101,7 @@ export async function countForList(
     const counts = await store.read(countPer, "type_id", filters, step);
     for (const [id, notes] of counts) byType.set(id, notes + (byType.get(id) ?? 0));
   });
-  return { ...withTotals(byType, filters), inSources: search.inSources };
+  return { ...withTotal(byType, filters), inSources: search.inSources };
 }
 
 /** How many more notes the search would find if it looked in sources too. Also counted in steps. */

@@ -153,7 +153,6 @@ async function expectAgreement(model, store, filters, limit) {
     ids: idsOf(expected).sort(),
     types: {
       total: expected.length,
-      allTypes: anyType.length,
       byType: countPer(anyType, (note) => note.typeId ?? NO_TYPE),
     },
     more: model.matching(filters, true).length - expected.length,
@@ -168,9 +167,9 @@ async function expectAgreement(model, store, filters, limit) {
 /** The number beside each type and source, and beside "All", is what choosing it then shows. */
 async function expectNumbersToBeShown(model, store, filters) {
   const shownWith = async (more) => (await store.read(selectIds, { ...filters, ...more })).length;
-  const { total, allTypes, byType } = await countForList(store, filters);
+  const { total, byType } = await countForList(store, filters);
   const bySource = await store.read(countBySource, filters);
-  expect(await shownWith({ typeIds: [] })).toBe(allTypes);
+  expect(await shownWith({ typeIds: [] })).toBe([...byType.values()].reduce((a, b) => a + b, 0));
   for (const id of [NO_TYPE, ...model.types]) {
     const number = byType.get(id) ?? 0;
     expect(await shownWith({ typeIds: [id] })).toBe(number);
@@ -178,7 +177,10 @@ async function expectNumbersToBeShown(model, store, filters) {
     expect(await shownWith({ typeIds: [...filters.typeIds, id] })).toBe(total + number);
   }
   for (const source of SOURCES) {
-    expect(await shownWith({ sources: [source] })).toBe(bySource.get(source) ?? 0);
+    const number = bySource.get(source) ?? 0;
+    expect(await shownWith({ sources: [source] })).toBe(number);
+    if (filters.sources.length === 0 || filters.sources.includes(source)) continue;
+    expect(await shownWith({ sources: [...filters.sources, source] })).toBe(total + number);
   }
 }
 

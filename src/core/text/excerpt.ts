@@ -1,5 +1,6 @@
 import { fold } from "./fold";
-import { joinPieces, lettersOf, matchesOf, matchTest, type Piece, type Span } from "./highlight";
+import { joinPieces, lettersOf, matchTest, type Piece } from "./highlight";
+import { matchesOf, type Span } from "./terms";
 import { widthOf } from "./width";
 
 interface MatchedText {

@@ -2,8 +2,6 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { fold, foldLetters, GAP, oncePerLetter, shortGap } from "./fold";
 import { matchesOf, type Span } from "./terms";
 
-export { matchesOf, type Span };
-
 export interface Piece {
   text: string;
   matched: boolean;

@@ -4,15 +4,25 @@
 import { type Block, commentBlocks, passageBlocks } from "./blocks";
 import { cutTo, withoutMarkPiles } from "./characters";
 import { excerpt } from "./excerpt";
-import { fold, holdsAll } from "./fold";
+import { fold } from "./fold";
 import { atAGlance, shortenLinks, shortLink } from "./glance";
 import { highlight, type Piece } from "./highlight";
 import { replaceLinks } from "./links";
 import { type Reference, readSections } from "./sections";
+import { holdsTerm } from "./terms";
 import type { TodoLine } from "./todos";
 import { countLines } from "./width";
 
-const [PASSAGE_LINES, COMMENT_LINES] = [4, 2];
+/** What a card gives to a section: its lines, and the width of a column of 10 px in its type size. */
+interface Frame {
+  room: number;
+  emsPerColumn: number;
+}
+
+/** A passage is set in 16 px, and a comment in 14 px after an indent. */
+const PASSAGE: Frame = { room: 4, emsPerColumn: 0.625 };
+const COMMENT: Frame = { room: 2, emsPerColumn: 0.685 };
+const COMMENT_ALONE: Frame = { ...COMMENT, room: PASSAGE.room };
 
 /** Links are limited by number and never by lines, since a host that is cut reads as another. */
 const MOST_LINKS = 3;
@@ -22,9 +32,6 @@ const PREVIEW_CHARACTERS = 400;
 
 /** How much of a note is read for those characters, since links and blank lines shrink. */
 const CHARACTERS_READ = 2000;
-
-/** A column is 10 px. A passage is set in 16 px, and a comment in 14 px after an indent. */
-const [PASSAGE_EMS, COMMENT_EMS] = [0.625, 0.685];
 
 /** What a to-do's box and number take of its line. Each level of nesting takes one more. */
 const BOX_EMS = 3;
@@ -49,7 +56,7 @@ export interface CardContent {
   omitsWords: boolean;
 }
 
-export interface CardOptions {
+interface CardOptions {
   /** The folded words of a search. */
   terms: string[];
   /** About how many wide Latin letters fit on a line. */
@@ -63,7 +70,7 @@ const textOf = (pieces: Piece[]): string => pieces.map((piece) => piece.text).jo
 function termsIn(text: string, terms: string[]): string[] {
   if (terms.length === 0) return terms;
   const folded = fold(text);
-  return terms.filter((term) => holdsAll(folded, [term]));
+  return terms.filter((term) => holdsTerm(folded, term));
 }
 
 function withoutBlankLines(text: string): string {
@@ -102,7 +109,7 @@ function fitBlocks(
   all: Block[],
   found: Set<Block | Reference>,
   { terms, columns }: CardOptions,
-  [room, emsPerColumn]: [number, number],
+  { room, emsPerColumn }: Frame,
 ): [CardBlock[], omitsWords: boolean] {
   const blocks = all.filter(({ text, todo }) => todo || text.trim() !== "");
   const shown: CardBlock[] = [];
@@ -118,7 +125,7 @@ function fitBlocks(
     const [pieces, isCut] = shorten(block.text, termsIn(block.text, terms), columns);
     const ems = columns * emsPerColumn - (block.todo ? BOX_EMS + block.todo.depth : 0);
     const { least, likely, most } = countLines(textOf(pieces), Math.max(ems, 1));
-    const lines = isFound ? PASSAGE_LINES : left;
+    const lines = isFound ? PASSAGE.room : left;
     const isGuess = !isCut && least <= lines && most > lines;
     shown.push({ pieces, todo: block.todo, lines, overflows: likely > lines, isGuess });
     isAnyCut ||= isCut;
@@ -179,15 +186,9 @@ export function cardContent(body: string, source: string, options: CardOptions):
       omitsWords: false,
     };
   }
-  const commentLines = note.passage.length > 0 ? COMMENT_LINES : PASSAGE_LINES;
-  const [passage, isPassageCut] = fitBlocks(note.passage, note.found, options, [
-    PASSAGE_LINES,
-    PASSAGE_EMS,
-  ]);
-  const [comment, isCommentCut] = fitBlocks(note.comment, note.found, options, [
-    commentLines,
-    COMMENT_EMS,
-  ]);
+  const commentFrame = note.passage.length > 0 ? COMMENT : COMMENT_ALONE;
+  const [passage, isPassageCut] = fitBlocks(note.passage, note.found, options, PASSAGE);
+  const [comment, isCommentCut] = fitBlocks(note.comment, note.found, options, commentFrame);
   return {
     passage,
     comment,

@@ -14,7 +14,7 @@ export function widthOf(text: string): number {
 }
 
 /** How many lines a text takes. Typefaces differ, so only layout knows where in the range. */
-export interface LineCount {
+interface LineCount {
   least: number;
   likely: number;
   most: number;

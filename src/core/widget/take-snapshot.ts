@@ -15,7 +15,7 @@ const TEXT_LENGTH = 500;
 /** Links are shortened, so more is read than is kept. */
 const READ_LENGTH = 4 * TEXT_LENGTH;
 
-export type WidgetSettings = Pick<Settings, "widgetMode" | "widgetTypeId" | "widgetRefreshMin">;
+type WidgetSettings = Pick<Settings, "widgetMode" | "widgetTypeId" | "widgetRefreshMin">;
 
 interface Row {
   id: string;

@@ -128,7 +128,7 @@ function holdsEvery(terms: string[], sources = new Map<string, string[]>()): Cla
 }
 
 /** What the index leaves of a word in no note: the newest blocks, which have no bits, and a few more. */
-const FEW_BLOCKS = 16;
+const STRAY_BLOCKS = 16;
 
 /** `blocks`, from the first in which a live note matches. It is empty if no note does. */
 async function fromFirstMatch(
@@ -137,7 +137,7 @@ async function fromFirstMatch(
   condition: Clause,
 ): Promise<number[]> {
   // A common word is in the first few, so thousands of numbers need not be sent for it.
-  for (const some of [blocks.slice(0, FEW_BLOCKS), blocks.slice(FEW_BLOCKS)]) {
+  for (const some of [blocks.slice(0, STRAY_BLOCKS), blocks.slice(STRAY_BLOCKS)]) {
     if (some.length === 0) break;
     const [row] = await sql.all<{ block: number }>(
       `SELECT block FROM (SELECT value AS block FROM json_each(?)) WHERE EXISTS (
@@ -182,7 +182,7 @@ async function chooseSearch(
   let blocks = await BlockIndex.of(sql).blocksWith(terms);
   const sources = [...holding.keys()];
   // Few blocks are always checked: if none has a match, there is no page or count to ask for.
-  if (sources.length > 0 || blocks.length <= FEW_BLOCKS) {
+  if (sources.length > 0 || blocks.length <= STRAY_BLOCKS) {
     blocks = await fromFirstMatch(sql, blocks, inBody);
   }
   const inBodyOrSource = sources.length > 0 ? holdsEvery(terms, holding) : inBody;
