@@ -44,7 +44,7 @@ async function countPer(
   const others = column === "source" ? { ...filters, sources: [] } : { ...filters, typeIds: [] };
   const { text, params } = search ? throughBlocks(others, search) : labelCondition(others);
   const counted = search
-    ? `count(*) AS notes ${text}`
+    ? `count(*) AS notes FROM ${text}`
     : `sum(notes) AS notes FROM tally WHERE ${text}`;
   return selectCounts(sql, `SELECT ${column} AS label, ${counted} GROUP BY ${column}`, params);
 }
@@ -116,7 +116,7 @@ export async function countMoreInSources(
   await inSteps(search.sources, SOURCES_PER_STEP, isWanted, async (sources) => {
     const { text, params } = matchingOnlyBySource(filters, search, sources);
     const [row] = await store.read((sql) =>
-      sql.all<{ notes: number }>(`SELECT count(*) AS notes ${text}`, params),
+      sql.all<{ notes: number }>(`SELECT count(*) AS notes FROM ${text}`, params),
     );
     more += row?.notes ?? 0;
   });

@@ -1,5 +1,5 @@
 import { toInstant } from "../library/records";
-import type { SqlReader } from "../storage/sql";
+import { type SqlReader, selectList } from "../storage/sql";
 import type { Filters, SortOrder } from "./filters";
 import type { Cursor } from "./note-query";
 import { matching } from "./rule";
@@ -28,13 +28,10 @@ export async function selectMonths(
 ): Promise<Month[]> {
   const { text, params } = await matching(sql, filters);
   // SQLite does not know the device's time zone everywhere, so the times are grouped here.
-  const [row] = await sql.all<{ times: string }>(
-    `SELECT json_group_array(created_at) AS times ${text}`,
-    params,
-  );
+  const times = await selectList<number>(sql, "created_at", text, params);
   const months: Month[] = [];
   let month: Month | undefined;
-  for (const time of new Float64Array(JSON.parse(row?.times ?? "[]")).sort()) {
+  for (const time of new Float64Array(times).sort()) {
     if (!month || time >= month.end) {
       const year = new Date(time).getFullYear();
       month = { year, start: firstOfMonth(time, 0), end: firstOfMonth(time, 1), notes: 0 };

@@ -6,7 +6,8 @@ import { deleteType, mergeType } from "../labels/type-commands";
 import { NO_TYPE } from "../library/records";
 import { deleteNotes, relabelNotes } from "../notes/note-commands";
 import { countBySource, countByType, countForList, countMoreInSources } from "./counts";
-import { selectIds } from "./note-query";
+import { NO_FILTERS } from "./filters";
+import { checkSelection, selectIds } from "./note-query";
 
 const START = Date.UTC(2026, 0, 1);
 const SOURCES = ["", "Book", "Café", "播客"];
@@ -230,3 +231,19 @@ test("pages, counts, sources and search agree with an in-memory library after ra
   });
   await fc.assert(property, { seed: 1, numRuns: 40 });
 });
+
+test.each([1, 6000])(
+  "a selection with %i unknown notes tells the gone from the hidden",
+  async (length) => {
+    const { add, store } = await openLibrary();
+    const [rye, oats, deleted] = [await add("rye"), await add("oats"), await add("old rye")];
+    await deleteNotes(store, [deleted.id]);
+    const gone = [deleted.id, ...Array.from({ length }, (_, index) => `unknown ${index}`)];
+    const filters = { ...NO_FILTERS, search: "rye" };
+    await add("more rye");
+    expect(await store.read(checkSelection, [rye.id, ...gone, oats.id], filters)).toEqual({
+      gone,
+      hidden: 1,
+    });
+  },
+);

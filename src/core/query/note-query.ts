@@ -1,6 +1,6 @@
 import { selectNotes } from "../library/note-rows";
 import type { Note } from "../library/records";
-import type { Clause, SqlReader } from "../storage/sql";
+import { type Clause, type SqlReader, selectList } from "../storage/sql";
 import { type Filters, isFiltering, NO_FILTERS, type SortOrder } from "./filters";
 import { matching, matchingByDate, passing } from "./rule";
 
@@ -26,7 +26,7 @@ function pageOf(
   const cursor = after ? [Date.parse(after.createdAt), after.id] : [];
   // The inner query finds the page, so no body is loaded for a note that misses it.
   // A limit that is one bare value would make SQLite plan the statement again at every use.
-  const page = `SELECT seq ${text} ${keyset} ${order} LIMIT ? + 0`;
+  const page = `SELECT seq FROM ${text} ${keyset} ${order} LIMIT ? + 0`;
   return selectNotes(sql, `WHERE seq IN (${page}) ${order}`, [...params, ...cursor, limit]);
 }
 
@@ -40,11 +40,11 @@ export async function selectPage(
   return matches ? pageOf(sql, matches, sort, page) : [];
 }
 
-/** `FROM … WHERE …` for those of `ids` that are live and pass. */
+/** What follows FROM, for those of `ids` that are live and pass. */
 async function passingAmong(sql: SqlReader, ids: string[], filters: Filters): Promise<Clause> {
   const { text, params } = await passing(sql, filters);
   return {
-    text: `FROM (SELECT key AS place, value AS wanted FROM json_each(?))
+    text: `(SELECT value AS wanted FROM json_each(?))
            CROSS JOIN notes ON notes.id = wanted WHERE ${text}`,
     params: [JSON.stringify(ids), ...params],
   };
@@ -60,19 +60,14 @@ export async function selectPageAmong(
   return pageOf(sql, await passingAmong(sql, ids, NO_FILTERS), sort, page);
 }
 
-async function idsOf(sql: SqlReader, { text, params }: Clause): Promise<string[]> {
-  // One row crosses to JavaScript far faster than one per note.
-  const [row] = await sql.all<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids ${text}`,
-    params,
-  );
-  return JSON.parse(row?.ids ?? "[]");
-}
-
 /** The id of every live note that passes. */
 export async function selectIds(sql: SqlReader, filters: Filters): Promise<string[]> {
-  return idsOf(sql, await matching(sql, filters));
+  const { text, params } = await matching(sql, filters);
+  return selectList(sql, "id", text, params);
 }
+
+/** For more notes than this, reading an index through is quicker than looking each one up. */
+const MOST_LOOK_UPS = 5000;
 
 /** Those of `ids` that are live and pass, in the order given. */
 export async function keepPassing(
@@ -80,8 +75,10 @@ export async function keepPassing(
   ids: string[],
   filters: Filters,
 ): Promise<string[]> {
-  const { text, params } = await passingAmong(sql, ids, filters);
-  return idsOf(sql, { text: `FROM (SELECT id ${text} ORDER BY place)`, params });
+  const isFew = ids.length <= MOST_LOOK_UPS;
+  const { text, params } = await (isFew ? passingAmong(sql, ids, filters) : matching(sql, filters));
+  const found = new Set(await selectList<string>(sql, "id", text, params));
+  return ids.filter((id) => found.has(id));
 }
 
 export async function passes(sql: SqlReader, noteId: string, filters: Filters): Promise<boolean> {
@@ -94,13 +91,10 @@ export async function checkSelection(
   ids: string[],
   filters: Filters,
 ): Promise<{ gone: string[]; hidden: number }> {
-  const gone = await idsOf(sql, {
-    text: `FROM (SELECT value AS id FROM json_each(?)) AS selected
-           WHERE NOT EXISTS (SELECT 1 FROM notes WHERE notes.id = selected.id AND deleted = 0)`,
-    params: [JSON.stringify(ids)],
-  });
-  if (!isFiltering(filters)) return { gone, hidden: 0 };
-  const { text, params } = await passingAmong(sql, ids, filters);
-  const [row] = await sql.all<{ shown: number }>(`SELECT count(*) AS shown ${text}`, params);
-  return { gone, hidden: ids.length - gone.length - (row?.shown ?? 0) };
+  const live = await keepPassing(sql, ids, NO_FILTERS);
+  const shown = isFiltering(filters) ? await keepPassing(sql, live, filters) : live;
+  const hidden = live.length - shown.length;
+  if (live.length === ids.length) return { gone: [], hidden };
+  const kept = new Set(live);
+  return { gone: ids.filter((id) => !kept.has(id)), hidden };
 }

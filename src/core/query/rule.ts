@@ -35,7 +35,7 @@ function conditionOf(filters: Filters, search: Search | null): Clause {
 export function throughBlocks(filters: Filters, { blocks, condition }: BlockSearch): Clause {
   const { text, params } = allOf(condition, LIVE, labelCondition(filters));
   return {
-    text: `FROM (SELECT value * ${BLOCK_SIZE} AS first_seq FROM json_each(?))
+    text: `(SELECT value * ${BLOCK_SIZE} AS first_seq FROM json_each(?))
            CROSS JOIN note_search ON seq >= first_seq AND seq < first_seq + ${BLOCK_SIZE}
            CROSS JOIN notes USING (seq) WHERE ${text}`,
     params: [JSON.stringify(blocks), ...params],
@@ -45,7 +45,7 @@ export function throughBlocks(filters: Filters, { blocks, condition }: BlockSear
 /** Indexes are named, because the planner has no statistics and can pick one that reads every note. */
 function throughIndex(filters: Filters, search: Search | null): Clause {
   const through = (index: string, { text, params }: Clause): Clause => ({
-    text: `FROM notes INDEXED BY ${index} WHERE ${text}`,
+    text: `notes INDEXED BY ${index} WHERE ${text}`,
     params,
   });
   if (filters.sources.length === 0) {
@@ -67,7 +67,7 @@ export async function passing(sql: SqlReader, filters: Filters): Promise<Clause>
   return conditionOf(filters, await searchOf(sql, filters));
 }
 
-/** `FROM … WHERE …` for the live notes that pass, for a statement that reads them all. */
+/** What follows FROM, for the live notes that pass, for a statement that reads them all. */
 export async function matching(sql: SqlReader, filters: Filters): Promise<Clause> {
   const search = await searchOf(sql, filters);
   return search ? throughBlocks(filters, search) : throughIndex(filters, null);
@@ -80,7 +80,7 @@ export async function matchingByDate(sql: SqlReader, filters: Filters): Promise<
   return search.blocks.length > 0 ? throughBlocks(filters, search) : null;
 }
 
-/** `FROM … WHERE …` for the notes of `sources` that pass only when sources are searched too. */
+/** What follows FROM, for the notes of `sources` that pass only when sources are searched too. */
 export function matchingOnlyBySource(
   filters: Filters,
   { condition, inBodyOrSource }: Search,
@@ -92,5 +92,5 @@ export function matchingOnlyBySource(
     labelCondition(filters),
     onNote(allOf({ ...condition, text: `NOT (${condition.text})` }, inBodyOrSource)),
   );
-  return { text: `FROM notes INDEXED BY notes_by_labels WHERE ${text}`, params };
+  return { text: `notes INDEXED BY notes_by_labels WHERE ${text}`, params };
 }

@@ -1,6 +1,6 @@
 import type { Filters } from "../query/filters";
 import { matching } from "../query/rule";
-import { inBatches, type SqlReader } from "../storage/sql";
+import { inBatches, type SqlReader, selectList } from "../storage/sql";
 import type { Place } from "../text/places";
 import { readPlace } from "../text/sections";
 
@@ -29,22 +29,22 @@ async function selectPlaces(
 ): Promise<Map<number, Place>> {
   const places = new Map<number, Place>();
   let unplaced = seqs;
-  for (const text of ENDS_THEN_WHOLE) {
+  for (const part of ENDS_THEN_WHOLE) {
     const batches = inBatches(unplaced);
     unplaced = [];
     for (const batch of batches) {
       // A place is below a blank line, so a text with fewer than two line breaks has none.
-      const [row] = await sql.all<{ seqs: string; texts: string }>(
-        `SELECT json_group_array(seq) AS seqs, json_group_array(${text}) AS texts
-         FROM json_each(?) CROSS JOIN note_texts ON seq = value WHERE body GLOB ?`,
+      const rows = await selectList<[number, string]>(
+        sql,
+        `json_array(seq, ${part})`,
+        "json_each(?) CROSS JOIN note_texts ON seq = value WHERE body GLOB ?",
         [JSON.stringify(batch), "*\n*\n*"],
       );
-      const texts: string[] = JSON.parse(row?.texts ?? "[]");
-      (JSON.parse(row?.seqs ?? "[]") as number[]).forEach((seq, at) => {
-        const place = readPlace(texts[at] ?? "", source);
+      for (const [seq, text] of rows) {
+        const place = readPlace(text, source);
         if (place) places.set(seq, place);
         else unplaced.push(seq);
-      });
+      }
     }
   }
   return places;
@@ -60,16 +60,12 @@ export async function selectBookOrder(
   source: string,
 ): Promise<string[]> {
   const { text, params } = await matching(sql, { ...filters, sources: [source] });
-  const [row] = await sql.all<{ seqs: string; ids: string }>(
-    `SELECT json_group_array(seq) AS seqs, json_group_array(id) AS ids
-     FROM (SELECT seq, id ${text} ORDER BY created_at, id)`,
-    params,
-  );
-  const seqs: number[] = JSON.parse(row?.seqs ?? "[]");
-  const ids: string[] = JSON.parse(row?.ids ?? "[]");
+  const oldestFirst = `(SELECT seq, id FROM ${text} ORDER BY created_at, id)`;
+  const notes = await selectList<[number, string]>(sql, "json_array(seq, id)", oldestFirst, params);
+  const seqs = notes.map(([seq]) => seq);
   const places = await selectPlaces(sql, seqs, source);
-  const entries = ids.map((id, at) => {
-    const place = places.get(seqs[at] ?? 0);
+  const entries = notes.map(([seq, id]) => {
+    const place = places.get(seq);
     return { id, page: pageOf(place), location: place?.location?.start ?? NOWHERE };
   });
   // A page cannot be compared with a location, so pages lead only if every place has one.

@@ -36,7 +36,7 @@ export async function pickNote(
   const [note] = await selectNotes(
     sql,
     `WHERE seq = (
-       SELECT seq ${text}
+       SELECT seq FROM ${text}
        AND seq NOT IN (SELECT seq FROM notes WHERE id IN (SELECT value FROM json_each(?)))
        LIMIT 1 OFFSET ?
      )`,

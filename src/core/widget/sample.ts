@@ -12,10 +12,13 @@ export const MOST_ROWS_READ = 4000;
  */
 export async function sampleIds(sql: SqlReader, filters: Filters, size: number): Promise<string[]> {
   const { text, params } = await matching(sql, filters);
-  const isMany = await sql.all(`SELECT 1 ${text} LIMIT 1 OFFSET ?`, [...params, MOST_ROWS_READ]);
+  const isMany = await sql.all(`SELECT 1 FROM ${text} LIMIT 1 OFFSET ?`, [
+    ...params,
+    MOST_ROWS_READ,
+  ]);
   const rule = await passing(sql, filters);
   const rows = await (isMany.length === 0
-    ? sql.all<{ id: string }>(`SELECT id ${text} ORDER BY random() LIMIT ?`, [...params, size])
+    ? sql.all<{ id: string }>(`SELECT id FROM ${text} ORDER BY random() LIMIT ?`, [...params, size])
     : sql.all<{ id: string }>(
         `WITH RECURSIVE tries (seq) AS (
            SELECT 0

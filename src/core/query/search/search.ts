@@ -1,5 +1,5 @@
 import { requireRefolded } from "../../library/refold";
-import { allOf, type Clause, type SqlReader } from "../../storage/sql";
+import { allOf, type Clause, type SqlReader, selectList } from "../../storage/sql";
 import { writeCount } from "../../storage/write-count";
 import { fold, searchTerms } from "../../text/fold";
 import { holdsTerm, isPlain, type PatternSyntax, patternsOf } from "../../text/terms";
@@ -35,10 +35,7 @@ async function readSources(
   from: string,
   known?: FoldedSources,
 ): Promise<FoldedSources> {
-  const [row] = await sql.all<{ names: string }>(
-    `SELECT json_group_array(DISTINCT source) AS names FROM ${from}`,
-  );
-  const names: string[] = JSON.parse(row?.names ?? "[]");
+  const names = await selectList<string>(sql, "DISTINCT source", from);
   return new Map(names.map((name) => [name, known?.get(name) ?? fold(name)]));
 }
 
@@ -158,14 +155,14 @@ async function withBlocksOf(
   sources: string[],
   blocks: number[],
 ): Promise<number[]> {
-  const [row] = await sql.all<{ blocks: string }>(
-    `SELECT json_group_array(DISTINCT seq / ${BLOCK_SIZE}) AS blocks
-     FROM notes INDEXED BY notes_by_labels
+  const ofSources = await selectList<number>(
+    sql,
+    `DISTINCT seq / ${BLOCK_SIZE}`,
+    `notes INDEXED BY notes_by_labels
      WHERE deleted = 0 AND source IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(sources)],
   );
-  const all = new Set<number>([...blocks, ...JSON.parse(row?.blocks ?? "[]")]);
-  return [...all].sort((a, b) => a - b);
+  return [...new Set([...blocks, ...ofSources])].sort((a, b) => a - b);
 }
 
 /**
