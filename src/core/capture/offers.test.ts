@@ -73,6 +73,8 @@ test.each([
   "Tides.\n\n— Salt Roads by Ann Reed",
   "Tides.\n-- “Salt Roads”, by Ann Reed.\nRead on: https://a.example/1",
   "“Tides.” – Salt Roads by Ann Reed\n\nhttps://a.example/1",
+  "Tides keep no diary. — Salt Roads By Ann Reed",
+  "Tides.\n—\u00a0Salt Roads by\u00a0Ann Reed",
 ])("the last credit in %j is offered, and a sender's prompt is not", (text) => {
   const shared = { text, title: "Share via" };
   const offered = sourcesOfOrigin([], null, shared, lastCredit(text));

@@ -139,12 +139,21 @@ export function creditedWork(text: string): string | null {
   return null;
 }
 
-/** "— Title by Author" as a last line, but for links. A title may have its own "by". */
-const LAST_CREDIT =
-  /(?:^|\n|(?<=["”»] ))[ \t]{0,8}(?:--?|[–—―~]{1,2}) ?(?!\[)(?:from )?["“«*_]?(?<title>\S.{0,300})(?<!["”»*_,])["”»*_]?,? by (?<names>.{1,200}?)(?:(?:\s{0,4}\n[^\n]{0,60}?)?\s{1,8}(?<link>https?:\/\/\S+))?$/;
+/** "— Title by Author" at the end of a text, but for a link. A title may have its own "by". */
+const LAST_CREDIT = new RegExp(
+  [
+    // A dash that starts a line or follows a sentence, and that is no checklist's.
+    String.raw`(?:^|\n|(?<=["”».!?…] ))[ \t]{0,8}(?:--?|[–—―~]{1,2}) ?(?!\[)`,
+    String.raw`(?:from )?["“«*_]?(?<title>\S.{0,300})(?<!["”»*_,])["”»*_]?,?`,
+    " [Bb]y (?<names>.{1,200}?)",
+    // The link may have a few words before it, such as "Read it here:".
+    String.raw`(?:(?:\s{0,4}\n[^\n]{0,60}?)?\s{1,8}(?<link>https?://\S+))?$`,
+  ].join(""),
+);
 
 function lastCreditSlots(text: string): Slots {
-  return LAST_CREDIT.exec(text.trimEnd().slice(-END_LENGTH))?.groups ?? {};
+  const end = text.trimEnd().slice(-END_LENGTH).replaceAll("\u00a0", " ");
+  return LAST_CREDIT.exec(end)?.groups ?? {};
 }
 
 /** The work that the last line of `text` may credit, whoever sent it. */

@@ -73,6 +73,8 @@ test.each([
   [`${MOON.replace("1", "2")}◆ One\n\n▪ Ebb.\n\n◆ Two\n\n▪ Flow.`, "◆ One\n\n▪ Ebb.\n\n◆ Two\n\n▪ Flow.", BOOK],
   [`${MOON.replace("Salt", "Well-Worn - Salt")}▪ ${WORDS}`, WORDS, `Well-Worn - ${BOOK}`],
   [`${MOON.replace(" - Ann Reed", "")}▪ ${WORDS}`, WORDS, "Salt Roads"],
+  [`${MOON.replace("Highlight: 1; Note", "高亮: 1; 备注")}▪ ${WORDS}`, WORDS, BOOK],
+  [`黑麦面包 ${DOUYIN} 复制此链接，打开【抖音短视频】，直接观看视频！`, `黑麦面包\n${DOUYIN}`, "douyin.com"],
   [`3.21 abc:/ 三步做好黑麦面包 ${DOUYIN} 复制此链接，打开Dou音搜索，直接观看视频！`, `三步做好黑麦面包\n${DOUYIN}`, "douyin.com"],
   [`8.02 :3pm Qrs:/ b@D.fg 02/11 3 步做面包 # 烘焙 ${DOUYIN} 复制此链接，打开抖音搜索，直接观看视频！`, `3 步做面包 # 烘焙\n${DOUYIN}`, "douyin.com"],
   [`1.50 复制打开抖音，看看【小林的作品】黑麦面包 ${DOUYIN} b@D.fg Qrs:/ 02/11 `, `黑麦面包\n小林\n${DOUYIN}`, "douyin.com"],

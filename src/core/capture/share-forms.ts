@@ -125,8 +125,9 @@ export const DROPPED_SLOTS: Record<string, RegExp> = {
   ),
   books: /Apple\sBooks|iBooks/,
   /** The last dash of the line, since a title can have its own. A book may have no author. */
-  beforeAuthor: / - (?!.{0,300} - )|(?= \(Highlight)/,
-  highlightCounts: /\(Highlights?: \d{1,5}; Notes?: \d{1,5}\)/,
+  beforeAuthor: / - (?!.{0,300} - )|(?= \([^()\n]{1,70}\)\s{0,8}─)/,
+  /** "(Highlight: 1; Note: 0)", in any language. */
+  highlightCounts: /\([^\d()\n]{1,24}[:：] ?\d{1,5}[;；][^\d()\n]{1,24}[:：] ?\d{1,5}\)/,
   rule: /─{5,60}/,
   onlyChapter: /◆(?![\s\S]*◆)/,
   onlyHighlight: /▪\ufe0f?(?![\s\S]*▪)/,
@@ -136,7 +137,7 @@ export const DROPPED_SLOTS: Record<string, RegExp> = {
     /(?=[ -~]{0,24}:\/(?!\/))(?:(?:\d\d\/\d\d|\w@\w\.\w\w|\w{2,3}:\/|:\d{1,2}[ap]m)(?: +|$)){1,4}/,
   douyinPost: /(?:图文)?作品/,
   openDouyin:
-    /[复復複][制製]此[链鏈]接[，,] ?打[开開](?:Dou音|抖音)(?:搜索|短视频)?[，,] ?直接[观觀]看[视視][频頻][！!]?/,
+    /[复復複][制製]此[链鏈]接[，,] ?打[开開]【?(?:Dou音|抖音)(?:搜索|短视频)?】?[，,] ?直接[观觀]看[视視][频頻][！!]?/,
   viaGoogle: /Shared via the Google [Aa]pp/,
   rights: /著作权归作者所有。商业转载请联系作者获得授权，非商业转载请注明出处。/,
   /** Xiaohongshu words this anew each time, always around its name and what to do with the text. */

@@ -15,7 +15,7 @@ test.each([
   ["a link as the url", { url: RYE }, RYE, "example.org"],
   ["a title and a link", { title: "Rye loaves", text: RYE }, `Rye loaves\n${RYE}`, "example.org"],
   ["a title that the link spells", { title: "rye", text: RYE }, `rye\n${RYE}`, "example.org"],
-  ["a title that starts a word", { title: "Day 1", text: "Day 12" }, "Day 1\nDay 12", ""],
+  ["a title that starts a word", { title: "Day 1", text: "Day 12" }, "Day 12\nDay 1", ""],
   [
     "a selection, title and url",
     { text: "Rye rises.", title: "Loaves", url: RYE },
@@ -34,6 +34,8 @@ test.each([
     "Rye rises.",
     "Firefox",
   ],
+  ["a longer prompt", { text: "rye", title: "Share this link via…" }, "rye", ""],
+  ["a title that starts like one", { text: "rye", title: "Share prices" }, "rye\nShare prices", ""],
   ["a Chinese prompt", { text: "黑麦", title: "分享到…" }, "黑麦", ""],
   ["a title that is the link", { title: RYE, text: RYE, url: RYE }, RYE, "example.org"],
   [

@@ -1,6 +1,7 @@
 import { LIMITS } from "../library/records";
 import { countCharacters, cutTo, fitsIn, holdsWhole, isBlank, tidy } from "../text/characters";
 import { findWebLinks } from "../text/links";
+import { anyOf } from "../text/patterns";
 import { firstSite, siteOf } from "../text/sites";
 import { creditedWork, type FormParts, kindleCredit, readForm } from "./read-form";
 
@@ -28,8 +29,15 @@ const LAST_LINK = /(?:^|\s)(https?:\/\/\S+)$/i;
 const AFTER_BOOK = /^(?:$|["”》,.]| by )/;
 
 /** What a sender calls its own share menu, which some pass on as the title. */
-const PROMPT =
-  /^(?:share(?: (?:via|with|to|using|link|text|this|page|selection))?|send (?:to|via)|(?:分享|共享)(?:到|至|给|給|方式|链接|連結|文本|文字)?|通过.{0,4}分享|共有(?:先|方法)?|공유(?:하기)?|teilen(?: (?:über|mit|via))?|partager(?: (?:via|avec|par))?|compart(?:ir|ilhar)(?: (?:v[ií]a|co[nm]|por|mediante))?|condividi(?: (?:con|via|tramite))?|поделиться(?: через)?)[\s.…:：]{0,4}$/i;
+const PROMPT_WORDS = anyOf(
+  /(?:share|sharing|send)(?: this)?(?: (?:article|highlight|link|note|page|post|quote|selection|text|url))?(?: (?:via|with|to|using))?/,
+  /(?:choose|select) (?:an )?app(?:lication)?|open with|complete action using/,
+  /(?:分享|共享)(?:链接|連結|文本|文字)?(?:到|至|给|給|方式)?|[发發傳]送[到至给給]|通过.{0,4}分享|选择(?:应用|分享方式)/,
+  /共有(?:先|方法)?|공유(?:하기)?|поделиться(?: через)?|paylaş|udostępnij(?: przez)?/,
+  /(?:teilen|delen)(?: (?:über|m[ei]t|via))?|partager(?: (?:via|avec|par))?/,
+  /(?:compart(?:ir|ilhar)|condividi)(?: (?:v[ií]a|co[nm]|por|mediante|tramite))?/,
+);
+const PROMPT = new RegExp(`^(?:${PROMPT_WORDS.source})[\\s.…:：]{0,4}$`, "i");
 
 /** The title of what was shared, or "" if the sender gave none. */
 export function titleOf({ title = "" }: SharedText): string {
@@ -71,12 +79,12 @@ function cutBeforeLastLink(text: string): string {
   return (cutTo(words, LIMITS.body - countCharacters(ending)).trimEnd() + ending).trimStart();
 }
 
-/** A page's title follows the words chosen from it. With no page, a title is the text's own heading. */
+/** The words that the person chose, then their page's title, then its link. */
 function inOrder(parts: Parts): string {
   const [title, url] = [newTitle(parts), newUrl(parts)];
   if (title === "" || url !== "") return joinLines(parts.text, title, url);
   const { words, link } = splitLastLink(parts.text);
-  return link || parts.url ? joinLines(words.trimEnd(), title, link) : joinLines(title, parts.text);
+  return joinLines(words.trimEnd(), title, link);
 }
 
 /** The words first and the link last. With no words, the work is all that there is to keep. */
