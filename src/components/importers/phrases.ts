@@ -129,7 +129,7 @@ export function describeReadableFiles(): string {
 }
 
 export function describeRefusal(refusal: Refusal): string {
-  const { textMegabytes, zipGigabytes } = FILE_LIMITS;
+  const { textMegabytes, rowMegabytes, zipGigabytes } = FILE_LIMITS;
   const entries = i18n.number(FILE_LIMITS.entries);
   const files = i18n.number(FILE_LIMITS.filesInZip);
   const row = "row" in refusal ? refusal.row : 0;
@@ -150,6 +150,7 @@ export function describeRefusal(refusal: Refusal): string {
     workbook: t`It is a spreadsheet’s own file. Save it as CSV first: in Excel, choose Save As and “CSV UTF-8”; in Google Sheets, File, Download and CSV.`,
     "old-takeout": t`It is an old export from Google Keep, with its notes only as web pages. Export them again at takeout.google.com.`,
     "bad-quotes": t`Row ${row} has a quotation mark that is not closed, or has text after it. Correct the row, or save the file again from a spreadsheet.`,
+    "row-too-long": t`Row ${row} is longer than ${rowMegabytes} MB. Look in it for a quotation mark that is not closed.`,
     "too-many-cells": t`Row ${row} has more cells than the first. Put quotation marks around text that has a comma or a semicolon in it.`,
   }[refusal.kind];
 }

@@ -269,6 +269,12 @@ test("the preview says what Add notes then does, and its samples are new notes",
   for (const { note } of samples) expect(await a.store.get(note.id)).toEqual(note);
 });
 
+test("the preview shows a sheet's last row, which may be no note", async () => {
+  const preview = await previewOf("Text,Page\nOne,1\nTwo,2\nThree,3\nTotal,6");
+  const { samples } = await lookAhead((await device()).store, preview, OWN_TYPES);
+  expect(samples.map(({ note }) => note.body.split("\n")[0])).toEqual(["One", "Two", "Total"]);
+});
+
 test("new entries join a renamed book, also after a sync with a device that has the old name", async () => {
   const [a, b] = [await device(), await device()];
   await a.bringIn(FILE);

@@ -20,7 +20,7 @@ export interface AddCounts extends Pick<Plan, "alreadyHere" | "deletedHere" | "n
 
 /** What Add notes would do. */
 export interface Outlook extends AddCounts {
-  /** The first few of the notes that are new, as they will be stored. */
+  /** The first two new notes, and the last, which shows a sheet's "Total" row if it has one. */
   samples: { note: Note; type: NoteType | null }[];
 }
 
@@ -31,27 +31,11 @@ export interface AddedSummary extends AddCounts {
   undo(onProgress?: OnProgress): Promise<boolean>;
 }
 
-const SAMPLES = 3;
 /** The share of the time that goes to comparing the file with the library. */
 const COMPARING = 0.2;
 
-function countsOf({
-  added,
-  changed,
-  types,
-  alreadyHere,
-  deletedHere,
-  newSources,
-}: Plan): AddCounts {
-  const newTypes = types.made.length;
-  return {
-    added: added.length,
-    updated: changed.length,
-    alreadyHere,
-    deletedHere,
-    newTypes,
-    newSources,
-  };
+function countsOf({ added, changed, types, books: _, ...counts }: Plan): AddCounts {
+  return { ...counts, added: added.length, updated: changed.length, newTypes: types.made.length };
 }
 
 function toRecord(entry: IncomingNote, { types, books }: Plan, now: number): Note {
@@ -83,7 +67,8 @@ export async function lookAhead(
 ): Promise<Outlook> {
   const now = store.services.now();
   const plan = await store.read(selectPlan, preview, { ...options, now }, onProgress);
-  const samples = plan.added.slice(0, SAMPLES).map((entry) => ({
+  const ends = plan.added.filter((_, at, all) => at < 2 || at === all.length - 1);
+  const samples = ends.map((entry) => ({
     note: toRecord(entry, plan, now),
     type: entry.type && plan.types.typeFor(entry.type),
   }));

@@ -10,6 +10,7 @@ import { fileOf } from "../../../test/support/sync";
 import { CancelledError } from "../library/progress";
 import { bodySchema, sourceSchema } from "../library/records";
 import { isFromAnotherApp, openFile } from "./open-file";
+import { previewFile } from "./preview";
 import { FILE_LIMITS, MAX_TEXT_BYTES } from "./refusal";
 
 const TAKEOUT = {
@@ -214,6 +215,15 @@ test("every reader can be cancelled", async () => {
   for (const content of OTHER_APPS) {
     await expect(openFile(fileOf(content), cancel)).rejects.toThrow(CancelledError);
   }
+});
+
+test("a long cell can be cancelled while it is being split into notes", async () => {
+  const file = await openFile(fileOf(`Text\n${"dig ".repeat(50_000)}`));
+  let pauses = 0;
+  const cancelLate = async () => {
+    if (++pauses === 5) throw new CancelledError();
+  };
+  await expect(previewFile(file, undefined, cancelLate)).rejects.toThrow(CancelledError);
 });
 
 test("another app's file is told from any other", async () => {

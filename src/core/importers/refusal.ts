@@ -3,6 +3,8 @@ export const FILE_LIMITS = {
   zipGigabytes: 50,
   /** For a text file, and for the text unpacked from a zip. */
   textMegabytes: 40,
+  /** A row is read in one go, with no pause for Cancel. A spreadsheet's cell holds 0.05 MB. */
+  rowMegabytes: 4,
   entries: 100_000,
   /** Keep writes two files a note, and its attachments. */
   filesInZip: 600_000,
@@ -29,7 +31,7 @@ export type Refusal =
         | "zip-without-notes";
     }
   /** Rows count from 1, as a spreadsheet shows them. */
-  | { kind: "bad-quotes" | "too-many-cells"; row: number };
+  | { kind: "bad-quotes" | "too-many-cells" | "row-too-long"; row: number };
 
 export class RefusedFileError extends Error {
   constructor(readonly refusal: Refusal) {

@@ -1,5 +1,6 @@
 import type { OnProgress } from "../../library/progress";
 import { isBlank } from "../../text/characters";
+import { withPlainNumbers } from "../../text/places";
 import { readDate } from "../dates";
 import { idFor, Reading, visitEach } from "../plain-note";
 import { cellIn, columnNames, dataRows, type Layout, type Table } from "../table/table";
@@ -49,7 +50,8 @@ export async function readReadwise(
       if (isHeading || !hasQuote) return reading.leaveOut(isHeading ? "heading" : "empty");
     }
     const text = hasQuote ? cell("highlight") : comment;
-    const [source, author, location] = [cell("booktitle"), cell("bookauthor"), cell("location")];
+    const [source, author] = [cell("booktitle"), cell("bookauthor")];
+    const location = withPlainNumbers(cell("location"));
     const placeName = PLACES.get(cell("locationtype"));
     reading.notes.push({
       // 0.2.0 read an export with no dates as a sheet, and its rows keep those ids.

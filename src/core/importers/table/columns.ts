@@ -52,6 +52,7 @@ export function columnsNamedBy(header: readonly string[]): Columns {
     : columns;
 }
 
+const countNames = (cells: readonly string[]): number => Object.keys(columnsNamedBy(cells)).length;
 const filled = ({ cells }: Row): number => cells.filter(Boolean).length;
 
 /** A statement, where a form's header would be a question. */
@@ -60,7 +61,7 @@ const SENTENCE = /\S{4}[.!]$|[。！]$|^(?:\S+ ){5,}\S*[^?)]$/;
 /** Names are short, are not dates, and do not come again as values such as "Quote" do. */
 function couldBeHeader({ cells }: Row, others: readonly Row[]): boolean {
   if (cells.some((cell) => cell.length > LONGEST_NAME * 2 || readDate(cell))) return false;
-  const named = Object.keys(columnsNamedBy(cells)).length;
+  const named = countNames(cells);
   if (named < 3 && cells.some((cell) => SENTENCE.test(cell))) return false;
   const recurring = cells.filter(
     (cell, at) => cell && others.some((row) => row.cells[at] === cell),
@@ -87,17 +88,24 @@ function standsOut(row: Row, named: number, above: readonly Row[]): boolean {
   return named === filled(row) || filled(row) > widest + Number(named === 2 && !isAfterGap);
 }
 
+/** A note's own type and source, as in "Tides turn,Quote,Book", straight below other notes. */
+function endsInLabels({ cells, number }: Row, above: readonly Row[]): boolean {
+  const [first = "", ...others] = cells;
+  const followsNotes = above.length > 1 && above.at(-1)?.number === number - 1;
+  return followsNotes && others.length === 2 && first.includes(" ") && countNames([first]) === 0;
+}
+
 export function findTableStart(rows: readonly Row[]): TableStart {
   const widths = rows.map(filled).sort((a, b) => a - b);
   const usualWidth = widths[Math.floor(widths.length / 2)] ?? 0;
   const firstFull = rows.findIndex((row) => filled(row) >= Math.min(usualWidth, 2));
   const isHeader = (row: Row): boolean => {
     const others = rows.filter(({ cells }) => cells.some((cell, at) => cell !== row.cells[at]));
-    return couldBeHeader(row, others);
+    return couldBeHeader(row, others) && !endsInLabels(row, rows.slice(0, rows.indexOf(row)));
   };
   let best: TableStart = { at: Math.max(0, firstFull), hasHeader: false, named: 0 };
   for (const [at, row] of rows.entries()) {
-    const named = Object.keys(columnsNamedBy(row.cells)).length;
+    const named = countNames(row.cells);
     const isLikely = at === firstFull || standsOut(row, named, rows.slice(0, at));
     if (named > best.named && isLikely && isHeader(row)) best = { at, hasHeader: true, named };
   }

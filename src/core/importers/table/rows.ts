@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import type { OnProgress } from "../../library/progress";
-import { checkEntryCount, RefusedFileError } from "../refusal";
+import { checkEntryCount, FILE_LIMITS, RefusedFileError } from "../refusal";
 
 /** A row that has something in it, with its cells trimmed. */
 export interface Row {
@@ -16,6 +16,7 @@ export interface Dialect {
 
 /** On Hermes, papaparse takes time that grows with the square of what it is given at once. */
 const PIECE = 2 ** 14;
+const LONGEST_ROW = FILE_LIMITS.rowMegabytes * 2 ** 20;
 const SAMPLE_ROWS = 50;
 /** A tab-separated file may not quote at all, so that a quotation mark in it is only text. */
 const NO_QUOTES = "\0";
@@ -83,11 +84,14 @@ export async function readRows(
     const { data, errors, meta } = parse(text.slice(start, start + length), dialect, isLast);
     // The row that the piece cuts through is read again with the next piece.
     const broken = errors.find(({ row = 0 }) => row < data.length);
-    if (mayNotQuote && (broken || data.some((cells) => cells.some(holdsRows)))) {
+    const isTooLong = data.length === 0 && length >= LONGEST_ROW;
+    if (mayNotQuote && (broken || isTooLong || data.some((cells) => cells.some(holdsRows)))) {
       return readRows(text, { ...dialect, quoteChar: NO_QUOTES }, onProgress);
     }
-    if (broken)
-      throw new RefusedFileError({ kind: "bad-quotes", row: before + (broken.row ?? 0) + 1 });
+    if (broken || isTooLong) {
+      const row = before + (broken?.row ?? 0) + 1;
+      throw new RefusedFileError({ kind: broken ? "bad-quotes" : "row-too-long", row });
+    }
     for (const row of toRows(data, before)) rows.push(row);
     checkEntryCount(rows.length - 1);
     before += data.length;

@@ -106,6 +106,19 @@ test.each([
   await expect(previewOf(file)).rejects.toMatchObject({ refusal });
 });
 
+test("a row too long to read without a pause is refused", async () => {
+  const refusal = { kind: "row-too-long", row: 3 };
+  await expect(previewOf(`Text,Type\nOne,Idea\n"${"a".repeat(5e6)}`)).rejects.toMatchObject({
+    refusal,
+  });
+});
+
+test("the first note with labels is no header, although they are called Quote and Book", async () => {
+  const file = "Reeds bend,,\nEels travel,,\nMud keeps,Quote,Book\nDig,Idea,Walk";
+  const { bodies } = await previewOf(file, (layout) => ({ ...layout, columns: { text: 0 } }));
+  expect(bodies).toEqual(["Reeds bend", "Eels travel", "Mud keeps", "Dig"]);
+});
+
 test("Readwise's CSV", async () => {
   const book = "Salt Roads,Ann Reed,B000";
   const { kind, notes, omitted } = await previewOf(
