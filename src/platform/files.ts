@@ -20,7 +20,7 @@ function discard(name: string): void {
   if (folder.exists) folder.delete();
 }
 
-/** Deletes the last file that was shared, and the copy of the last file that was picked. */
+/** Deletes the last file that was shared, and any picked file's copy that a kill has left. */
 export function discardExports(): void {
   discard(EXPORTS);
   discard(PICKED);
@@ -73,22 +73,30 @@ async function copyToCache({ uri, size = 0 }: DocumentPickerAsset): Promise<File
   return copy;
 }
 
+/** The copy is deleted at once. It stays readable until its handle is garbage collected. */
+function openCopy(copy: File): PickedFile {
+  const [size, handle] = [copy.size, copy.open(FileMode.ReadOnly)];
+  copy.delete();
+  return { size, read: async (start, end) => readFrom(handle, start, Math.min(end, size)) };
+}
+
 /**
  * Lets the user choose a file, and gives what `read` makes of it, or null for no choice. The file
- * can be read again later, until the next pick or `discardExports`.
+ * can be read again later, as when Import hands it to Bring in notes.
  */
 export async function withPickedFile<Result>(
   read: (file: PickedFile) => Promise<Result>,
 ): Promise<Result | null> {
-  // No system knows the extension, so the picker offers everything. On Android the picker's own
-  // copy would freeze the screen.
-  const options = { type: "*/*", copyToCacheDirectory: Platform.OS === "ios" };
-  const asset = (await getDocumentAsync(options)).assets?.[0];
+  // On Android the picker's own copy would freeze the screen.
+  const copyToCacheDirectory = Platform.OS === "ios";
+  // No system knows the extension, so the picker offers everything.
+  const asset = (await getDocumentAsync({ type: "*/*", copyToCacheDirectory })).assets?.[0];
   if (!asset) return null;
-  let file = new File(asset.uri);
+  const file = new File(asset.uri);
+  if (copyToCacheDirectory) return read(openCopy(file));
   let handle = openInPlace(file);
-  if (!handle) file = await copyToCache(asset);
-  const size = handle?.size ?? file.size;
+  if (!handle) return read(openCopy(await copyToCache(asset)));
+  const size = handle.size ?? 0;
   try {
     return await read({
       size,

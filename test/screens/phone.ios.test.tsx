@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { causeOf } from "@/core/problems/cause";
-import { discardExports, saveNewFile, withPickedFile } from "@/platform/files";
+import { saveNewFile, withPickedFile } from "@/platform/files";
 import { allowLocalNetwork, loopbackFetch } from "../native/fetch";
 import { backOutOfSaving, chooseFile, fillDisk, isInAnyFile, sharedFiles } from "../native/files";
 import { setWifiAddress } from "../native/netinfo";
@@ -112,10 +112,9 @@ test("saving on a full disk fails as that, and does not end the app", async () =
   expect(await save().catch(causeOf)).toBe("disk-full");
 });
 
-test("the picker's copy of a file can be read until it is discarded", async () => {
+test("the picker's copy of a file is deleted at once, and can still be read", async () => {
   chooseFile("low tide");
   const file = await withPickedFile(async (picked) => picked);
   expect(Buffer.from(await file.read(4, 99)).toString()).toBe("tide");
-  discardExports();
   expect(isInAnyFile("low tide")).toBe(false);
 });
