@@ -1,9 +1,18 @@
 import { act, screen } from "@testing-library/react-native";
 import { NoteStore } from "@/core/note-store";
 import { closeDatabases } from "../native/expo-sqlite";
+import { chooseFile } from "../native/files";
 import { sendShare } from "../native/share";
 import { startLongWork } from "../support/drafts";
-import { cardTexts, renderApp, settle, tap, type, withLibrary } from "../support/render-app";
+import {
+  answer,
+  cardTexts,
+  renderApp,
+  settle,
+  tap,
+  type,
+  withLibrary,
+} from "../support/render-app";
 
 /** Starts the app on one note, and gives the library that the app has open. */
 async function startApp(link = null) {
@@ -73,4 +82,47 @@ test("a tick shows at once during long work, and outlasts an edit and a kill", a
   await work.cancel();
   await renderApp();
   expect(await withLibrary((library) => library.bodies())).toContain("- [x] rye\n- [x] oats");
+});
+
+test("a selection's Delete waits during long work, and its Undo closes no form", async () => {
+  const store = await startApp();
+  let work = startLongWork(store);
+  await tap("Select");
+  await tap("blue door", "checkbox");
+  await tap("Delete");
+  await answer("Delete");
+  for (const name of ["Change type", "Change source", "Copy", "Share", "Delete"]) {
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+  }
+  await act(work.finish);
+  await screen.findByText("Note deleted");
+
+  work = startLongWork(store);
+  await tap("Undo");
+  await tap("New note");
+  await type("Note", "gate");
+  await act(work.finish);
+  await tap("Save");
+  expect(cardTexts()).toEqual(["gate", "blue door"]);
+});
+
+test("Bring in notes waits for long work, and says how it ended on another screen", async () => {
+  const store = await startApp("notecapture://settings");
+  let work = startLongWork(store);
+  chooseFile("Text\nabandoned");
+  await tap("Bring in notes");
+  await tap("Cancel");
+  chooseFile("Text\nrye\nsalt");
+  await tap("Bring in notes");
+  expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+  await act(work.finish);
+  await screen.findByText("2 new notes");
+
+  work = startLongWork(store);
+  await tap("Add notes");
+  expect(screen.getByRole("button", { name: "Add notes" })).toBeDisabled();
+  await tap("Back");
+  await act(work.finish);
+  expect(await screen.findByText("You added 2 notes")).toBeOnTheScreen();
+  expect(await withLibrary((library) => library.bodies())).toEqual(["blue door", "salt", "rye"]);
 });
