@@ -39,9 +39,14 @@ interface Batch {
 /** A script that edits a record moves `updatedAt` and leaves the stamps, which then no longer hold. */
 function withTrueStamps(note: Note): Note {
   if (!note.stamps) return note;
-  const newest = Math.max(...Object.values(note.stamps).map(lastTimeOf));
-  const read = newest === Date.parse(note.updatedAt) ? note : { ...note, stamps: undefined };
-  return withStamps(note, (part) => stampOf(read, part));
+  const { stamps, ...plain } = note;
+  const newest = Math.max(...Object.values(stamps).map(lastTimeOf));
+  if (newest !== Date.parse(note.updatedAt)) return plain;
+  // An export from before a field existed has no stamp for it, and must not replace its value here.
+  const atCreation = { at: Math.min(Date.parse(note.createdAt), newest), by: note.deviceId };
+  return withStamps(note, (part) =>
+    part === "deleted" ? stampOf(note, part) : (stamps[part] ?? atCreation),
+  );
 }
 
 function onePerId(notes: readonly Note[]): Map<string, Note> {

@@ -199,6 +199,15 @@ describe("records without stamps", () => {
     expect(await a.bodies()).toEqual(["by a script"]);
   });
 
+  test("a part that a record's stamps leave out replaces no later choice", async () => {
+    const { a, b, note } = await shared();
+    await edit(a, note, { source: "Atlas" });
+    const record = await edit(b, note, { body: "second" });
+    const { source: _, ...stamps } = record.stamps;
+    await merge(a, { ...record, stamps });
+    expect(await shown(a, note)).toMatchObject({ body: "second", source: "Atlas" });
+  });
+
   test.each([[7], [{}], [{ body: { at: "soon" } }], [{ colour: {} }]])(
     "stamps of %j are ignored",
     async (stamps) => {
