@@ -21,7 +21,7 @@ function discard(name: string): void {
 }
 
 /** Deletes the last file that was shared, and any picked file's copy that a kill has left. */
-export function discardExports(): void {
+export function deleteCachedFiles(): void {
   discard(EXPORTS);
   discard(PICKED);
 }

@@ -14,7 +14,7 @@ export const withPickedFile: typeof Files.withPickedFile = async (read) => {
 };
 
 /** A download leaves no copy with the app. */
-export const discardExports: typeof Files.discardExports = () => undefined;
+export const deleteCachedFiles: typeof Files.deleteCachedFiles = () => undefined;
 
 export const shareNewFile: typeof Files.shareNewFile = async (name, fill) => {
   // A blob's bytes are kept outside the page's own memory.

@@ -1,6 +1,7 @@
 import * as Speech from "expo-speech";
 import { Platform } from "react-native";
-import type { SpeechEngine, Voice } from "@/core/speech/speech-engine";
+import type { SpeechEngine } from "@/core/speech/reader";
+import type { Voice } from "@/core/speech/voices";
 
 function whereItRuns(listed: Speech.Voice | Speech.WebVoice): Voice["runs"] {
   if ("localService" in listed) return listed.localService ? "on device" : "on a server";

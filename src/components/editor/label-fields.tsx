@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { bookIdIn } from "@/core/capture/book-names";
 import type { DraftFields } from "@/core/capture/drafts";
+import { bookIdIn } from "@/core/capture/own-names";
 import { parseShare, type SharedText } from "@/core/capture/shared-text";
 import { quickSources, sourcesOfOrigin } from "@/core/capture/source-suggestions";
 import { useSuggestions } from "@/hooks/queries/suggestions";

@@ -3,11 +3,14 @@ import { useLingui } from "@lingui/react/macro";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { PlainCard } from "@/components/list/note-card";
 import { Group, Row } from "@/components/ui/group";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import type { Outlook } from "@/core/importers/add-notes";
 import { openQuestion } from "@/core/importers/preview";
 import type { Layout } from "@/core/importers/table/table";
+import { fullDate } from "@/lib/times";
 import { useAnnouncement } from "@/platform/announce";
 import { useNoteStore } from "@/providers/library-provider";
 import { type PreviewStep, previewAgain } from "./bring-in-store";
@@ -18,7 +21,6 @@ import {
   describeOutlook,
   describeOutlookDetails,
 } from "./phrases";
-import { PreviewCard } from "./preview-card";
 import { ColumnQuestions, columnName, DateQuestion } from "./table-questions";
 
 function Lines({ label, lines }: { label: string; lines: string[] }): ReactElement | null {
@@ -31,6 +33,20 @@ function Lines({ label, lines }: { label: string; lines: string[] }): ReactEleme
         </Text>
       ))}
     </Group>
+  );
+}
+
+/** A card as the list will have it, but with its whole date, so that a misread one shows. */
+export function PreviewCard({ note, type }: Outlook["samples"][number]): ReactElement {
+  return (
+    <View testID="preview-card" className="rounded-xl border border-hairline bg-card">
+      <PlainCard
+        body={note.body}
+        source={note.source}
+        type={type}
+        when={fullDate(note.createdAt)}
+      />
+    </View>
   );
 }
 

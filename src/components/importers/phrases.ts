@@ -136,8 +136,8 @@ export function describeRefusal(refusal: Refusal): string {
   const readable = describeReadableFiles();
   return {
     empty: t`It is empty. Export it again.`,
-    "own-export": t`It is an export from this app, which Import reads.`,
-    unknown: t`It is not of a kind that the app knows. ${readable}`,
+    "own-export": t`It is an export from this app. Import it instead.`,
+    unknown: t`The app does not know this kind of file. ${readable}`,
     "not-utf8": t`It is neither a zip nor UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”. In a text editor, save it as UTF-8.`,
     "too-much-text": t`It is larger than ${textMegabytes} MB. Split it into smaller files.`,
     "too-many-entries": t`It has more than ${entries} entries. Split it into smaller files.`,
@@ -147,7 +147,7 @@ export function describeRefusal(refusal: Refusal): string {
     "zip-damaged": t`The zip is damaged or was cut short. Download it again.`,
     "zip-unsupported": t`The zip has a password, or is packed in a way that the app cannot unpack. Use the zip as it was exported.`,
     "zip-without-notes": t`The zip holds no notes from Keep or flomo. If it holds a file from another app, unpack that first.`,
-    workbook: t`It is a spreadsheet’s own file. Save it as CSV first: in Excel, choose Save As and “CSV UTF-8”; in Google Sheets, File, Download and CSV.`,
+    workbook: t`It is a workbook, such as an Excel file. Save it as CSV first: in Excel, choose Save As and “CSV UTF-8”; in Google Sheets, File, Download and CSV.`,
     "old-takeout": t`It is an old export from Google Keep, with its notes only as web pages. Export them again at takeout.google.com.`,
     "bad-quotes": t`Row ${row} has a quotation mark that is not closed, or has text after it. Correct the row, or save the file again from a spreadsheet.`,
     "row-too-long": t`Row ${row} is longer than ${rowMegabytes} MB. Look in it for a quotation mark that is not closed.`,

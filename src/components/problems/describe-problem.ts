@@ -9,7 +9,7 @@ function describePlace(place: string): string {
   const sentences: [RegExp, string][] = [
     [/^(host|join) a sync|^start hosting/, t`A sync did not finish.`],
     [/^export/, t`An export could not be saved.`],
-    [/^note an export/, t`An export was saved, but its date could not be noted.`],
+    [/^note an export/, t`An export was saved, but Settings may not show it as your latest.`],
     [/^import/, t`A file could not be imported.`],
     [/^bring in|another app/, t`Notes from another app could not be brought in.`],
     [/^open the library/, t`Your notes could not be opened.`],
@@ -42,7 +42,7 @@ function describeReason(problem: Problem): string {
   if (syncFailure) return describeFailure(syncFailure);
   const cause = causeIn(problem);
   return cause === "unexpected"
-    ? t`This is probably a fault in the app. Copy has the details for its makers.`
+    ? t`This is probably a fault in the app. Tap Copy to get the details for your feedback.`
     : describeCause(cause);
 }
 

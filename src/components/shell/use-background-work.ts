@@ -5,7 +5,7 @@ import type { Change } from "@/core/library/transaction";
 import type { NoteStore } from "@/core/note-store";
 import { scrubWhenQuiet } from "@/core/notes/quiet-scrub";
 import { keepSearchPrepared } from "@/core/query/search/upkeep";
-import { discardExports } from "@/platform/files";
+import { deleteCachedFiles } from "@/platform/files";
 import { recordProblem } from "@/platform/problem-log";
 import { useNoteStore } from "@/providers/library-provider";
 import { isFormOpen } from "@/stores/drafts-store";
@@ -17,7 +17,7 @@ const DELAY_MS = 1500;
 /** The last export waits in the cache. It goes at the start, and when it may hold erased text. */
 async function discardOldExports(changes: Change[]): Promise<void> {
   try {
-    if (changes.length === 0 || changes.some((change) => change.erasedText)) discardExports();
+    if (changes.length === 0 || changes.some((change) => change.erasedText)) deleteCachedFiles();
   } catch (error) {
     recordProblem("discard the last export", error);
   }

@@ -17,8 +17,8 @@ async function selectSameText(sql: SqlReader, id: string, body: string): Promise
 }
 
 /**
- * Such a note is the same up to the first link's parameters, and has those that name the page.
- * SQLite narrows by that, so only a few texts are read.
+ * A note that differs only in tracking is the same up to its first link's "?", and has every
+ * parameter that names the page. SQLite narrows by that, so only a few texts are read.
  */
 async function selectSameButForTracking(
   sql: SqlReader,

@@ -2,11 +2,10 @@ import { openLibrary } from "../../../test/support/library";
 import { selectSources } from "../labels/sources";
 import { deleteNotes } from "../notes/note-commands";
 import { tellApart } from "../text/tell-apart";
-import { bookIdIn, selectNamesOfBook } from "./book-names";
 import { selectDuplicate } from "./duplicates";
+import { bookIdIn, selectNamesOfBook, selectSourcesOfSite } from "./own-names";
 import { lastCredit } from "./read-form";
 import { pastedForm, readingsOf, switchReading } from "./readings";
-import { selectSourcesOfSite } from "./site-sources";
 import { selectUsualType, sourcesOfOrigin, suggestSources } from "./source-suggestions";
 
 const QUOTE = "“Tides keep no diary.”\n\nExcerpt From: Ann Reed. “Salt Roads.” Apple Books.";

@@ -162,7 +162,7 @@ export function lastCredit(text: string): string {
   return slots.title ? (workOf(slots) ?? bookSource(slots.title, slots.names ?? "")) : "";
 }
 
-/** Such a credit, where a link to Amazon shows that Kindle wrote it. */
+/** The work in that last line, if a link to Amazon shows that Kindle wrote the line. */
 export function kindleCredit(text: string): string | null {
   const slots = lastCreditSlots(text);
   return AMAZON.test(slots.link ?? "") ? workOf(slots) : null;

@@ -3,7 +3,7 @@ import { sharedEnds } from "../text/todos";
 import { readForm } from "./read-form";
 import { asShared, parseShare, type SharedText } from "./shared-text";
 
-/** A share in a known form, both ways. */
+/** A share in a known form: without the sender's own sentences, and as it was sent. */
 export interface Readings {
   passage: string;
   original: string;

@@ -62,7 +62,7 @@ export class DraftStore {
     private readonly services: DraftServices & DraftListeners,
   ) {
     const open = () => openDrafts(library, services);
-    this.entries = new StoredEntries(open, services.record, () => this.announce());
+    this.entries = new StoredEntries(open, services.record, () => this.notify());
   }
 
   /** Never fails: without its database it works from memory, and tries again at each write. */
@@ -144,7 +144,7 @@ export class DraftStore {
     return this.entries.close();
   }
 
-  private announce(): void {
+  private notify(): void {
     this.services.onChange(this.state());
   }
 
@@ -175,7 +175,7 @@ export class DraftStore {
   private async deliver(save: Save, isLate: boolean): Promise<SaveOutcome> {
     this.saves.set(save.key, save);
     const delivery = deliver(this.library, save, isLate);
-    this.announce();
+    this.notify();
     try {
       const note = await delivery;
       if (!note) {
@@ -193,7 +193,7 @@ export class DraftStore {
       this.saves.set(save.key, { ...save, failure });
       return { cause: failure };
     } finally {
-      this.announce();
+      this.notify();
     }
   }
 

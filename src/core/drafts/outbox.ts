@@ -35,7 +35,7 @@ export async function savedAmong(library: NoteStore, keys: string[]): Promise<Se
           unneeded,
         ]),
       )
-      // They do no harm, and the next start tries again.
+      // Spare receipts do no harm, and the next start tries again.
       .catch(() => undefined);
   }
   return new Set(receipts);

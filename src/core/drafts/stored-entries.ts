@@ -8,8 +8,8 @@ import type { DraftServices, OpenedDrafts } from "./open-drafts";
 const SOON_MS = 100;
 
 /**
- * The entries in memory, and the database that follows them. A change that cannot be written stays
- * owed, and goes with the next write.
+ * The entries in memory, and the database that follows them. A change that cannot be written
+ * goes with the next write.
  */
 export class StoredEntries {
   /** Why the last write failed. */

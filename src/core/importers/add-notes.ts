@@ -52,7 +52,7 @@ function toRecord(entry: IncomingNote, { types, books }: Plan, now: number): Not
     deleted: false,
     deviceId: FILE_DEVICE_ID,
   };
-  // As if the rename had carried it along, so it wins over another device's copy of the entry.
+  // The source is stamped like the book's rename, so that it wins over another device's old name.
   if (book && book.source !== entry.source) {
     note = stampedAsFile(note, "source", { at, carried: Math.max(book.since, at + 1) });
   }

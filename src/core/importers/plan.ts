@@ -142,7 +142,7 @@ class Planner {
       this.replaceText(stored, entry);
       return true;
     }
-    // A row's comment that a person reworded here is not new. A notebook's may well be.
+    // If a person edited a sheet's note here, the sheet's comment is the old wording, and not new.
     const isReworded = isEdited && wasBroughtIn(stored) && this.preview.kind === "spreadsheet";
     if (hasNewComment && !isReworded) return false;
     this.alreadyHere++;

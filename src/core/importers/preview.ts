@@ -84,9 +84,10 @@ async function previewReading(
   const fit = noteFitter(kind === "spreadsheet" ? typedBookSource : bookSource);
   const notes: IncomingNote[] = [];
   const adjusted = { split: 0, "cut-label": 0, undated: 0 };
-  const leftOut = new Map(reading.leftOut);
+  let repeated = 0;
   const byId = new Map<string, PlainNote>();
   const report = (): ReturnType<OnProgress> => onProgress?.(byId.size / reading.notes.length);
+  // Ids are made from this text, so its shape must stay as it is.
   function contentOf(entry: PlainNote): string {
     const fitted = fit(entry);
     return JSON.stringify([[bodyOf(fitted)], fitted.type]);
@@ -98,7 +99,7 @@ async function previewReading(
       const differs = twin && contentOf(twin) !== contentOf(entry);
       const id = differs ? idFor([entry.id, contentOf(entry)]) : entry.id;
       if (byId.has(id)) {
-        leftOut.set("repeated", (leftOut.get("repeated") ?? 0) + 1);
+        repeated++;
         continue;
       }
       byId.set(id, entry);
@@ -113,24 +114,16 @@ async function previewReading(
       if (!isOneNote) adjusted.split++;
       const createdAt = date ? momentOf(date) : EARLY_DATE;
       const stamp = date ? earliestMomentOf(date) : EARLY_DATE;
-      starts.forEach((start, piece) => {
-        const pieceId = piece === 0 ? id : idFor([id, piece]);
-        notes.push({
-          id: pieceId,
-          start,
-          rest,
-          type,
-          source,
-          createdAt,
-          position,
-          stamp,
-          revision,
-        });
-      });
+      const common = { rest, type, source, createdAt, position, stamp, revision };
+      for (const [piece, start] of starts.entries()) {
+        notes.push({ id: piece === 0 ? id : idFor([id, piece]), start, ...common });
+      }
     }
     await report();
   }
   separateEqualTimes(notes);
+  const leftOut = new Map(reading.leftOut);
+  if (repeated > 0) leftOut.set("repeated", repeated);
   const absorbed = reading.absorbed.filter(({ id }) => !byId.has(id));
   return { kind, notes, absorbed, history: reading.history, leftOut, adjusted };
 }

@@ -75,7 +75,10 @@ function isSameSource(a: string, b: string): boolean {
 const hasDate = (note: Note): boolean =>
   PARTS.every((part) => stampOf(note, part).at !== EARLY_DATE);
 
-/** Null if either has no date. Saving a sheet again can drop the seconds, or the whole time. */
+/**
+ * Null if the entry or the note has no date.
+ * Saving a sheet again can drop the seconds, or the whole time.
+ */
 function datesAgree(entry: IncomingNote, stored: Note): boolean | null {
   if (entry.stamp === EARLY_DATE || !hasDate(stored)) return null;
   const times = [entry.createdAt, Date.parse(stored.createdAt)];

@@ -1,7 +1,15 @@
 import { asSpoken } from "../text/glance";
 import { speechChunks } from "./chunks";
-import type { SpeechEngine, Voice } from "./speech-engine";
-import { chooseVoice, type VoiceRequest } from "./voices";
+import { chooseVoice, type Voice, type VoiceRequest } from "./voices";
+
+export interface SpeechEngine {
+  voices(): Promise<Voice[]>;
+  /** How long speech waits for `voices`. Absent if the engine cannot speak any sooner. */
+  voicesDeadlineMs?: number;
+  /** Gives whether the text was read to its end, and rejects if the engine fails. */
+  say(utterance: { text: string; rate: number; voice?: Voice }): Promise<boolean>;
+  stop(): void;
+}
 
 export type SpeechNotice = "default voice" | "only network voices" | "failed";
 

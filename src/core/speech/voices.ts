@@ -1,5 +1,14 @@
 import { languagesFor } from "./scripts";
-import type { Voice } from "./speech-engine";
+
+export interface Voice {
+  /** Absent where naming the language is enough, and the system then uses the one preferred. */
+  id?: string;
+  /** A BCP 47 tag. */
+  language: string;
+  /** Where the text is turned into sound. */
+  runs: "on device" | "on a server" | "unknown";
+  isDefault: boolean;
+}
 
 /** Codes that speech engines still use for languages that are known by another. */
 const USUAL_CODES: Record<string, string> = { cmn: "zh", in: "id", iw: "he", no: "nb", tl: "fil" };

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { selectNamesOfBook } from "@/core/capture/book-names";
-import { selectSourcesOfSite } from "@/core/capture/site-sources";
+import { selectNamesOfBook, selectSourcesOfSite } from "@/core/capture/own-names";
 import { selectRecentSources, selectUsualType } from "@/core/capture/source-suggestions";
 import type { SqlReader } from "@/core/storage/sql";
 import { reportFailedRead } from "@/lib/failures";

@@ -18,7 +18,7 @@ export interface Clipping extends Excerpt {
 }
 
 const DETAIL_LINE = /^[-–—]\s*\S.*\d/;
-/** A document can have no title, or one of several lines, and a title can look like a detail line. */
+/** Where the detail line can be, the likeliest first. A title can have no line, or several. */
 const DETAIL_LINE_NUMBERS = [1, 0, 2, 3, 4];
 const BOOKMARK =
   /bookmark|lesezeichen|signet|marcador|segnalibro|bladwijzer|закладк|ブックマーク|书签|書籤/i;

@@ -59,7 +59,7 @@ export class Passages {
         this.reading.leaveOut("replaced");
         this.absorb(passage, other, other.comments);
       } else if (shareWords(highlight, latest)) {
-        // 0.2.0 took this for a change, and the text that it stored then has to lose.
+        // 0.2.0 replaced `other` with this highlight. Counting a change lets the right text win over that.
         other.changes++;
       }
     }

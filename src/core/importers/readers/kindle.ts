@@ -13,7 +13,7 @@ import {
 import { isNote, type Passage, Passages } from "./kindle-passages";
 
 const SEPARATOR = /^[ \t\ufeff]*={10}[ \t]*$/m;
-/** One more than 0.2.0's, so that this reading of a file wins over that version's in a sync. */
+/** What each change adds to a revision. 0.2.0 added 1000, so in a sync its reading of a file loses. */
 const REVISION_STEP = 1001;
 
 /** An entry whose detail line has a bullet and a bar, next to a separator. */

@@ -55,7 +55,7 @@ export function columnsNamedBy(header: readonly string[]): Columns {
 const countNames = (cells: readonly string[]): number => Object.keys(columnsNamedBy(cells)).length;
 const filled = ({ cells }: Row): number => cells.filter(Boolean).length;
 
-/** A statement, where a form's header would be a question. */
+/** A sentence marks a row as a note. A question does not, since a survey's header has those. */
 const SENTENCE = /\S{4}[.!]$|[。！]$|^(?:\S+ ){5,}\S*[^?)]$/;
 
 /** Names are short, are not dates, and do not come again as values such as "Quote" do. */

@@ -1,8 +1,11 @@
+// What the person has called a book or a site before, to be offered as a new note's source.
 import type { SqlReader } from "../storage/sql";
 import { holdsWhole } from "../text/characters";
 import { labelKey } from "../text/fold";
-import { NOTES_READ } from "./site-sources";
+import { siteOf } from "../text/sites";
 
+/** Only the newest notes are read, so that a share opens as quickly in a library of any size. */
+const NOTES_READ = 3000;
 const NAMES_KEPT = 2;
 
 /** What names the book in a link from Kindle or Apple Books. */
@@ -67,4 +70,29 @@ export async function selectNamesOfBook(
   const all = await sources("SELECT source FROM tally GROUP BY source ORDER BY max(used_at) DESC");
   const names = new Set([...linked, ...namesLike(book, all)]);
   return [...names].filter((name) => name !== book).slice(0, NAMES_KEPT);
+}
+
+/** A link up to its first character that is not plain ASCII, which is enough to tell its site. */
+const LINK_START = /^[!-~]+/;
+
+/** The sources that the person gave to notes with a link to `site`, the latest first. */
+export async function selectSourcesOfSite(sql: SqlReader, site: string | null): Promise<string[]> {
+  if (site === null) return [];
+  // Most links have their own host as their source, which nobody chose.
+  const rows = await sql.all<{ source: string; link: string }>(
+    `SELECT source, substr(body, instr(body, '://') + 3, 100) AS link
+     FROM (SELECT seq, source, created_at FROM notes WHERE deleted = 0
+           ORDER BY created_at DESC, id DESC LIMIT ${NOTES_READ})
+     CROSS JOIN note_texts USING (seq)
+     WHERE source NOT IN ('', ?) AND instr(body, '://') > 0
+       AND NOT (instr(source, '.') > 0 AND instr(link, source) > 0)
+     ORDER BY created_at DESC`,
+    [site],
+  );
+  const sources = new Set<string>();
+  for (const { source, link } of rows) {
+    if (siteOf(LINK_START.exec(link)?.[0] ?? "") === site) sources.add(source);
+    if (sources.size === NAMES_KEPT) break;
+  }
+  return [...sources];
 }
