@@ -70,9 +70,11 @@ describe.each(readdirSync(FIXTURES))("what version %s stored", (version) => {
 
   test("every setting keeps its value", () => {
     const { activeFilters, ...stored } = JSON.parse(read("settings.json"));
+    // Before 0.3.0 a filter had one source.
+    const { typeIds, source, sources = [source] } = activeFilters;
     expect(parseSettings(read("settings.json"))).toMatchObject({
       ...stored,
-      activeFilters: { typeIds: activeFilters.typeIds, sources: [activeFilters.source] },
+      activeFilters: { typeIds, sources },
     });
   });
 });
