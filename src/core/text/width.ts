@@ -1,3 +1,5 @@
+import { oncePerLetter } from "./fold";
+
 /** The most that a character takes of a line, in Latin letters. The first row that fits counts. */
 const WIDTHS: [RegExp, number][] = [
   [/[\p{Mn}\p{Cf}]/u, 0],
@@ -7,9 +9,13 @@ const WIDTHS: [RegExp, number][] = [
   [/[\p{Lu}mwжмфшщыюω@%\u0633-\u0636]/u, 1.5],
 ];
 
+const characterWidth = oncePerLetter(
+  (character) => WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? 1,
+);
+
 export function widthOf(text: string): number {
   let width = 0;
-  for (const character of text) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? 1;
+  for (const character of text) width += characterWidth(character);
   return width;
 }
 
