@@ -1,6 +1,6 @@
 import { withoutMarkPiles } from "./characters";
 import { withPlainForms } from "./look-alikes";
-import { asWholeWords, holdsTerm } from "./terms";
+import { asWholeWords, termTest } from "./terms";
 
 /** These need only lower case, and join no neighbour. Most of a text is never normalized. */
 const PLAIN_LETTERS = "a-zа-ик-я一-鿿";
@@ -148,5 +148,5 @@ export function searchTerms(query: string): string[] {
 }
 
 export function holdsAll(folded: string, terms: string[]): boolean {
-  return terms.every((term) => holdsTerm(folded, term));
+  return terms.every((term) => termTest(term)(folded));
 }

@@ -9,7 +9,7 @@ import { atAGlance, shortenLinks, shortLink } from "./glance";
 import { highlight, type Piece } from "./highlight";
 import { replaceLinks } from "./links";
 import { type Reference, readSections } from "./sections";
-import { holdsTerm } from "./terms";
+import { termTest } from "./terms";
 import type { TodoLine } from "./todos";
 import { countLines } from "./width";
 
@@ -70,7 +70,7 @@ const textOf = (pieces: Piece[]): string => pieces.map((piece) => piece.text).jo
 function termsIn(text: string, terms: string[]): string[] {
   if (terms.length === 0) return terms;
   const folded = fold(text);
-  return terms.filter((term) => holdsTerm(folded, term));
+  return terms.filter((term) => termTest(term)(folded));
 }
 
 function withoutBlankLines(text: string): string {

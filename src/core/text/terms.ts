@@ -129,7 +129,10 @@ export function matchesOf(folded: string, term: string): Span[] {
   return [...spans, ...more].sort((a, b) => a.start - b.start);
 }
 
-export function holdsTerm(folded: string, term: string): boolean {
-  if (folded.includes(term)) return true;
-  return (folded.includes("-") || !isPlain(term)) && matchesOf(folded, term).length > 0;
+/** Gives the test of whether a folded text holds `term`. */
+export function termTest(term: string): (folded: string) => boolean {
+  const pattern = isPlain(term) ? null : regExpOf(term);
+  const isIn = (text: string): boolean =>
+    pattern ? text.search(pattern) >= 0 : text.includes(term);
+  return (folded) => isIn(folded) || (folded.includes("-") && isIn(folded.replaceAll("-", "")));
 }

@@ -1,8 +1,8 @@
 import { requireRefolded } from "../../library/refold";
 import { allOf, type Clause, type SqlReader, selectList } from "../../storage/sql";
 import { writeCount } from "../../storage/write-count";
-import { fold, searchTerms } from "../../text/fold";
-import { holdsTerm, isPlain, type PatternSyntax, patternsOf } from "../../text/terms";
+import { searchTerms, storedFold } from "../../text/fold";
+import { isPlain, type PatternSyntax, patternsOf, termTest } from "../../text/terms";
 import type { Filters } from "../filters";
 import { BLOCK_SIZE, BlockIndex } from "./block-index";
 
@@ -26,7 +26,7 @@ export interface Search extends BlockSearch {
   inBodyOrSource: Clause;
 }
 
-/** Each source, and what it folds to. SQLite cannot fold, so sources are searched in JavaScript. */
+/** Each source, and its `storedFold`. SQLite cannot fold, so sources are searched in JavaScript. */
 type FoldedSources = Map<string, string>;
 
 /** Those in `known` are not folded again. */
@@ -36,15 +36,16 @@ async function readSources(
   known?: FoldedSources,
 ): Promise<FoldedSources> {
   const names = await selectList<string>(sql, "DISTINCT source", from);
-  return new Map(names.map((name) => [name, known?.get(name) ?? fold(name)]));
+  return new Map(names.map((name) => [name, known?.get(name) ?? storedFold(name)]));
 }
 
 /** The sources that hold a term, each with the terms that it holds. */
 function sourcesHolding(sources: FoldedSources, terms: string[]): Map<string, string[]> {
   const holding = new Map<string, string[]>();
   for (const term of terms) {
+    const holds = isPlain(term) ? (folded: string) => folded.includes(term) : termTest(term);
     sources.forEach((folded, name) => {
-      if (holdsTerm(folded, term)) holding.set(name, [...(holding.get(name) ?? []), term]);
+      if (holds(folded)) holding.set(name, [...(holding.get(name) ?? []), term]);
     });
   }
   return holding;
