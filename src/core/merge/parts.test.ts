@@ -1,6 +1,6 @@
 import { openDevices, shown, syncEqual, versionsOf } from "../../../test/support/devices";
 import { DAY, purgeTwice } from "../../../test/support/library";
-import { exportText, fileOf } from "../../../test/support/sync";
+import { exportText, fileOf, takeBackup } from "../../../test/support/sync";
 import { importNotes } from "../backup/import-notes";
 import { checkNotes } from "../backup/read-records";
 import { textChangedAt } from "../library/stamps";
@@ -161,6 +161,20 @@ test('"Updated" stays as it was through a change of type, a deletion and their U
   const now = await a.store.get(note.id);
   expect(textChangedAt(now)).toBe(updatedAt);
   expect(now.updatedAt > updatedAt).toBe(true);
+});
+
+test("a device that is put back to before a conflict still keeps the text that lost", async () => {
+  const { a, b, note } = await shared();
+  await edit(a, note, { body: "on A" });
+  await edit(b, note, { body: "on B" });
+  const putBack = await takeBackup(a);
+  await syncEqual(a, b);
+  await edit(a, note, { body: "on A again" });
+  await syncEqual(a, b);
+  await putBack();
+  await deleteNotes(b.store, [note.id]);
+  await syncEqual(a, b);
+  expect(await a.store.get(note.id)).toMatchObject({ body: "on A", deleted: true });
 });
 
 describe("records without stamps", () => {

@@ -149,12 +149,15 @@ async function takeStep(world, { name, at, n, m }) {
   }
   if (world.texts > texts) world.owed.set(`Text ${texts}`, device);
   // A device that is put back keeps its id, so its next edits seem to follow those that it forgot.
-  // What they replace is then an earlier version, and no conflict.
+  // What they replace is then kept for 90 days, and is no conflict. So is a text whose conflict the
+  // device had listed, and has now forgotten.
   if (name === "restoreBackup") {
     device.liveUntil.clear();
     const kept = bodiesOf(device.texts);
     for (const [body, by] of world.owed)
       if (by === device && !kept.has(body)) world.owed.delete(body);
+    const listed = (texts) => bodiesOf(texts.filter(({ place }) => place === "conflict"));
+    for (const body of listed(before)) if (!listed(device.texts).has(body)) world.owed.delete(body);
   }
   expectOwedTexts(world, name, before, device.texts);
   remember(world, name, before, device.texts);
