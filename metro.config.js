@@ -1,4 +1,5 @@
 const { readFileSync } = require("node:fs");
+const { join } = require("node:path");
 const { getConfig } = require("expo/config");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativewind } = require("nativewind/metro");
@@ -33,7 +34,14 @@ config.cacheVersion = JSON.stringify([
   ),
 ]);
 
-const styled = withNativewind(config);
+// Only the app's own views take `className`. By default NativeWind wraps every library's too.
+const styled = withNativewind(config, { globalClassNamePolyfill: false });
+const plainly = styled.resolver.resolveRequest;
+const withClassNames = withNativewind(config).resolver.resolveRequest;
+styled.resolver.resolveRequest = (context, name, platform) => {
+  const isOwn = context.originModulePath.startsWith(join(__dirname, "src"));
+  return (isOwn ? withClassNames : plainly)(context, name, platform);
+};
 
 if (process.env.SHARED_TRANSFORMS) {
   styled.transformer.ownTransformerPath = styled.transformerPath;
