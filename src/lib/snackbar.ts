@@ -6,48 +6,50 @@ export interface Snack {
   action?: {
     label: string;
     run(): void;
-    /** Calls `listener` once the action no longer holds. Gives the function that stops watching. */
+    /** For an Undo: calls `listener` once it no longer holds, and gives the way to stop watching. */
     whenUntrue?(listener: () => void): () => void;
   };
 }
 
 const SHOWN_MS = 5000;
 
-/** The message on show, if it has an action. */
-let offered: Snack | undefined;
+let shown: Snack | undefined;
 let stopWatching: (() => void) | undefined;
 /** How far from the top the free space starts, for each sheet that is open. */
 const sheetTops: number[] = [];
 
-function setOffered(snack?: Snack): void {
+const hasUndo = (snack: Snack): boolean => snack.action?.whenUntrue !== undefined;
+
+function setShown(snack?: Snack): void {
   stopWatching?.();
-  offered = snack?.action && snack;
+  shown = snack;
   stopWatching = snack?.action?.whenUntrue?.(hideSnack);
 }
 
 function draw(snack: Snack): void {
   const [top] = sheetTops;
   // Over a sheet it would hide rows, and the person has no attention to spare for its 5 seconds.
-  const aboveSheet = snack.action && top !== undefined && { position: { top }, autoHide: false };
+  const aboveSheet = hasUndo(snack) && top !== undefined && { position: { top }, autoHide: false };
   showMessage({
     ...snack,
     ...aboveSheet,
     duration: SHOWN_MS,
     onHide() {
-      if (offered === snack) setOffered();
+      if (shown === snack) setShown();
     },
   });
 }
 
 export function showSnack(message: string, action?: Snack["action"]): void {
   const snack = { message, action };
-  setOffered(snack);
+  setShown(snack);
   draw(snack);
   announce(message);
 }
 
 export function hideSnack(): void {
-  setOffered();
+  if (!shown) return;
+  setShown();
   hideMessage();
 }
 
@@ -57,10 +59,10 @@ export function hideSnack(): void {
  */
 export function makeRoomForSheet(top: number): () => void {
   sheetTops.push(top);
-  if (offered) draw(offered);
+  if (shown && hasUndo(shown)) draw(shown);
   else hideSnack();
   return () => {
     sheetTops.pop();
-    if (offered) draw(offered);
+    if (shown) draw(shown);
   };
 }
