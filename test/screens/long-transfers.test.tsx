@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { readProblems } from "@/platform/problem-log";
 import { updateSettings } from "@/stores/settings-store";
 import { failNextWrite } from "../native/expo-sqlite";
@@ -12,7 +12,8 @@ import { exportText, hostOn, joinFrom, LOOPBACK, relayTo, stopServers } from "..
 
 /** While set, long work waits at its first report of progress. */
 let mockPause: Promise<void> | null = null;
-jest.mock("@/lib/paint-progress", () => ({ paintProgress: () => () => mockPause }));
+const mockReport = jest.fn(() => mockPause);
+jest.mock("@/lib/paint-progress", () => ({ paintProgress: () => mockReport }));
 
 beforeEach(() => {
   globalThis.fetch = loopbackFetch;
@@ -37,7 +38,9 @@ async function cancel(label, start) {
   mockPause = new Promise((resolve) => {
     resume = resolve;
   });
+  mockReport.mockClear();
   await start();
+  await waitFor(() => expect(mockReport).toHaveBeenCalled());
   await screen.findByRole("progressbar", { name: label }, SLOW);
   await tap("Cancel");
   mockPause = null;

@@ -94,9 +94,7 @@ export async function answer(name) {
 /** The text of each card, from the top. */
 export function cardTexts() {
   return screen.queryAllByTestId("note-card").map((card) => {
-    const text =
-      within(card).queryAllByTestId("card-text")[0] ??
-      within(card).UNSAFE_getAllByProps({ numberOfLines: 4 })[0];
+    const [text] = within(card).getAllByTestId("card-text");
     const read = (node) => (typeof node === "string" ? node : node.children.map(read).join(""));
     return read(text);
   });
