@@ -8,6 +8,7 @@ import {
   useRoute,
 } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { Platform } from "react-native";
 import { canSave, type Draft, hasUnsavedWork, holdsWords } from "@/core/capture/drafts";
 import type { Form } from "@/core/drafts/form";
 import { useOwnScreen } from "@/hooks/use-own-screen";
@@ -93,7 +94,7 @@ export function useFormExit(form: Form, onExit?: () => void): FormExit {
   );
 
   // Tells iOS to hold back its swipe, which it cannot undo, until `tryToLeave` has decided.
-  usePreventRemove(focused, () => undefined);
+  usePreventRemove(Platform.OS === "ios" && focused, () => undefined);
 
   useEffect(
     () =>

@@ -39,7 +39,10 @@ interface TypeChipsProps {
   /** The latest choice last. */
   chosen: string[];
   chipTestID?: string;
-  /** How many of the first chips are seen with no scrolling. Long names then take a line of their own. */
+  /**
+   * How many of the first chips are seen with no scrolling; long names then take a line of their
+   * own. Of many types only these have a chip, since the sheet is as near as a swipe.
+   */
   inView?: number;
   /** Leaves out the button for the sheet, whose room the chips then have. */
   allFit?: boolean;
@@ -121,11 +124,12 @@ function useChosenInView(
 }
 
 /** The options that have a chip: the first types, those that were chosen lately, "All" and "No type". */
-function useDrawn(options: Option<string>[], chosen: string[]): Option<string>[] {
+function useDrawn({ options, chosen, inView }: TypeChipsProps): Option<string>[] {
   // A chip that came from the sheet stays when it is turned off, or the row would move.
   const [fromSheet, setFromSheet] = useState<string[]>([]);
   const types = options.filter(({ standsFor }) => !standsFor);
-  const first = types.slice(0, types.length > FEW ? DRAWN_OF_MANY : FEW);
+  const ofMany = inView ? options.slice(0, inView) : types.slice(0, DRAWN_OF_MANY);
+  const first = types.length > FEW ? ofMany : types;
   const drawn = new Set([...first.map(({ value }) => value), ...fromSheet]);
   const latest = chosen.slice(-FEW);
   const lacksChip = (value: string): boolean =>
@@ -194,14 +198,14 @@ function AllTypes(props: AllTypesProps): ReactElement {
  * pages of whole chips, since "Quote 3,518" cut off by the edge would read as "Quote 3".
  */
 export function TypeChips({ children, ...props }: TypeChipsProps): ReactElement {
-  const { role, options, chosen, chipTestID, inView = 0, allFit, onPick, onToggle } = props;
+  const { role, chosen, chipTestID, inView = 0, allFit, onPick, onToggle } = props;
   const { t } = useLingui();
   const { width, height, fontScale } = useWindowDimensions();
   const [measured, setMeasured] = useState(Math.min(width, WIDEST_ROW));
   const pageWidth = measured - (allFit ? 0 : SHEET_BUTTON) - (children ? END_BUTTON : 0);
   const room = pageWidth - MARGIN;
 
-  const chips = useDrawn(options, chosen).map((option) => ({
+  const chips = useDrawn(props).map((option) => ({
     option,
     width: chipWidth(option, fontScale),
   }));

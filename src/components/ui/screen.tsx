@@ -3,7 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classes } from "@/lib/class-names";
 import { IconButton } from "./button";
@@ -12,8 +13,13 @@ import { BAR_TEXT_GROWTH, Text } from "./text";
 /** Keeps its children clear of the system's bars and of the keyboard. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
+  // A screen reaches the window's lower edge, so it is spared `KeyboardAvoidingView`'s measuring.
+  const { height } = useReanimatedKeyboardAnimation();
+  const aboveKeyboard = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(0, Math.abs(height.value) - bottom),
+  }));
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+    <Animated.View style={[{ flex: 1 }, aboveKeyboard]}>
       <View
         role="main"
         style={{
@@ -26,7 +32,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
       >
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 
