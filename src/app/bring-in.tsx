@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { useIsFocused } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import FileInput from "lucide-react-native/icons/file-input";
 import FileX from "lucide-react-native/icons/file-x";
@@ -31,16 +30,8 @@ import { clearFilters } from "@/stores/list-store";
 
 /** A link can open Sync over this screen, and after a sync the Undo is no longer on offer. */
 function useCanUndo(summary: AddedSummary | undefined): boolean {
-  const isFocused = useIsFocused();
   const [synced, setSynced] = useState<AddedSummary>();
-  useEffect(() => {
-    // If this read fails, Undo stays on offer and makes the same check itself.
-    if (isFocused)
-      summary?.canUndo().then(
-        (can) => can || setSynced(summary),
-        () => {},
-      );
-  }, [summary, isFocused]);
+  useEffect(() => summary?.whenUntrue(() => setSynced(summary)), [summary]);
   return summary !== synced;
 }
 

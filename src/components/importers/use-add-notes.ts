@@ -39,7 +39,12 @@ export function useAddNotes(): AddActions {
     // The work goes on if the screen is left meanwhile, and by now it may show another file.
     const shown = useBringIn.getState();
     if ("file" in shown && shown.file === from.file) goTo({ step: "added", summary, from });
-    else showSnack(describeAdded(summary), { label: t`Undo`, run: () => void undo(summary) });
+    else
+      showSnack(describeAdded(summary), {
+        label: t`Undo`,
+        run: () => void undo(summary),
+        whenUntrue: summary.whenUntrue,
+      });
   }
 
   return {

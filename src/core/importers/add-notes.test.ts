@@ -194,9 +194,11 @@ test.each(["host", "joiner"])("a sync ends the Undo, on the %s", async (role) =>
   const [a, b] = [await device(), await device()];
   await syncEqual(a, b);
   const added = await a.bringIn(FILE);
-  expect(await added.canUndo()).toBe(true);
+  const withdraw = jest.fn();
+  added.whenUntrue(withdraw);
+  expect(withdraw).not.toHaveBeenCalled();
   await (role === "host" ? syncEqual(a, b) : syncEqual(b, a));
-  expect([await added.canUndo(), await added.undo()]).toEqual([false, false]);
+  expect([withdraw.mock.calls.length, await added.undo()]).toEqual([1, false]);
   expect(await a.notes()).toHaveLength(3);
 });
 

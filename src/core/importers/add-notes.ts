@@ -2,11 +2,12 @@ import { removeNotes, writeNotes } from "../library/note-rows";
 import { type OnProgress, progressBetween } from "../library/progress";
 import { EMPTY_CONTENT, type Note, type NoteType, toInstant } from "../library/records";
 import { FILE_DEVICE_ID } from "../library/stamps";
-import { selectLastSent, type Transaction } from "../library/transaction";
+import type { Transaction } from "../library/transaction";
 import { writeTypes } from "../library/type-rows";
+import type { Undoable } from "../library/undo";
 import { mergeRecords } from "../merge/merge";
 import type { NoteStore } from "../note-store";
-import { inBatches, type SqlReader } from "../storage/sql";
+import { inBatches } from "../storage/sql";
 import { stampedAsFile } from "./file-stamps";
 import type { IncomingTypes } from "./incoming-types";
 import { type AddOptions, type Plan, selectPlan, stampTimeOf } from "./plan";
@@ -24,9 +25,8 @@ export interface Outlook extends AddCounts {
   samples: { note: Note; type: NoteType | null }[];
 }
 
-export interface AddedSummary extends AddCounts {
-  /** False once a sync has passed the notes on. */
-  canUndo(): Promise<boolean>;
+/** The Undo holds until a sync passes the notes on. */
+export interface AddedSummary extends AddCounts, Pick<Undoable, "whenUntrue"> {
   /** Gives false, and changes nothing, if it is too late. */
   undo(onProgress?: OnProgress): Promise<boolean>;
 }
@@ -90,13 +90,10 @@ async function* recordsOf(plan: Plan, now: number, onProgress: OnProgress): Asyn
 /** What one Add notes wrote. */
 interface Written {
   changedAt: number;
+  untilSent: AbortSignal;
   addedIds: string[];
   notesBefore: Note[];
   types: IncomingTypes;
-}
-
-async function isUnsent(sql: SqlReader, { changedAt }: Written): Promise<boolean> {
-  return (await selectLastSent(sql)) < changedAt;
 }
 
 /** Takes away the types that were made, unless a note has them or they were changed since. */
@@ -123,7 +120,7 @@ async function takeBack(
   written: Written,
   onProgress?: OnProgress,
 ): Promise<boolean> {
-  if (!(await isUnsent(tx.sql, written))) return false;
+  if (written.untilSent.aborted) return false;
   const [row] = await tx.sql.all<{ ids: string }>(
     "SELECT json_group_array(id) AS ids FROM notes WHERE changed_at = ?",
     [written.changedAt],
@@ -157,15 +154,21 @@ export function addNotes(
     const plan = await selectPlan(sql, preview, { ...options, now }, comparing);
     const notes = recordsOf(plan, now, progressBetween(onProgress, COMPARING, 1));
     await mergeRecords(tx, { types: plan.types.made, notes });
+    const { untilSent } = store;
     const written: Written = {
       changedAt,
+      untilSent,
       addedIds: plan.added.map((entry) => entry.id),
       notesBefore: plan.changed.map(({ before }) => before),
       types: plan.types,
     };
     return {
       ...countsOf(plan),
-      canUndo: () => store.read(isUnsent, written),
+      whenUntrue(listener) {
+        if (untilSent.aborted) listener();
+        untilSent.addEventListener("abort", listener);
+        return () => untilSent.removeEventListener("abort", listener);
+      },
       undo: (onUndoProgress) => store.write((next) => takeBack(next, written, onUndoProgress)),
     };
   }, "largeTransaction");

@@ -30,6 +30,7 @@ async function readDeviceId(sql: SqlReader): Promise<string | undefined> {
 export class Library {
   private readonly listeners = new Set<(change: Change) => void>();
   private currentDeviceId = "";
+  private unsent = new AbortController();
 
   protected constructor(
     protected readonly database: Database,
@@ -55,6 +56,17 @@ export class Library {
   /** Rises with every read and write. */
   get jobCount(): number {
     return this.database.jobCount;
+  }
+
+  /** Aborts once a sync, even one that then fails, starts to send the changes made so far. */
+  get untilSent(): AbortSignal {
+    return this.unsent.signal;
+  }
+
+  /** A sync calls this in the job that reads what it sends. */
+  startSending(): void {
+    this.unsent.abort();
+    this.unsent = new AbortController();
   }
 
   /** For a first start, and for a device that finds its id in use by a copy of itself. */

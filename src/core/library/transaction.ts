@@ -1,6 +1,6 @@
 import type { SqlDriver, SqlReader } from "../storage/sql";
 import { actStamp } from "./next-stamp";
-import { type Note, type NoteType, type Part, toInstant } from "./records";
+import type { Note, NoteType, Part } from "./records";
 import { isErased, stampOf, withStamps } from "./stamps";
 
 /** What one write did. Lists, counts, settings and the widget all follow from it. */
@@ -37,21 +37,6 @@ export async function lastChangedAt(sql: SqlReader): Promise<number> {
                 (SELECT coalesce(max(changed_at), 0) FROM types)) AS latest`,
   );
   return row?.latest ?? 0;
-}
-
-/** Kept only in memory, since it is for the Undo of Bring in notes, which does not outlast the app. */
-const lastSent = new WeakMap<SqlReader, number>();
-
-/** Notes that all changes so far are about to leave in a sync, and gives the time of the last. */
-export async function startSending(sql: SqlReader): Promise<string> {
-  const changedAt = await lastChangedAt(sql);
-  lastSent.set(sql, changedAt);
-  return toInstant(changedAt);
-}
-
-/** The latest change time that a sync, even a failed one, has sent since the library was opened. */
-export async function selectLastSent(sql: SqlReader): Promise<number> {
-  return lastSent.get(sql) ?? -1;
 }
 
 /** The time of a person's act: it moves forward even when the clock went back. */

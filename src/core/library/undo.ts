@@ -10,7 +10,7 @@ export interface Undoable {
   count: number;
   undo(onProgress?: OnProgress): Promise<unknown>;
   /** Calls `listener` once `undo` could no longer put things back. Gives the function that stops watching. */
-  whenUntrue?(listener: () => void): () => void;
+  whenUntrue(listener: () => void): () => void;
 }
 
 interface Done {

@@ -1,6 +1,7 @@
 import { writeLastCopy } from "../backup/last-copy";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { startSending } from "../library/transaction";
+import { toInstant } from "../library/records";
+import { lastChangedAt } from "../library/transaction";
 import { EVERYTHING } from "../merge/changes";
 import { countUnhashed, updateChecksum } from "../merge/checksum";
 import { countChanged, type MergeResult, mergeRecords } from "../merge/merge";
@@ -53,7 +54,8 @@ export function answerSync(
     await checkFits(tx.sql, toSend);
     const merged = await mergeRecords(tx, request, { from });
 
-    const until = await startSending(tx.sql);
+    store.startSending();
+    const until = toInstant(await lastChangedAt(tx.sql));
     await writeLastExchange(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
     const fields = {
       deviceId: tx.deviceId,

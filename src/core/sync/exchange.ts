@@ -2,7 +2,8 @@ import { writeLastCopy } from "../backup/last-copy";
 import { isUnreadable, readRecords } from "../backup/read-records";
 import { fileInMemory } from "../files/picked-file";
 import { type OnProgress, progressBetween } from "../library/progress";
-import { lastChangedAt, startSending } from "../library/transaction";
+import { toInstant } from "../library/records";
+import { lastChangedAt } from "../library/transaction";
 import { EVERYTHING } from "../merge/changes";
 import { updateChecksum } from "../merge/checksum";
 import { countChanged, mergeRecords } from "../merge/merge";
@@ -66,7 +67,8 @@ async function round(
   const { last, until, request } = await store.read(async (sql) => {
     await checkFits(sql, toSend);
     const last = await selectLastExchange(sql, peerId);
-    const [since, until] = [last?.receivedUntil ?? null, await startSending(sql)];
+    store.startSending();
+    const [since, until] = [last?.receivedUntil ?? null, toInstant(await lastChangedAt(sql))];
     const fields = { code, deviceId: store.deviceId, since, until, everything };
     const onWriting = progressBetween(onProgress, 0, WRITTEN);
     return { last, until, request: await encodeChanges(sql, fields, toSend, onWriting) };
