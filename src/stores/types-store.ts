@@ -65,13 +65,16 @@ export function setTypes(stored: NoteType[], counts: Map<string, number>): void 
   arrange(next);
 }
 
+/** Like `resolve`, but keeps an unknown id: a type that a Save has just made may not be loaded yet. */
+export const followChoice: TypeResolver = (id) => {
+  const { resolve, stored } = useTypes.getState();
+  return resolve(id) ?? (stored.some((type) => type.id === id) ? null : id);
+};
+
 /** Call when the person has given a note this type by hand. "No type" takes no place. */
 export function rememberTypeChoice(typeId: string | null): void {
   if (typeId === null) return;
-  const { resolve, stored } = useTypes.getState();
-  // A type that a Save has just made may not be loaded yet.
-  const follow: TypeResolver = (id) => (stored.some((type) => type.id === id) ? resolve(id) : id);
-  const recent = liveChoices(storedChoices(), follow);
+  const recent = liveChoices(storedChoices(), followChoice);
   updateSettings({ recentTypes: withChoice(recent, typeId) });
 }
 

@@ -50,6 +50,23 @@ test("what is typed, shared and saved during long work is there after a kill", a
   expect(screen.getByText("thr")).toBeOnTheScreen();
 });
 
+test("the next note has the type that a Save has just made, before the types are read again", async () => {
+  const store = await startApp();
+  await tap("New note");
+  await type("Note", "one");
+  await tap("Quote", "radio");
+  const first = startLongWork(store);
+  await tap("Save");
+  const second = startLongWork(store);
+  await act(() => first.cancel());
+  await tap("New note");
+  await type("Note", "two");
+  await tap("Save");
+  await act(() => second.cancel());
+  await settle();
+  expect(screen.getByRole("checkbox", { name: /^Quote/ })).toHaveTextContent("Quote 2");
+});
+
 test("a note can be edited twice during long work, and shows what was saved", async () => {
   const work = startLongWork(await startApp());
   await tap("blue door");

@@ -6,7 +6,7 @@ import { type Draft, isWorthKeeping } from "@/core/capture/drafts";
 import { type Form, type FormState, openForm } from "@/core/drafts/form";
 import type { Routes } from "@/lib/routes";
 import { countOpenForm, draftStore } from "@/stores/drafts-store";
-import { useTypes } from "@/stores/types-store";
+import { followChoice } from "@/stores/types-store";
 
 /** Up to this length a text is read faster than a key is drawn. */
 const SHORT_TEXT = 500;
@@ -33,9 +33,7 @@ function useDraftInRoute(form: Form): void {
 
 /** A form's state and its commands. What is typed outlives the component, in the draft store. */
 export function useForm(first: Draft): [FormState, Form] {
-  const [form] = useState(() =>
-    openForm(draftStore(), first, (id) => useTypes.getState().resolve(id)),
-  );
+  const [form] = useState(() => openForm(draftStore(), first, followChoice));
   const state = useSyncExternalStore(form.subscribe, form.current);
   useDraftInRoute(form);
   useEffect(countOpenForm, []);
