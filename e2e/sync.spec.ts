@@ -45,7 +45,7 @@ test("check 7: the browser joins the Node host, sealed", async ({ page, a }) => 
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
   const paths = requests.map((request) => new URL(request.url()).pathname);
-  expect(paths).toEqual(["/pair", "/hello", "/sync"]);
+  expect(paths).toEqual(["/pair", "/hello", "/sync", "/hello"]);
   const sent = Buffer.concat(requests.map((request) => request.postDataBuffer()));
   expect([sent.includes(`"${a.code}"`), sent.includes("Note Z")]).toEqual([false, false]);
 
