@@ -32,7 +32,11 @@ function tallyReport<Report>(
 
 function runJest(): Tally {
   return tallyReport<JestReport>(
-    (path) => run("jest", ["--json", "--outputFile", path]),
+    // Drawing screens makes much short-lived garbage, which a larger nursery collects less often.
+    (path) =>
+      run("jest", ["--json", "--outputFile", path], {
+        env: { NODE_OPTIONS: "--max-semi-space-size=64" },
+      }),
     (report) => ({
       passed: report.numPassedTests,
       failed: report.numFailedTests + report.numRuntimeErrorTestSuites,

@@ -5,12 +5,14 @@ const babelJest = require("babel-jest");
 /**
  * Babel, with one cache for the Android and the iOS tree, where Jest would keep one for each.
  * Outside a release build, the platform changes only the files that read `EXPO_OS`.
+ * `presets` are for the app's own source.
  */
 exports.createTransformer = ({ platform, presets }) => {
   const caller = { name: "metro", bundler: "jest", engine: "hermes", supportsReactCompiler: true };
-  const own = babelJest.createTransformer({ presets, caller: { ...caller, platform } });
+  const overrides = [{ include: join(__dirname, "../../src"), presets }];
+  const own = babelJest.createTransformer({ overrides, caller: { ...caller, platform } });
   const common = babelJest.createTransformer({
-    presets,
+    overrides,
     caller: { ...caller, platform: "android" },
   });
   const transformerOf = (source) => (source.includes("EXPO_OS") ? own : common);

@@ -50,6 +50,8 @@ jest.mock("expo-sharing", () => require("../native/files").sharingModule);
 jest.mock("expo-sqlite", () => require("../native/expo-sqlite"));
 
 setUpTests();
+// React records a stack for each element, and Jest would make that a hundred frames deep.
+Error.stackTraceLimit = 10;
 // Only a test that is going to fail waits this long.
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -50,7 +50,9 @@ async function manage(page, row) {
 
 async function backToList() {
   // The sheet closes once its change is stored, and until then it would take the first Back.
-  await waitFor(() => expect(screen.queryByRole("button", { name: "Close" })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole("button", { name: "Close" })).not.toBeOnTheScreen(),
+  );
   await pressBack();
   await pressBack();
 }
@@ -304,7 +306,7 @@ test("Recently deleted restores and erases, and the purge follows start-up", asy
     for (const text of ["unwanted", "wanted"]) await deleteNotes(store, [(await add(text)).id]);
   });
   await renderApp("notecapture://settings/deleted");
-  await waitFor(() => expect(screen.getAllByTestId("deleted-card")).toHaveLength(2), {
+  await waitFor(() => expect(screen.getAllByTestId("deleted-card").length).toBe(2), {
     timeout: 10_000,
   });
   fireEvent.press(screen.getAllByRole("button", { name: "Restore" })[0]);
