@@ -61,7 +61,7 @@ test.each([
   [["join", "127.0.0.1:99999", "123456"], "A port is a number"],
   [["join"], "Usage: pnpm peer"],
   [["import", "no-such.echonotes"], "no-such.echonotes was not found"],
-  [["import", "package.json"], 'not a valid notes export. It has no "format"'],
+  [["import", "package.json"], "not a valid notes export. It is another kind of file."],
 ])("%j fails and says why", async (args, message) => {
   expect(await b.run(...args)).toEqual({ status: 1, output: expect.stringContaining(message) });
 });

@@ -72,7 +72,7 @@ function describeFileProblem(problem: FileProblem): string {
         "not-json": "It is not JSON.",
         "cut-short": "It was cut short.",
         oversized: "Part of it is far larger than a note can be.",
-        "not-an-export": 'It has no "format" of "notes-export".',
+        "not-an-export": "It is another kind of file. Choose an .echonotes file that Export made.",
       }[problem.kind];
   }
 }
