@@ -1,9 +1,9 @@
+import { DAY } from "../library/records";
 import type { Transaction } from "../library/transaction";
 import { FROM_FILE } from "../merge/merge-notes";
 import type { NoteStore } from "../note-store";
 import type { SqlReader } from "../storage/sql";
 
-const DAY = 86_400_000;
 const REMINDER = { notes: 20, after: 7 * DAY, dismissedFor: 30 * DAY };
 
 export interface LastCopy {

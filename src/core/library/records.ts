@@ -29,6 +29,8 @@ export function problemWith(schema: z.ZodString, text: string): TextProblem | nu
   return (schema.safeParse(text).error?.issues[0]?.message as TextProblem | undefined) ?? null;
 }
 
+export const DAY = 86_400_000;
+
 export const toInstant = (milliseconds: number): string => new Date(milliseconds).toISOString();
 
 // An offset, or an edit's added millisecond, can carry a stamp just past four-digit years.

@@ -14,12 +14,18 @@ function stampSql(part: Part): string {
   return `iif(${own} IS NULL, ${SHARED_STAMP}, concat(${own}->>'at', ${own}->>'by', ${own}->>'carried'))`;
 }
 
+/** What a live note's hash covers, besides its stamps. */
+export const HASHED_COLUMNS = [
+  "id",
+  "created_at",
+  ...CONTENT_FIELDS.map((field) => (field === "body" ? "body_hash" : CONTENT[field].column)),
+];
+
 /**
  * What devices share of a note, as one line. Of a deleted note that is its id and the deletion's
  * stamp. SQLite writes the line, which is four times as quick as reading the notes out.
  */
-const VERSION = `iif(deleted, id || ${stampSql("deleted")}, concat_ws(' ', id, created_at,
-  ${CONTENT_FIELDS.map((field) => (field === "body" ? "body_hash" : CONTENT[field].column))},
+const VERSION = `iif(deleted, id || ${stampSql("deleted")}, concat_ws(' ', ${HASHED_COLUMNS},
   iif(coalesce(${Object.values(STAMP_COLUMNS)}) IS NULL, ${SHARED_STAMP}, concat(${PARTS.map(stampSql)}))))`;
 
 const insertHashes = rowInserter("note_hashes", ["seq", "changed_at", "hash"]);

@@ -1,10 +1,9 @@
 import { erase, IS_RESCUED_TEXT, selectDeletedIds } from "../library/erase";
 import { IN_TRASH } from "../library/note-parts";
+import { DAY } from "../library/records";
 import { lastChangedAt, type Transaction } from "../library/transaction";
 
 export const RETENTION_DAYS = 90;
-
-const DAY = 86_400_000;
 
 /**
  * A note that was deleted while the clock was behind would be erased early. That shows once the clock

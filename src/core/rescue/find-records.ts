@@ -13,13 +13,13 @@ import {
   type NoteType,
   noteTypeSchema,
   PARTS,
-  toInstant,
 } from "../library/records";
 import { isErased } from "../library/stamps";
 import { type TypeRow, toType } from "../library/type-rows";
 import type { Records } from "../merge/changes";
+import { orNull } from "./damaged-values";
 import { type DatabaseBytes, pagesOf } from "./pages";
-import { bestText, orNull, readBody, rebuildNote } from "./rebuild-note";
+import { bestText, readBody, rebuildNote } from "./rebuild-note";
 import { type Layouts, type NamedRow, sortRows } from "./sort-rows";
 
 export interface Rescuable extends Records {
@@ -49,10 +49,13 @@ function earlierVersion(row: NamedRow): ReplacedVersion {
   };
 }
 
-/** A type that does not match its hash is dated 1970, so that any whole copy replaces it. */
-function rebuildType(row: NamedRow): NoteType {
+/**
+ * Null for a type that does not match its hash. Types of one name become one, so with a wrong id or
+ * name it would take a whole type's notes on every device, however old it was made to seem.
+ */
+function wholeType(row: NamedRow): NoteType | null {
   const type = noteTypeSchema.parse(toType(row as unknown as TypeRow));
-  return typeVersionHash(type) === row.version_hash ? type : { ...type, updatedAt: toInstant(0) };
+  return typeVersionHash(type) === row.version_hash ? type : null;
 }
 
 function onePerId<Item extends { id: string }>(items: Item[]): Item[] {
@@ -88,6 +91,6 @@ export async function findRecords(
     else if (!isErased(note)) versions.push(version);
   }
   texts.delete("");
-  const types = sorted.types.flatMap((row) => orNull(() => rebuildType(row)) ?? []);
+  const types = sorted.types.flatMap((row) => orNull(() => wholeType(row)) ?? []);
   return { types: onePerId(types), notes: onePerId(notes), versions, texts: [...texts] };
 }

@@ -8,15 +8,15 @@ import {
   type Note,
   noteSchema,
   type Part,
-  STAMP_COLUMNS,
   type Stamp,
-  stampSchema,
   toInstant,
 } from "../library/records";
 import { damagedGuess, isErased, wholeGuess, withStamps } from "../library/stamps";
 import type { SqlValue } from "../storage/sql";
 import { cutTo, isBlank, tidy } from "../text/characters";
 import { fold, withoutExtraWords } from "../text/fold";
+import { isWholeText, orNull } from "./damaged-values";
+import { readStamps } from "./read-stamps";
 import type { NamedRow, NotePieces } from "./sort-rows";
 
 /**
@@ -29,20 +29,6 @@ interface Reading<Value = unknown> {
 }
 
 const idSchema = z.guid();
-
-/** Damage can put anything into a row, so one that makes no record is passed over. */
-export function orNull<Result>(make: () => Result): Result | null {
-  try {
-    return make();
-  } catch {
-    return null;
-  }
-}
-
-/** Zeros, and bytes that are not text any more, are what damage leaves in a string. */
-function isWholeText(value: SqlValue | undefined): value is string {
-  return typeof value === "string" && !/[\0\ufffd]/.test(value);
-}
 
 /** A copy with nothing missing if there is one, and of those the one that is not folded. */
 export function bestText(texts: string[]): Reading<string> {
@@ -64,9 +50,12 @@ export function readBody({ row, texts }: NotePieces): Reading<string> {
   return isTrue ? { value: exact, state: "exact" } : bestText(texts);
 }
 
-/** The valid value that the row and the indexes most agree on. The row's wins a tie. */
+/**
+ * The valid value that the row and the indexes most agree on. A tie goes to one that the file lists
+ * elsewhere, and then to the row's.
+ */
 function readColumn(
-  { row, entries }: NotePieces,
+  { row, entries, listed }: NotePieces,
   column: string,
   isValid: (value: SqlValue | undefined, holder: NamedRow) => boolean,
 ): Reading<SqlValue | undefined> {
@@ -74,7 +63,9 @@ function readColumn(
     .filter((holder) => isValid(holder[column], holder))
     .map((holder) => holder[column]);
   const votes = (value: unknown): number => values.filter((other) => other === value).length;
-  const [value] = [...values].sort((a, b) => votes(b) - votes(a));
+  const [value] = [...values].sort(
+    (a, b) => votes(b) - votes(a) || Number(listed.has(b)) - Number(listed.has(a)),
+  );
   if (value === undefined) return { value, state: "damaged" };
   const isExact = value === row?.[column] && votes(value) === values.length;
   return { value, state: isExact ? "exact" : "whole" };
@@ -88,24 +79,21 @@ function readContent(pieces: NotePieces, field: keyof typeof CONTENT): Reading {
     column,
     (text) => text === storedEmpty || (isWholeText(text) && schema.safeParse(text).data === text),
   );
-  return { value: value === storedEmpty ? empty : value, state };
-}
-
-/** A part's stamp as its row has it, or null if that is damaged. */
-function readStamp(row: NamedRow, part: Part): Stamp | null {
-  const own = row[STAMP_COLUMNS[part]];
-  // Version 0.1.0 had one stamp for the whole note, under other names.
-  const shared = { at: row.stamp_at ?? row.updated_at, by: row.stamp_by ?? row.device_id };
-  if (!isWholeText(own ?? shared.by)) return null;
-  return orNull(() => stampSchema.parse(typeof own === "string" ? JSON.parse(own) : shared));
+  if (value === storedEmpty) return { value: empty, state };
+  // No index repeats the labels of a deleted note, so nothing would show a wrong letter in them.
+  const isUnchecked = state === "exact" && pieces.row?.deleted !== 0;
+  return { value, state: isUnchecked ? "whole" : state };
 }
 
 /**
  * The note, or null if its id is lost, or it is live and has no text. A part keeps its stamp only if
  * its value is exact. Any other part is stamped as a guess, which loses to every whole copy.
  */
-export function rebuildNote(pieces: NotePieces, rescuedAt: number): Note | null {
-  const id = readColumn(pieces, "id", (value) => idSchema.safeParse(value).success).value;
+export function rebuildNote(found: NotePieces, rescuedAt: number): Note | null {
+  const id = readColumn(found, "id", (value) => idSchema.safeParse(value).success).value;
+  // A row with another id may be that of another note, whose `seq` is damaged.
+  const { row, ...withoutRow } = found;
+  const pieces: NotePieces = row?.id === id ? found : withoutRow;
   // A date that is partly zeroed still reads as a number, so it counts only if a later column is whole.
   const created = readColumn(pieces, "created_at", (_, holder) =>
     holder === pieces.row ? Boolean(holder.changed_at) : isWholeText(holder.id),
@@ -118,10 +106,12 @@ export function rebuildNote(pieces: NotePieces, rescuedAt: number): Note | null 
     ["deleted", { ...deleted, value: deleted.value !== 0 }],
   ]);
 
+  // A date has no stamp. It loses to a whole copy's only if the note has a guess.
+  const stamps = created.state === "exact" ? readStamps(pieces) : {};
   function stampFor(part: Part): Stamp {
     const state = parts.get(part)?.state;
     if (state === "damaged") return damagedGuess(createdAt);
-    const stored = state === "exact" && pieces.row && readStamp(pieces.row, part);
+    const stored = state === "exact" && stamps[part];
     return stored || wholeGuess(createdAt, toInstant(rescuedAt));
   }
 

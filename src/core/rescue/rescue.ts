@@ -20,12 +20,12 @@ export function countLiveNotes({ notes }: Records): number {
 }
 
 /**
- * A stand-in for each type that is in use and that the file lost. Without one, a sync would spread
+ * A stand-in for each type of a live note that the file lost. Without one, a sync would spread
  * "No type" to the other device. It is dated 1970, so the real type replaces it when that arrives.
  */
 function standInTypes({ types, notes }: Records, nameOf: (code: string) => string): NoteType[] {
   const missing = new Set([
-    ...notes.flatMap((note) => note.typeId ?? []),
+    ...notes.filter((note) => !note.deleted).flatMap((note) => note.typeId ?? []),
     ...types.flatMap((type) => type.mergedInto ?? []),
   ]);
   for (const { id } of types) missing.delete(id);

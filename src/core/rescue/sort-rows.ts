@@ -1,6 +1,6 @@
 import type { OnProgress } from "../library/progress";
 import { MIGRATIONS } from "../storage/migrations";
-import { SAFETY_NETS } from "../storage/migrations/release-0-3";
+import { SAFETY_NETS, SYNC_PROTOCOL_3 } from "../storage/migrations/release-0-3";
 import { type SqlDriver, type SqlValue, toRow } from "../storage/sql";
 import { type Pages, readUnsigned } from "./cells";
 import { rowsByPage, type StoredRow } from "./stored-rows";
@@ -17,6 +17,10 @@ export interface NotePieces {
   texts: string[];
   /** Its entries in the indexes, which repeat some of the row's columns. */
   entries: NamedRow[];
+  /** Its row of `note_hashes`. */
+  hashed?: NamedRow;
+  /** The ids and labels of the whole file, as its tallies and its index of ids have them. */
+  listed: ReadonlySet<unknown>;
 }
 
 interface SortedRows {
@@ -37,10 +41,18 @@ const INDEXES: Record<string, { columns: string[]; deleted: number | null }> = {
   "number,string,number": { columns: ["created_at", "id", "seq"], deleted: 0 },
 };
 
+/** The shapes that start with an id, as in the index of ids and `type_tally`, or with `tally`'s source. */
+const LISTS = ["string,number", "string,string,number,number,string"];
+
+/** A file that has lost its header is taken to be up to date. */
+function hasHad(pages: Pages, migration: string): boolean {
+  const userVersion = readUnsigned(pages.at(1), 60, 4);
+  return userVersion === 0 || userVersion > MIGRATIONS.indexOf(migration);
+}
+
 /** Until the index of deleted notes got its present shape, it looked like the index by date. */
 function indexesOf(pages: Pages): typeof INDEXES {
-  const userVersion = readUnsigned(pages.at(1), 60, 4);
-  if (userVersion === 0 || userVersion > MIGRATIONS.indexOf(SAFETY_NETS)) return INDEXES;
+  if (hasHad(pages, SAFETY_NETS)) return INDEXES;
   const either = { columns: ["created_at", "id", "seq"], deleted: null };
   return { ...INDEXES, "number,string,number": either };
 }
@@ -73,12 +85,14 @@ export async function sortRows(
   onProgress: OnProgress,
 ): Promise<SortedRows> {
   const indexes = indexesOf(pages);
+  const hashesHold = hasHad(pages, SYNC_PROTOCOL_3);
+  const listed = new Set<unknown>();
   const bySeq = new Map<number, NotePieces>();
   const types: NamedRow[] = [];
   const versions: NamedRow[] = [];
 
   function piecesOf(seq: number): NotePieces {
-    const pieces = bySeq.get(seq) ?? { texts: [], entries: [] };
+    const pieces = bySeq.get(seq) ?? { texts: [], entries: [], listed };
     bySeq.set(seq, pieces);
     return pieces;
   }
@@ -89,9 +103,12 @@ export async function sortRows(
       const type = nameValues(layouts.types, values);
       const index = indexes[shape];
       if (type) types.push(type);
+      if (LISTS.includes(shape)) listed.add(values[0]);
       if (!index) return;
       const entry = toRow(index.columns, values);
       piecesOf(Number(entry.seq)).entries.push({ ...entry, deleted: index.deleted });
+    } else if (shape === "null,number,number") {
+      if (hashesHold) piecesOf(rowid).hashed ??= toRow(["seq", "changed_at", "hash"], values);
     } else {
       const note = nameValues(layouts.notes, values);
       const version = nameValues(layouts.earlier_versions, values);
