@@ -19,16 +19,11 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import type { FeedState, NoteFeed } from "@/core/feed/note-feed";
 import { isFiltering, NO_FILTERS } from "@/core/query/filters";
-import { searchFor, useList } from "@/stores/list-store";
-
-/** What is in the search field, if that is on the screen. */
-function useShownSearch(): string | undefined {
-  return useList(({ filters, shownSelection }) => (shownSelection ? undefined : filters.search));
-}
+import { searchFor, useIsSelectingInSearch, useList } from "@/stores/list-store";
 
 function Top(): ReactElement {
   const { t } = useLingui();
-  const search = useShownSearch();
+  const search = useList((list) => (list.shownSelection ? undefined : list.filters.search));
   const selecting = useList(({ selection }) => selection !== null);
   const header = selecting ? <SelectionHeader /> : <NotesHeader />;
   return (
@@ -83,11 +78,11 @@ function Middle(): ReactElement {
 
 function Bottom(): ReactElement {
   const selection = useList((list) => list.selection);
-  const searching = useShownSearch() !== undefined;
+  const searching = useIsSelectingInSearch();
   if (!selection) return <NewNoteButton />;
   return (
     <>
-      {/* The search has the header's place. Down here, the selection's header moves no card. */}
+      {/* Down here, the selection's header moves no card. */}
       {searching && (
         <View className="border-hairline border-t">
           <SelectionHeader />

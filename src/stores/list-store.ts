@@ -30,6 +30,14 @@ export function useFilters(): Filters {
   return useList((list) => list.filters);
 }
 
+/** The search has taken the header's place, so the selection's header stands above its actions. */
+export function useIsSelectingInSearch(): boolean {
+  return useList(
+    ({ selection, shownSelection, filters }) =>
+      selection !== null && !shownSelection && filters.search !== undefined,
+  );
+}
+
 export function currentFilters(): Filters {
   return useList.getState().filters;
 }

@@ -108,7 +108,7 @@ export function CardFooter(props: CardFooterProps): ReactElement {
         <CardButton
           accessibilityHint={onType && t`Shows only notes of this type`}
           numberOfLines={1}
-          className="max-w-[45%] shrink-0 pr-2.5 pl-3 font-medium text-faint"
+          className={`pr-2.5 pl-3 font-medium text-faint ${source ? "max-w-[45%] shrink-0" : "shrink"}`}
           onPress={onType}
           onLongPress={onType && onLongPress}
         >

@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { hideSnack, type Snack } from "@/lib/snackbar";
+import { useIsSelectingInSearch } from "@/stores/list-store";
 
 /** Above the floating button and the action bars, so that it never takes a tap meant for them. */
 export const LIFT = 84;
+const SELECTION_HEADER = 52;
 
 function Bar({ message: { message, action } }: { message: Snack }): ReactElement {
   return (
@@ -35,7 +37,8 @@ function Bar({ message: { message, action } }: { message: Snack }): ReactElement
 export function Snackbar(): ReactElement {
   // A command can end while the person types elsewhere, so a message must not take the keyboard away.
   const keyboard = useKeyboardState(({ height }) => height);
-  const bottom = Math.max(keyboard, useSafeAreaInsets().bottom) + LIFT;
+  const lift = LIFT + (useIsSelectingInSearch() ? SELECTION_HEADER : 0);
+  const bottom = Math.max(keyboard, useSafeAreaInsets().bottom) + lift;
   // An Undo must not outlive the library that it belongs to.
   useEffect(() => hideSnack, []);
   return (
