@@ -9,6 +9,7 @@ import {
 import { attempt } from "@/hooks/attempt";
 import { useLastVersionId } from "@/hooks/queries/conflicts";
 import { useEarlierVersionsOf } from "@/hooks/queries/notes";
+import { useWaiting } from "@/hooks/use-waiting";
 import { showSnack } from "@/lib/snackbar";
 import { useNoteStore } from "@/providers/library-provider";
 import { ask } from "@/stores/question-store";
@@ -56,11 +57,11 @@ export function useEarlierVersions(noteId: string): EarlierVersions {
   };
 }
 
-export function useDismissConflicts(): { isWaiting: boolean; dismissAll(): Promise<void> } {
+export function useDismissConflicts(): { isWaiting: boolean; dismissAll(): void } {
   const store = useNoteStore();
   const lastVersionId = useLastVersionId();
-  const [isWaiting, setWaiting] = useState(false);
-  async function dismissAll(): Promise<void> {
+  const [isWaiting, run] = useWaiting();
+  async function askAndDismiss(): Promise<void> {
     const confirmed = await ask({
       title: t`Dismiss every version that lost?`,
       detail: t`The notes stay as they are now. This cannot be undone.`,
@@ -68,9 +69,7 @@ export function useDismissConflicts(): { isWaiting: boolean; dismissAll(): Promi
       destructive: true,
     });
     if (!confirmed) return;
-    setWaiting(true);
     await attempt("dismiss conflicts", () => dismissConflicts(store, lastVersionId));
-    setWaiting(false);
   }
-  return { isWaiting, dismissAll };
+  return { isWaiting, dismissAll: () => run(askAndDismiss) };
 }
