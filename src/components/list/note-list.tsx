@@ -4,7 +4,7 @@ import { type ReactElement, useCallback, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { Text } from "@/components/ui/text";
 import type { FeedState, NoteFeed } from "@/core/feed/note-feed";
-import type { Note } from "@/core/library/records";
+import { DAY, type Note } from "@/core/library/records";
 import { useNow } from "@/hooks/use-now";
 import { dateHeading, relativeTime } from "@/lib/times";
 import { ListSummary } from "./list-summary";
@@ -18,7 +18,7 @@ const END_ROOM = 88;
 const ROOM_ABOVE_SECOND_CARD = 216;
 
 /** A note that is this far from now is under neither "Today" nor "Yesterday". */
-const THREE_DAYS = 3 * 86_400_000;
+const THREE_DAYS = 3 * DAY;
 
 /** The date of the `next` note, if it is not that of the one above. */
 function DateHeading(props: { above: string; next: string; now: number }): ReactElement | null {

@@ -1,3 +1,4 @@
+import { DAY } from "../library/records";
 /** A date as a file wrote it, which is the same on every device. */
 export interface WrittenDate {
   /** What the calendar and the clock showed, as milliseconds in UTC. */
@@ -9,7 +10,6 @@ export interface WrittenDate {
 export type DateOrder = "day-first" | "month-first";
 
 const MINUTE = 60_000;
-const DAY = 86_400_000;
 
 /** How each month starts in English, German, French, Spanish, Italian, Portuguese, Dutch, Russian. */
 const MONTHS = [
