@@ -83,6 +83,9 @@ test("check 9: a wrong code is named, and neither device changes", async ({ page
   await join(page, { ...a, code: a.code === "000000" ? "000001" : "000000" });
   await expect(page.getByRole("alert")).toHaveText("Pairing code incorrect");
   expect(await a.bodies()).toEqual(["Note X", "Note Y"]);
+  await page.keyboard.press("Home");
+  await page.keyboard.type("102030");
+  await expect(field(page, "Pairing code")).toHaveValue("102030");
   await expectCards(page, ["Note Z"]);
 });
 

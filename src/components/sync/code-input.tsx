@@ -1,5 +1,5 @@
 import { OTPInput, type OTPInputRef } from "input-otp-native";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Message } from "@/components/ui/message";
 import { Text } from "@/components/ui/text";
@@ -14,11 +14,19 @@ const HIDDEN_INPUT = [StyleSheet.absoluteFill, { opacity: 0.02, color: "transpar
 
 const digitsIn = (text: string): string => plainDigits(text).replace(/\D/g, "");
 
+/** What was put into `before`, wherever a tap had left the unseen caret. */
+function insertedInto(before: string, after: string): string {
+  const start = [...after].findIndex((digit, place) => digit !== before[place]);
+  return after.slice(start, start + after.length - before.length);
+}
+
 interface CodeInputProps {
   label: string;
   error?: string;
   /** The code shown, if it has been tried. Typing replaces it, and Backspace corrects it. */
   tried: string;
+  /** The host has just refused it. */
+  isWrong: boolean;
   onChange(code: string): void;
   onSubmit(): void;
 }
@@ -27,14 +35,18 @@ export function CodeInput({
   label,
   error,
   tried,
+  isWrong,
   onChange,
   onSubmit,
 }: CodeInputProps): ReactElement {
   const input = useRef<OTPInputRef>(null);
+  useEffect(() => {
+    if (isWrong) input.current?.focus();
+  }, [isWrong]);
 
   function changeText(text: string): void {
-    const typed = text.startsWith(tried) && text !== tried ? text.slice(tried.length) : text;
-    input.current?.setValue(digitsIn(typed));
+    const typed = digitsIn(text);
+    input.current?.setValue(typed.length > tried.length ? insertedInto(tried, typed) : typed);
   }
 
   return (

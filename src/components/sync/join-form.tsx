@@ -47,12 +47,13 @@ function Labelled({ label, className, children }: LabelledProps): ReactElement {
 
 interface JoinFormProps {
   busy: boolean;
+  codeIsWrong: boolean;
   onJoin(address: Address, code: string): void;
   /** Sync was tapped, and the form shows what is wrong with it. */
   onInvalid(): void;
 }
 
-export function JoinForm({ busy, onJoin, onInvalid }: JoinFormProps): ReactElement {
+export function JoinForm({ busy, codeIsWrong, onJoin, onInvalid }: JoinFormProps): ReactElement {
   const { t } = useLingui();
   const lastAddress = useSettings((settings) => settings.lastHostAddress);
   const [typed, setTyped] = useState(() => spread({ ip: lastAddress, port: `${DEFAULT_PORT}` }));
@@ -122,6 +123,7 @@ export function JoinForm({ busy, onJoin, onInvalid }: JoinFormProps): ReactEleme
             showErrors && !code.success ? t`Enter the 6 digits that the host shows.` : undefined
           }
           tried={triedCode}
+          isWrong={codeIsWrong}
           onChange={(next) => {
             setTypedCode(next);
             setTriedCode("");

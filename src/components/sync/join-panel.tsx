@@ -37,7 +37,12 @@ export function JoinPanel(): ReactElement {
   return (
     <Page>
       <Text kind="hint">{t`On the other device, open Sync and choose Host.`}</Text>
-      <JoinForm busy={isJoining(state)} onJoin={join} onInvalid={forgetOutcome} />
+      <JoinForm
+        busy={isJoining(state)}
+        codeIsWrong={state.status === "failed" && state.failure.problem === "wrong-code"}
+        onJoin={join}
+        onInvalid={forgetOutcome}
+      />
       {state.status === "connecting" && <StatusCard icon={Hourglass} label={t`Connecting…`} />}
       {state.status === "connected" && <StatusCard icon={ArrowLeftRight} label={t`Connected`} />}
       {state.status === "failed" && (

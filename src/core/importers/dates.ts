@@ -1,4 +1,5 @@
 import { DAY } from "../library/records";
+
 /** A date as a file wrote it, which is the same on every device. */
 export interface WrittenDate {
   /** What the calendar and the clock showed, as milliseconds in UTC. */
