@@ -1,11 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 import { deleteType } from "@/core/labels/type-commands";
-import { NoteStore } from "@/core/note-store";
 import { deleteNotes } from "@/core/notes/note-commands";
 import { chooseFile } from "../native/files";
 import { startLongWork } from "../support/drafts";
 import { openLibrary } from "../support/library";
-import { answer, renderApp, tap, type, withLibrary } from "../support/render-app";
+import { answer, appStore, renderApp, tap, type, withLibrary } from "../support/render-app";
 import { exportText, syncDirectly } from "../support/sync";
 
 /** This device set one note's source and edited another; the other device did better, later. */
@@ -25,10 +24,8 @@ function loseTwoConflicts() {
 
 test("conflicts are listed after their sync, say so, and give a lost source back", async () => {
   await loseTwoConflicts();
-  const opening = jest.spyOn(NoteStore, "open");
   await renderApp("notecapture://settings");
-  const store = await opening.mock.results.at(-1).value;
-  opening.mockRestore();
+  const store = await appStore();
   expect(await screen.findByText("2 notes have another version to look at")).toBeOnTheScreen();
   await tap("Conflicts");
   await tap("door");

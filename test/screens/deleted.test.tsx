@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { NoteStore } from "@/core/note-store";
 import { deleteNotes } from "@/core/notes/note-commands";
 import { shareNewFile } from "@/platform/files";
 import { isInAnyFile } from "../native/files";
 import {
   answer,
+  appStore,
   cardTexts,
   openLink,
   pressBack,
@@ -69,10 +69,9 @@ test("Restore all can be undone, and during a search takes only what was found",
 });
 
 test("while the library is busy, Restore and Delete forever wait, and close no other screen", async () => {
-  const opening = jest.spyOn(NoteStore, "open");
   await renderTrash();
   await tap(/^Tides/);
-  const store = await opening.mock.results.at(-1).value;
+  const store = await appStore();
   let release = () => {};
   void store.write(
     () =>

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
-import { NoteStore } from "@/core/note-store";
 import { closeDatabases } from "../native/expo-sqlite";
 import { chooseFile } from "../native/files";
 import { sendShare } from "../native/share";
 import { startLongWork } from "../support/drafts";
 import {
   answer,
+  appStore,
   cardTexts,
   renderApp,
   settle,
@@ -17,11 +17,8 @@ import {
 /** Starts the app on one note, and gives the library that the app has open. */
 async function startApp(link = null) {
   await withLibrary((library) => library.add("blue door"));
-  const open = jest.spyOn(NoteStore, "open");
   await renderApp(link);
-  const store = await open.mock.results.at(-1).value;
-  open.mockRestore();
-  return store;
+  return appStore();
 }
 
 test("what is typed, shared and saved during long work is there after a kill", async () => {

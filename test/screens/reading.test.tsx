@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { Share } from "react-native";
-import { NoteStore } from "@/core/note-store";
 import { sendShare } from "../native/share";
 import { startLongWork } from "../support/drafts";
 import {
   answer,
+  appStore,
   cardTexts,
   openLink,
   renderApp,
@@ -30,10 +30,8 @@ async function start(...notes) {
     for (const [text, source = ""] of notes) added.push((await add(text, { source })).id);
     return added;
   });
-  const open = jest.spyOn(NoteStore, "open");
   await renderApp();
-  const store = await open.mock.results.at(-1).value;
-  open.mockRestore();
+  const store = await appStore();
   function holdBusy() {
     const work = startLongWork(store);
     return async () => {

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { Keyboard, Linking } from "react-native";
-import { NoteStore } from "@/core/note-store";
 import { deleteNotes, relabelNotes } from "@/core/notes/note-commands";
 import { failNextWrite } from "../native/expo-sqlite";
 import { sendShare } from "../native/share";
@@ -9,6 +8,7 @@ import { startLongWork } from "../support/drafts";
 import { DAY } from "../support/library";
 import {
   answer,
+  appStore,
   cardTexts,
   pressBack,
   renderApp,
@@ -30,11 +30,8 @@ async function fill(counts) {
         await add(`${name} ${n}`, { type: id, source: `${name} book` });
     }
   });
-  const open = jest.spyOn(NoteStore, "open");
   await renderApp();
-  const store = await open.mock.results.at(-1).value;
-  open.mockRestore();
-  return store;
+  return appStore();
 }
 
 async function longPressFirstCard() {

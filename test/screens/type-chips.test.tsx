@@ -1,6 +1,9 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { mergeType } from "@/core/labels/type-commands";
+import { selectTypes } from "@/core/library/type-rows";
 import {
   answer,
+  appStore,
   cardTexts,
   renderApp,
   restartApp,
@@ -53,6 +56,17 @@ test("the three types last chosen by hand come first, in their places, also afte
   }
   await restartApp();
   expect(filterChips()).toEqual(["All", "Poem", "Song", "Joke", "Quote", "Fact", "No type"]);
+});
+
+test("a type that is merged under an open editor hands on its place", async () => {
+  await fill({ Quote: ["", "", ""], Poem: ["", ""], Fact: [""], Joke: [], Song: [] });
+  await renderApp("notecapture://new");
+  const store = await appStore();
+  const types = await store.read(selectTypes);
+  const idOf = (name) => types.find((type) => type.name === name).id;
+  await act(() => mergeType(store, [idOf("Quote")], idOf("Song")));
+  await settle();
+  expect(editorChips()).toEqual(["Song", "Poem", "Fact", "No type", "Joke"]);
 });
 
 test("under a source, the types that have none of its notes go last", async () => {

@@ -1,12 +1,17 @@
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { App } from "@/app/app";
+import { NoteStore } from "@/core/note-store";
 import { closeDatabases, databasePath } from "../native/expo-sqlite";
 import { sendLink, setInitialLink } from "../native/linking";
 import { unreadShareLink } from "../native/share";
 import { openLibrary } from "./library";
 
 let backHandlers = new Set();
+let opening: Promise<NoteStore>;
+
+/** The library that the running app has open. */
+export const appStore = () => opening;
 
 /** Stands in for a native event source, and gives the handlers that listen to it. */
 function listenersOf(source) {
@@ -29,10 +34,13 @@ export const settle = () =>
 export async function renderApp(link = null, { linkDelay = 0 } = {}) {
   backHandlers = listenersOf(BackHandler);
   setInitialLink(link ?? unreadShareLink(), linkDelay);
+  const open = jest.spyOn(NoteStore, "open");
   render(<App />);
   await waitFor(() => expect(screen.queryAllByRole("button")).not.toHaveLength(0), {
     timeout: 20_000,
   });
+  opening = open.mock.results.at(-1)?.value;
+  open.mockRestore();
   await settle();
 }
 

@@ -32,6 +32,7 @@ type Listed = TypeStyle & { id?: string };
 function useListedTypes(): Listed[] {
   const { t } = useLingui();
   const liveById = useTypes((state) => state.liveById);
+  const resolve = useTypes((state) => state.resolve);
   const [atOpening] = useState(useTypes.getState);
   const starters: TypeStyle[] = [
     { name: t`Idea`, color: TYPE_COLORS[0] },
@@ -41,7 +42,7 @@ function useListedTypes(): Listed[] {
   const live = [...liveById.values()];
   return [
     ...new Set<Listed>([
-      ...atOpening.types.flatMap(({ id }) => liveById.get(id) ?? []),
+      ...atOpening.types.flatMap(({ id }) => liveById.get(resolve(id) ?? "") ?? []),
       ...(atOpening.types.length < STARTERS_UNTIL
         ? starters.map((starter) => typeNamed(live, starter.name) ?? starter)
         : []),
