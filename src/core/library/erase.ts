@@ -62,7 +62,11 @@ export function isRescuedText(note: Note): boolean {
 export const IS_RESCUED_TEXT = `(stamp_by = '${RESCUED_TEXT}' AND deleted_stamp IS NULL)`;
 
 export async function countRescuedTexts(sql: SqlReader): Promise<number> {
-  return (await selectDeletedIds(sql, IS_RESCUED_TEXT)).length;
+  const [row] = await sql.all<{ texts: number }>(
+    `SELECT count(*) AS texts FROM notes INDEXED BY rescued_texts
+     WHERE ${IN_TRASH} AND ${IS_RESCUED_TEXT}`,
+  );
+  return row?.texts ?? 0;
 }
 
 /** Removes each rescued text whose words have just come in as a whole note. */

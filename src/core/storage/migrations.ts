@@ -10,6 +10,7 @@ import {
 } from "./migrations/release-0-2";
 import {
   DROP_UNDONE_NOTES,
+  RESCUED_TEXTS,
   SAFETY_NETS,
   SYNC_PROTOCOL_3,
   WORD_EDGES,
@@ -29,4 +30,5 @@ export const MIGRATIONS: readonly string[] = [
   SYNC_PROTOCOL_3,
   WORD_EDGES,
   SAFETY_NETS,
+  RESCUED_TEXTS,
 ];

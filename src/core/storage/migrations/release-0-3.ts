@@ -53,3 +53,8 @@ export const SAFETY_NETS = `
   -- The damaged files that this library was filled from, or that the person chose to do without.
   CREATE TABLE settled_rescues (file TEXT PRIMARY KEY) WITHOUT ROWID
 `;
+
+export const RESCUED_TEXTS = `
+  -- They are counted after every change, which must not read all of Recently deleted.
+  CREATE INDEX rescued_texts ON notes (deleted_at) WHERE stamp_by = 'rescued-text'
+`;
