@@ -123,14 +123,19 @@ export async function versionsIn({ store }) {
   return { types: types.sort(byId), notes: notes.map(shared).sort(byId) };
 }
 
-/** Every row of every table, for asserting that nothing at all changed. */
-export function rowsIn({ store }) {
+function allRowsIn({ store }) {
   return store.read(async (sql) => {
     const tables = await sql.all("SELECT name FROM sqlite_schema WHERE type = 'table'");
     const rows = {};
     for (const { name } of tables) rows[name] = await sql.all(`SELECT * FROM "${name}"`);
     return rows;
   });
+}
+
+/** For asserting that nothing changed. A sync that fails may have hashed the notes as they are. */
+export async function rowsIn(library) {
+  const { note_hashes: _, ...rows } = await allRowsIn(library);
+  return rows;
 }
 
 export function fileOf(content) {
@@ -163,7 +168,7 @@ export function faultyDriver() {
 
 /** Copies the whole database, and gives the function that puts the copy back. */
 export async function takeBackup(library) {
-  const tables = await rowsIn(library);
+  const tables = await allRowsIn(library);
   return () =>
     library.store.read(async (sql) => {
       // The triggers on notes write to other tables, so notes goes first.

@@ -1,6 +1,7 @@
 import { WITH_SEQS } from "../library/note-parts";
 import { selectNotes } from "../library/note-rows";
 import type { OnProgress } from "../library/progress";
+import type { Note } from "../library/records";
 import { withoutDeletedText } from "../merge/changes";
 import { DamageError } from "../storage/damage";
 import type { Clause, SqlReader } from "../storage/sql";
@@ -26,16 +27,28 @@ export async function writeRecords(
   const seqs = await selectList<number>(sql, "seq", `notes WHERE ${text}`, params);
   seqs.sort((a, b) => a - b);
 
-  await write(`${JSON.stringify(head).slice(0, -1)},"notes":[`);
-  for (let start = 0; start < seqs.length; start += NOTES_PER_PIECE) {
+  async function readPiece(start: number): Promise<Note[]> {
     const piece = seqs.slice(start, start + NOTES_PER_PIECE);
     const notes = await selectNotes(sql, `WHERE ${WITH_SEQS}`, [JSON.stringify(piece)]);
     // An index can still list a row that damage has taken.
     if (notes.length !== piece.length) throw new DamageError();
+    return notes;
+  }
+
+  async function writePiece(start: number, notes: Note[]): Promise<void> {
     const list = JSON.stringify(notes.map(withoutDeletedText)).slice(1, -1);
     // One note per line, so that an editor can open the file. Text has its quotes escaped.
     await write(`${start === 0 ? "" : ","}\n${list.replaceAll('},{"id":', '},\n{"id":')}`);
-    await onProgress?.((start + piece.length) / seqs.length);
+    await onProgress?.((start + notes.length) / seqs.length);
+  }
+
+  await write(`${JSON.stringify(head).slice(0, -1)},"notes":[`);
+  let notes = await readPiece(0);
+  for (let start = 0; start < seqs.length; start += NOTES_PER_PIECE) {
+    // SQLite reads on a thread of its own meanwhile. If one fails, the other must not outlast the job.
+    const both = [readPiece(start + NOTES_PER_PIECE), writePiece(start, notes)] as const;
+    await Promise.allSettled(both);
+    [notes] = await Promise.all(both);
   }
   await write("\n]}\n");
   return seqs.length;

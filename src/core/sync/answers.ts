@@ -46,25 +46,28 @@ export function answerSync(
   onWriting?: OnProgress,
 ): Promise<{ reply: Bytes; merged: MergeResult }> {
   const peerId = request.deviceId;
-  return store.write(async (tx) => {
-    const last = await selectLastExchange(tx.sql, peerId);
-    const from = unseenBy(peerId, request.since, last?.sentUntil ?? request.since);
-    const whole = request.everything || request.since === null;
-    const toSend = whole ? { since: null, peerId, lostBefore: tx.changedAt } : from;
-    await checkFits(tx.sql, toSend);
-    const merged = await mergeRecords(tx, request, { from });
+  const whole = request.everything || request.since === null;
+  return store.write(
+    async (tx) => {
+      const last = await selectLastExchange(tx.sql, peerId);
+      const from = unseenBy(peerId, request.since, last?.sentUntil ?? request.since);
+      const toSend = whole ? { since: null, peerId, lostBefore: tx.changedAt } : from;
+      await checkFits(tx.sql, toSend);
+      const merged = await mergeRecords(tx, request, { from });
 
-    store.startSending();
-    const until = toInstant(await lastChangedAt(tx.sql));
-    await writeLastExchange(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
-    const fields = {
-      deviceId: tx.deviceId,
-      until,
-      checksum: await updateChecksum(tx, progressBetween(onWriting, 0, 0.5)),
-      accepted: countChanged(merged),
-      conflicts: merged.conflicts,
-    };
-    const reply = await encodeChanges(tx.sql, fields, toSend, progressBetween(onWriting, 0.5, 1));
-    return { reply, merged };
-  });
+      store.startSending();
+      const until = toInstant(await lastChangedAt(tx.sql));
+      await writeLastExchange(tx.sql, peerId, { receivedUntil: request.until, sentUntil: until });
+      const fields = {
+        deviceId: tx.deviceId,
+        until,
+        checksum: await updateChecksum(tx, progressBetween(onWriting, 0, 0.5)),
+        accepted: countChanged(merged),
+        conflicts: merged.conflicts,
+      };
+      const reply = await encodeChanges(tx.sql, fields, toSend, progressBetween(onWriting, 0.5, 1));
+      return { reply, merged };
+    },
+    whole ? "largeTransaction" : "transaction",
+  );
 }

@@ -75,7 +75,11 @@ async function round(
   });
 
   const replySize = Math.min(everything ? host.wholeSize : host.size, MAX_SYNC_BYTES);
-  const bytes = await call("/sync", request, request.length + replySize);
+  const [bytes] = await Promise.all([
+    call("/sync", request, request.length + replySize),
+    // While the host merges, so that only the reply's notes are left to hash afterwards.
+    store.write((tx) => updateChecksum(tx, progressBetween(onProgress, WRITTEN, ANSWERED))),
+  ]);
   const reply = await readRecords(fileInMemory(bytes), syncReplySchema, {
     onProgress: progressBetween(onProgress, ANSWERED, MERGED),
   });
