@@ -1,5 +1,5 @@
-import AxeBuilder from "@axe-core/playwright";
-import { noteSaying, typeNamed } from "./export-files";
+import { axeFaults } from "./axe";
+import { exportOf, noteSaying, pickToImport, typeNamed } from "./export-files";
 import { expect, test } from "./fixtures";
 import { answer, button, cards, chip, field, load } from "./steps";
 
@@ -83,16 +83,24 @@ for (const colorScheme of ["light", "dark"] as const) {
     await page.emulateMedia({ colorScheme });
     await tour(page, async (screen) => {
       await page.waitForTimeout(150);
-      const axe = new AxeBuilder({ page });
       // The dark theme differs only in its colours.
-      if (colorScheme === "dark") axe.withRules("color-contrast");
-      const faults = (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-      );
+      const faults = await axeFaults(page, colorScheme === "dark" ? "color-contrast" : undefined);
       expect.soft(faults, screen).toEqual([]);
     });
   });
 }
+
+test("axe finds nothing on the bar that shows long work", async ({ page }) => {
+  await page.goto("/settings");
+  await expect(button(page, "Manage types")).toBeVisible();
+  // A file that never arrives keeps the bar in view.
+  await page.evaluate(() => {
+    Blob.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await pickToImport(page, exportOf([noteSaying("Slow")]));
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  expect(await axeFaults(page)).toEqual([]);
+});
 
 test("at 320 px every control is 44 px or more, and nothing pushes the page sideways", async ({
   page,

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
-import AxeBuilder from "@axe-core/playwright";
 import { strToU8, zipSync } from "fflate";
+import { axeFaults } from "./axe";
 import { expect, test } from "./fixtures";
 import { button, cards } from "./steps";
 
@@ -17,8 +17,7 @@ test("a zip comes in, and a browser that cannot share downloads the note", async
   const buffer = Buffer.from(zipSync(files, { level: 0 }));
   await (await chooser).setFiles({ name: "takeout.zip", mimeType: "application/zip", buffer });
   await expect(page.getByText("1 new note")).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
   await button(page, "Add notes").click();
   await expect(page.getByText("added 1 ")).toBeVisible();
   await button(page, "Show notes").click();

@@ -1,5 +1,5 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
+import { axeFaults } from "./axe";
 import { expect, test } from "./fixtures";
 import { addNote, button } from "./steps";
 
@@ -134,8 +134,7 @@ test("axe finds nothing on either face of a card", async ({ page }) => {
   await review(page, [LONG_NOTE]);
   for (const flipped of ["false", "true"]) {
     await expect(card(page)).toHaveAttribute("aria-expanded", flipped);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+    expect(await axeFaults(page)).toEqual([]);
     await card(page).press("Enter");
   }
 });

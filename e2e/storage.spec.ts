@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { axeFaults } from "./axe";
 import { expect, test } from "./fixtures";
 import { damageLibrary, leaveApp } from "./harness/library-file";
 import { addNote, button, cards, entries, expectList, field, load } from "./steps";
@@ -45,10 +45,11 @@ test("a library whose header is gone is rescued, and its file can be saved", asy
   await damageLibrary(page, test.info().outputPath("zeros"));
   await page.goto("/");
   await expect(page.getByText("300 notes can be rescued.")).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
   await button(page, "Rescue notes").click();
   await expect(page.getByText(/^300 notes were rescued/)).toBeVisible();
   await expect(cards(page).first()).toContainText("Entry 0.");
+  expect(await axeFaults(page)).toEqual([]);
 
   await page.goto("/settings");
   const download = page.waitForEvent("download");

@@ -1,6 +1,6 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { newPeer } from "../test/support/peer";
+import { axeFaults } from "./axe";
 import { exportOf, noteSaying, typeNamed } from "./export-files";
 import { test as base, expect } from "./fixtures";
 import { answer, button, cards, field, load } from "./steps";
@@ -37,12 +37,14 @@ async function expectCards(page: Page, bodies: string[]) {
   for (const hasText of bodies) await expect(cards(page).filter({ hasText })).toBeVisible();
 }
 
+const outcome = (page: Page) => page.getByRole("status").filter({ hasText: "Received" });
+
 test("check 7: the browser joins the Node host, sealed", async ({ page, a }) => {
   const requests = [];
   page.on("request", (request) => request.method() === "POST" && requests.push(request));
   await join(page, a);
-  await expect(page.getByRole("status")).toHaveText("Received 2, sent 1");
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expect(outcome(page)).toHaveText("Received 2, sent 1");
+  expect(await axeFaults(page)).toEqual([]);
 
   const paths = requests.map((request) => new URL(request.url()).pathname);
   expect(paths).toEqual(["/pair", "/hello", "/sync", "/hello"]);
@@ -58,7 +60,7 @@ test("check 8: the later edit wins, the deletion spreads, and the other text is 
   a,
 }) => {
   await join(page, a);
-  await expect(page.getByRole("status")).toHaveText("Received 2, sent 1");
+  await expect(outcome(page)).toHaveText("Received 2, sent 1");
   await page.goto(`/note/${x.id}`);
   await button(page, "Edit").click();
   await field(page, "Note").fill("X from B");
@@ -72,9 +74,10 @@ test("check 8: the later edit wins, the deletion spreads, and the other text is 
   await a.import(exportOf([{ ...x, body: "X from A", updatedAt }]));
 
   await join(page, a);
-  await expect(page.getByRole("status")).toHaveText("Received 1, sent 1, conflicts resolved 1");
+  await expect(outcome(page)).toHaveText("Received 1, sent 1, conflicts resolved 1");
   await button(page, "X from A").click();
   await expect(page.getByTestId("earlier-version")).toContainText("X from B");
+  expect(await axeFaults(page)).toEqual([]);
   expect(await a.bodies()).toEqual(["Note Z", "X from A"]);
   await expectCards(page, ["Note Z", "X from A"]);
 });

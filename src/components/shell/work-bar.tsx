@@ -13,7 +13,7 @@ export function WorkBar(): ReactElement | null {
   if (!work) return null;
   return (
     <Notice>
-      <View className="mr-2 flex-1">
+      <View role="status" className="mr-2 flex-1">
         <ProgressBar label={work.label} done={work.done} />
       </View>
       <Button look="text" label={t`Cancel`} onPress={work.cancel} />
