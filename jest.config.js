@@ -82,6 +82,7 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves a core idle, which is half of a small machine.
   maxWorkers: Math.min(require("node:os").availableParallelism(), 8),
+  testSequencer: "<rootDir>/test/jest/sequencer.js",
   projects: [
     {
       ...shared,
