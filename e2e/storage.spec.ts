@@ -16,7 +16,7 @@ test("on a full disk Save says so, and works again once there is room", async ({
   const body = "黑麦".repeat(9000);
   await field(page, "Note").fill(body);
   await button(page, "Save").click();
-  await expect(page.getByText(/^Could not save.*out of space/)).toBeVisible();
+  await expect(page.getByText(/^Could not save\. .*out of space/)).toBeVisible();
 
   await browser.send("Storage.overrideQuotaForOrigin", { origin: baseURL });
   await field(page, "Note").fill("second");
