@@ -29,6 +29,7 @@ export async function writeRecords(
 
   async function readPiece(start: number): Promise<Note[]> {
     const piece = seqs.slice(start, start + NOTES_PER_PIECE);
+    if (piece.length === 0) return [];
     const notes = await selectNotes(sql, `WHERE ${WITH_SEQS}`, [JSON.stringify(piece)]);
     // An index can still list a row that damage has taken.
     if (notes.length !== piece.length) throw new DamageError();
