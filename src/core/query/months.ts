@@ -1,4 +1,4 @@
-import { toInstant } from "../library/records";
+import { DAY, toInstant } from "../library/records";
 import { type Clause, type SqlReader, selectList } from "../storage/sql";
 import { type Filters, isFiltering, type SortOrder } from "./filters";
 import type { Cursor } from "./note-query";
@@ -40,7 +40,7 @@ async function groupTimes(sql: SqlReader, { text, params }: Clause): Promise<Mon
   return months;
 }
 
-const CENTURY = 36_525 * 86_400_000;
+const CENTURY = 36_525 * DAY;
 
 /**
  * Counts each month's stretch of the index by date, which is five times as quick as reading every
