@@ -13,8 +13,8 @@ function seeded(seed: string) {
   return () => createHash("sha256").update(`${seed} ${draws++}`).digest().readUInt32BE() / 2 ** 32;
 }
 
-async function libraryOf(size: number, options = {}) {
-  const library = await openLibrary(options);
+async function libraryOf(size: number) {
+  const library = await openLibrary();
   for (let index = 0; index < size; index++) await library.add(`note ${index}`);
   const notes = await library.store.list(NO_FILTERS, "asc", { limit: size });
   return { ...library, notes, ids: notes.map((note) => note.id) };

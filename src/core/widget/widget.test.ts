@@ -135,7 +135,7 @@ test("the largest snapshot is under 400 kB", async () => {
   expect(Buffer.byteLength(JSON.stringify(snapshot))).toBeLessThan(400_000);
 });
 
-test("a large library is sampled evenly, from live notes of the type, with no scan", async () => {
+test("a large library is sampled evenly, from live notes of the type", async () => {
   const driver = openNodeSqlite(":memory:");
   const library = await openLibrary({ driver });
   const { id: typeId } = await library.addType("Idea");
